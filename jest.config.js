@@ -1,0 +1,8 @@
+/** Tests that run on plain Node: the rules, the API, the scripts, and the outbox against the real routes. */
+export default {
+  testEnvironment: 'node',
+  transform: {},
+  testTimeout: 60_000,
+  roots: ['rules', 'backend', 'scripts', 'mobile/services'],
+  testRegex: ['/(rules|backend|scripts)/.*\\.test\\.js$', '/mobile/services/.*\\.node\\.test\\.js$'],
+};
