@@ -1,1 +1,8 @@
-export {};
+/** The arithmetic of the books. Amounts are whole cents throughout. */
+export * from './billing.js';
+export * from './budgets.js';
+export * from './calendar.js';
+export * from './exact.js';
+export * from './figures.js';
+export * from './labour.js';
+export * from './progress.js';

@@ -1,1 +1,8 @@
-export {};
+/** What a record may hold, who may touch it, and the words for refusing it. */
+export * from './errorCodes.js';
+export * from './kinds.js';
+export * from './limits.js';
+export * from './permissions.js';
+export * from './schemas.js';
+export * from './validate.js';
+export * as fieldRules from './fieldRules.js';

@@ -1,0 +1,46 @@
+/** Every limit on input. Past one of these the answer is a refusal, and nothing is stored. */
+
+const MIB = 1024 * 1024;
+
+export const LIMITS = {
+  amountCents: 99_999_999_999,
+  hoursPerEntry: 24,
+  employerTaxPct: 60,
+
+  firstDay: '2000-01-01',
+  lastDay: '2099-12-31',
+  // A phone east of the server is already in tomorrow.
+  daysAhead: 1,
+
+  nameLength: 200,
+  notesLength: 10_000,
+  emailLength: 254,
+  passwordMinLength: 8,
+  passwordLength: 200,
+  pushTokenLength: 1000,
+
+  stagesPerProject: 500,
+  workersPerProject: 1000,
+  costLinesPerReport: 100,
+  photosPerReport: 10,
+  attachmentsPerExpense: 10,
+
+  jsonBytes: MIB,
+  fileBytes: 15 * MIB,
+  picturePixels: 100_000_000,
+  photoEdgePx: 1920,
+  photoQuality: 0.7,
+  thumbnailEdgePx: 320,
+  gpsWarningM: 100,
+
+  pageSize: 50,
+  maxPageSize: 200,
+  requestsPerMinute: 1200,
+
+  wrongGuesses: 10,
+  guessWindowMinutes: 15,
+  codeLength: 6,
+  emailCodeMinutes: 10,
+  emailCodeTries: 5,
+  inviteDays: 7,
+};
