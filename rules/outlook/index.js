@@ -1,1 +1,1 @@
-export {};
+export { stageOutlook } from './stageOutlook.js';
