@@ -22,13 +22,13 @@ function anonymous(error) {
 }
 
 /** Reporting a failure must never cause another. Opens the reporter on first use, as a background task needs. */
-async function quietly(use) {
+async function quietly(send) {
   try {
     if (reporter === undefined) {
       reporter = null;
       reporter = openCrashReporter(anonymous);
     }
-    if (reporter) await use?.(reporter);
+    if (reporter) await send?.(reporter);
   } catch {
     // Not configured or not reachable: the report is dropped.
   }

@@ -15,16 +15,17 @@ const HALVES = ['us', 'gb', 'ca', 'au'];
 
 /** Neighbours' and suppliers' currencies. Any other currency symbol is recognised by its Unicode class. */
 const FOREIGN =
-  /^(?:[a-z]{0,3}(?!¢)\p{Sc}[a-z]{0,3}|aed|ars|bgn|brl|chf|clp|cny|cop|czk|dkk|fr|francs?|franken|ft|hkd|huf|inr|jpy|kc|kr|mad|mdl|mxn|nok|nzd|pen|pesos?|pln|rmb|rsd|rub|sek|sfr|sgd|try|uah|yen|zar|zl|zł)$/u;
+  /^(?:(?!¢)\p{Sc}|(?:[a-z]{2}|mex|r|s)\$|\$[a-z]{2}|aed|ars|bgn|brl|chf|clp|cny|cop|czk|dkk|fr|francs?|franken|ft|hkd|huf|inr|jpy|kc|kr|mad|mdl|mxn|nok|nzd|pen|pesos?|pln|rmb|rsd|rub|sek|sfr|sgd|try|uah|yen|zar|zl|zł)$/u;
 
 const names = (currency, mark) => MARKS[currency].split(' ').includes(mark);
 
-/** "USD $" and "$CAD" are two marks run together. */
+/** "USD $", "$CAD" and "US dollars" are two marks run together. */
 const marksIn = (text) =>
   text
     .normalize('NFD')
     .replace(/[ .\u0300-\u036f]/g, '')
     .replace(/^(usd|eur|gbp|cad|aud)([$€£])$|^([$€£])(usd|eur|gbp|cad|aud)$/, '$1$3 $2$4')
+    .replace(/^us(?=dol)/, 'us ')
     .split(' ')
     .filter(Boolean);
 

@@ -1,4 +1,5 @@
 /** Plain numbers, percentages and hours, written the locale's way. */
+import { HOUR_DECIMALS, TAX_DECIMALS } from '../books/labour.js';
 import { dress, numberFormat, signOf, signsOf } from './intl.js';
 
 const decimalFormat = (locale, maximumFractionDigits) => numberFormat(locale, { maximumFractionDigits });
@@ -25,7 +26,7 @@ export function formatPercent(pct, { locale, maxDecimals = 1, signed = false }) 
 }
 
 /** Hours as a field holds them for editing, with every stored decimal. */
-export const hoursToText = (hours, { locale }) => formatNumber(hours, { locale, maxDecimals: 4 });
+export const hoursToText = (hours, { locale }) => formatNumber(hours, { locale, maxDecimals: HOUR_DECIMALS });
 
 /** A percentage as a field holds it for editing, with every stored decimal. */
-export const percentToText = (pct, { locale }) => formatNumber(pct, { locale, maxDecimals: 2 });
+export const percentToText = (pct, { locale }) => formatNumber(pct, { locale, maxDecimals: TAX_DECIMALS });

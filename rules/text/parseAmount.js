@@ -1,10 +1,9 @@
 /** Reads an amount as people type or paste it. Where it could mean two things, it says so and never guesses. */
+import { LIMITS } from '../records/limits.js';
 import { faultInMarks } from './currencyMarks.js';
 import { amountToText } from './formatAmount.js';
 import { currencyFormat, languageOf, signsOf } from './intl.js';
 import { readTyped, toSteps } from './typed.js';
-
-const MAX_CENTS = 99_999_999_999;
 
 /** Text before, the figure, text after. The dot of "Fr.50" belongs to the word, and "12,-" is a whole figure. */
 const AROUND_FIGURE = /^(\D*?(?:fr\.)?)([.,]?\d(?:[\d.,' ]*\d)?(?:[.,](?: ?-+)?)?)(\D*)$/;
@@ -71,5 +70,5 @@ export const parseAmount = (typed, { locale, currency }) =>
       return { error: 'ambiguous', readings };
     }
     if (digits.fraction.length > 2) return { error: 'too_precise' };
-    return cents > MAX_CENTS ? { error: 'too_large' } : { cents };
+    return cents > LIMITS.amountCents ? { error: 'too_large' } : { cents };
   });

@@ -1,9 +1,9 @@
 /** Reads hours worked as people type them: 7.5, 7,5, 7:30, 7h30, 7½, 45 min. */
-import { readDecimal, readTyped, toSteps } from './typed.js';
+import { HOUR_DECIMALS } from '../books/labour.js';
+import { LIMITS } from '../records/limits.js';
+import { readDigits, readTyped, toSteps } from './typed.js';
 
-const MAX_HOURS = 24;
-const DECIMALS = 4;
-const STEPS_IN_HOUR = 10 ** DECIMALS;
+const STEPS_IN_HOUR = 10 ** HOUR_DECIMALS;
 
 const HOUR = '(?:h|hs|hrs?|hours?|or[aăe]|horas?|heures?|std|stunden?)\\.?';
 const MINUTE = "(?:'|(?:m|mn|mins?|minut(?:es?|os?|en)?)\\.?)";
@@ -27,8 +27,8 @@ function readSteps(text) {
     const minutes = Number(clock[1] ?? 0) * 60 + Number(FRACTIONS[clock[2]] ?? clock[2]);
     return Math.round((minutes * STEPS_IN_HOUR) / 60);
   }
-  const digits = readDecimal(text.replace(TRAILING_HOUR, ''));
-  return digits && toSteps(digits, DECIMALS);
+  const digits = readDigits(text.replace(TRAILING_HOUR, ''));
+  return digits && toSteps(digits, HOUR_DECIMALS);
 }
 
 /** `{ hours }` to four decimals, or `{ error }`: empty, malformed or out_of_range. */
@@ -37,5 +37,7 @@ export const parseHours = (typed) =>
     const steps = readSteps(text.replace(/^[-+] ?/, ''));
     if (steps === null) return { error: 'malformed' };
     const hours = steps / STEPS_IN_HOUR;
-    return text.startsWith('-') || hours === 0 || hours > MAX_HOURS ? { error: 'out_of_range' } : { hours };
+    return text.startsWith('-') || hours === 0 || hours > LIMITS.hoursPerEntry
+      ? { error: 'out_of_range' }
+      : { hours };
   });

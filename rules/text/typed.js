@@ -1,4 +1,5 @@
 /** What keyboards and clipboards produce, brought to plain lower-case characters before it is read. */
+import { toUnits } from '../books/exact.js';
 
 /** Longer than any real amount, with its currency spelt out. */
 const MAX_LENGTH = 100;
@@ -27,11 +28,10 @@ export function readTyped(typed, tooLarge, read) {
 }
 
 /** The digits of a small number with either decimal sign and no grouping, or null. */
-export function readDecimal(text) {
+export function readDigits(text) {
   const [, whole, fraction = ''] = /^(\d*)(?:[.,\u066b](\d*))?$/.exec(text) ?? [];
   return whole || fraction ? { whole, fraction } : null;
 }
 
 /** Digits as a whole number of 10^-decimals, rounded half up. */
-export const toSteps = ({ whole, fraction }, decimals) =>
-  Number(whole + fraction.slice(0, decimals).padEnd(decimals, '0')) + (fraction[decimals] >= '5' ? 1 : 0);
+export const toSteps = ({ whole, fraction }, decimals) => toUnits(`0${whole}.${fraction}0`, decimals);
