@@ -1,5 +1,4 @@
 import expo from 'eslint-config-expo/flat.js';
-import i18next from 'eslint-plugin-i18next';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
@@ -17,6 +16,25 @@ const zones = [
   { target: './backend/app', from: ['./backend/server.js', './backend/cli.js'] },
   { target: './backend/app/*/**', from: './backend/app/factory.js' },
   { target: './backend/app/database', from: './backend/app', except: ['./database'] },
+];
+
+const WORDS = '[value=/[A-Za-z]/]';
+const SHOWN = '/(label|title|^hint|placeholder|message|detail|^text|^error)$/i';
+const SHOWN_PLACES = [
+  `JSXAttribute[name.name=${SHOWN}]`,
+  `JSXAttribute[name.name=${SHOWN}] > JSXExpressionContainer`,
+  ':matches(JSXElement, JSXFragment) > JSXExpressionContainer',
+];
+
+/** Words written straight into a screen, where they would stay English in every language. */
+const literalLabels = [
+  `JSXText${WORDS}`,
+  ...SHOWN_PLACES.flatMap((place) => [
+    `${place} > Literal[raw=/^['"]/]${WORDS}`,
+    `${place} > :matches(ConditionalExpression, LogicalExpression) > Literal[raw=/^['"]/]${WORDS}`,
+    `${place} > TemplateLiteral > TemplateElement[value.cooked=/[A-Za-z]/]`,
+  ]),
+  `Property[key.name=/^(label|title|hint|message|text|.*Label)$/] > Literal.value[raw=/^['"]/]${WORDS}`,
 ];
 
 export default defineConfig([
@@ -61,20 +79,10 @@ export default defineConfig([
   {
     files: ['mobile/app/**', 'mobile/components/**'],
     ignores: TESTS,
-    plugins: { i18next },
     rules: {
-      'i18next/no-literal-string': [
-        'error',
-        {
-          mode: 'jsx-only',
-          'jsx-attributes': {
-            include: ['.*[lL]abel', '.*[tT]itle', '.*[hH]int', 'placeholder', 'message', 'detail', 'text'],
-          },
-          words: { exclude: [/^\P{L}*$/u] },
-        },
-      ],
       'no-restricted-syntax': [
         'error',
+        ...literalLabels.map((selector) => ({ selector, message: 'Labels come from locales/.' })),
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Colours come from constants/.',

@@ -47,8 +47,12 @@ export function createClient({ server, token, onSignedOut, ...options }) {
     ...options,
   });
   client.interceptors.response.use(
-    ({ status, headers, data }) => {
-      const failure = failureOf({ status, contentType: headers['content-type'], body: data });
+    async ({ status, headers, data }) => {
+      const contentType = headers['content-type'];
+      // A refused download arrives as a blob too.
+      const body =
+        contentType?.includes('json') && data instanceof Blob ? JSON.parse(await data.text()) : data;
+      const failure = failureOf({ status, contentType, body });
       if (!failure) return data;
       if (failure.kind === 'signedOut') onSignedOut?.();
       throw failure;

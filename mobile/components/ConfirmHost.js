@@ -1,0 +1,2 @@
+/** On a phone the system draws confirmations. */
+export const ConfirmHost = () => null;

@@ -1,0 +1,46 @@
+/** Rows, stacks and columns, spaced on the app's scale. */
+import { Children } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { space, width } from '@/constants/sizes';
+
+export const useIsWide = () => useWindowDimensions().width >= width.tablet;
+
+export const Stack = ({ gap = 'md', grow, style, ...props }) => (
+  <View style={[{ gap: space[gap] }, grow && styles.grow, style]} {...props} />
+);
+
+/** `spread` pushes the ends apart; `wrap` lets long words and large text fall to a new line. */
+export const Row = ({ gap = 'sm', spread, wrap, align = 'center', style, ...props }) => (
+  <View
+    style={[
+      styles.row,
+      { gap: space[gap], alignItems: align },
+      spread && styles.spread,
+      wrap && styles.wrap,
+      style,
+    ]}
+    {...props}
+  />
+);
+
+/** Equal columns on a tablet, one stack on a phone. `always` keeps short fields side by side on a phone too. */
+export function Columns({ gap = 'lg', always, children }) {
+  const isWide = useIsWide();
+  const isRow = always || isWide;
+  return (
+    <View style={[{ gap: space[gap] }, isRow && styles.row]}>
+      {Children.toArray(children).map((child) => (
+        <View key={child.key} style={isRow && styles.grow}>
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  spread: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,25 @@
+/** A line that the user should not miss, with room for a button below it. */
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+const KINDS = {
+  info: { fill: 'blue', tone: 'link', icon: 'information-circle' },
+  success: { fill: 'green', tone: 'green', icon: 'checkmark-circle' },
+  warning: { fill: 'orange', tone: 'amber', icon: 'warning' },
+  error: { fill: 'red', tone: 'red', icon: 'alert-circle' },
+};
+
+export function Notice({ text, kind = 'info', icon, children }) {
+  const look = KINDS[kind];
+  return (
+    <Card fill={look.fill} role={kind === 'error' ? 'alert' : 'status'}>
+      <Row align="flex-start">
+        <Icon name={icon ?? look.icon} tone={look.tone} />
+        <Text variant="small">{text}</Text>
+      </Row>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+/** A page's frame: clear of the system bars and the keyboard, with its title and its back button. */
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { palette } from '@/constants/palette';
+import { space, target, width } from '@/constants/sizes';
+import { IconButton } from './Button';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+/** `narrow` centres a form's header over a narrow Page. Without a `title` or `onBack` there is no header. */
+export function Screen({ title, subtitle, onBack, actions, fill = 'page', narrow, children }) {
+  const { t } = useTranslation();
+  const { top, left, right } = useSafeAreaInsets();
+  const frame = { backgroundColor: palette[fill], paddingTop: top, paddingLeft: left, paddingRight: right };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, frame]}>
+      {Boolean(title || onBack) && (
+        <Row gap="xs" style={[styles.header, { maxWidth: narrow ? width.form : width.page }]}>
+          {onBack && (
+            <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} style={styles.back} />
+          )}
+          <Stack gap="none" grow>
+            {Boolean(title) && (
+              <Text variant={onBack ? 'heading' : 'title'} aria-level={1} numberOfLines={2}>
+                {title}
+              </Text>
+            )}
+            {Boolean(subtitle) && (
+              <Text variant="small" tone="secondary" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            )}
+          </Stack>
+          {actions}
+        </Row>
+      )}
+      <View style={styles.fill}>{children}</View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    width: '100%',
+    alignSelf: 'center',
+    minHeight: target.normal + space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  back: { marginLeft: -space.md },
+});

@@ -1,0 +1,89 @@
+/** Shows the latest toast. The page and each sheet mount one, and only the topmost draws. */
+import { useEffect, useId, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { palette } from '@/constants/palette';
+import { lifted, radius, space, target, width } from '@/constants/sizes';
+import { createStore } from '@/services/store';
+import { toastStore } from '@/services/toast';
+import { IconButton } from './Button';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const SHOWN_MS = 6000;
+const hosts = createStore([]);
+const dismiss = () => toastStore.set(null);
+
+export function ToastHost() {
+  const id = useId();
+  const topmost = useSyncExternalStore(hosts.subscribe, hosts.get).at(-1);
+  const toast = useSyncExternalStore(toastStore.subscribe, toastStore.get);
+
+  useEffect(() => {
+    hosts.set([...hosts.get(), id]);
+    return () => hosts.set(hosts.get().filter((host) => host !== id));
+  }, [id]);
+
+  return toast && topmost === id ? <Toast toast={toast} /> : null;
+}
+
+function Toast({ toast }) {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const timer = setTimeout(dismiss, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function open() {
+    dismiss();
+    toast.onPress?.();
+  }
+
+  return (
+    <View style={[styles.room, { top: top + space.sm }]}>
+      <Row role="alert" style={[styles.toast, toast.tone === 'error' && styles.error]}>
+        <Touchable style={styles.words} onPress={open}>
+          {Boolean(toast.title) && (
+            <Text variant="label" tone="onDark">
+              {toast.title}
+            </Text>
+          )}
+          <Text variant="small" tone="onDark">
+            {toast.text}
+          </Text>
+        </Touchable>
+        <IconButton icon="close" tone="onDark" label={t('common.dismiss')} onPress={dismiss} />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: width.form,
+    borderRadius: radius.card,
+    backgroundColor: palette.ink,
+    ...lifted,
+  },
+  error: { backgroundColor: palette.red },
+  words: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: target.normal,
+    padding: space.md,
+    paddingLeft: space.lg,
+  },
+});

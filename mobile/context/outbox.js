@@ -1,0 +1,2 @@
+export const OutboxProvider = ({ children }) => children;
+export const useUnsentCount = () => 0;

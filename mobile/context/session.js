@@ -1,0 +1,87 @@
+/** The signed-in user: their connection to the server, their cache, and their company and role. */
+import { QueryClientProvider, useQuery, useQueryClient } from '@tanstack/react-query';
+import { createContext, use, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { can } from '#rules';
+import { openCache, wipeStoredCache } from '@/services/cache';
+import { oneQuery } from '@/services/cache/queries';
+import { setCrashUser } from '@/services/crashLog';
+import { followChanges } from '@/services/live';
+import { clientFor, sessionStore } from '@/services/session';
+import { FormatProvider } from './format';
+
+const SessionContext = createContext(null);
+
+/**
+ * Always `{ server, api }`. With a sign-in also `token`, `userId` and `meRead` (the query behind the rest),
+ * and once that has answered `user`, `company`, `role` and `can(verb)`.
+ */
+export const useSession = () => use(SessionContext);
+
+export function SessionProvider({ children }) {
+  const stored = useSyncExternalStore(sessionStore.subscribe, sessionStore.get);
+  const connection = useMemo(() => ({ ...stored, api: clientFor(stored) }), [stored]);
+  const Provider = stored.token ? WithCache : SignedOut;
+
+  useEffect(() => {
+    setCrashUser(stored.userId);
+  }, [stored.userId]);
+
+  return (
+    <Provider key={stored.token} connection={connection}>
+      {children}
+    </Provider>
+  );
+}
+
+function SignedOut({ connection, children }) {
+  useEffect(() => {
+    wipeStoredCache();
+  }, []);
+
+  return (
+    <SessionContext value={connection}>
+      <FormatProvider>{children}</FormatProvider>
+    </SessionContext>
+  );
+}
+
+function WithCache({ connection, children }) {
+  const [cache, setCache] = useState(null);
+
+  useEffect(() => {
+    const opening = openCache(connection);
+    opening.then(setCache);
+    return () => void opening.then(({ close }) => close());
+  }, [connection]);
+
+  return (
+    cache && (
+      <QueryClientProvider client={cache.queryClient}>
+        <SignedIn connection={connection}>{children}</SignedIn>
+      </QueryClientProvider>
+    )
+  );
+}
+
+function SignedIn({ connection, children }) {
+  const queryClient = useQueryClient();
+  const { data: me, error, refetch } = useQuery(oneQuery(connection.api, '/me'));
+  const companyId = me?.company?.id;
+
+  useEffect(() => companyId && followChanges(connection, queryClient), [connection, queryClient, companyId]);
+
+  const session = useMemo(
+    () => ({
+      ...connection,
+      ...me,
+      meRead: { data: me, error, refetch },
+      can: (verb) => can(me?.role, verb),
+    }),
+    [connection, me, error, refetch],
+  );
+  return (
+    <SessionContext value={session}>
+      <FormatProvider currency={me?.company?.currency}>{children}</FormatProvider>
+    </SessionContext>
+  );
+}

@@ -1,0 +1,43 @@
+/** How reads are keyed and fetched. A key is `[path, params, shape]`, so any layer can tell what it holds. */
+import { LIMITS } from '#rules';
+
+const TRANSIENT_MS = 60_000;
+
+/** `transient` keeps a read (a search, a drill-down) out of the offline copy. */
+const lifetime = (transient) => (transient ? { gcTime: TRANSIENT_MS, meta: { transient } } : {});
+
+export const oneQuery = (api, path, params = {}, { transient, ...options } = {}) => ({
+  queryKey: [path, params, 'one'],
+  queryFn: () => api.get(path, { params }),
+  ...lifetime(transient),
+  ...options,
+});
+
+/** A whole list as one array, for lists that a screen needs complete. */
+export const allQuery = (api, path, params = {}, options = {}) => ({
+  ...oneQuery(api, path, params, options),
+  queryKey: [path, params, 'all'],
+  async queryFn() {
+    const items = [];
+    let cursor;
+    do {
+      const page = await api.get(path, { params: { ...params, limit: LIMITS.maxPageSize, cursor } });
+      items.push(...page.items);
+      cursor = page.next;
+    } while (cursor);
+    return items;
+  },
+});
+
+export const pagesQuery = (api, path, params = {}, options = {}) => ({
+  ...oneQuery(api, path, params, options),
+  queryKey: [path, params, 'pages'],
+  queryFn: ({ pageParam }) => api.get(path, { params: { ...params, cursor: pageParam } }),
+  initialPageParam: null,
+  getNextPageParam: (page) => page.next,
+});
+
+/** The project that a cached read belongs to, if it belongs to one. */
+export function projectOfQuery({ queryKey: [path, params], state }) {
+  return params?.projectId ?? path.match(/^\/projects\/([^/]+)/)?.[1] ?? state.data?.projectId;
+}

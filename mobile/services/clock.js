@@ -1,0 +1,4 @@
+/** The device's own calendar decides what "today" is. */
+import { localDay } from '#rules';
+
+export const today = () => localDay(new Date());

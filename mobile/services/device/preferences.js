@@ -1,0 +1,13 @@
+/** Small values that outlive a restart, in the system's keychain. */
+import * as SecureStore from 'expo-secure-store';
+
+// The background task sends reports while the phone is locked.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const preferences = {
+  read: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  write: (key, text) => SecureStore.setItemAsync(key, text, OPTIONS),
+  remove: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+  /** Only a browser has other tabs that could change them. */
+  onOutsideChange() {},
+};

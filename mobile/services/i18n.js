@@ -1,0 +1,31 @@
+/** The app's language: the user's choice on this device, or else the device's own. */
+import 'intl-pluralrules';
+import { getLocales } from 'expo-localization';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { LANGUAGES } from '#rules';
+import { labels } from '@/locales';
+import { preferences } from './device/preferences';
+
+const deviceLanguage = () =>
+  getLocales().find(({ languageCode }) => LANGUAGES.includes(languageCode))?.languageCode ?? 'en';
+
+i18next.use(initReactI18next).init({
+  resources: Object.fromEntries(LANGUAGES.map((language) => [language, { translation: labels[language] }])),
+  lng: deviceLanguage(),
+  fallbackLng: 'en',
+  initAsync: false,
+  // React Native draws strings as text, so escaping would only show as "&amp;".
+  interpolation: { escapeValue: false },
+});
+
+export async function loadLanguage() {
+  await i18next.changeLanguage((await preferences.read('language')) ?? deviceLanguage());
+}
+
+export async function chooseLanguage(language) {
+  await i18next.changeLanguage(language);
+  await preferences.write('language', language);
+}
+
+export { i18next };
