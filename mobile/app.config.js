@@ -1,0 +1,59 @@
+/** The phone app's native settings. Crash reports and Android's map are switched on by their keys being there. */
+import { existsSync } from 'node:fs';
+
+const FIREBASE_ANDROID = './google-services.json';
+const FIREBASE_IOS = './GoogleService-Info.plist';
+const BRAND_YELLOW = '#FFDE1A';
+
+export default ({ projectRoot }) => {
+  const hasFirebase = [FIREBASE_ANDROID, FIREBASE_IOS].every((file) => existsSync(`${projectRoot}/${file}`));
+  const androidMapKey = process.env.ANDROID_MAPS_KEY;
+  const appId = process.env.APP_ID ?? 'app.sitetracking';
+
+  return {
+    name: 'Site Tracking',
+    slug: 'construction-site-tracking',
+    version: '1.0.0',
+    scheme: 'sitetracking',
+    icon: './assets/icon.png',
+    userInterfaceStyle: 'light',
+    ios: {
+      bundleIdentifier: appId,
+      supportsTablet: true,
+      ...(hasFirebase && { googleServicesFile: FIREBASE_IOS }),
+    },
+    android: {
+      package: appId,
+      adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_YELLOW },
+      // A restored outbox would have no keychain to go with it, and the cache holds a firm's figures.
+      allowBackup: false,
+      blockedPermissions: ['android.permission.RECORD_AUDIO'],
+      ...(hasFirebase && { googleServicesFile: FIREBASE_ANDROID }),
+    },
+    web: { output: 'single', favicon: './assets/favicon.png', themeColor: BRAND_YELLOW },
+    experiments: { baseUrl: '/app' },
+    extra: { hasFirebase, hasAndroidMapKey: Boolean(androidMapKey) },
+    plugins: [
+      [
+        'expo-splash-screen',
+        { image: './assets/splash.png', imageWidth: 200, backgroundColor: BRAND_YELLOW },
+      ],
+      ['expo-build-properties', { ios: { useFrameworks: 'static', enableSceneSupport: true } }],
+      ['expo-localization', { supportedLocales: ['en', 'ro', 'es', 'fr', 'de'] }],
+      ['expo-image-picker', { microphonePermission: false }],
+      ['expo-location', { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false }],
+      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+      ['react-native-maps', { androidGoogleMapsApiKey: androidMapKey }],
+      '@react-native-community/datetimepicker',
+      'expo-background-task',
+      'expo-font',
+      'expo-notifications',
+      ...(hasFirebase
+        ? [
+            ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+            '@react-native-firebase/crashlytics',
+          ]
+        : []),
+    ],
+  };
+};

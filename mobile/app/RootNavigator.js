@@ -1,0 +1,71 @@
+/** Chooses what the user sees: signing in, finding a company, or the company's app for their role. */
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Screen } from '@/components/Screen';
+import { ReadState } from '@/components/States';
+import { palette } from '@/constants/palette';
+import { OutboxProvider } from '@/context/outbox';
+import { useSession } from '@/context/session';
+import { authPages } from './auth/stack';
+import { linkingFor } from './linking';
+import { onboardingPages } from './onboarding/stack';
+import { features, MainTabs } from './tabs/MainTabs';
+
+const Stack = createNativeStackNavigator();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    background: palette.page,
+    primary: palette.active,
+    border: palette.hairline,
+  },
+};
+const KEEP_PAGE_TITLE = { enabled: false };
+
+function Pages({ pages, children }) {
+  return (
+    <NavigationContainer theme={THEME} linking={linkingFor(pages)} documentTitle={KEEP_PAGE_TITLE}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {pages.map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+      {children}
+    </NavigationContainer>
+  );
+}
+
+function CompanyApp() {
+  const { can } = useSession();
+  const isAllowed = ({ permission }) => !permission || can(permission);
+  const tabs = features.filter(isAllowed);
+  const pages = [
+    { name: 'Tabs', component: MainTabs, path: '', tabs },
+    ...tabs.flatMap((tab) => tab.pages ?? []),
+  ];
+  return (
+    <Pages pages={pages.filter(isAllowed)}>
+      {tabs.map(({ name, Companion }) => Companion && <Companion key={name} />)}
+    </Pages>
+  );
+}
+
+export function RootNavigator() {
+  const { token, meRead, user, company, role } = useSession();
+  if (!token) return <Pages pages={authPages} />;
+  if (!user) {
+    return (
+      <Screen>
+        <ReadState read={meRead} />
+      </Screen>
+    );
+  }
+  // The outbox stands outside the company: a removed member still has their unsent work.
+  return (
+    <OutboxProvider>
+      {company ? <CompanyApp key={`${company.id} ${role}`} /> : <Pages pages={onboardingPages} />}
+    </OutboxProvider>
+  );
+}

@@ -1,0 +1,1 @@
+export const authPages = [{ name: 'Welcome', path: '', component: () => null }];

@@ -1,0 +1,1 @@
+export const onboardingPages = [{ name: 'Start', path: 'start', component: () => null }];
