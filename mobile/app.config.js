@@ -1,12 +1,10 @@
 /** The phone app's native settings. Crash reports and Android's map are switched on by their keys being there. */
-import { existsSync } from 'node:fs';
+import firebase from './firebaseFiles.cjs';
 
-const FIREBASE_ANDROID = './google-services.json';
-const FIREBASE_IOS = './GoogleService-Info.plist';
 const BRAND_YELLOW = '#FFDE1A';
 
-export default ({ projectRoot }) => {
-  const hasFirebase = [FIREBASE_ANDROID, FIREBASE_IOS].every((file) => existsSync(`${projectRoot}/${file}`));
+export default () => {
+  const hasFirebase = firebase.arePresent;
   const androidMapKey = process.env.ANDROID_MAPS_KEY;
   const appId = process.env.APP_ID ?? 'app.sitetracking';
 
@@ -20,7 +18,7 @@ export default ({ projectRoot }) => {
     ios: {
       bundleIdentifier: appId,
       supportsTablet: true,
-      ...(hasFirebase && { googleServicesFile: FIREBASE_IOS }),
+      ...(hasFirebase && { googleServicesFile: firebase.ios }),
     },
     android: {
       package: appId,
@@ -28,17 +26,23 @@ export default ({ projectRoot }) => {
       // A restored outbox would have no keychain to go with it, and the cache holds a firm's figures.
       allowBackup: false,
       blockedPermissions: ['android.permission.RECORD_AUDIO'],
-      ...(hasFirebase && { googleServicesFile: FIREBASE_ANDROID }),
+      ...(hasFirebase && { googleServicesFile: firebase.android }),
     },
     web: { output: 'single', favicon: './assets/favicon.png', themeColor: BRAND_YELLOW },
-    experiments: { baseUrl: '/app' },
+    experiments: { baseUrl: process.env.WEB_BASE_PATH },
     extra: { hasFirebase, hasAndroidMapKey: Boolean(androidMapKey) },
     plugins: [
       [
         'expo-splash-screen',
         { image: './assets/splash.png', imageWidth: 200, backgroundColor: BRAND_YELLOW },
       ],
-      ['expo-build-properties', { ios: { useFrameworks: 'static', enableSceneSupport: true } }],
+      [
+        'expo-build-properties',
+        {
+          android: { usesCleartextTraffic: false },
+          ios: { useFrameworks: 'static', enableSceneSupport: true },
+        },
+      ],
       ['expo-localization', { supportedLocales: ['en', 'ro', 'es', 'fr', 'de'] }],
       ['expo-image-picker', { microphonePermission: false }],
       ['expo-location', { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false }],

@@ -49,7 +49,10 @@ const sources = hashSources();
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
   // Standard output is left alone: `npm pack` answers on it.
   console.error('Building the web app…');
-  runExpo(['export', '--platform', 'web', '--output-dir', DIST], { stdio: ['ignore', 'ignore', 'inherit'] });
+  runExpo(['export', '--platform', 'web', '--output-dir', DIST], {
+    env: { WEB_BASE_PATH: '/app' },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
   listFilesForOffline(sources);
   await Promise.all(
     filesIn(DIST)

@@ -1,0 +1,59 @@
+/**
+ * What can be checked of the phone app without a phone: both bundles export, and the native projects generate,
+ * with and without Firebase's files. Everything is written to a temporary folder.
+ */
+import assert from 'node:assert/strict';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { APP_FOLDER, ROOT, runExpo } from './expo.js';
+
+const SETTINGS = ['app.config.js', 'firebaseFiles.cjs', 'package.json', 'assets', 'locales'];
+const scratch = mkdtempSync(join(tmpdir(), 'site-tracking-native-'));
+
+function exportBundles() {
+  const output = join(scratch, 'bundles');
+  // Hermes's compiler ships for x86 only.
+  const bytecode = process.arch === 'x64' ? [] : ['--no-bytecode'];
+  runExpo(['export', '--platform', 'ios', '--platform', 'android', '--output-dir', output, ...bytecode]);
+  assert.deepEqual(readdirSync(join(output, '_expo/static/js')).sort(), ['android', 'ios']);
+}
+
+/** Generates the native projects from a copy of the app's settings, and returns a reader of their files. */
+function prebuild(name, extraFiles) {
+  const folder = join(scratch, name);
+  for (const entry of SETTINGS) {
+    cpSync(join(APP_FOLDER, entry), join(folder, entry), { recursive: true });
+  }
+  symlinkSync(join(ROOT, 'node_modules'), join(folder, 'node_modules'), 'junction');
+  for (const [file, text] of Object.entries(extraFiles)) writeFileSync(join(folder, file), text);
+  runExpo(['prebuild', '--no-install'], { cwd: folder, env: { CI: '1' } });
+  return (file) => readFileSync(join(folder, file), 'utf8');
+}
+
+function checkPlainProjects() {
+  const read = prebuild('plain', {});
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  assert.match(manifest, /RECORD_AUDIO" tools:node="remove"/);
+  assert.match(manifest, /usesCleartextTraffic="false"/);
+  assert.match(read('ios/SiteTracking/Info.plist'), /NSAllowsArbitraryLoads<\/key>\s*<false/);
+  assert.doesNotMatch(read('android/app/build.gradle'), /google-services/);
+}
+
+function checkFirebaseProjects() {
+  const read = prebuild('firebase', {
+    'google-services.json': '{}',
+    'GoogleService-Info.plist': '<?xml version="1.0"?><plist version="1.0"><dict/></plist>',
+  });
+  assert.match(read('android/app/build.gradle'), /com\.google\.firebase\.crashlytics/);
+  assert.match(read('ios/SiteTracking/AppDelegate.swift'), /FirebaseApp\.configure/);
+}
+
+try {
+  exportBundles();
+  checkPlainProjects();
+  checkFirebaseProjects();
+  console.log('Both bundles export, and the native projects generate with and without Firebase.');
+} finally {
+  rmSync(scratch, { recursive: true, force: true });
+}
