@@ -1,2 +1,68 @@
-export const OutboxProvider = ({ children }) => children;
-export const useUnsentCount = () => 0;
+/** The signed-in user's outbox, for the screens. */
+import { useQueryClient } from '@tanstack/react-query';
+import { useSelector } from '@xstate/react';
+import { createContext, use, useEffect, useMemo } from 'react';
+import { AppState } from 'react-native';
+import { scheduleBackgroundSync } from '@/services/device/backgroundSync';
+import { outboxOf } from '@/services/outbox/device';
+import { isUnsent, needsAuthor } from '@/services/outbox/items';
+import { syncingIdOf } from '@/services/outbox/machine';
+import { useSession } from './session';
+
+const REFRESH_PAUSE_MS = 300;
+
+const OutboxContext = createContext(null);
+
+/** Reads everything again once the server has answered, also where no socket gets through to say so. */
+function refreshAfterSending(outbox, queryClient) {
+  let timer;
+  const subscription = outbox.actor.on('answered', () => {
+    clearTimeout(timer);
+    timer = setTimeout(() => queryClient.invalidateQueries(), REFRESH_PAUSE_MS);
+  });
+  return () => {
+    clearTimeout(timer);
+    subscription.unsubscribe();
+  };
+}
+
+/** Goes inside SessionProvider, once there is a sign-in. A user who has lost their company keeps their outbox. */
+export function OutboxProvider({ children }) {
+  const { server, token, userId } = useSession();
+  const queryClient = useQueryClient();
+  const outbox = useMemo(() => outboxOf({ server, token, userId }), [server, token, userId]);
+
+  useEffect(() => refreshAfterSending(outbox, queryClient), [outbox, queryClient]);
+  useEffect(() => {
+    scheduleBackgroundSync();
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && outbox.retry());
+    return () => subscription.remove();
+  }, [outbox]);
+
+  return <OutboxContext value={outbox}>{children}</OutboxContext>;
+}
+
+export const useOutbox = () => use(OutboxContext);
+
+const useOutboxValue = (select) => useSelector(useOutbox().actor, select);
+
+export const useOutboxItems = () => useOutboxValue(({ context }) => context.items);
+
+/** The item that holds a report's unsent or lately synced work. A report that was started over has two ids. */
+export const useOutboxItem = (reportId) =>
+  useOutboxValue(({ context }) => context.items.find(({ id, report }) => [id, report.id].includes(reportId)));
+
+/** Whether the stored items have been read yet. */
+export const useOutboxIsOpen = () => useOutboxValue((snapshot) => !snapshot.matches('opening'));
+
+export const useUnsentCount = () => useOutboxValue(({ context }) => context.items.filter(isUnsent).length);
+
+/** How many items wait for their author: the failed, the refused, and those that synced with something left out. */
+export const useTroubleCount = () =>
+  useOutboxValue(({ context }) => context.items.filter(needsAuthor).length);
+
+/** An item's state as its author sees it: `queued`, `syncing`, `synced`, `failed` or `refused`. */
+export const useSyncState = (item) =>
+  useOutboxValue((snapshot) =>
+    item?.state === 'queued' && syncingIdOf(snapshot) === item.id ? 'syncing' : item?.state,
+  );

@@ -1,7 +1,30 @@
+/** The Report tab, and the pages of a report. */
+import { useUnsentCount } from '@/context/outbox';
+import { useFetchAhead } from '@/hooks/reports/useFetchAhead';
+import { OutboxScreen } from './OutboxScreen';
+import { ReportDetailScreen } from './ReportDetailScreen';
+import { ReportEditScreen } from './ReportEditScreen';
+import { ReportScreen } from './ReportScreen';
+
+/** Also open to a user who has lost their company, whose refused reports are still theirs. */
+export const outboxPage = { name: 'Outbox', path: 'outbox', component: OutboxScreen };
+
+function FetchAhead() {
+  useFetchAhead();
+  return null;
+}
+
 export const reportTab = {
   name: 'Report',
   path: 'report',
   labelKey: 'tabs.report',
   icon: 'pencil-square-o',
-  Home: () => null,
+  Home: ReportScreen,
+  useBadge: useUnsentCount,
+  Companion: FetchAhead,
+  pages: [
+    outboxPage,
+    { name: 'ReportDetail', path: 'reports/:reportId', component: ReportDetailScreen },
+    { name: 'ReportEdit', path: 'reports/:reportId/edit', component: ReportEditScreen },
+  ],
 };

@@ -1,1 +1,42 @@
-export const ReportsTab = () => null;
+/** A project's daily reports, newest first, with the user's own unsent ones among them. */
+import { useTranslation } from 'react-i18next';
+import { AddButton } from '@/components/Button';
+import { List } from '@/components/List';
+import { ReportCard } from '@/components/reports/ReportCard';
+import { pastelAt } from '@/constants/palette';
+import { useOutboxItem, useSyncState } from '@/context/outbox';
+import { usePhotoFiles, useProjectReports } from '@/hooks/reports/reads';
+
+function ListedReport({ report, ...props }) {
+  const syncState = useSyncState(useOutboxItem(report.id));
+  const [first] = usePhotoFiles(report.photos.slice(0, 1));
+  return <ReportCard report={report} thumb={first?.thumb} syncState={syncState} {...props} />;
+}
+
+export function ReportsTab({ project, navigation }) {
+  const { t } = useTranslation();
+  const read = useProjectReports(project.id);
+  const isActive = project.status === 'active';
+  const write = () => navigation.popTo('Tabs', { screen: 'Report', params: { projectId: project.id } });
+  return (
+    <>
+      <List
+        read={read}
+        empty={{
+          icon: 'clipboard-outline',
+          text: t('report.none'),
+          actionLabel: isActive && t('report.write'),
+          onAction: write,
+        }}
+        renderCard={(report, index) => (
+          <ListedReport
+            report={report}
+            fill={pastelAt(index)}
+            onPress={() => navigation.navigate('ReportDetail', { reportId: report.id })}
+          />
+        )}
+      />
+      {isActive && read.items.length > 0 && <AddButton label={t('report.write')} onPress={write} />}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+/** The report form on a report that exists. Leaving keeps the changes as a draft, for the next visit. */
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Notice } from '@/components/Notice';
+import { ReportForm } from '@/components/reports/ReportForm';
+import { Screen } from '@/components/Screen';
+import { Loading, ReadState } from '@/components/States';
+import { useReportWords } from '@/context/reportWords';
+import { useReport } from '@/hooks/reports/reads';
+import { useEditDraft, useReportEdit } from '@/hooks/reports/useReportEdit';
+
+function EditForm(props) {
+  const { t } = useTranslation();
+  const words = useReportWords();
+  const form = useReportEdit(props);
+  const { item } = props;
+  const refusal = item?.state === 'refused' && (
+    <Notice kind="error" text={words.news({ item, notices: [] })[0]} />
+  );
+  return (
+    <ReportForm
+      form={form}
+      header={refusal}
+      submitLabel={t('common.save')}
+      inset={useSafeAreaInsets().bottom}
+    />
+  );
+}
+
+function WithDraft({ siteName, ...props }) {
+  const stored = useEditDraft(props.report, siteName);
+  return stored.draft ? <EditForm stored={stored} {...props} /> : <Loading />;
+}
+
+export function ReportEditScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const read = useReport(route.params.reportId);
+  return (
+    <Screen title={t('report.edit')} onBack={navigation.goBack}>
+      <ReadState read={read}>
+        {(report) => (
+          <WithDraft report={report} item={read.item} siteName={read.siteName} onDone={navigation.goBack} />
+        )}
+      </ReadState>
+    </Screen>
+  );
+}

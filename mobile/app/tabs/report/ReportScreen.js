@@ -1,0 +1,126 @@
+/** The Report tab: today's report, ready to fill in with or without a signal. */
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton } from '@/components/Button';
+import { RecordCard } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { Notice } from '@/components/Notice';
+import { ReportForm } from '@/components/reports/ReportForm';
+import { SYNC_LOOKS, SyncTag } from '@/components/reports/SyncTag';
+import { Screen } from '@/components/Screen';
+import { EmptyState, Loading, ReadState } from '@/components/States';
+import { useFormat } from '@/context/format';
+import { useSyncState, useTroubleCount, useUnsentCount } from '@/context/outbox';
+import { useSession } from '@/context/session';
+import { useProjects } from '@/hooks/reads';
+import { useNewDraft, useNewReport } from '@/hooks/reports/useNewReport';
+import { today } from '@/services/clock';
+import { hasContent } from '@/services/outbox/draft';
+
+const STATUS_KEYS = { queued: 'report.savedHere', syncing: 'report.savedHere', synced: 'report.arrived' };
+
+function JustSubmitted({ item, onPress }) {
+  const { t } = useTranslation();
+  const state = useSyncState(item);
+  return (
+    <RecordCard
+      aria-live="polite"
+      fill={SYNC_LOOKS[state].fill}
+      title={t(STATUS_KEYS[state] ?? 'report.heldUp')}
+      detail={item.report.lat === null && t('location.none')}
+      figure={<SyncTag state={state} />}
+      onPress={onPress}
+    />
+  );
+}
+
+function Trouble({ onPress }) {
+  const { t } = useTranslation();
+  const count = useTroubleCount();
+  if (count === 0) return null;
+  return (
+    <Notice kind="warning" text={t('outbox.needAttention', { count })}>
+      <Button kind="outline" size="glove" label={t('outbox.open')} onPress={onPress} />
+    </Notice>
+  );
+}
+
+function OutboxButton({ onPress }) {
+  const { t } = useTranslation();
+  const count = useUnsentCount();
+  if (count === 0)
+    return <IconButton size="glove" icon="cloud-done-outline" label={t('outbox.open')} onPress={onPress} />;
+  return (
+    <Chip
+      role="button"
+      size="glove"
+      icon="cloud-upload-outline"
+      label={t('outbox.waiting', { number: count })}
+      onPress={onPress}
+    />
+  );
+}
+
+function TodaysReport({ stored, projects, navigation, requestedSiteId }) {
+  const { t } = useTranslation();
+  const { can } = useSession();
+  const form = useNewReport(stored, projects);
+  const openOutbox = () => navigation.navigate('Outbox');
+
+  const goToSite = useEffectEvent(async (projectId) => {
+    navigation.setParams({ projectId: undefined });
+    await form.startOn(projectId);
+  });
+  useEffect(() => {
+    if (requestedSiteId) goToSite(requestedSiteId);
+  }, [requestedSiteId]);
+
+  if (form.sites.length === 0 && !hasContent(form.draft)) {
+    const isManager = can('editProjects');
+    return (
+      <EmptyState
+        icon="construct-outline"
+        text={isManager ? t('report.noSitesManager') : t('report.noSitesWorker')}
+        actionLabel={isManager && t('tabs.projects')}
+        onAction={() => navigation.navigate('Projects')}
+      />
+    );
+  }
+  return (
+    <ReportForm
+      form={form}
+      submitLabel={t('report.submit')}
+      header={<Trouble onPress={openOutbox} />}
+      status={form.lastItem && <JustSubmitted item={form.lastItem} onPress={openOutbox} />}
+    />
+  );
+}
+
+export function ReportScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const projects = useProjects();
+  const stored = useNewDraft();
+  return (
+    <Screen
+      title={t('report.title')}
+      subtitle={format.day(stored.draft?.date ?? today(), { style: 'long' })}
+      actions={<OutboxButton onPress={() => navigation.navigate('Outbox')} />}
+    >
+      <ReadState read={projects}>
+        {(items) =>
+          stored.draft ? (
+            <TodaysReport
+              stored={stored}
+              projects={items}
+              navigation={navigation}
+              requestedSiteId={route.params?.projectId}
+            />
+          ) : (
+            <Loading />
+          )
+        }
+      </ReadState>
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+/** Photos at full size on a dark page, turned with a swipe or the arrows. Mount it to open it. */
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { palette } from '@/constants/palette';
+import { radius, space, target } from '@/constants/sizes';
+import { IconButton } from '../Button';
+import { Row } from '../Layout';
+import { Text } from '../Text';
+import { ToastHost } from '../ToastHost';
+import { MediaImage } from './MediaImage';
+
+const BUTTON = { size: 'glove', tone: 'onDark' };
+
+/** `renderActions(photo)` adds buttons beside the one that closes. */
+export function PhotoViewer({ photos, startAt = 0, onClose, renderActions }) {
+  const { t } = useTranslation();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const [chosen, setChosen] = useState(startAt);
+  const swipeStart = useRef(0);
+  const index = Math.min(chosen, photos.length - 1);
+  const photo = photos[index];
+  const position = t('photos.position', { number: index + 1, total: photos.length });
+  const turn = (by) => setChosen((index + by + photos.length) % photos.length);
+
+  function endSwipe({ nativeEvent }) {
+    const distance = swipeStart.current - nativeEvent.pageX;
+    if (Math.abs(distance) > target.glove) turn(Math.sign(distance));
+  }
+
+  const unavailable = (
+    <Text tone="onDark" align="center" style={styles.note}>
+      {t('photos.unavailable')}
+    </Text>
+  );
+  const insets = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent aria-label={position} onRequestClose={onClose}>
+      <View style={[styles.page, insets]}>
+        <Row spread style={styles.bar}>
+          <IconButton {...BUTTON} icon="close" label={t('common.close')} onPress={onClose} />
+          {renderActions?.(photo)}
+        </Row>
+        <View
+          key={photo.id}
+          style={styles.stage}
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={({ nativeEvent }) => void (swipeStart.current = nativeEvent.pageX)}
+          onResponderRelease={endSwipe}
+        >
+          {/* The thumbnail shows until the photo has loaded, and is all there may be with no signal. */}
+          <MediaImage file={photo.thumb} fit="contain" style={styles.layer} fallback={null} />
+          <MediaImage
+            file={photo.file}
+            fit="contain"
+            style={styles.layer}
+            fallback={unavailable}
+            label={position}
+          />
+        </View>
+        {photos.length > 1 && (
+          <Row spread style={styles.bar}>
+            <IconButton
+              {...BUTTON}
+              icon="chevron-back"
+              label={t('photos.previous')}
+              onPress={() => turn(-1)}
+            />
+            <Text variant="strong" tone="onDark">
+              {position}
+            </Text>
+            <IconButton {...BUTTON} icon="chevron-forward" label={t('photos.next')} onPress={() => turn(1)} />
+          </Row>
+        )}
+      </View>
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: palette.ink },
+  bar: { padding: space.sm },
+  stage: { flex: 1 },
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  note: { margin: space.xl, padding: space.md, borderRadius: radius.card, backgroundColor: palette.ink },
+});

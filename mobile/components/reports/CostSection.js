@@ -1,0 +1,72 @@
+/** The form's cost lines: what was paid for on site that day. */
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '#rules';
+import { Amount } from '../Amount';
+import { Button, IconButton } from '../Button';
+import { Card, RecordCard, Section } from '../Card';
+import { AmountField } from '../fields/AmountField';
+import { StageField } from '../fields/StageField';
+import { TextField } from '../fields/TextField';
+import { Row, Stack } from '../Layout';
+
+function CostLine({ form, line, number }) {
+  const { t } = useTranslation();
+  const field = (name) => ({ size: 'glove', ...form.costField(line, name) });
+  return (
+    <Card fill="white" role="group" aria-label={t('report.costLine', { number })}>
+      <TextField label={t('report.costDescription')} {...field('description')} />
+      <AmountField label={t('terms.amount')} hint={t('terms.withoutVat')} {...field('amount')} />
+      <Row align="flex-end">
+        <Stack grow>
+          <StageField stages={form.stages.items} noneLabel={t('terms.noStage')} {...field('stageId')} />
+        </Stack>
+        <IconButton
+          icon="trash-outline"
+          tone="red"
+          size="glove"
+          label={t('report.removeCost', { number })}
+          onPress={() => form.removeCost(line.id)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+export function CostSection({ form }) {
+  const { t } = useTranslation();
+  const { costs, base } = form.draft;
+
+  function lockOf({ id }) {
+    if (form.convertedCostIds?.includes(id)) return t('report.costConverted');
+    const stageId = base?.revision && base.report.costs.find((line) => line.id === id)?.stageId;
+    return (
+      form.stages.items.find((stage) => stage.id === stageId)?.status === 'finalized' &&
+      t('report.costLocked')
+    );
+  }
+
+  return (
+    <Section title={t('report.costs')}>
+      {costs.map((line, index) =>
+        lockOf(line) ? (
+          <RecordCard
+            key={line.id}
+            title={line.description}
+            detail={lockOf(line)}
+            figure={<Amount value={line.amount} />}
+          />
+        ) : (
+          <CostLine key={line.id} form={form} line={line} number={index + 1} />
+        ),
+      )}
+      <Button
+        kind="outline"
+        size="glove"
+        icon="add"
+        label={t('report.addCost')}
+        disabled={costs.length >= LIMITS.costLinesPerReport}
+        onPress={form.addCost}
+      />
+    </Section>
+  );
+}

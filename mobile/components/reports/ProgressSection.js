@@ -1,0 +1,73 @@
+/** The form's stages: those under way first, a few at a time, with a search when there are more. */
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { pastelAt } from '@/constants/palette';
+import { searchIn } from '@/services/search';
+import { Button } from '../Button';
+import { Section } from '../Card';
+import { SearchField } from '../fields/SearchField';
+import { Notice } from '../Notice';
+import { ReadState } from '../States';
+import { Text } from '../Text';
+import { StageProgressCard } from './StageProgressCard';
+
+const FIRST_SHOWN = 6;
+const MORE_SHOWN = 20;
+
+/** By where the stage stood before this report, so that no card moves under the thumb. */
+function rankOf(stage, startPct) {
+  if (stage.status === 'finalized') return 3;
+  if (startPct === 100) return 2;
+  return startPct === 0 ? 1 : 0;
+}
+
+export function ProgressSection({ form }) {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const [room, setRoom] = useState(FIRST_SHOWN);
+  const { stages, draft, startPctOf } = form;
+
+  const rank = (stage) => rankOf(stage, startPctOf(stage.id));
+  const found = [...searchIn(stages.items, search, ({ name }) => name)].sort((a, b) => rank(a) - rank(b));
+  const shown = found.filter((stage, index) => index < room || draft.progress[stage.id]);
+  const hidden = found.length - shown.length;
+
+  function renderStages() {
+    if (shown.length === 0) {
+      return <Text tone="secondary">{search ? t('common.noMatches') : t('report.noStages')}</Text>;
+    }
+    return shown.map((stage, index) => (
+      <StageProgressCard
+        key={stage.id}
+        stage={stage}
+        fill={pastelAt(index)}
+        startPct={startPctOf(stage.id)}
+        line={draft.progress[stage.id]}
+        hasError={form.errorOf(`progress.${stage.id}.newPct`)}
+        onStep={(by) => form.stepProgress(stage.id, by)}
+        onSet={(pct) => form.setProgress(stage.id, pct)}
+      />
+    ));
+  }
+
+  return (
+    <Section title={t('terms.progress')}>
+      {stages.items.length > FIRST_SHOWN && (
+        <SearchField size="glove" label={t('report.findStage')} value={search} onChange={setSearch} />
+      )}
+      {!stages.data && stages.error?.kind === 'offline' ? (
+        <Notice kind="warning" icon="cloud-offline" text={t('report.stagesNotOnDevice')} />
+      ) : (
+        <ReadState read={stages}>{renderStages}</ReadState>
+      )}
+      {hidden > 0 && (
+        <Button
+          kind="outline"
+          size="glove"
+          label={t('report.moreStages', { number: hidden })}
+          onPress={() => setRoom(room + MORE_SHOWN)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,93 @@
+/** Everything that one report says. */
+import { useTranslation } from 'react-i18next';
+import { pastelAt } from '@/constants/palette';
+import { useFormat } from '@/context/format';
+import { useReportWords } from '@/context/reportWords';
+import { Amount } from '../Amount';
+import { Card, RecordCard, Section } from '../Card';
+import { Columns, Row, Stack } from '../Layout';
+import { PhotoStrip } from '../media/PhotoStrip';
+import { Notice } from '../Notice';
+import { ProgressBar } from '../ProgressBar';
+import { Text } from '../Text';
+import { LocationCard } from './LocationCard';
+import { SyncTag } from './SyncTag';
+
+function ProgressLines({ lines }) {
+  const words = useReportWords();
+  return lines.map((line, index) => (
+    <RecordCard
+      key={line.stageId}
+      fill={pastelAt(index)}
+      title={words.stage(line)}
+      figure={<Text variant="strong">{words.change(line)}</Text>}
+    >
+      <ProgressBar percent={line.newPct} label={words.stage(line)} />
+    </RecordCard>
+  ));
+}
+
+function CostLines({ lines }) {
+  const { t } = useTranslation();
+  return lines.map((line) => (
+    <RecordCard
+      key={line.id}
+      title={line.description}
+      detail={line.expenseId ? t('report.costConverted') : line.stageName}
+      figure={<Amount value={line.amount} />}
+    />
+  ));
+}
+
+export function ReportDetails({ report, item, syncState, photoFiles }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useReportWords();
+  const { date, authorName, weather, notes, progress, costs = [], photos, notices } = report;
+  const awaited = photos.filter(({ uploadState }) => uploadState === 'pending').length;
+  const isStuck = syncState === 'failed' || syncState === 'refused';
+  return (
+    <Columns gap="xl">
+      <Stack gap="lg">
+        <Card fill="aqua">
+          <Text variant="heading">{format.day(date, { style: 'long' })}</Text>
+          <Row spread wrap>
+            <Text>{[authorName, weather && words.weather(weather)].filter(Boolean).join(' · ')}</Text>
+            {syncState && <SyncTag state={syncState} />}
+          </Row>
+        </Card>
+        {words.news({ item, notices }).map((line) => (
+          <Notice key={line} kind={isStuck ? 'error' : 'warning'} text={line} />
+        ))}
+        {progress.length > 0 && (
+          <Section title={t('terms.progress')}>
+            <ProgressLines lines={progress} />
+          </Section>
+        )}
+        {Boolean(notes) && (
+          <Section title={t('report.notes')}>
+            <Text selectable>{notes}</Text>
+          </Section>
+        )}
+      </Stack>
+      <Stack gap="lg">
+        {photos.length > 0 && (
+          <Section title={t('report.photos')}>
+            <PhotoStrip photos={photoFiles} />
+            {awaited > 0 && (
+              <Notice icon="cloud-upload" text={t('report.photosAwaited', { count: awaited })} />
+            )}
+          </Section>
+        )}
+        {costs.length > 0 && (
+          <Section title={t('report.costs')}>
+            <CostLines lines={costs} />
+          </Section>
+        )}
+        <Section title={t('location.title')}>
+          <LocationCard report={report} />
+        </Section>
+      </Stack>
+    </Columns>
+  );
+}

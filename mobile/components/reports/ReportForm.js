@@ -1,0 +1,169 @@
+/** The daily report's fields over a bar that keeps the camera and Submit under the thumb. */
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { palette } from '@/constants/palette';
+import { radius, space, target, width } from '@/constants/sizes';
+import { useReportWords, WEATHER_ICONS } from '@/context/reportWords';
+import { today } from '@/services/clock';
+import { Button, IconButton } from '../Button';
+import { ChipsField } from '../fields/ChipsField';
+import { DateField } from '../fields/DateField';
+import { TextField } from '../fields/TextField';
+import { Columns, Row, Stack } from '../Layout';
+import { MediaImage } from '../media/MediaImage';
+import { PickOutcome } from '../media/PickOutcome';
+import { Notice } from '../Notice';
+import { Page } from '../Page';
+import { Text } from '../Text';
+import { CostSection } from './CostSection';
+import { LocationLine } from './LocationLine';
+import { PhotoSection } from './PhotoSection';
+import { ProgressSection } from './ProgressSection';
+import { SiteCard } from './SiteCard';
+
+/** The photo section may be out of view, so the newest photo and the count show here too. */
+function CameraButton({ photos: { files, isBusy, isFull, add } }) {
+  const { t } = useTranslation();
+  if (isBusy)
+    return <ActivityIndicator color={palette.ink} aria-label={t('photos.adding')} style={styles.camera} />;
+  return (
+    <>
+      {files.length > 0 && (
+        <View aria-hidden>
+          <MediaImage file={files.at(-1).thumb} style={styles.newest} />
+          <Text variant="tag" tone="onDark" style={styles.count}>
+            {files.length}
+          </Text>
+        </View>
+      )}
+      <IconButton
+        icon="camera"
+        size="glove"
+        label={t('photos.take')}
+        disabled={isFull}
+        style={styles.camera}
+        onPress={() => add('camera')}
+      />
+    </>
+  );
+}
+
+function ActionBar({ form, submitLabel, status, inset = 0 }) {
+  const { t } = useTranslation();
+  const { photos } = form;
+  const failure = form.failure ?? (photos.outcome?.notStored && t('report.photoNotStored'));
+  return (
+    <View style={[styles.bar, { paddingBottom: space.sm + inset }]}>
+      <Stack gap="sm" style={styles.actions}>
+        {status}
+        <PickOutcome outcome={photos.outcome} size="glove" onGallery={() => photos.add('gallery')} />
+        {failure ? (
+          <Notice kind="error" text={failure} />
+        ) : (
+          form.isUnsaved && <Notice kind="warning" text={t('report.draftNotStored')} />
+        )}
+        <Row>
+          {!form.cannotAddPhotos && <CameraButton photos={photos} />}
+          <Button
+            size="glove"
+            label={submitLabel}
+            busy={form.isSubmitting}
+            style={styles.grow}
+            onPress={form.submit}
+          />
+        </Row>
+      </Stack>
+    </View>
+  );
+}
+
+/** `form` comes from useNewReport or useReportEdit. `header` stands above the fields, `status` above Submit. */
+export function ReportForm({ form, header, ...bar }) {
+  const { t } = useTranslation();
+  const words = useReportWords();
+  const { site, location } = form;
+  const date = form.field('date');
+  const weathers = Object.entries(WEATHER_ICONS).map(([value, icon]) => ({
+    value,
+    icon,
+    label: words.weather(value),
+  }));
+  return (
+    <>
+      <Page keyboardDismissMode="on-drag">
+        {header}
+        <Columns gap="xl">
+          <Stack gap="lg">
+            <SiteCard
+              site={site}
+              sites={form.sites}
+              error={form.errorOf('projectId')}
+              onChoose={form.chooseSite}
+            >
+              {location && <LocationLine fix={location.fix} isFinding={location.state === 'finding'} />}
+            </SiteCard>
+            {location && date.value !== today() && (
+              <Notice kind="warning" text={words.notToday(date.value)} />
+            )}
+            {site && <ProgressSection key={site.id} form={form} />}
+          </Stack>
+          <Stack gap="xl">
+            <PhotoSection photos={form.photos} canAdd={!form.cannotAddPhotos} />
+            <ChipsField
+              optional
+              size="glove"
+              label={t('report.weather')}
+              options={weathers}
+              {...form.field('weather')}
+            />
+            <TextField
+              multiline
+              size="glove"
+              label={t('report.notes')}
+              placeholder={t('report.notesHint')}
+              {...form.field('notes')}
+            />
+            <DateField size="glove" label={t('terms.date')} max={today()} {...date} />
+            <CostSection form={form} />
+            {form.canDiscard && (
+              <Button kind="danger" size="glove" label={t('report.discardDraft')} onPress={form.discard} />
+            )}
+          </Stack>
+        </Columns>
+      </Page>
+      <ActionBar form={form} {...bar} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.page,
+  },
+  actions: { width: '100%', maxWidth: width.form, alignSelf: 'center', paddingHorizontal: space.lg },
+  grow: { flex: 1, paddingHorizontal: space.sm },
+  camera: {
+    width: target.glove,
+    height: target.glove,
+    borderRadius: radius.pill,
+    backgroundColor: palette.yellow,
+  },
+  newest: {
+    width: target.glove,
+    height: target.glove,
+    borderRadius: radius.card,
+    backgroundColor: palette.track,
+  },
+  count: {
+    position: 'absolute',
+    right: space.xs,
+    bottom: space.xs,
+    paddingHorizontal: space.xs + 2,
+    borderRadius: radius.small,
+    overflow: 'hidden',
+    backgroundColor: palette.ink,
+  },
+});

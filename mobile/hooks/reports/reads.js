@@ -1,0 +1,86 @@
+/** Stages and reports as their reader should see them: the server's, with the outbox's unsent work on top. */
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { useOutbox, useOutboxIsOpen, useOutboxItem, useOutboxItems } from '@/context/outbox';
+import { recordError } from '@/services/crashLog';
+import { isStored, isUnsent } from '@/services/outbox/items';
+import { isAheadOf, reportOfItem, withQueuedProgress, withQueuedReports } from '@/services/outbox/views';
+import { usePages, useProjects, useRead, useStages } from '../reads';
+
+export const reportListParams = (projectId) => ({ projectId, limit: 20 });
+
+/** Like `useStages`. A stage that the user's own unsent report moves has that `progressPct`, and `isQueued`. */
+export function useStagesWithQueued(projectId) {
+  const read = useStages(projectId);
+  const queued = useOutboxItems();
+  const items = useMemo(
+    () => withQueuedProgress(read.items, queued, read.dataUpdatedAt),
+    [read.items, read.dataUpdatedAt, queued],
+  );
+  return { ...read, items, data: read.data && items };
+}
+
+export function useProjectReports(projectId) {
+  const read = usePages('/reports', reportListParams(projectId));
+  const queued = useOutboxItems();
+  const items = useMemo(
+    () => withQueuedReports(read.items, queued, { projectId, readAt: read.dataUpdatedAt }),
+    [read.items, read.dataUpdatedAt, queued, projectId],
+  );
+  return { ...read, items };
+}
+
+/** A report from a cached list, so that one never opened before still opens offline. */
+function listedReport(queryClient, reportId) {
+  for (const { state } of queryClient.getQueryCache().findAll({ queryKey: ['/reports'] })) {
+    const data = state.data?.pages?.flatMap((page) => page.items).find(({ id }) => id === reportId);
+    if (data) return { initialData: data, initialDataUpdatedAt: state.dataUpdatedAt, staleTime: 0 };
+  }
+  return {};
+}
+
+/** One report as `data`, with its outbox `item` if it has one, and its `siteName`. */
+export function useReport(reportId) {
+  const item = useOutboxItem(reportId);
+  const isOpen = useOutboxIsOpen();
+  const id = item?.report.id ?? reportId;
+  const enabled = isOpen && (!item || isStored(item));
+  const read = useRead(`/reports/${id}`, {}, { enabled, ...listedReport(useQueryClient(), id) });
+  const isOwnCopy = Boolean(item) && (isUnsent(item) || (!read.error && isAheadOf(item, read.dataUpdatedAt)));
+  const data = useMemo(() => (isOwnCopy ? reportOfItem(item) : read.data), [isOwnCopy, item, read.data]);
+  const project = useProjects().items.find((each) => each.id === data?.projectId);
+  return {
+    ...read,
+    data,
+    error: isOwnCopy ? null : read.error,
+    item,
+    siteName: project?.name ?? item?.labels.siteName,
+  };
+}
+
+/** Photos as PhotoStrip takes them: from this device while it holds them, and otherwise from the server. */
+export function usePhotoFiles(photos) {
+  const { store } = useOutbox();
+  const [local, setLocal] = useState({});
+  // The files go once their report has synced.
+  const unsentCount = useOutboxItems().filter(isUnsent).length;
+  const ids = photos.map(({ id }) => id).join();
+
+  useEffect(() => {
+    const open = async (id) => [
+      id,
+      { thumb: await store.photos.open(id, 'thumb'), file: await store.photos.open(id) },
+    ];
+    let isCurrent = true;
+    Promise.all(ids.split(',').filter(Boolean).map(open)).then(
+      (entries) => isCurrent && setLocal(Object.fromEntries(entries)),
+      (error) => recordError(error, 'photos'),
+    );
+    return () => void (isCurrent = false);
+  }, [store, ids, unsentCount]);
+
+  return photos.map(({ id, uploadState }) => {
+    if (!local[id] || local[id].file || uploadState === 'pending') return { id, ...local[id] };
+    return { id, thumb: { path: `/media/${id}/thumb` }, file: { path: `/media/${id}` } };
+  });
+}

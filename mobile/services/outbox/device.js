@@ -1,0 +1,36 @@
+/** The signed-in user's outbox on this device. The app and its background task share the one that is open. */
+import { recordError } from '../crashLog';
+import { watchConnection } from '../device/network';
+import { openOutboxStore } from '../device/outboxStore';
+import { uploadFile } from '../device/upload';
+import { newId } from '../ids';
+import { endSession, sessionStore } from '../session';
+import { startOutbox } from './outbox';
+import { createTransport } from './transport';
+
+let open = null;
+
+/** A folder's name for one user on one server. */
+const ownerOf = ({ server, userId }) =>
+  `${userId}@${server.replace(/[^a-z0-9.]/gi, (sign) => `_${sign.charCodeAt(0)}_`)}`;
+
+function closeOutbox() {
+  open?.outbox.stop();
+  open = null;
+}
+
+export function outboxOf({ server, token, userId }) {
+  if (open?.token === token) return open.outbox;
+  closeOutbox();
+  const outbox = startOutbox({
+    store: openOutboxStore(ownerOf({ server, userId })),
+    transport: createTransport({ server, token, onSignedOut: () => endSession(token), uploadFile }),
+    watchConnection,
+    newId,
+    onError: (error) => recordError(error, 'sync'),
+  });
+  open = { token, outbox };
+  return outbox;
+}
+
+sessionStore.subscribe((session) => session?.token !== open?.token && closeOutbox());
