@@ -13,10 +13,8 @@ export function useDraftPhotos({ draft, current, change }) {
   const adding = useRef(null);
   const room = () => LIMITS.photosPerReport - current().photos.length;
 
-  async function keep(getPhotos) {
-    let picked;
+  async function keep(picked) {
     try {
-      picked = await getPhotos();
       for (const photo of picked.photos) {
         const { id, width, height } = photo;
         await store.photos.keep(photo);
@@ -28,7 +26,7 @@ export function useDraftPhotos({ draft, current, change }) {
       setOutcome(picked);
     } catch (error) {
       recordError(error, 'photos');
-      setOutcome(picked ? { notStored: true } : { unreadable: 1 });
+      setOutcome({ notStored: true });
     }
     await change(() => ({ isPickerOpen: false }));
     setBusy(false);
@@ -37,15 +35,14 @@ export function useDraftPhotos({ draft, current, change }) {
   function add(from) {
     setOutcome(null);
     setBusy(true);
-    adding.current = keep(async () => {
-      // Android may kill the app while the camera is open. The mark says whose photo it is on the return.
-      await change(() => ({ isPickerOpen: true }));
-      return pickPhotos(from, room());
-    });
+    // Android may kill the app while the camera is open. The mark says whose photo it is on the return.
+    adding.current = change(() => ({ isPickerOpen: true }))
+      .then(() => pickPhotos(from, room()))
+      .then(keep);
   }
 
   const recover = useEffectEvent(() => {
-    if (current().isPickerOpen) adding.current = keep(() => recoverPhotos(room()));
+    if (current().isPickerOpen) adding.current = recoverPhotos(room()).then(keep);
   });
   useEffect(() => recover(), []);
 

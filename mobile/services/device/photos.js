@@ -14,7 +14,12 @@ const within =
 const FITS = [within(LIMITS.photoEdgePx), within(LIMITS.thumbnailEdgePx)];
 const NOTHING = { photos: [], unreadable: 0, overLimit: 0, cameraDenied: false };
 
-async function prepare(assets, limit) {
+async function prepare(picking, limit) {
+  const assets = await picking.then(
+    (result) => result?.assets ?? [],
+    () => null,
+  );
+  if (!assets) return { ...NOTHING, unreadable: 1 };
   const photos = [];
   const taken = assets.slice(0, limit);
   // One at a time: ten decoded camera pictures at once would not fit in a cheap phone's memory.
@@ -36,22 +41,16 @@ async function prepare(assets, limit) {
  * system clears its cache.
  */
 export async function pickPhotos(from, limit) {
-  if (from === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-    return { ...NOTHING, cameraDenied: true };
+  const options = { mediaTypes: ['images'] };
+  if (from === 'gallery') {
+    const several = { ...options, allowsMultipleSelection: true, selectionLimit: limit };
+    return prepare(ImagePicker.launchImageLibraryAsync(several), limit);
   }
-  const opening =
-    from === 'camera'
-      ? ImagePicker.launchCameraAsync({ mediaTypes: ['images'] })
-      : ImagePicker.launchImageLibraryAsync({
-          mediaTypes: ['images'],
-          allowsMultipleSelection: true,
-          selectionLimit: limit,
-        });
-  const picked = await opening.catch(() => null);
-  return picked ? prepare(picked.assets ?? [], limit) : { ...NOTHING, unreadable: 1 };
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  return granted
+    ? prepare(ImagePicker.launchCameraAsync(options), limit)
+    : { ...NOTHING, cameraDenied: true };
 }
 
 /** Like `pickPhotos`, for what was chosen just before Android killed the app to make room for the camera. */
-export async function recoverPhotos(limit) {
-  return prepare((await ImagePicker.getPendingResultAsync())?.assets ?? [], limit);
-}
+export const recoverPhotos = (limit) => prepare(ImagePicker.getPendingResultAsync(), limit);
