@@ -1,1 +1,12 @@
-export const onboardingPages = [{ name: 'Start', path: 'start', component: () => null }];
+/** The pages of someone who is signed in and has no company. */
+import { outboxPage } from '../tabs/report/stack';
+import { AcceptInvitePage } from './AcceptInvitePage';
+import { CreateCompanyPage } from './CreateCompanyPage';
+import { StartPage } from './StartPage';
+
+export const onboardingPages = [
+  { name: 'Start', path: 'start', component: StartPage },
+  { name: 'CreateCompany', path: 'start/company', component: CreateCompanyPage },
+  { name: 'AcceptInvite', path: 'start/invite', component: AcceptInvitePage },
+  outboxPage,
+];

@@ -1,6 +1,7 @@
 /** The one field for money. Its value is a decimal string such as "1234.50". */
 import { useTranslation } from 'react-i18next';
 import { amountToText, currencySymbol, fromCents, LIMITS, parseAmount, toCents } from '#rules';
+import { useCurrencyName } from '@/context/currencyName';
 import { useFormat } from '@/context/format';
 import { Text } from '../Text';
 import { NumberField } from './NumberField';
@@ -8,18 +9,30 @@ import { NumberField } from './NumberField';
 export function AmountField(props) {
   const { t } = useTranslation();
   const format = useFormat();
+  const currencyName = useCurrencyName();
   const { symbol, before } = currencySymbol(format);
-  const mark = <Text tone="secondary">{symbol}</Text>;
+  const mark = (
+    <Text tone="secondary" style={{ flexShrink: 0 }}>
+      {symbol}
+    </Text>
+  );
+
+  const shown = (text) => format.amount(parseAmount(text, format).cents);
 
   function read(text) {
     const { cents, error, readings } = parseAmount(text, format);
     if (!error) return { value: fromCents(cents), understood: `= ${format.amount(cents)}` };
     const facts = {
-      currency: format.currency,
+      currency: currencyName(format.currency),
       example: amountToText(123450, format),
       max: format.amount(LIMITS.amountCents),
+      ...(readings && {
+        ...readings,
+        asGrouped: shown(readings.grouped),
+        asDecimal: shown(readings.decimal),
+      }),
     };
-    return { problem: t(`typing.amount.${error}`, { replace: { ...facts, ...readings } }) };
+    return { problem: t(`typing.amount.${error}`, { replace: facts }) };
   }
 
   return (

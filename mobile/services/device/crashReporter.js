@@ -1,10 +1,10 @@
 /** Firebase Crashlytics, loaded only in a release build that has Firebase's files. */
+import Constants from 'expo-constants';
 
 /** `{ record, setUser }`, or null when there is nowhere to report. Every error passes through `anonymous`. */
 export function openCrashReporter(anonymous) {
-  if (__DEV__) return null;
+  if (__DEV__ || !Constants.expoConfig?.extra?.hasFirebase) return null;
   // Required here and not imported: a build without Firebase throws on loading it.
-  if (require('@react-native-firebase/app').getApps().length === 0) return null;
   const { getCrashlytics, recordError, setUserId } = require('@react-native-firebase/crashlytics');
 
   const crashlytics = getCrashlytics();
