@@ -1,10 +1,16 @@
+/** The Projects tab, and the pages that belong with it. */
+import { TeamPage } from '../team/TeamPage';
 import { ProjectPage, projectTabs } from './ProjectPage';
+import { ProjectsList } from './ProjectsList';
 
 export const projectsTab = {
   name: 'Projects',
   path: 'projects',
   labelKey: 'tabs.projects',
   icon: 'building',
-  Home: () => null,
-  pages: [{ name: 'Project', path: 'projects/:projectId', component: ProjectPage, tabs: projectTabs }],
+  Home: ProjectsList,
+  pages: [
+    { name: 'Project', path: 'projects/:projectId', component: ProjectPage, tabs: projectTabs },
+    { name: 'Team', path: 'team', component: TeamPage, permission: 'seeTeam' },
+  ],
 };

@@ -1,0 +1,38 @@
+/** Deletes a project and all that it holds, once its name is typed. */
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '@/components/fields/TextField';
+import { FormSheet } from '@/components/FormSheet';
+import { Notice } from '@/components/Notice';
+import { useProjectDeletion } from '@/hooks/projects/useProjectDeletion';
+import { showToast } from '@/services/toast';
+
+export function DeleteProjectSheet({ project, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useProjectDeletion({
+    project,
+    onDeleted() {
+      navigation.popTo('Tabs', { screen: 'Projects' });
+      showToast({ text: t('projects.deleted', { name: project.name }) });
+    },
+  });
+  return (
+    <FormSheet
+      title={t('projects.delete')}
+      form={form}
+      submitLabel={t('projects.deleteForGood')}
+      submitKind="danger"
+      onClose={onClose}
+    >
+      <Notice kind="warning" text={t('projects.deleteWarning')} />
+      <TextField
+        label={t('projects.name')}
+        hint={t('projects.typeName', { name: project.name })}
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...form.field('confirmName')}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,33 @@
+/** Edits `project`, or creates one and opens it at its stages, which are the next thing it needs. */
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { DateField } from '@/components/fields/DateField';
+import { TextField } from '@/components/fields/TextField';
+import { FormSheet } from '@/components/FormSheet';
+import { Columns } from '@/components/Layout';
+import { useProjectForm } from '@/hooks/projects/useProjectForm';
+import { ContractFields } from './ContractFields';
+
+export function ProjectSheet({ project, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useProjectForm({
+    project,
+    onSaved({ id }) {
+      onClose();
+      if (!project) navigation.navigate('Project', { projectId: id, screen: 'Stages' });
+    },
+  });
+  return (
+    <FormSheet title={project ? t('projects.edit') : t('projects.new')} form={form} onClose={onClose}>
+      <TextField label={t('projects.name')} {...form.field('name')} />
+      <TextField label={t('projects.client')} autoCapitalize="words" {...form.field('client')} />
+      <TextField label={t('projects.siteAddress')} {...form.field('siteAddress')} />
+      <Columns>
+        <DateField label={t('projects.startDate')} {...form.field('startDate')} />
+        <DateField optional label={t('projects.plannedEnd')} {...form.field('plannedEnd')} />
+      </Columns>
+      <ContractFields contractValue={form.field('contractValue')} budget={form.field('budget')} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,28 @@
+/** A stage in the list: its progress and, `withMoney`, its spending against budget and its billing. */
+import { useTranslation } from 'react-i18next';
+import { BudgetBar } from '@/components/BudgetBar';
+import { RecordCard } from '@/components/Card';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/context/format';
+import { BillingFacts } from '../invoices/BillingFacts';
+
+export function StageCard({ stage, withMoney, ...props }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const figure = <Text variant="subfigure">{format.percent(stage.progressPct)}</Text>;
+  return (
+    <RecordCard title={stage.name} figure={figure} {...props}>
+      <ProgressBar label={t('terms.progress')} percent={stage.progressPct} />
+      {stage.status === 'finalized' && <Tag icon="lock-closed" tone="green" label={t('terms.finalized')} />}
+      {stage.isQueued && <Tag icon="cloud-upload" tone="amber" label={t('report.includesQueued')} />}
+      {withMoney && (
+        <>
+          <BudgetBar spent={stage.spent} budget={stage.budget} />
+          <BillingFacts {...stage} />
+        </>
+      )}
+    </RecordCard>
+  );
+}

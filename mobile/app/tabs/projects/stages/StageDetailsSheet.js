@@ -1,0 +1,76 @@
+/** One stage's figures, and for managers what can be done with it. */
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Amount } from '@/components/Amount';
+import { Button } from '@/components/Button';
+import { Card, Fact } from '@/components/Card';
+import { Stack } from '@/components/Layout';
+import { Notice } from '@/components/Notice';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Sheet } from '@/components/Sheet';
+import { useFormat } from '@/context/format';
+import { useSession } from '@/context/session';
+import { useStageActions } from '@/hooks/projects/useStageActions';
+import { BillingFacts } from '../invoices/BillingFacts';
+import { StageSheet } from './StageSheet';
+
+const AMOUNTS = {
+  contractValue: 'terms.contractValue',
+  productionValue: 'terms.productionValue',
+  budget: 'terms.budget',
+  spent: 'budget.spent',
+};
+
+export function StageDetailsSheet({ stage, stages, onClose }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { can } = useSession();
+  const { finalize, reopen, remove, isBusy } = useStageActions(stage);
+  const [isEditing, setEditing] = useState(false);
+  const isFinalized = stage.status === 'finalized';
+
+  return (
+    <Sheet title={stage.name} onClose={onClose}>
+      {isFinalized && (
+        <Notice
+          kind="success"
+          icon="lock-closed"
+          text={t('stages.locked', { time: format.instant(stage.finalizedAt) })}
+        />
+      )}
+      <Card>
+        <Fact label={t('terms.progress')}>{format.percent(stage.progressPct)}</Fact>
+        <ProgressBar label={t('terms.progress')} percent={stage.progressPct} />
+        {can('seeMoney') &&
+          Object.entries(AMOUNTS).map(([name, labelKey]) => (
+            <Fact key={name} label={t(labelKey)}>
+              <Amount value={stage[name]} />
+            </Fact>
+          ))}
+      </Card>
+      {can('seeMoney') && (
+        <Card>
+          <BillingFacts {...stage} />
+        </Card>
+      )}
+      {!isFinalized && can('editProjects') && (
+        <Stack gap="sm">
+          <Button label={t('stages.edit')} disabled={isBusy} onPress={() => setEditing(true)} />
+          <Button kind="outline" label={t('stages.finalize')} disabled={isBusy} onPress={finalize} />
+          <Button kind="danger" label={t('stages.delete')} disabled={isBusy} onPress={remove} />
+        </Stack>
+      )}
+      {isFinalized && can('reopenStages') && (
+        <Button kind="outline" label={t('stages.reopen')} busy={isBusy} onPress={reopen} />
+      )}
+      {isEditing && (
+        <StageSheet
+          projectId={stage.projectId}
+          stage={stage}
+          stages={stages}
+          onClose={() => setEditing(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,32 @@
+/** Adds a stage to a project's `stages`, or edits `stage`. */
+import { useTranslation } from 'react-i18next';
+import { PickerField } from '@/components/fields/PickerField';
+import { TextField } from '@/components/fields/TextField';
+import { FormSheet } from '@/components/FormSheet';
+import { useStageForm } from '@/hooks/projects/useStageForm';
+import { ContractFields } from '../ContractFields';
+
+export function StageSheet({ projectId, stage, stages, onClose }) {
+  const { t } = useTranslation();
+  const form = useStageForm({ projectId, stage, onSaved: onClose });
+  const others = stages.filter(({ id }) => id !== stage?.id);
+  const places = [t('stages.first'), ...others.map(({ name }) => t('stages.after', { name }))].map(
+    (label, index) => ({ value: index + 1, label }),
+  );
+  const order = form.field('order');
+
+  return (
+    <FormSheet title={stage ? t('stages.edit') : t('stages.new')} form={form} onClose={onClose}>
+      <TextField label={t('stages.name')} {...form.field('name')} />
+      {others.length > 0 && (
+        <PickerField
+          label={t('stages.order')}
+          options={places}
+          {...order}
+          value={order.value ?? places.length}
+        />
+      )}
+      <ContractFields contractValue={form.field('contractValue')} budget={form.field('budget')} />
+    </FormSheet>
+  );
+}

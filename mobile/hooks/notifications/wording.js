@@ -1,0 +1,28 @@
+/** The server stores a notification as facts. They are put into words here, in the reader's language. */
+import { BUDGET_LEVELS } from '#rules';
+
+function budgetAlert(t, { level, projectName, stageName }) {
+  return {
+    title: level === BUDGET_LEVELS.at(-1) ? t('feed.budgetSpent') : t('feed.budgetNear', { level }),
+    text: stageName ? t('feed.stageOf', { stageName, projectName }) : projectName,
+  };
+}
+
+const WORDING = {
+  report_submitted: (t, { actorName, projectName }) => ({
+    title: t('feed.reportSubmitted'),
+    text: t('feed.reportBy', { actorName, projectName }),
+  }),
+  stage_finalized: (t, { actorName, stageName, projectName }) => ({
+    title: t('feed.stageFinalized'),
+    text: t('feed.finalizedBy', { actorName, stageName, projectName }),
+  }),
+  member_joined: (t, { actorName, role }) => ({
+    title: t('feed.memberJoined'),
+    text: t('feed.joinedAs', { actorName, role: t(`roles.${role}`) }),
+  }),
+  budget_alert: budgetAlert,
+};
+
+/** Gives `{ title, text }`. */
+export const describeNotification = (t, notification) => WORDING[notification.type](t, notification);

@@ -1,0 +1,40 @@
+/** The projects that the list shows: active ones first, archived ones only when asked for or searched for. */
+import { useMemo, useState } from 'react';
+import { PROJECT_STATUSES } from '#rules';
+import { useFormat } from '@/context/format';
+import { searchIn } from '@/services/search';
+import { useProjects } from '../reads';
+
+const isArchived = (project) => project.status === 'archived';
+const rankOf = (project) => PROJECT_STATUSES.indexOf(project.status);
+const wordsOf = ({ name, client, siteAddress }) => `${name} ${client} ${siteAddress}`;
+
+export function useProjectList() {
+  const read = useProjects();
+  const { locale } = useFormat();
+  const [search, setSearch] = useState('');
+  const [wantsArchive, setWantsArchive] = useState(false);
+
+  const sorted = useMemo(() => {
+    const { compare } = new Intl.Collator(locale, { numeric: true });
+    return [...read.items].sort((a, b) => rankOf(a) - rankOf(b) || compare(a.name, b.name));
+  }, [read.items, locale]);
+
+  const archivedCount = sorted.filter(isArchived).length;
+  const showsArchive = wantsArchive && archivedCount > 0;
+  const isSearching = search.trim() !== '';
+  const items = isSearching
+    ? searchIn(sorted, search, wordsOf)
+    : sorted.filter((project) => isArchived(project) === showsArchive);
+
+  return {
+    read,
+    items,
+    search,
+    setSearch,
+    isSearching,
+    archivedCount,
+    showsArchive,
+    toggleArchive: () => setWantsArchive(!showsArchive),
+  };
+}

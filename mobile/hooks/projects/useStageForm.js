@@ -1,0 +1,13 @@
+/** The form that adds a stage to a project's `stages`, or edits `stage`. */
+import { stageSchema } from '#rules';
+import { useRecordForm } from '../useRecordForm';
+
+export const useStageForm = ({ projectId, stage, onSaved }) =>
+  useRecordForm({
+    path: '/stages',
+    record: stage,
+    schema: stageSchema,
+    // With no order, a new stage goes last.
+    defaults: { projectId, name: '', order: null, contractValue: null, budget: null },
+    onSaved,
+  });
