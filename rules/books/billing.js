@@ -27,3 +27,13 @@ export function invoiceCapProblem({ amount, contractValue, billed, productionVal
   const passed = caps.find(([, max]) => amount > max);
   return passed ? { field: 'amount', code: passed[0], details: { max: fromCents(passed[1]) } } : null;
 }
+
+/** The number after `last`, in the firm's own pattern: "F-2027/009" gives "F-2027/010". */
+export function invoiceNumberAfter(last = 'INV-0000') {
+  // In "14/2027" the year stands last, and the count before it.
+  const counter =
+    /\d+(?=[/-]20\d\d$)/.exec(/^\D*20\d\d[/-]/.test(last) ? '' : last) ?? /\d+(?=\D*$)/.exec(last);
+  if (!counter) return `${last}-2`;
+  const next = String(BigInt(counter[0]) + 1n).padStart(counter[0].length, '0');
+  return last.slice(0, counter.index) + next + last.slice(counter.index + counter[0].length);
+}

@@ -35,6 +35,9 @@ export function toUnits(decimal, places) {
   return read.units;
 }
 
+/** The way back, for hours and percentages: (72500, 4) gives 7.25. */
+export const fromUnits = (units, places) => units / 10 ** places;
+
 /** "240.00" or 240 gives 24000. */
 export const toCents = (amount) => toUnits(amount, 2);
 

@@ -39,6 +39,7 @@ export const ERRORS = {
   no_company: reason(403, 'You are not a member of a company.'),
   id_taken: reason(403, 'This id belongs to another record.'),
   not_found: reason(404, 'There is no such record.'),
+  stale_edit: reason(409, 'The record has been changed since this edit was made.'),
   deleted: reason(410, 'This record has been deleted.'),
 
   already_member: broken('A user can belong to only one company.'),

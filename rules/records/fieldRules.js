@@ -5,7 +5,7 @@
 import { array, mixed, object } from 'yup';
 
 import { addDays, isDay, isMonth } from '../books/calendar.js';
-import { fromCents, readDecimal, toCents } from '../books/exact.js';
+import { fromCents, fromUnits, readDecimal, toCents } from '../books/exact.js';
 import { HOUR_DECIMALS } from '../books/labour.js';
 import { LIMITS } from './limits.js';
 
@@ -158,7 +158,7 @@ export function hours() {
   const max = LIMITS.hoursPerEntry;
   const rounded = numeric().transform((value) =>
     typeof value === 'number' && value <= max
-      ? (readDecimal(value, HOUR_DECIMALS)?.units ?? 0) / 10 ** HOUR_DECIMALS
+      ? fromUnits(readDecimal(value, HOUR_DECIMALS)?.units ?? 0, HOUR_DECIMALS)
       : value,
   );
   return checked(rounded, (value) => (value <= 0 || value > max) && problem('hours_out_of_range', { max }));

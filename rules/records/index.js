@@ -4,5 +4,6 @@ export * from './kinds.js';
 export * from './limits.js';
 export * from './permissions.js';
 export * from './schemas.js';
+export * from './searchKey.js';
 export * from './validate.js';
 export * as fieldRules from './fieldRules.js';

@@ -35,9 +35,11 @@ export const LIMITS = {
 
   pageSize: 50,
   maxPageSize: 200,
+  unreadCounted: 100,
   requestsPerMinute: 1200,
 
   wrongGuesses: 10,
+  wrongGuessesPerAddress: 100,
   guessWindowMinutes: 15,
   codeLength: 6,
   emailCodeMinutes: 10,

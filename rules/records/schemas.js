@@ -100,7 +100,6 @@ const stage = {
 };
 export const stageSchema = creating(stage);
 export const stageChangesSchema = changesTo(stage);
-export const stageOrderSchema = record({ stageIds: list(id(), LIMITS.stagesPerProject, itself) });
 export const stageFinalizeSchema = record({ date: optional(pastDay()) });
 
 export const progressLineSchema = creating({ stageId: id(), newPct: between(0, 100, 0) });
@@ -128,8 +127,8 @@ export const reportSchema = record(
   { id: id(), createdAt: optional(instant()), ...report },
   { notes: '', weather: null, lat: null, lng: null, gpsAccuracyM: null, progress: [], costs: [], photos: [] },
 );
-/** A list that is sent replaces the stored one. */
-export const reportChangesSchema = changesTo(report);
+/** A list that is sent replaces the stored one. `revision` is that of the report on which the edit is based. */
+export const reportChangesSchema = changesTo({ ...report, revision: optional(between(1, 2 ** 31, 0)) });
 
 const expense = {
   projectId: id(),

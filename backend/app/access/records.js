@@ -1,0 +1,72 @@
+/** Finding a company's own records, and creating each exactly once however often it is sent. */
+import { randomUUID } from 'node:crypto';
+
+import { prepared } from '../database/queries.js';
+import { created, Refusal } from '../http/answers.js';
+
+const selectsById = new Map();
+
+/** The row with this id, whichever company it belongs to. */
+export async function rowById(db, table, id) {
+  if (!selectsById.has(table)) {
+    selectsById.set(
+      table,
+      prepared((builder, $) => builder.selectFrom(table).selectAll().where('id', '=', $.id)),
+    );
+  }
+  const [row] = await selectsById.get(table)(db, { id });
+  return row;
+}
+
+/** The caller's company's row. Another company's is answered like one that does not exist. */
+export async function findRecord({ db, member }, table, id, { kind, field } = {}) {
+  const row = await rowById(db, table, id);
+  if (row?.companyId !== member.companyId || (kind && row.kind !== kind))
+    throw new Refusal('not_found', { field });
+  return row;
+}
+
+const selectDeletions = prepared((db, $) => db.selectFrom('deletions').selectAll().where('id', '=', $.id));
+
+export const deletionsOf = (db, id) => selectDeletions(db, { id });
+
+/** The row that the caller has already created under this id, or nothing if the id is free. */
+export async function findRepeat({ db, member }, table, id, kind) {
+  const row = await rowById(db, table, id);
+  const claims = row ? [row] : await deletionsOf(db, id);
+  const isOwn = (claim) => claim.createdBy === member.userId && claim.companyId === member.companyId;
+  if (claims.some(isOwn)) {
+    if (!row) throw new Refusal('deleted');
+    if (kind && row.kind !== kind) throw new Refusal('id_taken');
+    return row;
+  }
+  // Deleting a report that never arrived must not let anyone block another's id.
+  const taken = claims.find((claim) => claim.arrived !== 0);
+  if (taken) throw new Refusal(taken.companyId === member.companyId ? 'id_taken' : 'not_found');
+  return undefined;
+}
+
+/** The columns with which every new record starts. */
+export function newRecord({ member, now }, id) {
+  return { id: id ?? randomUUID(), companyId: member.companyId, createdBy: member.userId, createdAt: now };
+}
+
+/** Answers 201 with what `create()` gives, or 200 with `repeat(row)` when the body's id was stored before. */
+export async function createOnce(call, { table, kind, create, repeat }) {
+  const stored = call.body.id && (await findRepeat(call, table, call.body.id, kind));
+  return stored ? repeat(stored) : created(await create());
+}
+
+/** Remembers a deleted record's id, so that a create that is sent again cannot bring it back. */
+export async function keepDeleted(db, { id, createdBy, companyId }, { arrived = 1 } = {}) {
+  await db
+    .insertInto('deletions')
+    .values({ id, createdBy, companyId, arrived })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** An edit may repeat the record's project, as a form does, but not change it. */
+export function refuseProjectChange(row, { projectId = row.projectId }) {
+  if (projectId !== row.projectId) throw new Refusal('project_fixed', { field: 'projectId' });
+}

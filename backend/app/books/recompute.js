@@ -1,0 +1,73 @@
+/** The totals worked out afresh from the records, to check the running ones against. */
+import { sql } from 'kysely';
+
+import { budgetLevel, compareProgress, invoiceShare, productionValue, progressOn } from '#rules';
+
+import { groupedBy, rowsIn } from '../database/queries.js';
+import { inSnapshot } from '../database/transactions.js';
+import { costShare, Tally, withTotals } from './totals.js';
+
+const ofCompany = (db, table, companyId) => db.selectFrom(table).where('companyId', '=', companyId);
+
+async function stagesWithEntries(db, companyId) {
+  const stages = await withTotals(db, 'stages').where('companyId', '=', companyId).execute();
+  const entries = db.selectFrom('progress').select(['stageId', 'date', 'createdAt', 'id', 'newPct']);
+  const stageIds = stages.map((stage) => stage.id);
+  const entriesOf = groupedBy(await rowsIn(entries, 'stageId', stageIds), 'stageId');
+  return stages.map((stage) => ({ ...stage, entries: entriesOf(stage.id).sort(compareProgress) }));
+}
+
+/** A `Tally` of one company's records. It reads nothing that a write derives, and `save` seeds empty totals. */
+export async function recomputeTotals(db, companyId) {
+  const tally = new Tally();
+  const place = ['companyId', 'projectId', 'stageId', 'date'];
+
+  const costs = ofCompany(db, 'costs', companyId)
+    .where('expenseId', 'is', null)
+    .select([
+      ...place,
+      'category',
+      sql`sum(case when "isRefund" = 1 then -amount else amount end)`.as('counted'),
+    ])
+    .groupBy([...place, 'category']);
+  for (const group of await costs.execute()) tally.add(group, costShare(group));
+
+  const invoices = ofCompany(db, 'invoices', companyId).select([...place, 'amount', 'status']);
+  for (const invoice of await invoices.execute()) tally.add(invoice, invoiceShare(invoice));
+
+  for (const { id: stageId, projectId, contractValue, entries } of await stagesWithEntries(db, companyId)) {
+    let worth = 0;
+    for (const { date, newPct } of entries) {
+      const production = productionValue({ contractValue, progressPct: newPct }) - worth;
+      tally.add({ companyId, projectId, stageId, date }, { production });
+      worth += production;
+    }
+  }
+  return tally;
+}
+
+async function companyDrift(db, companyId) {
+  const stages = await stagesWithEntries(db, companyId);
+  const projects = await withTotals(db, 'projects').where('companyId', '=', companyId).execute();
+  const difference = await recomputeTotals(db, companyId);
+  const scopeIds = [companyId, ...[...projects, ...stages].map((scope) => scope.id)];
+  for (const row of await rowsIn(db.selectFrom('totals').selectAll(), 'scopeId', scopeIds)) {
+    difference.addToRow(row, row, -1);
+  }
+  return [
+    ...difference.rows,
+    ...stages.filter((stage) => stage.progressPct !== progressOn(stage.entries)),
+    ...[...projects, ...stages].filter((scope) => scope.alertLevel !== budgetLevel(scope)),
+  ];
+}
+
+/** Every total, progress figure and alert that differs from what the records give. Empty when all is well. */
+export function findDrift(db) {
+  return inSnapshot(db, async (snapshot) => {
+    const drift = [];
+    for (const { id } of await snapshot.selectFrom('companies').select('id').execute()) {
+      drift.push(await companyDrift(snapshot, id));
+    }
+    return drift.flat();
+  });
+}

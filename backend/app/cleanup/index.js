@@ -1,0 +1,2 @@
+/** Removes the files that no record claims. */
+export function startCleanup(_app) {}

@@ -1,0 +1,2 @@
+/** The ledger: expenses, timesheets and cost lines as one list. */
+export const costRoutes = [];

@@ -1,0 +1,2 @@
+/** The company's figures, read from the running totals. */
+export const dashboardRoutes = [];

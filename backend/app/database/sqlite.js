@@ -1,0 +1,58 @@
+/** Kysely's SQLite dialect, made durable, with write locks taken up front and statements prepared once. */
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+
+import Database from 'better-sqlite3';
+import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+
+const CACHED_STATEMENTS = 400;
+// Longer statements are bulk writes, whose text rarely comes again.
+const CACHED_STATEMENT_LENGTH = 4000;
+
+class CachingDatabase extends Database {
+  #statements = new Map();
+
+  prepare(text) {
+    if (text.length > CACHED_STATEMENT_LENGTH) return super.prepare(text);
+    if (!this.#statements.has(text)) {
+      if (this.#statements.size >= CACHED_STATEMENTS) this.#statements.clear();
+      this.#statements.set(text, super.prepare(text));
+    }
+    return this.#statements.get(text);
+  }
+}
+
+export function openSqlite(file) {
+  if (file !== ':memory:') mkdirSync(path.dirname(file), { recursive: true });
+  const database = new CachingDatabase(file);
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+
+  class Driver extends SqliteDriver {
+    // A write that began as a read could not wait its turn behind another process.
+    async beginTransaction(connection, { accessMode }) {
+      await connection.executeQuery(
+        CompiledQuery.raw(accessMode === 'read only' ? 'begin' : 'begin immediate'),
+      );
+    }
+
+    // On a full disk SQLite has already rolled back, and a second rollback would hide the cause.
+    async rollbackTransaction(connection) {
+      if (database.inTransaction) await super.rollbackTransaction(connection);
+    }
+  }
+
+  class Adapter extends SqliteAdapter {
+    get supportsTransactionalDdl() {
+      return true;
+    }
+  }
+
+  class Dialect extends SqliteDialect {
+    createDriver = () => new Driver({ database });
+    createAdapter = () => new Adapter();
+  }
+
+  return { dialect: new Dialect({ database }) };
+}

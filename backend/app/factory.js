@@ -1,0 +1,45 @@
+/** Builds the server: opens the database, sets up mail, files and live updates, and mounts every feature. */
+import multipart from '@fastify/multipart';
+import Fastify from 'fastify';
+
+import { LIMITS } from '#rules';
+
+import { startCleanup } from './cleanup/index.js';
+import { openDatabase } from './database/index.js';
+import { readJsonBodies } from './http/bodies.js';
+import { answerError, answerNotFound, loggableError } from './http/errorAnswers.js';
+import { mountRoutes } from './http/mount.js';
+import { openLive } from './live.js';
+import { openMail } from './mail.js';
+import { openFileStore } from './media/fileStore.js';
+import { ROUTES } from './routes.js';
+import { serveWebApp } from './webApp.js';
+
+const IDLE_CONNECTION_MS = 120_000;
+
+/** The Fastify app, not yet listening. Its `services` are `{ settings, clock, db, mail, files, live }`. */
+export async function createApp(settings, { clock = () => new Date(), logStream } = {}) {
+  const app = Fastify({
+    bodyLimit: LIMITS.jsonBytes,
+    connectionTimeout: IDLE_CONNECTION_MS,
+    trustProxy: settings.trustProxy,
+    frameworkErrors: answerError,
+    logger: { level: settings.logLevel, stream: logStream, serializers: { err: loggableError } },
+  });
+  const logError = (error) => app.log.error({ err: error });
+
+  const files = await openFileStore(settings.mediaDir);
+  const { db, pool } = await openDatabase(settings, logError);
+  app.addHook('onClose', () => db.destroy());
+  const live = await openLive(app, { db, pool, logError });
+  app.decorate('services', { settings, clock, db, mail: openMail(settings), files, live });
+
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(answerNotFound);
+  readJsonBodies(app);
+  await app.register(multipart);
+  await mountRoutes(app, ROUTES);
+  await app.register(serveWebApp, settings);
+  startCleanup(app);
+  return app;
+}

@@ -1,0 +1,29 @@
+/** Turns anything thrown into `{ error: { code, message, field?, details? } }`. */
+import { ERRORS, LIMITS } from '#rules';
+
+import { isDuplicateKey } from '../database/queries.js';
+import { Refusal } from './answers.js';
+
+function refusalFor(error) {
+  if (error instanceof Refusal) return error;
+  if (isDuplicateKey(error)) return new Refusal('id_taken');
+  if (error.statusCode === 413)
+    return new Refusal('request_too_large', { details: { max: LIMITS.jsonBytes } });
+  if (error.statusCode >= 400 && error.statusCode < 500) return new Refusal('unreadable_request');
+  return new Refusal('server_error');
+}
+
+/** A database error's other properties can quote a row, and with it a code or a hash. */
+export const loggableError = ({ name, code, message, stack }) => ({ type: name, code, message, stack });
+
+export function answerError(error, request, reply) {
+  const { code, message, field, details, retryAfterSeconds } = refusalFor(error);
+  if (code === 'server_error') request.log.error({ err: error, route: request.routeOptions.url });
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+  return reply
+    .code(ERRORS[code].status)
+    .type('application/json')
+    .send({ error: { code, message, field: field || undefined, details } });
+}
+
+export const answerNotFound = (request, reply) => answerError(new Refusal('not_found'), request, reply);

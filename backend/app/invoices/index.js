@@ -1,0 +1,49 @@
+/** Invoices to the client, each for one stage. */
+import { fieldRules, invoiceChangesSchema, invoiceSchema } from '#rules';
+
+import { projectListQuery } from '../http/paging.js';
+import { suggestNumber } from './numbers.js';
+import { listInvoices, readInvoice } from './reads.js';
+import { changeInvoice, createInvoice, deleteInvoice } from './writes.js';
+
+export const invoiceRoutes = [
+  {
+    route: 'POST /invoices',
+    summary: 'Create an invoice, up to what is left of the stage’s contract value',
+    permission: 'issueInvoices',
+    body: invoiceSchema,
+    write: createInvoice,
+  },
+  {
+    route: 'GET /invoices',
+    summary: 'List invoices, newest first',
+    permission: 'seeMoney',
+    query: projectListQuery({ stageId: fieldRules.id() }),
+    read: listInvoices,
+  },
+  {
+    route: 'GET /invoices/next-number',
+    summary: 'Suggest the next free invoice number',
+    permission: 'issueInvoices',
+    read: async (call) => ({ number: await suggestNumber(call) }),
+  },
+  {
+    route: 'GET /invoices/:id',
+    summary: 'Read an invoice',
+    permission: 'seeMoney',
+    read: (call) => readInvoice(call, call.params.id),
+  },
+  {
+    route: 'PATCH /invoices/:id',
+    summary: 'Edit an invoice; any manager may set its status',
+    permission: 'issueInvoices',
+    body: invoiceChangesSchema,
+    write: changeInvoice,
+  },
+  {
+    route: 'DELETE /invoices/:id',
+    summary: 'Delete an invoice',
+    permission: 'issueInvoices',
+    write: deleteInvoice,
+  },
+];

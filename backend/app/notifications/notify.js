@@ -1,0 +1,43 @@
+/** Raises notifications. They hold facts for the reader's app to word, and never an amount. */
+import { randomUUID } from 'node:crypto';
+
+import { PERMISSIONS } from '#rules';
+
+import { assignedUserIds } from '../access/projects.js';
+import { insertRows } from '../database/queries.js';
+
+const NOT_TOLD_TO_THE_ACTOR = ['report_submitted', 'member_joined'];
+
+async function recipientsOf({ db, company, member }, type, project) {
+  const managers = await db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('companyId', '=', company.id)
+    .where('role', 'in', PERMISSIONS.seeMoney)
+    .execute();
+  const workerIds = type === 'stage_finalized' ? await assignedUserIds(db, project.id) : [];
+  const userIds = new Set([...managers.map((manager) => manager.userId), ...workerIds]);
+  if (NOT_TOLD_TO_THE_ACTOR.includes(type)) userIds.delete(member.userId);
+  return [...userIds];
+}
+
+/** The names are copied in, so that a notification still reads well when its record is gone. */
+export async function notify(call, { type, targetId, project, stage, facts }) {
+  const notification = {
+    companyId: call.company.id,
+    type,
+    targetId,
+    projectId: project?.id ?? null,
+    createdAt: call.now,
+    facts: JSON.stringify({
+      projectName: project?.name ?? null,
+      stageId: stage?.id ?? null,
+      stageName: stage?.name ?? null,
+      actorName: call.member.displayName,
+      ...facts,
+    }),
+  };
+  const recipientIds = await recipientsOf(call, type, project);
+  const rows = recipientIds.map((recipientId) => ({ id: randomUUID(), recipientId, ...notification }));
+  await insertRows(call.db, 'notifications', rows);
+}

@@ -1,0 +1,52 @@
+/** Projects, and the Overview of one. */
+import { fieldRules, PROJECT_STATUSES, projectChangesSchema, projectSchema } from '#rules';
+
+import { listQuery } from '../http/paging.js';
+import { readOverview } from './overview.js';
+import { listProjects, readProject } from './reads.js';
+import { changeProject, createProject, deleteProject } from './writes.js';
+
+const { choice, optional, record, text } = fieldRules;
+
+export const projectRoutes = [
+  {
+    route: 'POST /projects',
+    summary: 'Create a project',
+    permission: 'editProjects',
+    body: projectSchema,
+    write: createProject,
+  },
+  {
+    route: 'GET /projects',
+    summary: 'List projects, newest first; a field worker gets the assigned ones, without amounts',
+    permission: 'readProjects',
+    query: listQuery({ status: choice(PROJECT_STATUSES) }),
+    read: listProjects,
+  },
+  {
+    route: 'GET /projects/:id',
+    summary: 'Read a project',
+    permission: 'readProjects',
+    read: (call) => readProject(call, call.params.id),
+  },
+  {
+    route: 'PATCH /projects/:id',
+    summary: 'Edit a project, set its status or assign its workers',
+    permission: 'editProjects',
+    body: projectChangesSchema,
+    write: changeProject,
+  },
+  {
+    route: 'DELETE /projects/:id',
+    summary: 'Delete a project with its records and files, confirmed by its name',
+    permission: 'editProjects',
+    query: record({ confirmName: optional(text()) }),
+    write: deleteProject,
+  },
+  {
+    route: 'GET /projects/:id/overview',
+    summary: 'Read a project’s figures, forecast and outlook',
+    permission: 'seeMoney',
+    read: readOverview,
+  },
+];

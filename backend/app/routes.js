@@ -1,0 +1,36 @@
+/** Every route of the API, as its feature declares it. http/mount.js explains a declaration. */
+import { accountRoutes } from './account/index.js';
+import { auditRoutes } from './audit/index.js';
+import { authRoutes } from './auth/index.js';
+import { companyRoutes } from './company/index.js';
+import { costRoutes } from './costs/index.js';
+import { dashboardRoutes } from './dashboard/index.js';
+import { expenseRoutes } from './expenses/index.js';
+import { healthRoutes } from './health.js';
+import { invoiceRoutes } from './invoices/index.js';
+import { mediaRoutes } from './media/index.js';
+import { notificationRoutes } from './notifications/index.js';
+import { projectRoutes } from './projects/index.js';
+import { reportRoutes } from './reports/index.js';
+import { stageRoutes } from './stages/index.js';
+import { teamRoutes } from './team/index.js';
+import { timesheetRoutes } from './timesheets/index.js';
+
+export const ROUTES = [
+  ...healthRoutes,
+  ...authRoutes,
+  ...accountRoutes,
+  ...companyRoutes,
+  ...teamRoutes,
+  ...projectRoutes,
+  ...stageRoutes,
+  ...reportRoutes,
+  ...mediaRoutes,
+  ...expenseRoutes,
+  ...timesheetRoutes,
+  ...invoiceRoutes,
+  ...costRoutes,
+  ...dashboardRoutes,
+  ...notificationRoutes,
+  ...auditRoutes,
+];

@@ -1,0 +1,10 @@
+/** Runs the server as a process: listens, says where, and lets running requests finish when told to stop. */
+import { createApp } from './factory.js';
+
+export async function serve(settings) {
+  const app = await createApp(settings);
+  await app.listen({ host: settings.host, port: settings.port });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => app.close());
+  console.log(`Construction Site Tracking is running at ${app.listeningOrigin}`);
+  return app;
+}

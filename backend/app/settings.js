@@ -1,0 +1,50 @@
+/** The server's settings, read from environment variables. None is required. */
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import { LIMITS } from '#rules';
+
+const BUILT_WEB_APP = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
+
+function wholeNumber(env, name, { fallback, min, max = Number.MAX_SAFE_INTEGER }) {
+  if (!env[name]) return fallback;
+  const value = Number(env[name]);
+  if (Number.isInteger(value) && value >= min && value <= max) return value;
+  throw new Error(`${name} must be a whole number from ${min} to ${max}.`);
+}
+
+function address(env, name, schemes) {
+  if (!env[name]) return null;
+  if (schemes.some((scheme) => env[name].startsWith(`${scheme}://`))) return env[name];
+  throw new Error(`${name} must start with ${schemes[0]}://.`);
+}
+
+/** The proxies whose X-Forwarded-For counts: their addresses or ranges, or `true` for the nearest one. */
+function trustedProxies(value) {
+  if (!value || value === 'false') return false;
+  // Trusting every hop would let a client choose its own address.
+  const hops = value === 'true' ? 1 : Number(value);
+  return Number.isInteger(hops) ? (_address, hop) => hop < hops : value;
+}
+
+export function readSettings(env) {
+  const dataDir = path.resolve(env.DATA_DIR || 'data');
+  return {
+    host: env.HOST || '127.0.0.1',
+    port: wholeNumber(env, 'PORT', { fallback: 4000, min: 0, max: 65_535 }),
+    dataDir,
+    sqliteFile: path.join(dataDir, 'records.sqlite'),
+    mediaDir: path.join(dataDir, 'media'),
+    mailDir: path.join(dataDir, 'mail'),
+    webDir: path.resolve(env.WEB_DIR || BUILT_WEB_APP),
+    databaseUrl: address(env, 'DATABASE_URL', ['postgres', 'postgresql']),
+    smtpUrl: address(env, 'SMTP_URL', ['smtp', 'smtps']),
+    mailFrom: env.MAIL_FROM || 'no-reply@localhost',
+    requestsPerMinute: wholeNumber(env, 'RATE_LIMIT_PER_MINUTE', {
+      fallback: LIMITS.requestsPerMinute,
+      min: 1,
+    }),
+    trustProxy: trustedProxies(env.TRUST_PROXY),
+    logLevel: env.LOG_LEVEL || 'warn',
+  };
+}
