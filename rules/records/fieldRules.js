@@ -7,10 +7,12 @@ import { array, mixed, object } from 'yup';
 import { addDays, isDay, isMonth } from '../books/calendar.js';
 import { fromCents, fromUnits, readDecimal, toCents } from '../books/exact.js';
 import { HOUR_DECIMALS } from '../books/labour.js';
+import { LANGUAGES } from './kinds.js';
 import { LIMITS } from './limits.js';
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const EMAIL = /^[^\s@<>(),;:"\\[\]]+@[a-z0-9\u00a1-\uffff-]+(\.[a-z0-9\u00a1-\uffff-]+)+$/;
+const LOCALE = /^([a-z]{2})(-([A-Za-z]{2}|\d{3}))?$/;
 const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 
 const problem = (code, details) => ({ code, details });
@@ -65,6 +67,10 @@ export const id = () =>
 
 export const choice = (values) =>
   checked(tidied(), (value) => !values.includes(value) && problem('invalid')).meta({ enum: values });
+
+/** One of the app's languages, alone or with a region: `de` or `de-CH`. */
+export const locale = () =>
+  checked(tidied(), (value) => !LANGUAGES.includes(LOCALE.exec(value)?.[1]) && problem('invalid'));
 
 export const flag = () => scalar('boolean');
 

@@ -3,6 +3,7 @@ import { fieldRules, invoiceChangesSchema, invoiceSchema } from '#rules';
 
 import { projectListQuery } from '../http/paging.js';
 import { suggestNumber } from './numbers.js';
+import { invoicePdf } from './pdf.js';
 import { listInvoices, readInvoice } from './reads.js';
 import { changeInvoice, createInvoice, deleteInvoice } from './writes.js';
 
@@ -32,6 +33,13 @@ export const invoiceRoutes = [
     summary: 'Read an invoice',
     permission: 'seeMoney',
     read: (call) => readInvoice(call, call.params.id),
+  },
+  {
+    route: 'GET /invoices/:id/pdf',
+    summary: 'Download an invoice as a PDF, in the given locale or else the user’s language',
+    permission: 'seeMoney',
+    query: fieldRules.record({ locale: fieldRules.optional(fieldRules.locale()) }),
+    handle: invoicePdf,
   },
   {
     route: 'PATCH /invoices/:id',

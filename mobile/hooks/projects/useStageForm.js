@@ -1,4 +1,4 @@
-/** The form that adds a stage to a project's `stages`, or edits `stage`. */
+/** The form that adds a stage to a project, or edits `stage`. */
 import { stageSchema } from '#rules';
 import { useRecordForm } from '../useRecordForm';
 

@@ -13,7 +13,7 @@ const STATUS_LOOKS = {
   paid: { tone: 'green', icon: 'checkmark-circle' },
 };
 
-export function InvoiceCard({ invoice: { number, date, amount, status }, stageName, ...props }) {
+export function InvoiceCard({ invoice: { number, date, amount, status, stageName }, ...props }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (

@@ -13,7 +13,7 @@ import { useInvoiceActions } from '@/hooks/invoices/useInvoiceActions';
 import { InvoiceSheet } from './InvoiceSheet';
 import { InvoiceStatusField } from './InvoiceStatusField';
 
-export function InvoiceDetailsSheet({ invoice, stages, stageName, onClose }) {
+export function InvoiceDetailsSheet({ invoice, stages, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const session = useSession();
@@ -23,7 +23,7 @@ export function InvoiceDetailsSheet({ invoice, stages, stageName, onClose }) {
   return (
     <Sheet title={t('invoices.named', { number: invoice.number })} onClose={onClose}>
       <Card>
-        <Fact label={t('terms.stage')}>{stageName}</Fact>
+        <Fact label={t('terms.stage')}>{invoice.stageName}</Fact>
         <Fact label={t('terms.date')}>{format.day(invoice.date)}</Fact>
         <Fact label={t('terms.amount')}>
           <Amount value={invoice.amount} />

@@ -19,7 +19,6 @@ export function InvoicesTab({ project, navigation }) {
   const [isCreating, setCreating] = useState(false);
   const [openedId, setOpenedId] = useState(null);
   const opened = read.items.find(({ id }) => id === openedId);
-  const stageName = ({ stageId }) => stages.find(({ id }) => id === stageId)?.name;
   const create = () => setCreating(true);
 
   const guidance =
@@ -46,7 +45,7 @@ export function InvoicesTab({ project, navigation }) {
         renderCard={(invoice, index) => (
           <InvoiceCard
             invoice={invoice}
-            stageName={stageName(invoice)}
+
             fill={invoice.status === 'draft' ? 'grey' : pastelAt(index)}
             onPress={() => setOpenedId(invoice.id)}
           />
@@ -60,7 +59,7 @@ export function InvoicesTab({ project, navigation }) {
         <InvoiceDetailsSheet
           invoice={opened}
           stages={stages}
-          stageName={stageName(opened)}
+
           onClose={() => setOpenedId(null)}
         />
       )}

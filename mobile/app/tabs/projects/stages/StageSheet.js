@@ -10,21 +10,16 @@ export function StageSheet({ projectId, stage, stages, onClose }) {
   const { t } = useTranslation();
   const form = useStageForm({ projectId, stage, onSaved: onClose });
   const others = stages.filter(({ id }) => id !== stage?.id);
+  // A stage takes the order of the one now in its place, and the server moves the rest along.
   const places = [t('stages.first'), ...others.map(({ name }) => t('stages.after', { name }))].map(
-    (label, index) => ({ value: index + 1, label }),
+    (label, index) => ({ label, value: stages[index]?.order ?? null }),
   );
-  const order = form.field('order');
 
   return (
     <FormSheet title={stage ? t('stages.edit') : t('stages.new')} form={form} onClose={onClose}>
       <TextField label={t('stages.name')} {...form.field('name')} />
       {others.length > 0 && (
-        <PickerField
-          label={t('stages.order')}
-          options={places}
-          {...order}
-          value={order.value ?? places.length}
-        />
+        <PickerField label={t('stages.order')} options={places} {...form.field('order')} />
       )}
       <ContractFields contractValue={form.field('contractValue')} budget={form.field('budget')} />
     </FormSheet>
