@@ -54,7 +54,7 @@ export function useReport(reportId) {
     data,
     error: isOwnCopy ? null : read.error,
     item,
-    siteName: project?.name ?? item?.labels.siteName,
+    siteName: project?.name ?? data?.projectName ?? item?.labels.siteName,
   };
 }
 

@@ -61,7 +61,7 @@ export function useReportDraft({ stored, site, fix, save }) {
       .map((line) => ({ ...line, stage: stageOf(line.stageId) }))
       .filter(({ stage, newPct }) => stage?.status === 'open' && newPct < stage.progressPct)
       .filter(
-        (line) => date >= (line.stage.lastProgress?.date ?? date) && !holdsProgress(draft.base?.report, line),
+        (line) => date >= (line.stage.progressDate ?? date) && !holdsProgress(draft.base?.report, line),
       )
       .map(
         ({ stage, newPct }) =>

@@ -35,6 +35,7 @@ function blankItem({ intent, report, labels, order, revision = null }) {
     unsentPhotoIds: [],
     localPhotoIds: [],
     lostPhotoCount: 0,
+    lockedStageIds: [],
     notices: [],
     syncedAt: null,
     ...FRESH_START,
@@ -128,6 +129,27 @@ export function withPhotoLost(item, photoId) {
   return { ...edited(item, { photos }), lostPhotoCount: item.lostPhotoCount + 1 };
 }
 
+/**
+ * An edit that crossed a stage's finalizing gives up its changes to that stage, so that the rest can go. If it
+ * has none, its date was the trouble. `stored` is the server's copy. Gives null when there is nothing to give up.
+ */
+export function withStageAsStored(item, stored, stageId) {
+  const { progress, costs } = item.report;
+  const onStage = (line) => line.stageId === stageId;
+  const lockedCosts = stored.costs.filter(onStage);
+  const isLocked = (line) => lockedCosts.some(({ id }) => id === line.id);
+  const lines = {
+    progress: [...progress.filter((line) => !onStage(line)), ...stored.progress.filter(onStage)],
+    costs: [...costs.filter((line) => !isLocked(line)), ...lockedCosts],
+  };
+  const isFirstTry = !item.lockedStageIds.includes(stageId);
+  if (!isFirstTry && item.report.date === stored.date) return null;
+  return {
+    ...edited(item, isFirstTry ? lines : { date: stored.date }),
+    lockedStageIds: [...new Set([...item.lockedStageIds, stageId])],
+  };
+}
+
 /** Takes in the server's copy of the report, which holds the author's changes up to `sentVersion`. */
 export function withAnswer(item, stored, sentVersion) {
   const arrived = stored.photos.filter(({ uploadState }) => uploadState === 'done').map(({ id }) => id);
@@ -169,6 +191,6 @@ export function nextStep(item) {
 export const isUnsent = (item) => item.state !== 'synced';
 
 /** It synced, but not whole, and its author has yet to read why. */
-export const hasNews = (item) => !isUnsent(item) && (item.notices.length > 0 || item.lostPhotoCount > 0);
+export const hasNews = (item) => !isUnsent(item) && item.notices.length + item.lockedStageIds.length + item.lostPhotoCount > 0;
 
 export const needsAuthor = (item) => hasNews(item) || item.state === 'failed' || item.state === 'refused';

@@ -9,7 +9,9 @@ import {
   withFailure,
   withPhotoLost,
   withPhotoSent,
+  withStageAsStored,
 } from './items.js';
+import { storedFormOf } from './views.js';
 
 /** Synced items stay a while, so that their author sees them arrive. */
 const SYNCED_KEPT = 5;
@@ -19,6 +21,13 @@ export function createSteps({ queue, photos, transport, clock, onError }) {
   async function forget(item) {
     const left = await queue.note(item.id, (now) => (now.version === item.version ? null : now));
     if (!left) await photos.remove(item.localPhotoIds);
+  }
+
+  async function giveWayToStage(item, refusal, signal) {
+    const stored = storedFormOf(await transport.read(item.report.id, signal)).report;
+    const giveWay = (now) => withStageAsStored(now, stored, refusal.details.stageId);
+    if (!giveWay(item)) throw refusal;
+    await queue.note(item.id, (now) => (now.version === item.version ? giveWay(now) : now));
   }
 
   const steps = {
@@ -37,6 +46,7 @@ export function createSteps({ queue, photos, transport, clock, onError }) {
         const stored = await transport.update(report.id, { ...changes, revision }, signal);
         await queue.note(item.id, (now) => withAnswer(now, stored, item.version));
       } catch (failure) {
+        if (failure.code === 'stage_finalized') return giveWayToStage(item, failure, signal);
         if (failure.code !== 'stale_edit') throw failure;
         // Only a live sender can take up the new revision; an old request that lingered on the way cannot.
         await queue.note(item.id, (now) => ({ ...now, revision: failure.details.revision }));

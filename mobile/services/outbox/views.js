@@ -64,8 +64,8 @@ export function withQueuedProgress(stages, items, readAt) {
   return stages.map((stage) => {
     const entry = latest.get(stage.id);
     if (!entry || stage.status === 'finalized') return stage;
-    if (stage.lastProgress && compareProgress(entry, stage.lastProgress) < 0) return stage;
-    return { ...stage, progressPct: entry.newPct, lastProgress: entry, isQueued: entry.isQueued };
+    if (stage.progressDate && entry.date < stage.progressDate) return stage;
+    return { ...stage, progressPct: entry.newPct, progressDate: entry.date, isQueued: entry.isQueued };
   });
 }
 
