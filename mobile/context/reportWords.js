@@ -46,7 +46,9 @@ export function useReportWords() {
       [
         item?.reason && holdUp(item),
         ...notices.map(notice),
-        ...(item?.lockedStageIds ?? []).map((id) => t('report.editDropped', { stage: stage({ stageName: item.labels.stages[id]?.name }) })),
+        ...(item?.lockedStageIds ?? []).map((id) =>
+          t('report.editDropped', { stage: stage({ stageName: item.labels.stages[id]?.name }) }),
+        ),
         item?.lostPhotoCount > 0 && t('outbox.photosLost', { count: item.lostPhotoCount }),
       ].filter(Boolean),
   };

@@ -60,9 +60,7 @@ export function useReportDraft({ stored, site, fix, save }) {
     const lines = progress
       .map((line) => ({ ...line, stage: stageOf(line.stageId) }))
       .filter(({ stage, newPct }) => stage?.status === 'open' && newPct < stage.progressPct)
-      .filter(
-        (line) => date >= (line.stage.progressDate ?? date) && !holdsProgress(draft.base?.report, line),
-      )
+      .filter((line) => date >= (line.stage.progressDate ?? date) && !holdsProgress(draft.base?.report, line))
       .map(
         ({ stage, newPct }) =>
           `${stage.name}: ${format.percent(stage.progressPct)} → ${format.percent(newPct)}`,

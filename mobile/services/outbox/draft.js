@@ -2,7 +2,7 @@
  * A report while it is being written, as pure functions. Its figures are as their fields hand them over, so they
  * may be blank or unreadable. `progress` is `{ [stageId]: { id, projectId, newPct } }`, for changed stages only.
  */
-import { reportSchema, validate } from '#rules';
+import { reportSchema, validate } from '../../../rules/index.js';
 import { FORMAT } from './items.js';
 
 export const blankDraft = (id) => ({

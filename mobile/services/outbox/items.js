@@ -191,6 +191,7 @@ export function nextStep(item) {
 export const isUnsent = (item) => item.state !== 'synced';
 
 /** It synced, but not whole, and its author has yet to read why. */
-export const hasNews = (item) => !isUnsent(item) && item.notices.length + item.lockedStageIds.length + item.lostPhotoCount > 0;
+export const hasNews = (item) =>
+  !isUnsent(item) && item.notices.length + item.lockedStageIds.length + item.lostPhotoCount > 0;
 
 export const needsAuthor = (item) => hasNews(item) || item.state === 'failed' || item.state === 'refused';

@@ -16,7 +16,8 @@ beforeEach(async () => {
   phone = site.phoneOf(firm.ana);
 });
 
-const sent = (method, url) => phone.requests.filter((each) => each.method === method && each.url.startsWith(url));
+const sent = (method, url) =>
+  phone.requests.filter((each) => each.method === method && each.url.startsWith(url));
 const uploadsOf = ({ id }) => phone.requests.filter(({ photoId }) => photoId === id).length;
 
 /** `wire` for the first `count` requests that match, and a working one otherwise. */
@@ -48,7 +49,9 @@ describe('lost answers', () => {
     expect(sent('POST', '/reports')).toHaveLength(4);
     expect(phone.item(id).state).toBe('synced');
     const reports = await site.reports();
-    expect(reports.map(({ photos }) => photos.map(({ uploadState }) => uploadState))).toEqual([['done', 'done']]);
+    expect(reports.map(({ photos }) => photos.map(({ uploadState }) => uploadState))).toEqual([
+      ['done', 'done'],
+    ]);
     expect(await site.expenses()).toBe('100.00');
     expect(await firm.notificationsAbout([id])).toEqual([id]);
     expect(phone.disk.photos.size).toBe(0);
@@ -56,10 +59,16 @@ describe('lost answers', () => {
 
   test('an edit made before any answer came reaches the server', async () => {
     const { id, costs, photos } = await submitUnanswered({ costs: ['100.00'], photos: 2 });
-    await site.edit(phone, id, { notes: 'Corrected', costs: [{ ...costs[0], amount: '10.00' }], photos: [photos[1]] });
+    await site.edit(phone, id, {
+      notes: 'Corrected',
+      costs: [{ ...costs[0], amount: '10.00' }],
+      photos: [photos[1]],
+    });
     await syncAll();
 
-    expect(await site.reports()).toMatchObject([{ notes: 'Corrected', photos: [{ id: photos[1].id, uploadState: 'done' }] }]);
+    expect(await site.reports()).toMatchObject([
+      { notes: 'Corrected', photos: [{ id: photos[1].id, uploadState: 'done' }] },
+    ]);
     expect(await site.expenses()).toBe('10.00');
     expect(uploadsOf(photos[0])).toBe(0);
   });
@@ -133,7 +142,7 @@ describe('requests that linger on the way', () => {
   test('an offline edit leaves alone what the owner changed meanwhile', async () => {
     const { id } = await site.submit(phone);
     await phone.run();
-    await firm.owner.call('PATCH', `/reports/${id}`, { weather: 'snow' });
+    await firm.owner.patch(`/reports/${id}`, { weather: 'snow' });
     await site.edit(phone, id, { notes: 'From the site' });
     await phone.run();
     expect(await site.reports()).toMatchObject([{ weather: 'snow', notes: 'From the site' }]);
@@ -185,8 +194,14 @@ describe('photos', () => {
     phone.say(true);
     await phone.run(60);
 
-    expect(phone.requests.slice(0, 2).map(({ payload }) => JSON.parse(payload).id)).toEqual([first.id, second.id]);
-    expect(phone.items()).toMatchObject([{ state: 'queued', unsentPhotoIds: [first.photos[0].id] }, { state: 'synced' }]);
+    expect(phone.requests.slice(0, 2).map(({ payload }) => JSON.parse(payload).id)).toEqual([
+      first.id,
+      second.id,
+    ]);
+    expect(phone.items()).toMatchObject([
+      { state: 'queued', unsentPhotoIds: [first.photos[0].id] },
+      { state: 'synced' },
+    ]);
   });
 });
 
@@ -209,21 +224,26 @@ describe('a full disk', () => {
     phone.isFull = false;
     await phone.start().run();
     expect(phone.item(id)).toMatchObject({ state: 'synced', lostPhotoCount: 0 });
-    expect(await site.reports()).toMatchObject([{ photos: [{ uploadState: 'done' }, { uploadState: 'done' }] }]);
+    expect(await site.reports()).toMatchObject([
+      { photos: [{ uploadState: 'done' }, { uploadState: 'done' }] },
+    ]);
   });
 });
 
 describe('a connection that is not what it seems', () => {
-  test.each(['noRoute', 'portal', 'jsonPortal'])('an hour of %s uses no attempts, and then it syncs unaided', async (wire) => {
-    phone.wire = wires[wire];
-    const { id } = await site.submit(phone, { photos: 1 });
-    await phone.run(HOUR);
-    expect(phone.item(id)).toMatchObject({ state: 'queued', attempts: 0, revision: null });
-    expect(phone.requests.length).toBeLessThan(130);
+  test.each(['noRoute', 'portal', 'jsonPortal'])(
+    'an hour of %s uses no attempts, and then it syncs unaided',
+    async (wire) => {
+      phone.wire = wires[wire];
+      const { id } = await site.submit(phone, { photos: 1 });
+      await phone.run(HOUR);
+      expect(phone.item(id)).toMatchObject({ state: 'queued', attempts: 0, revision: null });
+      expect(phone.requests.length).toBeLessThan(130);
 
-    await syncAll();
-    expect(phone.item(id).state).toBe('synced');
-  });
+      await syncAll();
+      expect(phone.item(id).state).toBe('synced');
+    },
+  );
 
   test.each(['portal', 'jsonPortal'])('a %s cannot confirm a photo or a deletion', async (wire) => {
     phone.wire = failing(Infinity, wires[wire], ({ url }) => url !== '/reports');
@@ -307,7 +327,10 @@ describe('progress', () => {
     ['on one day, the later report', {}, {}, 60],
     ['the later day, though it was written first', { date: '2026-03-03' }, { date: '2026-03-02' }, 40],
   ])('two phones agree on %s, in either order', async (_which, first, second, expected) => {
-    for (const order of [[0, 1], [1, 0]]) {
+    for (const order of [
+      [0, 1],
+      [1, 0],
+    ]) {
       site = await firm.newSite();
       const phones = [site.phoneOf(firm.ana), site.phoneOf(firm.bo)];
       phones.forEach((each) => each.say(false));
@@ -335,38 +358,49 @@ describe('what changed in the office meanwhile', () => {
     phone.say(false);
     const report = await site.submit(phone, { notes: 'Poured', pct: 40, costs: ['85.00'], photos: 1 });
     await change();
+    phone.say(true);
     await phone.run(HOUR);
     return report;
   }
 
   test.each([
-    ['finalized', () => firm.owner.call('POST', `/stages/${site.stageIds[0]}/finalize`, {})],
-    ['deleted', () => firm.owner.call('DELETE', `/stages/${site.stageIds[0]}`)],
+    ['finalized', () => firm.owner.post(`/stages/${site.stageIds[0]}/finalize`, {})],
+    ['deleted', () => firm.owner.delete(`/stages/${site.stageIds[0]}`)],
   ])('a stage that was %s drops the progress and moves the cost, with notices', async (_how, change) => {
     const { id } = await queueThen(change);
     expect(phone.item(id).state).toBe('synced');
-    expect(phone.item(id).notices.map(({ code }) => code)).toEqual(['progress_dropped', 'cost_moved_to_project']);
+    expect(phone.item(id).notices.map(({ code }) => code)).toEqual([
+      'progress_dropped',
+      'cost_moved_to_project',
+    ]);
     expect(await site.reports()).toMatchObject([
-      { notes: 'Poured', progress: [], costs: [{ stageId: null, amount: '85.00' }], photos: [{ uploadState: 'done' }] },
+      {
+        notes: 'Poured',
+        progress: [],
+        costs: [{ stageId: null, amount: '85.00' }],
+        photos: [{ uploadState: 'done' }],
+      },
     ]);
   });
 
   test('an edit that crosses the finalizing still reaches the server', async () => {
     const { id, progress, costs } = await submitUnanswered({ pct: 40, costs: ['85.00'] });
-    await firm.owner.call('POST', `/stages/${site.stageIds[0]}/finalize`, {});
+    await firm.owner.post(`/stages/${site.stageIds[0]}/finalize`, {});
     const extra = { ...costs[0], id: randomUUID(), amount: '15.00' };
     const other = { id: randomUUID(), stageId: site.stageIds[1], newPct: 10 };
     await site.edit(phone, id, { notes: 'More', progress: [...progress, other], costs: [...costs, extra] });
     await syncAll();
 
     expect(phone.item(id)).toMatchObject({ state: 'synced', notices: [{ code: 'cost_moved_to_project' }] });
-    expect(await site.reports()).toMatchObject([{ notes: 'More', progress: [{ newPct: 40 }, { newPct: 10 }] }]);
+    expect(await site.reports()).toMatchObject([
+      { notes: 'More', progress: [{ newPct: 40 }, { newPct: 10 }] },
+    ]);
     expect(await site.expenses()).toBe('100.00');
   });
 
   test('an edit gives up only what a finalized stage no longer takes', async () => {
     const { id, date, progress, costs } = await submitUnanswered({ pct: 40, costs: ['85.00'] });
-    await firm.owner.call('POST', `/stages/${site.stageIds[0]}/finalize`, {});
+    await firm.owner.post(`/stages/${site.stageIds[0]}/finalize`, {});
     const changes = { progress: [{ ...progress[0], newPct: 50 }], costs: [{ ...costs[0], amount: '1.00' }] };
     await site.edit(phone, id, { ...changes, date: '2026-03-01', notes: 'More' });
     await syncAll();
@@ -400,7 +434,7 @@ describe('what changed in the office meanwhile', () => {
 
   test('a report that the owner deleted is refused, and correcting it sends it anew', async () => {
     const { id } = await submitUnanswered({ costs: ['85.00'], photos: 1 });
-    await firm.owner.call('DELETE', `/reports/${id}`);
+    await firm.owner.delete(`/reports/${id}`);
     await syncAll();
     expect(phone.item(id)).toMatchObject({ state: 'refused', reason: { status: 410 } });
 

@@ -4,7 +4,7 @@
  */
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '@jest/globals';
-import { addDays, fromCents, localDay, progressOn, toCents } from '#rules';
+import { addDays, fromCents, localDay, progressOn, toCents } from '../../../rules/index.js';
 import { wires } from './test/phone.js';
 import { openFirm } from './test/site.js';
 
@@ -77,7 +77,12 @@ async function play(firm, seed, tally) {
     const changes = random.pick([
       () => ({ notes: `Edit ${random.below(1e6)}` }),
       () => ({ progress: [{ ...report.progress[0], newPct: random.below(101) }] }),
-      () => ({ costs: [...report.costs.slice(1), { id: randomUUID(), stageId: null, description: 'Sand', amount: someAmount() }] }),
+      () => ({
+        costs: [
+          ...report.costs.slice(1),
+          { id: randomUUID(), stageId: null, description: 'Sand', amount: someAmount() },
+        ],
+      }),
       () => ({ photos: [...report.photos.slice(1), site.takePhoto(phone)] }),
     ])();
     await insist(phone, () => phone.outbox.edit({ report, revision: 1, labels: site.labels }, changes));
@@ -87,7 +92,9 @@ async function play(firm, seed, tally) {
 
   async function remove(phone, entry = ownOn(phone)) {
     if (!entry) return;
-    await insist(phone, () => phone.outbox.remove({ report: entry.report, revision: 1, labels: site.labels }));
+    await insist(phone, () =>
+      phone.outbox.remove({ report: entry.report, revision: 1, labels: site.labels }),
+    );
     entry.isDeleted = true;
   }
 
@@ -119,7 +126,8 @@ async function judge({ firm, site, phones, written, count }) {
   const stored = await site.reports();
   const refused = phones.flatMap((phone) => phone.items().filter(({ state }) => state !== 'synced'));
   // A clock a month ahead is the one good reason for a refusal here.
-  for (const item of refused) expect(item).toMatchObject({ state: 'refused', reason: { code: 'date_in_future' } });
+  for (const item of refused)
+    expect(item).toMatchObject({ state: 'refused', reason: { code: 'date_in_future' } });
 
   const isRefused = ({ report }) => refused.some(({ id }) => id === report.id);
   const kept = written.filter((entry) => !entry.isDeleted && !isRefused(entry)).map(({ report }) => report);
@@ -128,12 +136,20 @@ async function judge({ firm, site, phones, written, count }) {
   expect((await firm.notificationsAbout(keptIds)).sort()).toEqual(keptIds);
   for (const { id, date, notes, progress, costs, photos } of kept) {
     const arrived = photos.map((photo) => ({ ...photo, uploadState: 'done' }));
-    expect(stored.find((report) => report.id === id)).toMatchObject({ date, notes, progress, costs, photos: arrived });
+    expect(stored.find((report) => report.id === id)).toMatchObject({
+      date,
+      notes,
+      progress,
+      costs,
+      photos: arrived,
+    });
   }
 
   const cents = kept.flatMap(({ costs }) => costs).reduce((sum, { amount }) => sum + toCents(amount), 0);
   expect(await site.expenses()).toBe(fromCents(cents));
-  expect(await site.progress()).toBe(progressOn(stored.map((report) => ({ ...report.progress[0], ...report }))));
+  expect(await site.progress()).toBe(
+    progressOn(stored.map((report) => ({ ...report.progress[0], ...report }))),
+  );
 
   for (const entry of written) {
     count(entry.isDeleted ? 'deleted' : isRefused(entry) ? 'refused' : 'stored');
@@ -159,7 +175,10 @@ test(
       }
     }
     if (process.env.SCHEDULES) process.stdout.write(`${JSON.stringify(tally)}\n`);
-    else expect(Object.keys(tally)).toEqual(expect.arrayContaining([...Object.keys(wires), 'kills', 'refused', 'deleted']));
+    else
+      expect(Object.keys(tally)).toEqual(
+        expect.arrayContaining([...Object.keys(wires), 'kills', 'refused', 'deleted']),
+      );
   },
   SCHEDULES * 1000 + 30_000,
 );

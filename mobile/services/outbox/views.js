@@ -1,5 +1,5 @@
 /** Unsent work in the shape of the server's answers, so that a screen shows a report the same before and after. */
-import { compareProgress } from '#rules';
+import { compareProgress } from '../../../rules/index.js';
 import { isUnsent } from './items.js';
 
 const NO_STAGE = { name: null, fromPct: null };

@@ -96,7 +96,11 @@ export function createPhone(send) {
         payload: form ? Buffer.from(await form.arrayBuffer()) : data,
         photoId: form && data.get('id'),
       };
-      const { statusCode, headers: answerHeaders, body } = await step(() => {
+      const {
+        statusCode,
+        headers: answerHeaders,
+        body,
+      } = await step(() => {
         phone.requests.push(request);
         return phone.wire(request, send);
       });
@@ -174,7 +178,11 @@ export function createPhone(send) {
   return phone;
 }
 
-const answer = (statusCode, type, body) => async () => ({ statusCode, headers: { 'content-type': type }, body });
+const answer = (statusCode, type, body) => async () => ({
+  statusCode,
+  headers: { 'content-type': type },
+  body,
+});
 
 /** What can come between a phone and its server. */
 export const wires = {
