@@ -6,9 +6,9 @@ export const healthRoutes = [
     summary: 'Check that the server and its database are ready, and whether it sends mail',
     permission: 'anyone',
     unlimited: true,
-    async handle({ db, settings }) {
+    async handle({ db, mail }) {
       await db.selectFrom('companies').select('id').limit(1).execute();
-      return { status: 'ok', sendsMail: Boolean(settings.smtpUrl) };
+      return { status: 'ok', sendsMail: mail.isSent };
     },
   },
 ];

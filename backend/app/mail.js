@@ -8,6 +8,8 @@ const SMTP_TIMEOUTS = { connectionTimeout: 8000, greetingTimeout: 8000, socketTi
 
 export function openMail({ smtpUrl, mailFrom, mailDir }) {
   return {
+    isSent: Boolean(smtpUrl),
+
     async send({ to, subject, text }) {
       const { createTransport } = (await import('nodemailer')).default;
       const mail = { from: { name: 'Construction Site Tracking', address: mailFrom }, to, subject, text };

@@ -32,7 +32,7 @@ export async function requestCode(call) {
 
   const language = body.language ?? (await userByEmail(db, email))?.language ?? DEFAULT_LANGUAGE;
   await call.mail.send({ to: email, ...codeMail(code, language) });
-  return new Answer(202, {});
+  return new Answer(202, { sendsMail: call.mail.isSent });
 }
 
 /** True for only one of several requests that bring the right code. */
