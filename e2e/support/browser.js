@@ -1,0 +1,45 @@
+/** The system's Chromium, and the app opened in it as a person on their own device. */
+import { execFileSync } from 'node:child_process';
+import { chromium } from 'playwright-core';
+
+export const PHONE = { width: 390, height: 844 };
+export const TABLET = { width: 820, height: 1180 };
+export const DESK = { width: 1280, height: 800 };
+
+const PATIENCE_MS = 20_000;
+
+export function launchBrowser() {
+  const executablePath =
+    process.env.CHROMIUM ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+  return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
+}
+
+/**
+ * Opens `path` of the app in a browser profile of its own, signed in as `person` (`{ token, user }`) if one is
+ * given. Other options are Playwright's for a context. `page.faults` collects crashes and policy violations.
+ */
+export async function openApp(browser, url, person, { path = '', ...options } = {}) {
+  const session = person && { server: url, token: person.token, userId: person.user.id };
+  const localStorage = session ? [{ name: 'session', value: JSON.stringify(session) }] : [];
+  const context = await browser.newContext({
+    viewport: PHONE,
+    locale: 'en-US',
+    // The server's fixtures are dated in UTC.
+    timezoneId: 'UTC',
+    serviceWorkers: 'block',
+    storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
+    ...options,
+  });
+  context.setDefaultTimeout(PATIENCE_MS);
+
+  const faults = [];
+  context.on('weberror', (failure) => faults.push(failure.error().stack));
+  context.on(
+    'console',
+    (line) => line.text().includes('Content Security Policy') && faults.push(line.text()),
+  );
+
+  const page = await context.newPage();
+  await page.goto(`${url}/app/${path}`);
+  return Object.assign(page, { faults });
+}
