@@ -1,12 +1,17 @@
 /** What can be done with a saved invoice: setting its status, sharing its PDF, and deleting it. */
 import { useTranslation } from 'react-i18next';
+import { useErrorText } from '@/context/errorText';
 import { useFormat } from '@/context/format';
 import { useSession } from '@/context/session';
 import { shareServerFile } from '@/services/device/serverFiles';
+import { showToast } from '@/services/toast';
 import { useConfirmedErrand } from '../useConfirmedErrand';
 import { useErrand, useSend } from '../writes';
+import { capProblemOf } from './caps';
 
-export function useInvoiceActions({ id, number }) {
+export function useInvoiceActions(invoice, stages) {
+  const { id, number } = invoice;
+  const errorText = useErrorText();
   const { t } = useTranslation();
   const { locale } = useFormat();
   const session = useSession();
@@ -25,8 +30,15 @@ export function useInvoiceActions({ id, number }) {
     confirmLabel: t('common.delete'),
     danger: true,
   };
+
+  function setStatus(status) {
+    const problem = capProblemOf({ ...invoice, status }, stages, invoice);
+    if (problem) showToast({ text: errorText(problem), tone: 'error' });
+    else saving.run(() => send('PATCH', path, { status }));
+  }
+
   return {
-    setStatus: (status) => saving.run(() => send('PATCH', path, { status })),
+    setStatus,
     share: () => sharing.run(() => shareServerFile(session, pdf)),
     isSharing: sharing.isBusy,
     remove: () => ask(deleting, 'DELETE', path),

@@ -1,30 +1,12 @@
 /** The form that bills one of `stages`, or edits `invoice`. Its amount stops at the stage's unbilled work. */
-import { invoiceCapProblem, invoiceSchema, invoiceShare, toCents } from '#rules';
+import { invoiceSchema } from '#rules';
 import { today } from '@/services/clock';
 import { useRead } from '../reads';
 import { useRecordForm } from '../useRecordForm';
-
-/** The stage's figures in cents, as they would be without `invoice`. */
-function standingOf(stage, invoice) {
-  const isCounted = invoice?.stageId === stage.id;
-  const own = isCounted ? invoiceShare({ ...invoice, amount: toCents(invoice.amount) }).billed : 0;
-  return {
-    contractValue: toCents(stage.contractValue),
-    productionValue: toCents(stage.productionValue),
-    billed: toCents(stage.billed) - own,
-  };
-}
-
-/** Marking an invoice as paid must work even when the stage's progress has been lowered since it was sent. */
-const billsAnew = (body, invoice) =>
-  !invoice ||
-  body.amount !== invoice.amount ||
-  body.stageId !== invoice.stageId ||
-  (invoice.status === 'draft' && body.status !== 'draft');
+import { capProblemOf } from './caps';
 
 export function useInvoiceForm({ projectId, stages, invoice, onSaved }) {
   const suggestion = useRead('/invoices/next-number', {}, { enabled: !invoice, transient: true });
-  const stageOf = ({ stageId }) => stages.find(({ id }) => id === stageId);
 
   const form = useRecordForm({
     path: '/invoices',
@@ -39,12 +21,9 @@ export function useInvoiceForm({ projectId, stages, invoice, onSaved }) {
       amount: null,
       status: 'draft',
     },
-    check(body) {
-      const stage = stageOf(body);
-      if (!stage || !billsAnew(body, invoice)) return null;
-      return invoiceCapProblem({ amount: toCents(body.amount), ...standingOf(stage, invoice) });
-    },
+    check: (body) => capProblemOf(body, stages, invoice),
     onSaved,
   });
-  return { form, stage: stageOf(form.values), suggestedNumber: suggestion.data?.number };
+  const stage = stages.find(({ id }) => id === form.values.stageId);
+  return { form, stage, suggestedNumber: suggestion.data?.number };
 }

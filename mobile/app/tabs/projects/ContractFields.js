@@ -7,8 +7,8 @@ export function ContractFields({ contractValue, budget }) {
   const { t } = useTranslation();
   return (
     <Columns>
-      <AmountField label={t('terms.contractValue')} hint={t('projects.contractHint')} {...contractValue} />
-      <AmountField label={t('terms.budget')} hint={t('projects.budgetHint')} {...budget} />
+      <AmountField label={t('terms.contractValue')} hint={t('projects.withoutVat')} {...contractValue} />
+      <AmountField label={t('terms.budget')} hint={t('terms.withoutVat')} {...budget} />
     </Columns>
   );
 }

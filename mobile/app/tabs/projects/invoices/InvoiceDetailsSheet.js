@@ -17,7 +17,7 @@ export function InvoiceDetailsSheet({ invoice, stages, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const session = useSession();
-  const { setStatus, share, isSharing, remove } = useInvoiceActions(invoice);
+  const { setStatus, share, isSharing, remove } = useInvoiceActions(invoice, stages);
   const [isEditing, setEditing] = useState(false);
 
   return (

@@ -25,7 +25,7 @@ export function InvoiceSheet({ onClose, ...subject }) {
         hint={standing && t('invoices.stageStanding', standing)}
         {...form.field('stageId')}
       />
-      <AmountField label={t('terms.amount')} hint={t('invoices.amountHint')} {...form.field('amount')} />
+      <AmountField label={t('terms.amount')} hint={t('projects.withoutVat')} {...form.field('amount')} />
       <Columns>
         <TextField
           label={t('invoices.number')}

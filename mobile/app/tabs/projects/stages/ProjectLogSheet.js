@@ -1,6 +1,5 @@
 /** The project's log: reopened stages, and the owner's changes to other people's records. */
 import { useTranslation } from 'react-i18next';
-import { Amount } from '@/components/Amount';
 import { RecordCard } from '@/components/Card';
 import { List } from '@/components/List';
 import { Sheet } from '@/components/Sheet';
@@ -12,13 +11,14 @@ function LogEntry({ entry }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { recordType, action, label, date, authorName, amount, actorName, createdAt } = entry;
-  const about = [label, date && format.day(date), authorName && t('log.enteredBy', { name: authorName })];
+  const about = [
+    label,
+    date && format.day(date),
+    authorName && t('log.enteredBy', { name: authorName }),
+    amount && t('log.amountBefore', { amount: format.amount(amount) }),
+  ];
   return (
-    <RecordCard
-      title={t(`log.${recordType}.${action}`)}
-      detail={about.filter(Boolean).join(' · ')}
-      figure={Boolean(amount) && <Amount value={amount} />}
-    >
+    <RecordCard title={t(`log.${recordType}.${action}`)} detail={about.filter(Boolean).join(' · ')}>
       <Text variant="small">{`${actorName} · ${format.instant(createdAt)}`}</Text>
     </RecordCard>
   );
