@@ -168,6 +168,7 @@ const TABLES = {
       position: 'integer?',
       expenseId: 'key?',
       nameKey: 'key?',
+      invoiceKey: 'key?',
       searchText: 'text',
     },
     parents: { projectId: 'projects' },
@@ -177,7 +178,11 @@ const TABLES = {
       ['stageId', ...newestFirst],
       ['projectId', 'category', ...newestFirst],
     ],
-    sparseIndexes: { reportId: ['reportId'], nameKey: ['companyId', 'nameKey', 'date'] },
+    sparseIndexes: {
+      reportId: ['reportId'],
+      nameKey: ['companyId', 'kind', 'nameKey', 'date', 'createdAt'],
+      invoiceKey: ['companyId', 'invoiceKey'],
+    },
   },
   attachments: {
     columns: { expenseId: 'key', mediaId: 'key', position: 'integer' },
@@ -218,6 +223,7 @@ const TABLES = {
       supplier_invoice: 'bigint',
       other: 'bigint',
       site: 'bigint',
+      timesheets: 'bigint',
       billed: 'bigint',
       unpaid: 'bigint',
     },

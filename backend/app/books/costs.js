@@ -1,5 +1,5 @@
 /** The one way to write an expense, a timesheet or a cost line, keeping totals, alerts and the currency lock. */
-import { searchKey, signedAmount } from '#rules';
+import { invoiceKey, searchKey, signedAmount } from '#rules';
 
 import { keepDeleted } from '../access/records.js';
 import { prepared, updateRow } from '../database/queries.js';
@@ -13,7 +13,7 @@ const COLUMNS = [
   ...['amount', 'isRefund', 'description', 'supplier', 'invoiceNo'],
   ...['workerName', 'hoursTenThousandths', 'hourlyRate', 'taxHundredths'],
   ...['reportId', 'position', 'expenseId'],
-  ...['counted', 'nameKey', 'searchText'],
+  ...['counted', 'nameKey', 'invoiceKey', 'searchText'],
 ];
 
 const insertCost = prepared((db, $) =>
@@ -29,6 +29,7 @@ export function costRow(cost) {
   // A cost line that has become an expense counts through that expense.
   row.counted = row.expenseId ? 0 : signedAmount(row);
   row.nameKey = name && searchKey(name);
+  row.invoiceKey = row.invoiceNo && invoiceKey(row.invoiceNo);
   row.searchText = searchKey([name, row.invoiceNo, row.description].filter(Boolean).join(' '));
   return row;
 }

@@ -26,10 +26,11 @@ export async function recomputeTotals(db, companyId) {
     .where('expenseId', 'is', null)
     .select([
       ...place,
+      'kind',
       'category',
       sql`sum(case when "isRefund" = 1 then -amount else amount end)`.as('counted'),
     ])
-    .groupBy([...place, 'category']);
+    .groupBy([...place, 'kind', 'category']);
   for (const group of await costs.execute()) tally.add(group, costShare(group));
 
   const invoices = ofCompany(db, 'invoices', companyId).select([...place, 'amount', 'status']);

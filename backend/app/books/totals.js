@@ -8,8 +8,11 @@ import { COST_CATEGORIES, monthOf } from '#rules';
 
 import { batchesOf, prepared } from '../database/queries.js';
 
-/** `expenses` is the sum of the categories. `unpaid` is the part of `billed` that is sent and not paid. */
-export const MEASURES = ['production', 'expenses', ...COST_CATEGORIES, 'billed', 'unpaid'];
+/**
+ * `expenses` is the sum of the categories, and `timesheets` a part of `labour`. `unpaid` is the part of `billed`
+ * that is sent and not paid.
+ */
+export const MEASURES = ['production', 'expenses', ...COST_CATEGORIES, 'timesheets', 'billed', 'unpaid'];
 export const NO_TOTALS = Object.fromEntries(MEASURES.map((measure) => [measure, 0]));
 
 const KEY = ['scopeId', 'span', 'period'];
@@ -65,7 +68,11 @@ export class Tally {
 }
 
 /** What a cost row adds to the totals. */
-export const costShare = ({ category, counted }) => ({ expenses: counted, [category]: counted });
+export const costShare = ({ kind, category, counted }) => ({
+  expenses: counted,
+  [category]: counted,
+  timesheets: kind === 'timesheet' ? counted : 0,
+});
 
 /** Selects whole rows of projects or stages, each with its all-time `spent`, `billed` and `unpaid`. */
 export function withTotals(db, table) {

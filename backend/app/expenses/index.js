@@ -1,16 +1,18 @@
 /** Expenses: materials, supplier invoices and other costs, with their attachments. */
-import { expenseChangesSchema, expenseSchema, fieldRules } from '#rules';
+import { expenseChangesSchema, fieldRules, newExpenseSchema, sameInvoiceQuery } from '#rules';
 
+import { namesQuery } from '../costs/names.js';
 import { projectListQuery } from '../http/paging.js';
 import { listExpenses, readExpense } from './reads.js';
+import { listSameInvoice, listSuppliers } from './suppliers.js';
 import { changeExpense, createExpense, deleteExpense } from './writes.js';
 
 export const expenseRoutes = [
   {
     route: 'POST /expenses',
-    summary: 'Log an expense',
+    summary: 'Log an expense; with `costLineId` it counts in place of that cost line of a report',
     permission: 'logCosts',
-    body: expenseSchema,
+    body: newExpenseSchema,
     write: createExpense,
   },
   {
@@ -38,5 +40,19 @@ export const expenseRoutes = [
     summary: 'Delete an expense',
     permission: 'logCosts',
     write: deleteExpense,
+  },
+  {
+    route: 'GET /expenses/same-invoice',
+    summary: 'List the expenses that have this supplier and invoice number, on any project',
+    permission: 'seeMoney',
+    query: sameInvoiceQuery,
+    read: listSameInvoice,
+  },
+  {
+    route: 'GET /suppliers',
+    summary: 'Suggest suppliers from earlier expenses, the latest first',
+    permission: 'seeMoney',
+    query: namesQuery,
+    read: listSuppliers,
   },
 ];

@@ -19,7 +19,7 @@ export function expenseAnswer(row, files) {
   };
 }
 
-async function expenseAnswers(db, rows) {
+export async function expenseAnswers(db, rows) {
   const attached = db
     .selectFrom('attachments')
     .innerJoin('media', 'media.id', 'attachments.mediaId')

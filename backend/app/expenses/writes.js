@@ -1,6 +1,6 @@
 /** Logging, editing and deleting expenses. */
 import { findOpenStageOf } from '../access/projects.js';
-import { createOnce, newRecord } from '../access/records.js';
+import { createOnce, findRecord, newRecord } from '../access/records.js';
 import { findChangeableCost } from '../books/changeable.js';
 import { changeCosts } from '../books/costs.js';
 import { named } from '../books/named.js';
@@ -29,16 +29,26 @@ async function detachAll(db, expenseId) {
   return (await detached.returning('mediaId').execute()).map((attachment) => attachment.mediaId);
 }
 
+/** The change by which a report's cost line stays, and no longer counts. */
+async function replaceLine(call, costLineId, expense) {
+  const line = await findRecord(call, 'costs', costLineId, { kind: 'cost_line', field: 'costLineId' });
+  if (line.projectId !== expense.projectId) throw new Refusal('project_fixed', { field: 'projectId' });
+  if (line.expenseId) throw new Refusal('already_converted', { field: 'costLineId' });
+  if (line.stageId) await findOpenStageOf(call, line);
+  return { before: line, after: { ...line, expenseId: expense.id } };
+}
+
 export function createExpense(call) {
   return createOnce(call, {
     table: 'costs',
     kind: 'expense',
     repeat: ({ id }) => readExpense(call, id),
     async create() {
-      const { id, attachmentIds, ...fields } = inCents(call.body, 'amount');
+      const { id, attachmentIds, costLineId, ...fields } = inCents(call.body, 'amount');
       const stage = await findOpenStageOf(call, fields);
       const after = { ...newRecord(call, id), ...fields, kind: 'expense' };
-      const [expense] = await changeCosts(call, [{ after }]);
+      const replaced = costLineId ? [await replaceLine(call, costLineId, after)] : [];
+      const [expense] = await changeCosts(call, [{ after }, ...replaced]);
       return expenseAnswer(named(expense, call, stage), await attach(call, expense.id, attachmentIds));
     },
   });

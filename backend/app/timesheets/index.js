@@ -1,7 +1,9 @@
 /** Timesheets: a worker's hours at a rate, costed with the employer tax. */
-import { fieldRules, timesheetChangesSchema, timesheetSchema } from '#rules';
+import { crewSchema, fieldRules, timesheetChangesSchema, timesheetSchema } from '#rules';
 
+import { namesQuery } from '../costs/names.js';
 import { projectListQuery } from '../http/paging.js';
+import { createCrew, listLongDays, listWorkers, readLastCrew } from './crews.js';
 import { listTimesheets, readTimesheet } from './reads.js';
 import { changeTimesheet, createTimesheet, deleteTimesheet } from './writes.js';
 
@@ -38,5 +40,33 @@ export const timesheetRoutes = [
     summary: 'Delete a timesheet',
     permission: 'logCosts',
     write: deleteTimesheet,
+  },
+  {
+    route: 'POST /timesheets/crew',
+    summary: 'Log a day’s hours for several workers, all or nothing',
+    permission: 'logCosts',
+    body: crewSchema,
+    write: createCrew,
+  },
+  {
+    route: 'POST /timesheets/long-days',
+    summary: 'Name the workers whom this crew would take past 24 hours that day; stores nothing',
+    permission: 'logCosts',
+    body: crewSchema,
+    read: listLongDays,
+  },
+  {
+    route: 'GET /timesheets/last-crew',
+    summary: 'Read a project’s last day of timesheets, to enter it again',
+    permission: 'seeMoney',
+    query: fieldRules.record({ projectId: fieldRules.id(), before: fieldRules.optional(fieldRules.day()) }),
+    read: readLastCrew,
+  },
+  {
+    route: 'GET /workers',
+    summary: 'Suggest workers from earlier timesheets with their last rate, the latest first',
+    permission: 'seeMoney',
+    query: namesQuery,
+    read: listWorkers,
   },
 ];

@@ -1,0 +1,80 @@
+/** Which cost rows a ledger filter selects, and what they add up to. */
+import { sql } from 'kysely';
+
+import { firstDayOf, lastDayOf, NO_STAGE, searchTerms } from '#rules';
+
+import { listScope } from '../access/projects.js';
+
+/** The one category in which each of these kinds counts. */
+const CATEGORY_OF_KIND = { timesheet: 'labour', cost_line: 'site' };
+
+/** Whether a column of search keys holds `word`, in which % and _ are ordinary characters. */
+export const holds = (column, word) =>
+  sql`${sql.ref(column)} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+
+/** The condition for the call's query, as `where` takes it. Refuses a project or stage that is not the company's. */
+export async function ledgerScope(call) {
+  const { projectId, stageId, month, category, kind, q } = call.query;
+  const hasNoStage = stageId === NO_STAGE;
+  const inPlace = await listScope(
+    { ...call, query: { projectId, stageId: hasNoStage ? null : stageId } },
+    'costs',
+  );
+  // A category that follows from the rest of the filter is spelt out, because it has an index.
+  const categories = [category, CATEGORY_OF_KIND[kind], hasNoStage && CATEGORY_OF_KIND.cost_line];
+
+  return (where) => {
+    const matches = ({ word, cents }) =>
+      where.or([
+        holds('costs.searchText', word),
+        ...(cents === null ? [] : [where('costs.amount', '=', cents)]),
+      ]);
+    const conditions = [
+      inPlace(where),
+      // A cost line that has become an expense is listed as that expense.
+      where('costs.expenseId', 'is', null),
+      hasNoStage && where('costs.stageId', 'is', null),
+      kind && where('costs.kind', '=', kind),
+      month && where.between('costs.date', firstDayOf(month), lastDayOf(month)),
+      ...categories.map((each) => each && where('costs.category', '=', each)),
+      ...searchTerms(q ?? '').map(matches),
+    ];
+    return where.and(conditions.filter(Boolean));
+  };
+}
+
+/** What the running totals of one scope hold for a kind and a category, either of which may be left open. */
+function measureOf({ kind, category }) {
+  const column = (name) => sql.ref(`totals.${name}`);
+  const all = column(category ?? 'expenses');
+  const ofKind = (name, measure) =>
+    !category || category === CATEGORY_OF_KIND[name] ? column(measure) : sql`0`;
+  const [timesheets, lines] = [ofKind('timesheet', 'timesheets'), ofKind('cost_line', 'site')];
+  return (
+    { timesheet: timesheets, cost_line: lines, expense: sql`${all} - ${timesheets} - ${lines}` }[kind] ?? all
+  );
+}
+
+async function sumUp(query, expression) {
+  return Number((await query.select(sql`coalesce(sum(${expression}), 0)`.as('sum')).executeTakeFirst()).sum);
+}
+
+/** In cents. Only a search has to visit the records; any other filter is answered from the running totals. */
+export async function ledgerTotal({ db, member, query }, scope) {
+  const { projectId, stageId, month, q } = query;
+  if (q) return sumUp(db.selectFrom('costs').where(scope), sql.ref('counted'));
+
+  const inPeriod = db
+    .selectFrom('totals')
+    .where('span', '=', month ? 'month' : 'all')
+    .where('period', '=', month ?? '');
+  const totalOf = (scopeIds) => sumUp(inPeriod.where('scopeId', 'in', scopeIds), measureOf(query));
+  const stages = db
+    .selectFrom('stages')
+    .select('id')
+    .where(projectId ? 'projectId' : 'companyId', '=', projectId ?? member.companyId);
+
+  if (stageId && stageId !== NO_STAGE) return totalOf(stages.where('id', '=', stageId));
+  const whole = await totalOf([projectId ?? member.companyId]);
+  return stageId ? whole - (await totalOf(stages)) : whole;
+}
