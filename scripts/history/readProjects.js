@@ -18,11 +18,16 @@ const must = (what, holds) =>
       message: ({ path, value }) => `${path} must be ${what}, not ${JSON.stringify(value) ?? 'missing'}`,
       test: holds,
     });
-const between = (min, max) => (value) => readDecimal(value, 2) !== null && value >= min && value <= max;
 
-const signedAmount = must('an amount like "1234.50"', (value) => readDecimal(value, 2)?.exact ?? false);
-const amount = signedAmount.concat(must('an amount like "1234.50", 0 or more', between(0, Infinity)));
-const percent = must('a percentage from 0 to 100', between(0, 100));
+// Three decimals are refused even when they are zeros: "1.000" is a thousand in much of Europe.
+const isAmount = (value) =>
+  ['string', 'number'].includes(typeof value) && /^-?\d{1,9}(\.\d\d?)?$/.test(value);
+const amount = (limit = '', holds = () => true) =>
+  must(`an amount like "1234.50"${limit}`, (value) => isAmount(value) && holds(value));
+const percent = must(
+  'a percentage from 0 to 100',
+  (value) => readDecimal(value, 0) && value >= 0 && value <= 100,
+);
 const list = (item) =>
   array(item)
     .required()
@@ -31,16 +36,13 @@ const list = (item) =>
 
 const project = object({
   name: string().required(),
-  finalCost: signedAmount.concat(must('an amount like "1234.50", above 0', between(0.01, Infinity))),
-  stages: list(object({ name: string().required(), budget: amount })),
+  finalCost: amount(', above 0', (value) => value > 0),
+  stages: list(object({ name: string().required(), budget: amount(', 0 or more', (value) => value >= 0) })),
   periods: list(
     object({
       date: must('a day like "2024-03-31"', isDay),
-      publishedCost: must(
-        'an amount like "1234.50"',
-        (value) => value === undefined || !!readDecimal(value, 2),
-      ),
-      spent: list(signedAmount),
+      publishedCost: must('an amount like "1234.50"', (value) => value === undefined || isAmount(value)),
+      spent: list(amount()),
       ...Object.fromEntries(PROGRESS_MEASURES.map((measure) => [measure, list(percent)])),
     }),
   ),
