@@ -1,0 +1,97 @@
+/** Enters a day's hours for one worker or a whole crew, or edits one timesheet. The cost shows as it is typed. */
+import { useTranslation } from 'react-i18next';
+import { WORKERS_PER_CREW } from '#rules';
+import { Amount } from '@/components/Amount';
+import { Button, IconButton } from '@/components/Button';
+import { Card, RecordCard } from '@/components/Card';
+import { LabourFacts } from '@/components/costs/LabourFacts';
+import { AmountField } from '@/components/fields/AmountField';
+import { DateField } from '@/components/fields/DateField';
+import { HoursField } from '@/components/fields/HoursField';
+import { StageField } from '@/components/fields/StageField';
+import { FormSheet } from '@/components/FormSheet';
+import { Icon } from '@/components/Icon';
+import { Columns, Row, Stack } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/context/format';
+import { useCrewEntry } from '@/hooks/costs/useCrewEntry';
+import { today } from '@/services/clock';
+import { NameField } from './NameField';
+
+function workerCard({ t, crew, stages }, worker, index) {
+  const { workers } = crew.form.values;
+  const field = (name) => crew.form.field(`workers.${index}.${name}`);
+  const remove = workers.length > 1 && (
+    <IconButton
+      icon="close"
+      tone="secondary"
+      label={t('timesheet.removeWorker', { name: worker.workerName || index + 1 })}
+      onPress={() => crew.removeWorker(worker.id)}
+    />
+  );
+  return (
+    <Card key={worker.id} fill="white">
+      <NameField
+        path="/workers"
+        label={t('timesheet.worker')}
+        taken={workers.filter((other) => other !== worker).map((other) => other.workerName)}
+        onPick={({ hourlyRate }) => field('hourlyRate').onChange(hourlyRate)}
+        trailing={remove}
+        {...field('workerName')}
+      />
+      <Columns always gap="sm">
+        <HoursField label={t('timesheet.hours')} {...field('hours')} />
+        <AmountField label={t('timesheet.hourlyRate')} {...field('hourlyRate')} />
+      </Columns>
+      {Boolean(worker.stageId) && <StageField stages={stages} {...field('stageId')} />}
+    </Card>
+  );
+}
+
+export function CrewSheet({ stages, onClose, ...start }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const crew = useCrewEntry({ ...start, onSaved: onClose });
+  const { form, lastCrew, costs } = crew;
+  const { workers } = form.values;
+
+  const summary = (
+    <Stack gap="none">
+      <LabourFacts {...costs} taxPct={crew.taxPct} />
+      <Row spread wrap>
+        <Text variant="strong">{t('timesheet.cost', { count: workers.length })}</Text>
+        <Amount value={costs.cost} variant="subfigure" />
+      </Row>
+    </Stack>
+  );
+
+  return (
+    <FormSheet title={start.cost ? t('timesheet.edit') : t('timesheet.add')} {...{ form, summary, onClose }}>
+      {lastCrew && (
+        <RecordCard
+          fill="green"
+          leading={<Icon name="repeat" />}
+          title={t('timesheet.sameAsLast')}
+          label={t('timesheet.sameAsLast')}
+          detail={t('timesheet.lastCrew', { count: lastCrew.workers.length, day: format.day(lastCrew.date) })}
+          onPress={crew.repeatLastCrew}
+        />
+      )}
+      <StageField
+        stages={stages}
+        hint={stages.length === 0 && t('ledger.needsStage')}
+        {...form.field('stageId')}
+      />
+      <DateField label={t('terms.date')} max={today()} {...form.field('date')} />
+      {workers.map((worker, index) => workerCard({ t, crew, stages }, worker, index))}
+      {!start.cost && workers.length < WORKERS_PER_CREW && (
+        <Button
+          kind="outline"
+          icon="person-add-outline"
+          label={t('timesheet.addWorker')}
+          onPress={crew.addWorker}
+        />
+      )}
+    </FormSheet>
+  );
+}

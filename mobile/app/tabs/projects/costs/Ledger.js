@@ -1,0 +1,77 @@
+/** A searchable list of a project's costs with its total, and the sheets that add, show and edit one. */
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AddButton } from '@/components/Button';
+import { CostRow } from '@/components/costs/CostRow';
+import { LedgerHeader } from '@/components/costs/LedgerHeader';
+import { List } from '@/components/List';
+import { useLedgerView } from '@/hooks/costs/useLedgerView';
+import { useStages } from '@/hooks/reads';
+import { CostSheet } from './CostSheet';
+import { CrewSheet } from './CrewSheet';
+import { ExpenseSheet } from './ExpenseSheet';
+
+/** The stage to offer in a new record: the one filtered on, or the only open one. */
+function likelyStageId(stages, filteredId) {
+  const open = stages.filter(({ status }) => status === 'open');
+  return (open.length === 1 ? open[0] : open.find(({ id }) => id === filteredId))?.id ?? null;
+}
+
+export function Ledger({ project, navigation, kind, addLabel, emptyText }) {
+  const { t } = useTranslation();
+  const view = useLedgerView(project, kind);
+  const stages = useStages(project.id).items;
+  const [{ cost, isEditing }, setOpen] = useState({});
+  const close = () => setOpen({});
+  const add = () => setOpen({ isEditing: true });
+
+  const EntrySheet = (cost?.kind ?? kind) === 'timesheet' ? CrewSheet : ExpenseSheet;
+  const empty = view.isFiltered
+    ? {
+        text: t('common.noMatches'),
+        actionLabel: t('ledger.clearFilters'),
+        actionKind: 'outline',
+        onAction: view.clear,
+      }
+    : {
+        icon: kind ? 'time-outline' : 'receipt-outline',
+        text: emptyText,
+        actionLabel: addLabel,
+        onAction: add,
+      };
+  const isBare = !view.isFiltered && view.read.items.length === 0;
+
+  function openReport() {
+    close();
+    navigation.navigate('ReportDetail', { reportId: cost.reportId });
+  }
+
+  return (
+    <>
+      <List
+        read={view.read}
+        header={!isBare && <LedgerHeader view={view} stages={stages} withCategories={!kind} />}
+        empty={empty}
+        renderCard={(item) => <CostRow cost={item} onPress={() => setOpen({ cost: item })} />}
+      />
+      <AddButton label={addLabel} onPress={add} />
+      {isEditing ? (
+        <EntrySheet
+          projectId={project.id}
+          stageId={likelyStageId(stages, view.chosen.stageId)}
+          {...{ stages, cost }}
+          onClose={close}
+        />
+      ) : (
+        cost && (
+          <CostSheet
+            cost={cost}
+            onEdit={() => setOpen({ cost, isEditing: true })}
+            onOpenReport={openReport}
+            onClose={close}
+          />
+        )
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+/** An expense's photos and PDFs, each `{ mediaId, contentType, thumbUrl, fullUrl }`, to view and to share. */
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorText } from '@/context/errorText';
+import { useSession } from '@/context/session';
+import { shareServerFile } from '@/services/device/serverFiles';
+import { showToast } from '@/services/toast';
+import { IconButton } from '../Button';
+import { RecordCard } from '../Card';
+import { Icon } from '../Icon';
+import { Row, Stack } from '../Layout';
+import { PhotoStrip } from '../media/PhotoStrip';
+import { PdfSheet } from './PdfSheet';
+
+const isPdf = ({ contentType }) => contentType === 'application/pdf';
+
+/** With `onRemove(file)`, each has a button that removes it. */
+export function Attachments({ files, onRemove }) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const errorText = useErrorText();
+  const [openPdf, setOpenPdf] = useState(null);
+
+  const named = files.map((file, index) => {
+    const title = t('attachments.numbered', { number: index + 1 });
+    const name = `${title}.${file.contentType.split('/')[1]}`;
+    return { ...file, id: file.mediaId, title, name, path: file.fullUrl, mimeType: file.contentType };
+  });
+  const photos = named
+    .filter((file) => !isPdf(file))
+    .map((photo) => ({ ...photo, thumb: { path: photo.thumbUrl }, file: { path: photo.fullUrl } }));
+  const share = (file) =>
+    shareServerFile(session, file).catch((error) => showToast({ text: errorText(error), tone: 'error' }));
+  const shareButton = (photo) => (
+    <IconButton
+      icon="share-outline"
+      size="glove"
+      tone="onDark"
+      label={t('common.share')}
+      onPress={() => share(photo)}
+    />
+  );
+
+  return (
+    <Stack gap="sm">
+      <PhotoStrip photos={photos} onRemove={onRemove} renderActions={shareButton} />
+      {named.filter(isPdf).map((pdf) => (
+        <Row key={pdf.id} gap="xs">
+          <Stack grow>
+            <RecordCard
+              title={pdf.name}
+              label={pdf.name}
+              leading={<Icon name="document-text-outline" />}
+              onPress={() => setOpenPdf(pdf)}
+            />
+          </Stack>
+          {onRemove && (
+            <IconButton
+              icon="close"
+              label={t('attachments.remove', { name: pdf.name })}
+              onPress={() => onRemove(pdf)}
+            />
+          )}
+        </Row>
+      ))}
+      {openPdf && <PdfSheet file={openPdf} onShare={() => share(openPdf)} onClose={() => setOpenPdf(null)} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,31 @@
+/** Adds photos and PDFs to an expense. Its props come from useAttachments. */
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../Chip';
+import { Field } from '../fields/Field';
+import { Row } from '../Layout';
+import { PickOutcome } from '../media/PickOutcome';
+import { Notice } from '../Notice';
+import { Attachments } from './Attachments';
+
+export function AttachmentsField({ files, error, refusals, outcome, isBusy, isFull, add, remove }) {
+  const { t } = useTranslation();
+  const source = (from, icon, label) => (
+    <Chip role="button" icon={icon} label={label} disabled={isBusy || isFull} onPress={() => add(from)} />
+  );
+  return (
+    <Field
+      label={t('attachments.title')}
+      hint={isBusy ? t('attachments.uploading') : t('attachments.hint')}
+      error={error}
+    >
+      {files.length > 0 && <Attachments files={files} onRemove={remove} />}
+      <Row wrap>
+        {source('camera', 'camera-outline', t('photos.camera'))}
+        {source('gallery', 'images-outline', t('photos.gallery'))}
+        {source('files', 'document-outline', t('attachments.file'))}
+      </Row>
+      <PickOutcome outcome={outcome} onGallery={() => add('gallery')} />
+      {refusals.length > 0 && <Notice kind="error" text={refusals.join('\n')} />}
+    </Field>
+  );
+}

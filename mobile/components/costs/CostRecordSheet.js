@@ -1,0 +1,54 @@
+/** Everything about one cost of `/costs`, read-only. `actions` go at the foot. */
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/context/format';
+import { Amount } from '../Amount';
+import { Card, Fact } from '../Card';
+import { Stack } from '../Layout';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+import { Attachments } from './Attachments';
+import { LabourFacts } from './LabourFacts';
+
+export function CostRecordSheet({ cost, onClose, onBack, actions }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (!cost) return null;
+
+  const isTimesheet = cost.kind === 'timesheet';
+  const category = t(`categories.${cost.category}`);
+  const facts = [
+    [t('terms.date'), format.day(cost.date)],
+    [t('terms.stage'), cost.stageName ?? t('terms.noStage')],
+    [t('expense.category'), cost.kind === 'expense' && category],
+    [t('expense.invoiceNo'), cost.invoiceNo],
+    [t('expense.description'), cost.supplier && cost.description],
+    [t('timesheet.hours'), isTimesheet && format.number(cost.hours, { maxDecimals: 4 })],
+    [t('timesheet.hourlyRate'), isTimesheet && format.amount(cost.hourlyRate)],
+    [t('ledger.enteredBy'), cost.authorName],
+  ].filter(([, value]) => value);
+
+  return (
+    <Sheet
+      title={cost.title ?? category}
+      subtitle={cost.projectName}
+      footer={actions}
+      {...{ onClose, onBack }}
+    >
+      <Card fill="blue">
+        <Text variant="label" tone="secondary">
+          {cost.isRefund ? t('expense.refund') : t(`ledger.kinds.${cost.kind}`)}
+        </Text>
+        <Amount value={cost.amount} variant="figure" />
+        {isTimesheet && <LabourFacts wage={cost.wage} tax={cost.tax} taxPct={cost.taxPct} />}
+      </Card>
+      <Stack>
+        {facts.map(([label, value]) => (
+          <Fact key={label} label={label}>
+            {value}
+          </Fact>
+        ))}
+      </Stack>
+      {cost.attachments?.length > 0 && <Attachments files={cost.attachments} />}
+    </Sheet>
+  );
+}

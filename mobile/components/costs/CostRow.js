@@ -1,0 +1,48 @@
+/** One cost in the ledger: an expense, a timesheet or a report's cost line, as `/costs` gives it. */
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/context/format';
+import { Amount } from '../Amount';
+import { RecordCard } from '../Card';
+import { Icon } from '../Icon';
+import { Row } from '../Layout';
+import { Tag } from '../Tag';
+import { Text } from '../Text';
+
+const FILLS = {
+  material: 'blue',
+  labour: 'green',
+  supplier_invoice: 'purple',
+  site: 'orange',
+  other: 'grey',
+};
+
+export function CostRow({ cost, onPress }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const category = t(`categories.${cost.category}`);
+  const title = cost.title ?? category;
+  const what =
+    cost.kind === 'timesheet'
+      ? t('timesheet.hoursAtRate', { hours: format.number(cost.hours), rate: format.amount(cost.hourlyRate) })
+      : cost.title && category;
+  const detail = [what, cost.stageName ?? t('terms.noStage')].filter(Boolean).join(' · ');
+  const day = format.day(cost.date);
+
+  const figure = (
+    <>
+      <Amount value={cost.amount} />
+      <Row gap="xs">
+        {cost.attachments?.length > 0 && <Icon name="attach" size="small" tone="secondary" />}
+        <Text variant="caption" tone="secondary">
+          {day}
+        </Text>
+      </Row>
+    </>
+  );
+  const label = [title, detail, day, format.amount(cost.amount)].join(', ');
+  return (
+    <RecordCard fill={FILLS[cost.category]} {...{ title, detail, figure, label, onPress }}>
+      {cost.isRefund && <Tag label={t('expense.refund')} tone="green" icon="return-down-back" />}
+    </RecordCard>
+  );
+}

@@ -1,0 +1,42 @@
+/** A PDF from the server, `{ path, name, title }`, in a sheet with a button that shares it. */
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorText } from '@/context/errorText';
+import { useSession } from '@/context/session';
+import { canShowPdf, PdfView } from '@/services/device/pdf';
+import { fetchServerFile } from '@/services/device/serverFiles';
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
+import { EmptyState, Loading } from '../States';
+
+function Pages({ path, name }) {
+  const { t } = useTranslation();
+  const { server, token } = useSession();
+  const errorText = useErrorText();
+  const [{ uri, error, isUnreadable = !canShowPdf() }, setState] = useState({});
+
+  useEffect(() => {
+    fetchServerFile({ server, token }, { path, name }).then(
+      (local) => setState({ uri: local }),
+      (failure) => setState({ error: failure }),
+    );
+  }, [server, token, path, name]);
+
+  if (error) return <EmptyState icon="cloud-offline-outline" text={errorText(error)} />;
+  if (isUnreadable) return <EmptyState icon="document-text-outline" text={t('attachments.cannotShow')} />;
+  return uri ? (
+    <PdfView uri={uri} title={name} onError={() => setState({ isUnreadable: true })} />
+  ) : (
+    <Loading />
+  );
+}
+
+export function PdfSheet({ file, onShare, onClose }) {
+  const { t } = useTranslation();
+  const share = <Button kind="outline" icon="share-outline" label={t('common.share')} onPress={onShare} />;
+  return (
+    <Sheet tall title={file.title} footer={share} onClose={onClose}>
+      <Pages path={file.path} name={file.name} />
+    </Sheet>
+  );
+}
