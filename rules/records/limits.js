@@ -32,6 +32,8 @@ export const LIMITS = {
   photoQuality: 0.7,
   thumbnailEdgePx: 320,
   gpsWarningM: 100,
+  unclaimedPdfDays: 30,
+  unclaimedPictureDays: 365,
 
   pageSize: 50,
   maxPageSize: 200,

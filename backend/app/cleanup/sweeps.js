@@ -1,0 +1,63 @@
+/** The two kinds of file that no record claims. Both sweeps go in small steps, so that requests get their turn. */
+import { opendir, rm, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import { LIMITS } from '#rules';
+
+import { inCompanyTurn } from '../database/transactions.js';
+import { isUnclaimed } from '../media/claims.js';
+import { PDF } from '../media/content.js';
+import { isPairedWith } from './pairing.js';
+
+export const DAY_MS = 86_400_000;
+const STEP_ROWS = 200;
+const STORED_NAME = /^([0-9a-f-]{36})(\.thumb)?$/;
+
+/**
+ * Uploads that no report or expense has come for. A picture may have gone ahead of a report that is waiting on a
+ * phone in a drawer, so it stays far longer than a PDF, which only an open expense form can be about to claim.
+ */
+export async function sweepUnclaimedUploads({ db, files, clock }, signal) {
+  const daysAgo = (days) => new Date(clock() - days * DAY_MS).toISOString();
+  const isAbandoned = (where) =>
+    where.and([
+      where('createdAt', '<', daysAgo(LIMITS.unclaimedPdfDays)),
+      where('contentType', '=', PDF).or('createdAt', '<', daysAgo(LIMITS.unclaimedPictureDays)),
+      isUnclaimed(where),
+    ]);
+
+  for (let after = ''; after !== undefined && !signal?.aborted; await nextTurn()) {
+    const rows = await db
+      .selectFrom('media')
+      .select((select) => ['id', 'companyId', isAbandoned(select).as('isAbandoned')])
+      .where('id', '>', after)
+      .orderBy('id')
+      .limit(STEP_ROWS)
+      .execute();
+    for (const { id, companyId } of rows.filter((row) => row.isAbandoned)) {
+      // Judged again under the company's lock, since its report may have arrived just now.
+      const removed = await inCompanyTurn(db, companyId, (turn) =>
+        turn.deleteFrom('media').where('id', '=', id).where(isAbandoned).returning('storageKey').execute(),
+      );
+      for (const { storageKey } of removed) await files.remove(storageKey);
+    }
+    after = rows.at(-1)?.id;
+  }
+}
+
+/** Files with no row at all, which a crash in the middle of an upload or a deletion leaves behind. */
+export async function sweepStrayFiles({ db, files, clock, settings }, signal) {
+  if (!(await isPairedWith(db, settings))) return;
+  for await (const { name } of await opendir(files.folder)) {
+    if (signal?.aborted) return;
+    const [, storageKey] = STORED_NAME.exec(name) ?? [];
+    const known = db.selectFrom('media').select('id').where('storageKey', '=', storageKey);
+    if (!storageKey || (await known.executeTakeFirst())) continue;
+
+    // An upload under way, here or in another process, has no row yet.
+    const file = path.join(files.folder, name);
+    const written = await stat(file).catch(() => null);
+    if (written && clock() - written.mtime > DAY_MS) await rm(file, { force: true });
+  }
+}
