@@ -10,13 +10,14 @@ import { healthRoutes } from './health.js';
 import { invoiceRoutes } from './invoices/index.js';
 import { mediaRoutes } from './media/index.js';
 import { notificationRoutes } from './notifications/index.js';
+import { withDescription } from './openapi/index.js';
 import { projectRoutes } from './projects/index.js';
 import { reportRoutes } from './reports/index.js';
 import { stageRoutes } from './stages/index.js';
 import { teamRoutes } from './team/index.js';
 import { timesheetRoutes } from './timesheets/index.js';
 
-export const ROUTES = [
+export const ROUTES = withDescription([
   ...healthRoutes,
   ...authRoutes,
   ...accountRoutes,
@@ -33,4 +34,4 @@ export const ROUTES = [
   ...dashboardRoutes,
   ...notificationRoutes,
   ...auditRoutes,
-];
+]);

@@ -1,0 +1,6 @@
+/** The release, as package.json names it. */
+import { readFileSync } from 'node:fs';
+
+export const VERSION = JSON.parse(
+  readFileSync(new URL('../../package.json', import.meta.url), 'utf8'),
+).version;
