@@ -5,4 +5,5 @@ export * from './calendar.js';
 export * from './exact.js';
 export * from './figures.js';
 export * from './labour.js';
+export * from './periods.js';
 export * from './progress.js';

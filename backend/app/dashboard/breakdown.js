@@ -1,0 +1,68 @@
+/** The drill-down. Every level is read from the same totals, so it adds up to the one above to the cent. */
+import { firstDayOf, fromCents, lastDayOf, NO_STAGE } from '#rules';
+
+import { findProject, findStageOf } from '../access/projects.js';
+import { Refusal } from '../http/answers.js';
+import { beyond, figuresAnswer, figuresOf, hasFigures, placesIn, summedOver, totalsOf } from './figures.js';
+
+const figuresInMonth = async (db, scopeId, month) =>
+  figuresOf(await totalsOf(db, scopeId, 'month').where('period', '=', month).executeTakeFirst());
+
+/** The projects or stages that moved in the month, worst first. Costs with no stage are a part with no id. */
+async function partsOf(call, { month, projectId }, totals) {
+  const rows = await placesIn(call, projectId)
+    .select(['place.id', 'place.name'])
+    .select(['production', 'expenses'].map((measure) => summedOver(measure, month, month).as(measure)))
+    .orderBy('place.id')
+    .execute();
+  const parts = rows.map((row) => ({ id: row.id, name: row.name, ...figuresOf(row) }));
+  return [...parts, { id: null, name: null, ...beyond(totals, parts) }]
+    .filter(hasFigures)
+    .sort((a, b) => a.netProfit - b.netProfit);
+}
+
+/** The steps in a stage's progress that fell in the month, latest first. */
+async function progressOf(db, { month, stageId }) {
+  const entries = await db
+    .selectFrom('progress')
+    .leftJoin('reports', 'reports.id', 'progress.reportId')
+    .leftJoin('users', 'users.id', 'reports.createdBy')
+    .select(['progress.id', 'progress.date', 'reportId', 'fromPct', 'newPct', 'production', 'notes'])
+    .select('users.displayName as authorName')
+    .where('stageId', '=', stageId)
+    .where('progress.date', '>=', firstDayOf(month))
+    .where('progress.date', '<=', lastDayOf(month))
+    .whereRef('fromPct', '!=', 'newPct')
+    .orderBy('progress.date', 'desc')
+    .orderBy('progress.createdAt', 'desc')
+    .orderBy('progress.id', 'desc')
+    .execute();
+  return entries.map(({ production, ...entry }) => ({ ...entry, productionValue: fromCents(production) }));
+}
+
+/** A stage's costs are in `GET /costs`, under the same month, project and stage. */
+export async function readBreakdown(call) {
+  const { db, member, query } = call;
+  const { month, projectId, stageId } = query;
+  if (projectId) await findProject(call, projectId);
+  else if (stageId) throw new Refusal('required', { field: 'projectId' });
+
+  if (stageId && stageId !== NO_STAGE) {
+    await findStageOf(call, query);
+    const totals = figuresAnswer(await figuresInMonth(db, stageId, month));
+    return { month, totals, progress: await progressOf(db, query) };
+  }
+  const totals = await figuresInMonth(db, projectId ?? member.companyId, month);
+  const parts = await partsOf(call, query, totals);
+  if (!stageId) return { month, totals: figuresAnswer(totals), parts: parts.map(figuresAnswer) };
+  return {
+    month,
+    totals: figuresAnswer(
+      beyond(
+        totals,
+        parts.filter((part) => part.id),
+      ),
+    ),
+    progress: [],
+  };
+}

@@ -1,0 +1,43 @@
+/** Reads production and expenses out of the running totals. */
+import { sql } from 'kysely';
+
+import { addUpFigures, profitFigures } from '#rules';
+
+import { onWire } from '../http/amounts.js';
+
+export const figuresOf = (row) =>
+  profitFigures({ productionValue: row?.production ?? 0, expenses: row?.expenses ?? 0 });
+
+export const figuresAnswer = (figures) => onWire(figures, 'productionValue', 'expenses', 'netProfit');
+
+export const hasFigures = ({ productionValue, expenses }) => productionValue !== 0 || expenses !== 0;
+
+/** What a project's figures hold beyond its stages': the costs that have no stage. */
+export function beyond(whole, parts) {
+  const { productionValue, expenses } = addUpFigures(parts);
+  return profitFigures({
+    productionValue: whole.productionValue - productionValue,
+    expenses: whole.expenses - expenses,
+  });
+}
+
+/** The rows of one company, project or stage for each `span` of 'month' or 'day', oldest first. */
+export const totalsOf = (db, scopeId, span) =>
+  db
+    .selectFrom('totals')
+    .selectAll()
+    .where('scopeId', '=', scopeId)
+    .where('span', '=', span)
+    .orderBy('period');
+
+/** The level below a scope, as a query: the company's projects, or the project's stages. */
+export function placesIn({ db, member }, projectId) {
+  return projectId
+    ? db.selectFrom('stages as place').where('place.projectId', '=', projectId)
+    : db.selectFrom('projects as place').where('place.companyId', '=', member.companyId);
+}
+
+/** A place's `measure` added up from `firstMonth` to `lastMonth`, to select from `placesIn`. */
+export const summedOver = (measure, firstMonth, lastMonth) =>
+  sql`(select coalesce(sum(${sql.ref(measure)}), 0) from totals
+    where "scopeId" = place.id and span = 'month' and period between ${firstMonth} and ${lastMonth})`;

@@ -1,0 +1,75 @@
+/** How the projects stand: their ranking, the forecast over them, their billing and their budget alerts. */
+import { companyFigures, companyForecast, compareByTrouble, projectFigures, sumOf } from '#rules';
+
+import { groupedBy } from '../database/queries.js';
+import { onWire } from '../http/amounts.js';
+import { outlookOf } from '../projects/overview.js';
+import { figuresAnswer } from './figures.js';
+
+function standingOf(project, stages) {
+  const { id, name, client, status, contractValue, budget, spent, billed, lastReportDate } = project;
+  return {
+    ...{ id, name, client, status, contractValue, lastReportDate },
+    ...projectFigures({ contractValue, budget, expenses: spent, billed, stages }),
+    headingOverBudget: status === 'active' && Boolean(outlookOf(project, stages)?.headingOverBudget),
+  };
+}
+
+const projectAnswer = ({
+  contractValue,
+  billed,
+  unbilled,
+  overbilled,
+  unallocated,
+  forecast,
+  ...standing
+}) => ({
+  ...figuresAnswer(standing),
+  forecast: onWire(forecast, 'projectedCost', 'profit'),
+});
+
+function whyLeftOut({ status, contractValue }) {
+  if (status !== 'active') return status;
+  return contractValue > 0 ? 'too_early' : 'no_contract_value';
+}
+
+/** Nothing more can be done about the alert of a finalized stage or of a project that has ended: it `isClosed`. */
+function alertOf(project, stage) {
+  const { alertLevel: level, spent, budget, alertAt: since } = stage ?? project;
+  return {
+    ...{ projectId: project.id, stageId: stage?.id ?? null, level, spent, budget, since },
+    ...{ projectName: project.name, stageName: stage?.name ?? null },
+    isClosed: project.status !== 'active' || stage?.status === 'finalized',
+  };
+}
+
+const compareAlerts = (a, b) =>
+  a.isClosed - b.isClosed || b.level - a.level || b.spent - b.budget - (a.spent - a.budget);
+
+/** `projects` and `stages` are rows of `withTotals`. A project that is asked for alone has its forecast, active or not. */
+export function standingsAnswer({ projects, stages, isOneProject }) {
+  const stagesOf = groupedBy(stages, 'projectId');
+  const standings = projects
+    .map((project) => standingOf(project, stagesOf(project.id)))
+    .sort(compareByTrouble);
+  const { billed, unbilled, overbilled, forecast, leftOutIds } = companyFigures(standings);
+  const unpaid = sumOf(projects, (project) => project.unpaid);
+  const leftOut = new Set(isOneProject ? [] : leftOutIds);
+  const alerts = projects.flatMap((project) =>
+    [undefined, ...stagesOf(project.id)]
+      .filter((stage) => (stage ?? project).alertLevel > 0)
+      .map((stage) => alertOf(project, stage)),
+  );
+  return {
+    forecast: onWire(
+      isOneProject ? companyForecast([{ ...standings[0], status: 'active' }]) : forecast,
+      ...['contractValue', 'projectedCost', 'profit'],
+    ),
+    leftOut: standings
+      .filter(({ id }) => leftOut.has(id))
+      .map((each) => ({ id: each.id, name: each.name, reason: whyLeftOut(each) })),
+    billing: onWire({ billed, unbilled, overbilled, unpaid }, 'billed', 'unbilled', 'overbilled', 'unpaid'),
+    alerts: alerts.sort(compareAlerts).map((alert) => onWire(alert, 'spent', 'budget')),
+    projects: standings.map(projectAnswer),
+  };
+}

@@ -1,0 +1,76 @@
+/**
+ * The dashboard's months and periods. A history is `[{ month, productionValue, expenses }]`, oldest first, and
+ * may leave out empty months.
+ */
+import { addMonths, addMonthsToDay, firstDayOf, monthOf, monthsEndingWith } from './calendar.js';
+import { percentOf, sumOf } from './exact.js';
+import { profitFigures } from './figures.js';
+
+export const MONTHS_IN_VIEW = 12;
+export const PERIODS = ['all', 'year', 'twelveMonths', 'month'];
+
+export const addUpFigures = (parts) =>
+  profitFigures({
+    productionValue: sumOf(parts, (part) => part.productionValue),
+    expenses: sumOf(parts, (part) => part.expenses),
+  });
+
+/** The `count` months that end with `lastMonth`, empty ones included, and the sums before and after them. */
+export function monthWindow(history, lastMonth, count = MONTHS_IN_VIEW) {
+  const months = monthsEndingWith(lastMonth, count);
+  const sumWhere = (isWanted) => addUpFigures(history.filter(({ month }) => isWanted(month)));
+  return {
+    earlier: sumWhere((month) => month < months[0]),
+    months: months.map((month) => ({ month, ...sumWhere((each) => each === month) })),
+    later: sumWhere((month) => month > lastMonth),
+  };
+}
+
+/** Each month of a window with all that came before it added in. */
+export function runningMonths({ earlier, months }) {
+  let soFar = earlier;
+  return months.map((figures) => {
+    soFar = addUpFigures([soFar, figures]);
+    return { month: figures.month, ...soFar };
+  });
+}
+
+/** How many months there are from `first` to `last`, both counted. */
+export function countMonths(first, last) {
+  const serial = (month) => Number(month.slice(0, 4)) * 12 + Number(month.slice(5));
+  return serial(last) - serial(first) + 1;
+}
+
+/**
+ * Each named period's `firstMonth` and `lastMonth`, and the days `before` that it is compared with. The running
+ * month is not over, so those stop on the same day of the month: 1–6 January stands against 1–6 December.
+ */
+export function periodSpans(today) {
+  const lastMonth = monthOf(today);
+  const span = (firstMonth, monthsBack) => ({
+    firstMonth,
+    lastMonth,
+    before: { from: firstDayOf(addMonths(firstMonth, -monthsBack)), to: addMonthsToDay(today, -monthsBack) },
+  });
+  return {
+    year: span(`${today.slice(0, 4)}-01`, 12),
+    twelveMonths: span(addMonths(lastMonth, 1 - MONTHS_IN_VIEW), MONTHS_IN_VIEW),
+    month: span(lastMonth, 1),
+  };
+}
+
+/** A percentage of nothing, of a loss, or from a gain to a loss misleads, so there only the amount is given. */
+export function changeBetween(before, now) {
+  const amount = now - before;
+  return { amount, pct: before > 0 && now >= 0 ? percentOf(amount, before) : null };
+}
+
+/** Net profit as a share of the work done, or null with none done. */
+export const marginSoFarPct = ({ productionValue, netProfit }) =>
+  productionValue > 0 ? percentOf(netProfit, productionValue) : null;
+
+/** Active projects first, and among them the lowest forecast profit; those with no forecast follow. */
+export function compareByTrouble(a, b) {
+  const rank = ({ status, forecast }) => (status === 'active' ? 0 : 2) + (forecast ? 0 : 1);
+  return rank(a) - rank(b) || (a.forecast?.profit ?? 0) - (b.forecast?.profit ?? 0);
+}
