@@ -1,8 +1,11 @@
+/** The managers' first tab. */
+import { DashboardScreen } from './DashboardScreen';
+
 export const dashboardTab = {
   name: 'Dashboard',
   path: 'dashboard',
   labelKey: 'tabs.dashboard',
   icon: 'line-chart',
-  Home: () => null,
+  Home: DashboardScreen,
   permission: 'seeMoney',
 };

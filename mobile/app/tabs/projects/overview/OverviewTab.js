@@ -1,1 +1,67 @@
-export const OverviewTab = () => null;
+/** One project at a glance: how far it is, what it has made, and where it will end up. */
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ForecastCard } from '@/components/costs/ForecastCard';
+import { OutlookCard } from '@/components/costs/OutlookCard';
+import { CoursePanel } from '@/components/dashboard/CoursePanel';
+import { FigureCards } from '@/components/dashboard/FigureCards';
+import { Panel } from '@/components/dashboard/Panel';
+import { StageBudgets } from '@/components/dashboard/StageBudgets';
+import { StandingCard } from '@/components/dashboard/StandingCard';
+import { TwoColumns } from '@/components/dashboard/TwoColumns';
+import { Page } from '@/components/Page';
+import { ReadState, StaleNotice } from '@/components/States';
+import { figuresIn } from '@/hooks/dashboard/inCents';
+import { useDashboard, useOverview } from '@/hooks/dashboard/reads';
+import { useStages } from '@/hooks/reads';
+import { DrillDownSheet } from '../../dashboard/DrillDownSheet';
+import { BillingFacts } from '../invoices/BillingFacts';
+
+export function OverviewTab({ project, navigation }) {
+  const { t } = useTranslation();
+  const [openMonth, setOpenMonth] = useState(null);
+  const read = useOverview(project.id);
+  const monthsRead = useDashboard(project.id);
+  const stagesRead = useStages(project.id);
+  const refresh = () => Promise.all([read, monthsRead, stagesRead].map(({ refetch }) => refetch()));
+  const openStage = (stageId) => navigation.navigate('Stages', { stageId });
+
+  function renderCards(overview) {
+    const cards = {
+      forecast: <ForecastCard overview={overview} />,
+      course: (
+        <ReadState read={monthsRead}>
+          {({ history, runningMonth }) => (
+            <CoursePanel {...{ project, history, runningMonth }} onOpenMonth={setOpenMonth} />
+          )}
+        </ReadState>
+      ),
+      outlook: <OutlookCard overview={overview} onOpenStage={openStage} />,
+      stages: (
+        <ReadState read={stagesRead}>
+          {(stages) => <StageBudgets stages={stages} onOpen={openStage} />}
+        </ReadState>
+      ),
+      billing: (
+        <Panel fill="purple" title={t('dashboard.billing.title')}>
+          <BillingFacts {...overview} />
+        </Panel>
+      ),
+    };
+    return (
+      <>
+        <StandingCard overview={overview} />
+        <FigureCards period={figuresIn(overview)} />
+        <TwoColumns cards={cards} left={['course', 'stages']} />
+      </>
+    );
+  }
+
+  return (
+    <Page onRefresh={refresh}>
+      <StaleNotice read={read} />
+      <ReadState read={read}>{renderCards}</ReadState>
+      {openMonth && <DrillDownSheet month={openMonth} project={project} onClose={() => setOpenMonth(null)} />}
+    </Page>
+  );
+}

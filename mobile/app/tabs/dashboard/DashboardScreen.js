@@ -1,0 +1,76 @@
+/** The dashboard: are we making money, which way is it going, and which site needs attention? */
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { PERIODS } from '#rules';
+import { AlertCount } from '@/components/dashboard/Alerts';
+import { Row, Stack, useIsWide } from '@/components/Layout';
+import { Page } from '@/components/Page';
+import { Screen } from '@/components/Screen';
+import { ReadState, StaleNotice } from '@/components/States';
+import { Text } from '@/components/Text';
+import { space } from '@/constants/sizes';
+import { useSession } from '@/context/session';
+import { useDashboard } from '@/hooks/dashboard/reads';
+import { Answers } from './Answers';
+import { Filters } from './Filters';
+
+export function DashboardScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { user, company } = useSession();
+  const isWide = useIsWide();
+  const [chosen, setProject] = useState(null);
+  const [period, setPeriod] = useState(PERIODS[0]);
+  const read = useDashboard(chosen?.id);
+
+  // The chosen project has been deleted.
+  if (chosen && read.error?.status === 404) setProject(null);
+  const project = chosen && (read.data?.projects.find(({ id }) => id === chosen.id) ?? chosen);
+  const openProject = (projectId) => navigation.navigate('Project', { projectId });
+
+  const filters = (project || read.data?.projects.length > 0) && (
+    <Filters {...{ project, period }} onProject={setProject} onPeriod={setPeriod} />
+  );
+  return (
+    <Screen>
+      <Page onRefresh={read.refetch}>
+        <Row wrap={isWide} style={styles.header}>
+          <Stack gap="none" grow={!isWide} style={styles.greeting}>
+            <Text variant="title">{t('dashboard.greeting', { name: user.displayName.split(' ')[0] })}</Text>
+            <Text variant="small" tone="secondary">
+              {company.name}
+            </Text>
+          </Stack>
+          {isWide && filters}
+          {read.data && (
+            <AlertCount alerts={read.data.alerts} onOpen={({ projectId }) => openProject(projectId)} />
+          )}
+        </Row>
+        {!isWide && filters}
+        <StaleNotice read={read} />
+        <ReadState read={read}>
+          {(dashboard) => (
+            <Stack
+              gap="lg"
+              aria-busy={read.isPlaceholderData}
+              style={read.isPlaceholderData && styles.waiting}
+            >
+              <Answers
+                {...{ dashboard, project, period }}
+                updatedAt={read.dataUpdatedAt}
+                onOpenProject={openProject}
+                onChooseProject={setProject}
+              />
+            </Stack>
+          )}
+        </ReadState>
+      </Page>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginTop: space.xs },
+  greeting: { flexGrow: 1, flexShrink: 1 },
+  waiting: { opacity: 0.3, pointerEvents: 'none' },
+});

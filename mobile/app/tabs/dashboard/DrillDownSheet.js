@@ -1,0 +1,67 @@
+/** Why a month moved: its projects, a project's stages, a stage's records. Each level adds up to the one above. */
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NO_STAGE } from '#rules';
+import { FigureRow } from '@/components/charts/FigureRow';
+import { MonthFigures } from '@/components/dashboard/MonthFigures';
+import { Rows } from '@/components/dashboard/RowsSheet';
+import { Sheet } from '@/components/Sheet';
+import { EmptyState, ReadState } from '@/components/States';
+import { useFormat } from '@/context/format';
+import { useBreakdown } from '@/hooks/dashboard/reads';
+import { StageRecords } from './StageRecords';
+
+/** With a `project`, it starts at that project's stages. */
+export function DrillDownSheet({ month, project: fixedProject, onClose }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const [opened, setOpened] = useState([]);
+  const path = fixedProject ? [fixedProject, ...opened] : opened;
+  const [project, stage] = path;
+  const place = { month, projectId: project?.id, stageId: stage?.id };
+  const read = useBreakdown(place);
+
+  function openReport(reportId) {
+    onClose();
+    navigation.navigate('ReportDetail', { reportId });
+  }
+
+  const renderParts = ({ totals, parts }) => (
+    <Rows
+      key={path.length}
+      items={parts.map((part) => (part.id ? part : { ...part, id: NO_STAGE, name: t('terms.noStage') }))}
+      renderRow={(part, props) => (
+        <FigureRow name={part.name} figures={part} onPress={() => setOpened([...opened, part])} {...props} />
+      )}
+      ListHeaderComponent={
+        <MonthFigures
+          figures={totals}
+          heading={project ? t('dashboard.spending.byStage') : t('dashboard.spending.byProject')}
+        />
+      }
+      ListEmptyComponent={<EmptyState text={t('dashboard.drill.nothing')} />}
+    />
+  );
+
+  return (
+    <Sheet
+      tall
+      title={format.month(month, { withYear: true })}
+      subtitle={path.map(({ name }) => name).join(' › ') || t('dashboard.allProjects')}
+      onBack={opened.length > 0 ? () => setOpened(opened.slice(0, -1)) : undefined}
+      onClose={onClose}
+    >
+      <ReadState read={read}>
+        {(breakdown) =>
+          stage ? (
+            <StageRecords {...{ place, breakdown }} onOpenReport={openReport} />
+          ) : (
+            renderParts(breakdown)
+          )
+        }
+      </ReadState>
+    </Sheet>
+  );
+}

@@ -1,0 +1,61 @@
+/** The two choices that the dashboard's figures follow: which project, and which period. */
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PERIODS } from '#rules';
+import { Chip } from '@/components/Chip';
+import { Row } from '@/components/Layout';
+import { PickerSheet } from '@/components/PickerSheet';
+import { useDashboard } from '@/hooks/dashboard/reads';
+
+const ALL = 'all';
+
+function ProjectPicker({ project, onProject, onClose }) {
+  const { t } = useTranslation();
+  const projects = useDashboard().data?.projects ?? [];
+  const options = projects
+    .map(({ id, name, client }) => ({ value: id, label: name, detail: client }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+  return (
+    <PickerSheet
+      searchable
+      title={t('terms.project')}
+      options={[{ value: ALL, label: t('dashboard.allProjects') }, ...options]}
+      value={project?.id ?? ALL}
+      onChange={(chosen) => onProject(projects.find(({ id }) => id === chosen) ?? null)}
+      onClose={onClose}
+    />
+  );
+}
+
+export function Filters({ project, period, onProject, onPeriod }) {
+  const { t } = useTranslation();
+  const [picking, setPicking] = useState(null);
+  const onClose = () => setPicking(null);
+  return (
+    <Row wrap>
+      <Chip
+        role="button"
+        label={project?.name ?? t('dashboard.allProjects')}
+        chosen={Boolean(project)}
+        trailingIcon="chevron-down"
+        onPress={() => setPicking('project')}
+      />
+      <Chip
+        role="button"
+        label={t(`dashboard.periods.${period}`)}
+        trailingIcon="chevron-down"
+        onPress={() => setPicking('period')}
+      />
+      {picking === 'project' && <ProjectPicker {...{ project, onProject, onClose }} />}
+      {picking === 'period' && (
+        <PickerSheet
+          title={t('dashboard.period')}
+          options={PERIODS.map((value) => ({ value, label: t(`dashboard.periods.${value}`) }))}
+          value={period}
+          onChange={onPeriod}
+          onClose={onClose}
+        />
+      )}
+    </Row>
+  );
+}

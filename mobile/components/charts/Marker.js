@@ -1,0 +1,77 @@
+/** The marked month. It lives in a store, so that moving it renders only the parts in this file and the readout. */
+import { useMemo, useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { palette, pastels } from '@/constants/palette';
+import { radius } from '@/constants/sizes';
+import { Scrubber } from './Scrubber';
+import { SERIES } from './series';
+
+const RING = 14;
+const WIDEST_BAND = 56;
+
+const indexOf = (rows, month) => {
+  const index = rows.findIndex((row) => row.month === month);
+  return index < 0 ? rows.length - 1 : index;
+};
+
+/** The marked row's index: the latest month until the user picks one of those in view. */
+export const useMarkedIndex = (marker, rows) =>
+  indexOf(rows, useSyncExternalStore(marker.subscribe, marker.get));
+
+/** Lies behind the drawing. */
+export function MarkerBand({ marker, rows, frame: { x, band, height } }) {
+  const width = Math.min(WIDEST_BAND, band);
+  const translateX = x(useMarkedIndex(marker, rows)) - width / 2;
+  return <View style={[styles.band, { width, height, transform: [{ translateX }] }]} />;
+}
+
+/** Lies over the drawing: a ring on each line, and the surface that takes the user's input. */
+export function MarkerHandle({ marker, rows, lines, frame, label, onOpen }) {
+  const index = useMarkedIndex(marker, rows);
+  const controls = useMemo(() => {
+    const marked = () => indexOf(rows, marker.get());
+    const mark = (next) => marker.set(rows[Math.min(rows.length - 1, Math.max(0, next))].month);
+    const open = () => onOpen(rows[marked()].month);
+    const pointAt = (position) => mark(frame.indexAt(position));
+    return {
+      open,
+      pointAt,
+      step: (count) => mark(marked() + count),
+      tapAt: (position) => (frame.indexAt(position) === marked() ? open() : pointAt(position)),
+    };
+  }, [marker, rows, frame, onOpen]);
+
+  const ringOn = (figure) => ({
+    borderColor: SERIES[figure].color,
+    transform: [{ translateX: frame.x(index) }, { translateY: frame.y(rows[index][figure]) }],
+  });
+  return (
+    <>
+      {lines.map(
+        (figure) => figure !== 'budget' && <View key={figure} style={[styles.ring, ringOn(figure)]} />,
+      )}
+      <Scrubber
+        controls={controls}
+        aria-label={label}
+        aria-valuemin={1}
+        aria-valuemax={rows.length}
+        aria-valuenow={index + 1}
+        aria-valuetext={rows[index].spoken}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { position: 'absolute', borderRadius: radius.small, backgroundColor: pastels.blue },
+  ring: {
+    position: 'absolute',
+    top: -RING / 2,
+    left: -RING / 2,
+    width: RING,
+    height: RING,
+    borderRadius: RING / 2,
+    borderWidth: 3,
+    backgroundColor: palette.page,
+  },
+});

@@ -1,0 +1,62 @@
+/** The drawing itself: grid, bars and lines. It knows nothing of the marker, so a drag never redraws it. */
+import { Fragment } from 'react';
+import Svg from 'react-native-svg';
+import { palette } from '@/constants/palette';
+import { barPath, linePath } from './geometry';
+import { Bars, Dot, Rule, Stroke, Wash } from './marks';
+import { SERIES } from './series';
+
+const WIDEST_BAR = 16;
+const BARS_SHARE_OF_BAND = 0.72;
+const BAR_GAP = 1.5;
+const NARROWEST_DOTTED_BAND = 10;
+
+function MonthBars({ rows, figures, frame: { x, y, band } }) {
+  const pitch = Math.min(WIDEST_BAR, (band * BARS_SHARE_OF_BAND) / figures.length);
+  return figures.map((figure, place) => {
+    const offset = pitch * (place - figures.length / 2) + BAR_GAP / 2;
+    const outline = (row, index) =>
+      barPath({ left: x(index) + offset, width: pitch - BAR_GAP, zero: y(0), end: y(row[figure]) });
+    return [false, true].map((unfinished) => {
+      const isDrawn = (row) => row[figure] !== 0 && row.isRunning === unfinished;
+      const d = rows.map((row, index) => (isDrawn(row) ? outline(row, index) : '')).join('');
+      return d ? <Bars key={figure + unfinished} {...{ d, unfinished }} series={SERIES[figure]} /> : null;
+    });
+  });
+}
+
+function MonthLine({ rows, figure, opening, frame: { x, y, band, width } }) {
+  const series = SERIES[figure];
+  if (figure === 'budget') return <Stroke series={series} width={2} d={`M1,${y(rows[0].budget)}H${width}`} />;
+
+  const points = rows.map((row, index) => [x(index), y(row[figure])]);
+  const fromEdge = opening ? [[1, y(opening[figure])], ...points] : points;
+  const hasDot = (index) => index === rows.length - 1 || (series.dotted && band >= NARROWEST_DOTTED_BAND);
+  return (
+    <>
+      {figure === 'productionValue' && <Wash points={fromEdge} base={y(0)} color={series.color} />}
+      <Stroke series={series} d={linePath(fromEdge)} />
+      {rows.map((row, index) => (
+        <Fragment key={row.month}>
+          {hasDot(index) && <Dot point={points[index]} color={series.color} hollow={row.isRunning} />}
+        </Fragment>
+      ))}
+    </>
+  );
+}
+
+export function Plot({ rows, bars, lines, opening, ticks, frame }) {
+  const { width, height, y } = frame;
+  return (
+    <Svg width={width} height={height} aria-hidden>
+      {ticks.map((tick) => (
+        <Rule key={tick} y={y(tick)} width={width} color={palette.hairline} />
+      ))}
+      <MonthBars {...{ rows, frame }} figures={bars} />
+      <Rule y={y(0)} width={width} color={palette.secondary} />
+      {lines.map((figure) => (
+        <MonthLine key={figure} {...{ rows, figure, opening, frame }} />
+      ))}
+    </Svg>
+  );
+}

@@ -1,0 +1,22 @@
+/** ‹ period ›. An arrow with no handler is switched off. */
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space } from '@/constants/sizes';
+import { IconButton } from '../Button';
+import { Row } from '../Layout';
+import { Text } from '../Text';
+
+export function Stepper({ label, onEarlier, onLater }) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="none" spread style={styles.row}>
+      <IconButton icon="chevron-back" label={t('charts.earlier')} disabled={!onEarlier} onPress={onEarlier} />
+      <Text variant="strong" align="center" aria-live="polite">
+        {label}
+      </Text>
+      <IconButton icon="chevron-forward" label={t('charts.later')} disabled={!onLater} onPress={onLater} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { marginHorizontal: -space.md, marginVertical: -space.xs } });

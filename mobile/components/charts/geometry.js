@@ -1,0 +1,63 @@
+/** Where things go on a chart of months. Values are cents; nothing here draws. */
+import { scaleLinear } from 'd3-scale';
+import { area, curveMonotoneX, line } from 'd3-shape';
+
+const TICKS_WANTED = 4;
+/** An empty chart still needs an axis, and a tiny one must not tick in fractions of a cent. */
+const EMPTY_AXIS_TOP = 100_000;
+const SMALLEST_AXIS = 400;
+const BAR_CORNER = 3;
+const SLIMMEST_BAR = 1.5;
+
+/** Evenly spaced round ticks that hold zero and every value, lowest first. */
+export function roundTicks(values) {
+  const [low, high] = [Math.min(0, ...values), Math.max(0, ...values)];
+  const top = low === high ? EMPTY_AXIS_TOP : Math.max(high, low + SMALLEST_AXIS);
+  const [first, second] = scaleLinear([low, top], [0, 1]).ticks(TICKS_WANTED);
+  const step = second - first;
+  const [below, above] = [Math.floor(low / step), Math.ceil(top / step)];
+  return Array.from({ length: above - below + 1 }, (_, index) => (below + index) * step);
+}
+
+/** Each month has a band of equal width. `inset` keeps dots at the top and bottom whole. */
+export function layOut({ count, ticks, width, height, inset }) {
+  const band = width / count;
+  return {
+    width,
+    height,
+    band,
+    x: (index) => band * (index + 0.5),
+    y: scaleLinear([ticks[0], ticks.at(-1)], [height - inset, inset]),
+    indexAt: (position) => Math.min(count - 1, Math.max(0, Math.floor(position / band))),
+  };
+}
+
+/** The months that get a label: as many as fit side by side, counted back from the latest that fits whole. */
+export function labelledMonths({ count, band, labelWidth, overhang }) {
+  const every = Math.ceil(labelWidth / band);
+  const margin = Math.max(0, Math.ceil((labelWidth / 2 - overhang) / band - 0.5));
+  const indexes = [];
+  for (let index = count - 1 - margin; index >= margin; index -= every) indexes.unshift(index);
+  return indexes;
+}
+
+/** A bar from the zero line, rounded at its far end. The smallest amount still shows. */
+export function barPath({ left, width, zero, end }) {
+  const direction = Math.sign(end - zero);
+  const length = Math.max(SLIMMEST_BAR, Math.abs(end - zero));
+  const corner = Math.min(BAR_CORNER, width / 2, length);
+  const [tip, shoulder] = [zero + direction * length, zero + direction * (length - corner)];
+  const right = left + width;
+  return (
+    `M${left},${zero}V${shoulder}Q${left},${tip} ${left + corner},${tip}` +
+    `H${right - corner}Q${right},${tip} ${right},${shoulder}V${zero}Z`
+  );
+}
+
+// A monotone curve never swings past its points, so it can't draw a loss that did not happen.
+export const linePath = line().curve(curveMonotoneX);
+export const areaPath = (points, base) =>
+  area()
+    .y0(base)
+    .y1(([, y]) => y)
+    .curve(curveMonotoneX)(points);

@@ -1,0 +1,20 @@
+/** The white, outlined card that holds one of the dashboard's answers under its heading. */
+import { Card } from '../Card';
+import { Stack } from '../Layout';
+import { Text } from '../Text';
+
+export function Panel({ title, hint, children, ...props }) {
+  return (
+    <Card fill="white" role="group" aria-label={title} {...props}>
+      <Stack gap="none">
+        <Text variant="heading">{title}</Text>
+        {Boolean(hint) && (
+          <Text variant="small" tone="secondary">
+            {hint}
+          </Text>
+        )}
+      </Stack>
+      {children}
+    </Card>
+  );
+}

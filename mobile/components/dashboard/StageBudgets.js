@@ -1,0 +1,75 @@
+/** Spending against budget for each stage. The notch on a bar is the stage's progress: a bar past it is overspending. */
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { percentOf, scaleHalfUp, toCents } from '#rules';
+import { useFormat } from '@/context/format';
+import { Amount } from '../Amount';
+import { LineRow, NameAndFigure } from '../charts/LineRow';
+import { ShareBar } from '../charts/ShareBar';
+import { Row } from '../Layout';
+import { Text } from '../Text';
+import { budgetColor } from './Meters';
+import { Panel } from './Panel';
+import { ShortList } from './ShortList';
+
+const MOST_STAGES = 8;
+
+const aheadOfWork = ({ spent, budget, progressPct }) => spent - scaleHalfUp(budget, progressPct, 100);
+
+function StageRow({ stage: { name, spent, budget, progressPct, status }, ...props }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const usedPct = percentOf(spent, budget);
+  const isOver = budget > 0 && spent > budget;
+  const work =
+    status === 'finalized'
+      ? t('terms.finalized')
+      : t('overview.done', { progress: format.percent(progressPct) });
+  const ofBudget = budget > 0 ? t('overview.ofBudget', { budget: format.amount(budget) }) : t('budget.none');
+  const over = isOver && t('dashboard.alerts.over', { amount: format.amount(spent - budget) });
+  return (
+    <LineRow
+      label={`${name}: ${[format.amount(spent), ofBudget, over, work].filter(Boolean).join(', ')}`}
+      {...props}
+    >
+      <NameAndFigure name={name} variant="label">
+        <Amount value={spent} variant="label" align="right" tone={isOver ? 'red' : 'ink'} />
+      </NameAndFigure>
+      {budget > 0 && <ShareBar percent={usedPct} color={budgetColor(usedPct)} mark={progressPct} />}
+      <Row spread wrap style={styles.notes}>
+        <Text variant="caption" tone="secondary">
+          {work}
+        </Text>
+        <Text variant="caption" tone={isOver ? 'red' : 'secondary'}>
+          {over || ofBudget}
+        </Text>
+      </Row>
+    </LineRow>
+  );
+}
+
+/** A few stages stay in their order. Of many, those whose spending is furthest ahead of their work come first. */
+export function StageBudgets({ stages, onOpen }) {
+  const { t } = useTranslation();
+  const title = t('overview.stages');
+  const items = stages.map((stage) => ({
+    ...stage,
+    spent: toCents(stage.spent),
+    budget: toCents(stage.budget),
+  }));
+  const isRanked = items.length > MOST_STAGES;
+  if (isRanked) items.sort((a, b) => aheadOfWork(b) - aheadOfWork(a));
+  const hints = [t('overview.notch'), isRanked && t('overview.ranked')];
+  return (
+    <Panel title={title} hint={items.length > 0 ? hints.filter(Boolean).join(' ') : t('overview.noStages')}>
+      <ShortList
+        {...{ title, items }}
+        most={MOST_STAGES}
+        renderRow={(stage, props) => <StageRow stage={stage} {...props} />}
+        onChoose={({ id }) => onOpen(id)}
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ notes: { rowGap: 0 } });

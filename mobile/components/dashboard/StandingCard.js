@@ -1,0 +1,33 @@
+/** How far a project has come and how much of its budget that took, and whether its stages match its contract. */
+import { useTranslation } from 'react-i18next';
+import { toCents } from '#rules';
+import { useFormat } from '@/context/format';
+import { Card } from '../Card';
+import { Stack } from '../Layout';
+import { Notice } from '../Notice';
+import { Tag } from '../Tag';
+import { Meters, useMeters } from './Meters';
+
+export function StandingCard({ overview }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const unallocated = toCents(overview.unallocated);
+  const amount = format.amount(Math.abs(unallocated));
+  return (
+    <Stack gap="lg">
+      <Card fill="white" testID="standing">
+        <Meters large meters={useMeters(overview)} />
+        {overview.outlook?.headingOverBudget && (
+          <Tag tone="red" icon="trending-up" label={t('outlook.headingOver')} />
+        )}
+      </Card>
+      {unallocated !== 0 && (
+        <Notice
+          text={
+            unallocated > 0 ? t('overview.stagesBelow', { amount }) : t('overview.stagesAbove', { amount })
+          }
+        />
+      )}
+    </Stack>
+  );
+}

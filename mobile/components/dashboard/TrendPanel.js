@@ -1,0 +1,60 @@
+/** Twelve months at a time: month by month, added up, or as a table. */
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { addMonths, MONTHS_IN_VIEW, monthWindow, runningMonths } from '#rules';
+import { useFormat } from '@/context/format';
+import { MonthChart } from '../charts/MonthChart';
+import { MonthTable } from '../charts/MonthTable';
+import { Segments } from '../charts/Segments';
+import { FIGURES } from '../charts/series';
+import { Stepper } from '../charts/Stepper';
+import { Panel } from './Panel';
+
+const VIEWS = ['monthly', 'cumulative', 'table'];
+const BARS = ['productionValue', 'expenses'];
+
+export function TrendPanel({ history, runningMonth, onOpenMonth }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [view, setView] = useState(VIEWS[0]);
+  const [yearsBack, setYearsBack] = useState(0);
+
+  const lastMonth = addMonths(runningMonth, -yearsBack * MONTHS_IN_VIEW);
+  const inView = monthWindow(history, lastMonth);
+  const firstMonth = inView.months[0].month;
+  const hasEarlier = history[0]?.month < firstMonth;
+  const hasLater = yearsBack > 0 || history.at(-1)?.month > lastMonth;
+  const span = [firstMonth, lastMonth].map((month) =>
+    format.month(month, { style: 'short', withYear: true }),
+  );
+  const drawing =
+    view === 'monthly'
+      ? { months: inView.months, bars: BARS }
+      : { months: runningMonths(inView), opening: inView.earlier };
+
+  return (
+    <Panel title={t('dashboard.trend')}>
+      <Segments
+        label={t('dashboard.trend')}
+        options={VIEWS.map((value) => ({ value, label: t(`dashboard.views.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
+      <Stepper
+        label={span.join(' – ')}
+        onEarlier={hasEarlier ? () => setYearsBack(yearsBack + 1) : undefined}
+        onLater={hasLater ? () => setYearsBack(yearsBack - 1) : undefined}
+      />
+      {view === 'table' ? (
+        <MonthTable months={inView.months} {...{ runningMonth, onOpenMonth }} />
+      ) : (
+        <MonthChart
+          label={t('dashboard.trend')}
+          figures={FIGURES}
+          {...drawing}
+          {...{ runningMonth, onOpenMonth }}
+        />
+      )}
+    </Panel>
+  );
+}
