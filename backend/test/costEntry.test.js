@@ -113,6 +113,7 @@ describe('a crew', () => {
     expect(await errorOf(worker('Ana'), worker('Dan', 25))).toMatchObject({ field: 'workers[1].hours' });
     expect(await errorOf(worker('Ana'), worker('Dan', 8, { stageId: firm.stages[1].id }))).toMatchObject({
       code: 'stage_finalized',
+      field: 'workers[1].stageId',
     });
     expect(await errorOf()).toMatchObject({ code: 'required', field: 'workers' });
     expect(await errorOf(...Array.from({ length: 101 }, () => worker('Ana')))).toMatchObject({

@@ -146,7 +146,7 @@ describe('the export', () => {
     ['en-US', ',', 'Amount', '7.25', '-1234.50'],
     ['de', ';', 'Betrag', '7,25', '-1234,50'],
     ['de-CH', ';', 'Betrag', '7.25', '-1234.50'],
-    ['es_MX', ',', 'Importe', '7.25', '-1234.50'],
+    ['es-MX', ',', 'Importe', '7.25', '-1234.50'],
     ['fr-CA', ';', 'Montant', '7,25', '-1234,50'],
     ['ro-RO', ';', 'Sumă', '7,25', '-1234,50'],
   ])('in %s has that locale’s separators and words', async (locale, delimiter, heading, hours, refund) => {

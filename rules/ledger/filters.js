@@ -7,10 +7,9 @@ const { checked, choice, id, month, optional, text } = fieldRules;
 /** In place of a stage's id: the cost lines that have no stage. */
 export const NO_STAGE = 'none';
 
-const invalidUnless = (holds) => (value) => !holds(value) && { code: 'invalid' };
 const stageOrNone = checked(
   text().transform((raw) => raw?.toLowerCase?.() ?? raw),
-  invalidUnless((value) => value === NO_STAGE || validate(id(), value).value),
+  (value) => value !== NO_STAGE && validate(id(), value).errors?.[0],
 );
 
 export const ledgerFilters = {
@@ -21,13 +20,6 @@ export const ledgerFilters = {
   kind: optional(choice(COST_KINDS)),
   q: optional(text()),
 };
-
-/** A language with an optional region: de, de-CH, or de_CH as some systems write it. */
-export const localeRule = () =>
-  checked(
-    text().transform((raw) => raw?.replace?.('_', '-') ?? raw),
-    invalidUnless((value) => /^[a-z]{2,3}(-([a-z]{2}|\d{3}))?$/i.test(value)),
-  );
 
 /** The words of a search, each of which must match. A word that is a plain number also finds that amount. */
 export function searchTerms(search) {

@@ -42,7 +42,7 @@ function cellsOf(row, words, currency) {
 
 /** Reads a page at a time, as the client takes it, and holds no transaction in between. */
 async function* csvText(rows, { locale, currency }) {
-  const words = CSV_WORDS[new Intl.Locale(locale).language] ?? CSV_WORDS.en;
+  const words = CSV_WORDS[new Intl.Locale(locale).language];
   const format = formatFor(locale);
   // Without the byte order mark, Excel reads UTF-8 as a legacy code page.
   yield stringify([words.columns], { ...format, bom: true });

@@ -1,11 +1,11 @@
 /** The ledger: expenses, timesheets and cost lines as one list. */
-import { fieldRules, ledgerFilters, localeRule } from '#rules';
+import { fieldRules, ledgerFilters } from '#rules';
 
 import { listQuery } from '../http/paging.js';
 import { exportCosts } from './csv.js';
 import { listCosts, listMonths } from './reads.js';
 
-const { id, optional, record } = fieldRules;
+const { id, locale, optional, record } = fieldRules;
 
 export const costRoutes = [
   {
@@ -20,7 +20,7 @@ export const costRoutes = [
     route: 'GET /costs.csv',
     summary: 'Export all that `/costs` lists, for a spreadsheet in `locale`',
     permission: 'seeMoney',
-    query: record({ ...ledgerFilters, locale: optional(localeRule()) }),
+    query: record({ ...ledgerFilters, locale: optional(locale()) }),
     handle: exportCosts,
   },
   {

@@ -23,9 +23,12 @@ import { newTimesheet } from './writes.js';
 export async function createCrew(call) {
   const rows = timesheetsOf(call.body).map((timesheet) => newTimesheet(call, timesheet));
   const fresh = [];
-  for (const row of rows) {
+  for (const [index, row] of rows.entries()) {
     if (await findRepeat(call, 'costs', row.id, 'timesheet')) continue;
-    await findOpenStageOf(call, row);
+    await findOpenStageOf(call, row).catch((refusal) => {
+      const isOwnStage = refusal.field === 'stageId' && call.body.workers[index].stageId;
+      throw isOwnStage ? Object.assign(refusal, { field: `workers[${index}].stageId` }) : refusal;
+    });
     fresh.push({ after: row });
   }
   await changeCosts(call, fresh);
@@ -65,7 +68,7 @@ export async function listWorkers(call) {
 
 /**
  * The project's last day of timesheets before `before`, or its very last if there is none, shaped like a crew.
- * A stage that has been finalized since is left open to choose.
+ * Its stage is left to choose if it has been finalized since.
  */
 export async function readLastCrew(call) {
   const { id } = await findProject(call, call.query.projectId);
@@ -81,10 +84,10 @@ export async function readLastCrew(call) {
   if (!last) return { date: null, stageId: null, workers: [] };
 
   const thatDay = timesheets.where('date', '=', last.date).orderBy('nameKey').limit(WORKERS_PER_CREW);
-  const openStageOf = (row) => (row.stageStatus === 'open' ? row.stageId : null);
+
   const workers = (await thatDay.execute()).map((row) => {
     const { workerName, hours, hourlyRate } = timesheetAnswer(row);
-    return { workerName, hours, hourlyRate, stageId: row.stageId === last.stageId ? null : openStageOf(row) };
+    return { workerName, hours, hourlyRate, stageId: row.stageId === last.stageId ? null : row.stageId };
   });
-  return { date: last.date, stageId: openStageOf(last), workers };
+  return { date: last.date, stageId: last.stageStatus === 'open' ? last.stageId : null, workers };
 }

@@ -5,7 +5,6 @@ import { Amount } from '../Amount';
 import { RecordCard } from '../Card';
 import { Icon } from '../Icon';
 import { Row } from '../Layout';
-import { Tag } from '../Tag';
 import { Text } from '../Text';
 
 const FILLS = {
@@ -25,7 +24,9 @@ export function CostRow({ cost, onPress }) {
     cost.kind === 'timesheet'
       ? t('timesheet.hoursAtRate', { hours: format.number(cost.hours), rate: format.amount(cost.hourlyRate) })
       : cost.title && category;
-  const detail = [what, cost.stageName ?? t('terms.noStage')].filter(Boolean).join(' · ');
+  const detail = [cost.isRefund && t('expense.refund'), what, cost.stageName ?? t('terms.noStage')]
+    .filter(Boolean)
+    .join(' · ');
   const day = format.day(cost.date);
 
   const figure = (
@@ -40,9 +41,5 @@ export function CostRow({ cost, onPress }) {
     </>
   );
   const label = [title, detail, day, format.amount(cost.amount)].join(', ');
-  return (
-    <RecordCard fill={FILLS[cost.category]} {...{ title, detail, figure, label, onPress }}>
-      {cost.isRefund && <Tag label={t('expense.refund')} tone="green" icon="return-down-back" />}
-    </RecordCard>
-  );
+  return <RecordCard fill={FILLS[cost.category]} {...{ title, detail, figure, label, onPress }} />;
 }

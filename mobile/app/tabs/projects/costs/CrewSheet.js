@@ -13,6 +13,7 @@ import { FormSheet } from '@/components/FormSheet';
 import { Icon } from '@/components/Icon';
 import { Columns, Row, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { space } from '@/constants/sizes';
 import { useFormat } from '@/context/format';
 import { useCrewEntry } from '@/hooks/costs/useCrewEntry';
 import { today } from '@/services/clock';
@@ -23,7 +24,8 @@ function workerCard({ t, crew, stages }, worker, index) {
   const field = (name) => crew.form.field(`workers.${index}.${name}`);
   const remove = workers.length > 1 && (
     <IconButton
-      icon="close"
+      icon="trash-outline"
+      style={{ marginRight: -space.md, marginVertical: -space.xs }}
       tone="secondary"
       label={t('timesheet.removeWorker', { name: worker.workerName || index + 1 })}
       onPress={() => crew.removeWorker(worker.id)}

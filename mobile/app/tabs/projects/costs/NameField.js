@@ -1,20 +1,17 @@
 /** A supplier's or worker's name, with earlier ones to tap. `onPick` gets the remembered `{ name, hourlyRate? }`. */
 import { useState } from 'react';
+import { ScrollView } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { TextField } from '@/components/fields/TextField';
 import { Row, Stack } from '@/components/Layout';
 import { useRememberedNames } from '@/hooks/costs/useRememberedNames';
-
-const MOST_SHOWN = 4;
 
 /** `taken` lists names that are not to be offered. */
 export function NameField({ path, taken = [], onPick, onChange, ...props }) {
   const [isTyping, setTyping] = useState(false);
   const isOffering = isTyping || !props.value;
   const remembered = useRememberedNames(path, props.value ?? '', isOffering);
-  const offered = isOffering
-    ? remembered.filter(({ name }) => !taken.includes(name)).slice(0, MOST_SHOWN)
-    : [];
+  const offered = isOffering ? remembered.filter(({ name }) => !taken.includes(name)) : [];
 
   function type(text) {
     setTyping(true);
@@ -31,17 +28,19 @@ export function NameField({ path, taken = [], onPick, onChange, ...props }) {
     <Stack gap="sm">
       <TextField autoCapitalize="words" autoCorrect={false} autoComplete="off" onChange={type} {...props} />
       {offered.length > 0 && (
-        <Row wrap>
-          {offered.map((entry) => (
-            <Chip
-              key={entry.name}
-              role="button"
-              icon="time-outline"
-              label={entry.name}
-              onPress={() => pick(entry)}
-            />
-          ))}
-        </Row>
+        <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
+          <Row>
+            {offered.map((entry) => (
+              <Chip
+                key={entry.name}
+                role="button"
+                icon="time-outline"
+                label={entry.name}
+                onPress={() => pick(entry)}
+              />
+            ))}
+          </Row>
+        </ScrollView>
       )}
     </Stack>
   );
