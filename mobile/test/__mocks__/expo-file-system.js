@@ -1,10 +1,32 @@
-/** The phone's files, in a real temporary folder. */
+/**
+ * The phone's files, in a real temporary folder. As on a phone, a write empties the file before it fills it, and a
+ * move over a file deletes that file first. `disk` stages what can go wrong.
+ */
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { clientFor, uploadForm } from '../../../backend/test/support/client';
 
 const root = fs.mkdtempSync(path.join(tmpdir(), 'site-tracking-phone-'));
 afterAll(() => fs.rmSync(root, { recursive: true, force: true }));
+
+export const disk = {
+  /** Called before each step of a change, with `write`, `replace` or `move` and the file's name. It may throw. */
+  beforeStep: () => {},
+  emptyCache() {
+    Paths.cache.delete();
+    Paths.cache.create();
+  },
+  /** What an update of the app does on iOS. */
+  moveDocuments() {
+    const moved = new Directory(`${Paths.document.path}-moved`);
+    fs.renameSync(Paths.document.path, moved.path);
+    Paths.document = moved;
+  },
+};
+afterEach(() => {
+  disk.beforeStep = () => {};
+});
 
 class Entry {
   constructor(...parts) {
@@ -35,15 +57,39 @@ export class File extends Entry {
     return this.textSync();
   }
   write(content) {
+    fs.writeFileSync(this.path, content.slice(0, content.length / 2));
+    disk.beforeStep('write', this.name);
     fs.writeFileSync(this.path, content);
   }
   moveSync(target, { overwrite } = {}) {
     if (target.exists && !overwrite) throw new Error('The destination already exists');
+    disk.beforeStep('replace', target.name);
+    fs.rmSync(target.path, { force: true });
+    disk.beforeStep('move', target.name);
     fs.renameSync(this.path, target.path);
     this.path = target.path;
   }
   async move(target, options) {
     this.moveSync(target, options);
+  }
+  createUploadTask(url, { uploadType, fieldName, mimeType, parameters, headers, onProgress }) {
+    const uploadAsync = async () => {
+      expect([uploadType, fieldName]).toEqual([UploadType.MULTIPART, 'file']);
+      const [form, formHeaders] = uploadForm(fs.readFileSync(this.path), {
+        id: parameters.id,
+        name: this.name,
+        type: mimeType,
+      });
+      const answer = await clientFor(url).send('POST', '', form, { ...formHeaders, ...headers });
+      onProgress({ bytesSent: form.length, totalBytes: form.length });
+      // iOS keeps the capitals in a header's name.
+      return {
+        status: answer.status,
+        headers: { 'Content-Type': answer.headers['content-type'] },
+        body: JSON.stringify(answer.body),
+      };
+    };
+    return { uploadAsync, release() {} };
   }
 }
 
@@ -60,3 +106,5 @@ export class Directory extends Entry {
 
 export const Paths = { document: new Directory(root, 'documents'), cache: new Directory(root, 'cache') };
 Object.values(Paths).forEach((folder) => folder.create());
+
+export const UploadType = { BINARY_CONTENT: 0, MULTIPART: 1 };
