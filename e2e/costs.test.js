@@ -1,0 +1,139 @@
+/** Entering, finding and exporting costs, and the forecast that they move. */
+import { readFile } from 'node:fs/promises';
+import { expect, test } from '@jest/globals';
+import { parse } from 'csv-parse/sync';
+import { addDays, LIMITS } from '#rules';
+import {
+  buildFirm,
+  pdf,
+  pick,
+  picture,
+  see,
+  seeNo,
+  setUpProduct,
+  sheetsClosed,
+  tap,
+  today,
+  type,
+} from './support/index.js';
+
+const product = setUpProduct();
+
+async function openTab(firm, tab, options) {
+  return product.open(firm.manager, { path: `projects/${firm.project.id}/${tab}`, ...options });
+}
+
+async function downloadBy(page, name) {
+  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, name)]);
+  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+}
+
+test('check 2: a timesheet of 8 h at 25/h shows 240.00, and the expenses rise by 240', async () => {
+  const firm = await buildFirm(product.url);
+  await firm.manager.post('/expenses', firm.expense({ amount: '100.00' }));
+  const page = await openTab(firm, 'timesheets');
+  await tap(page, 'Add timesheet');
+  await pick(page, 'Stage', 'Foundations');
+  await type(page, 'Worker', 'Ion Mason');
+  await type(page, 'Hours', '8');
+  await type(page, 'Hourly rate', '25');
+  for (const amount of ['€200.00', '€40.00', '€240.00']) await see(page.getByRole('dialog'), amount);
+  await tap(page, 'Save');
+  await sheetsClosed(page);
+  await see(page, '€240.00');
+
+  await tap(page, 'Overview', 'tab');
+  await see(page, '€340.00');
+});
+
+test('check 11: 100,000 at 50% with 40,000 spent shows a forecast margin of 20%', async () => {
+  const firm = await buildFirm(product.url);
+  const page = await openTab(firm, 'overview');
+  await see(page, 'Not enough data');
+
+  const [foundations, walls] = firm.stages.map((stage) => stage.id);
+  const progress = [foundations, walls].map((stageId) => ({ stageId, newPct: 50 }));
+  await firm.worker.post('/reports', firm.report({ progress }));
+  await firm.manager.post('/expenses', firm.expense({ stageId: walls, amount: '40000.00' }));
+
+  const card = page.getByRole('heading', { name: 'Forecast margin' }).locator('..');
+  await see(card, '20%');
+  await see(card, '€40,000.00 spent at 50% progress. At this pace the whole job costs €80,000.00.');
+  await see(card, 'Last cost: today');
+  await see(page, 'Heading over budget');
+  await see(page, /^Walls is on course to end €[\d,.]+ over budget/);
+  await see(page, /^Foundations has little booked for the work done/);
+});
+
+test('yesterday’s crew of eight is entered again in four taps, from the project’s page', async () => {
+  const firm = await buildFirm(product.url);
+  const crew = [...'ABCDEFGH'].map((letter, at) => ({
+    workerName: `Worker ${letter}`,
+    hours: 8,
+    hourlyRate: `2${at}.00`,
+  }));
+  for (const worker of crew)
+    await firm.manager.post('/timesheets', firm.timesheet({ ...worker, date: addDays(today(), -1) }));
+
+  const page = await openTab(firm, 'overview');
+  await tap(page, 'Timesheets', 'tab');
+  await tap(page, 'Add timesheet');
+  await tap(page, 'Same as last time');
+  await tap(page, 'Save');
+
+  await see(page, '€3,609.60');
+  const stored = await firm.manager.all(`/timesheets?projectId=${firm.project.id}`);
+  const todays = stored.filter(({ date }) => date === today()).sort((a, b) => a.hourlyRate - b.hourlyRate);
+  expect(todays).toMatchObject(crew);
+});
+
+test('an expense keeps its photo and PDF, and names the files that it refuses', async () => {
+  const firm = await buildFirm(product.url);
+  const page = await openTab(firm, 'expenses');
+  await tap(page, 'Add expense');
+  await type(page, 'Amount', '850');
+  await pick(page, 'Stage', 'Walls');
+  await type(page, 'Supplier', 'Test Timber');
+
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'File')]);
+  await chooser.setFiles([
+    {
+      name: 'scan.pdf',
+      mimeType: 'application/pdf',
+      buffer: Buffer.concat([pdf(), Buffer.alloc(LIMITS.fileBytes)]),
+    },
+    { name: 'receipt.jpg', mimeType: 'image/jpeg', buffer: await picture() },
+    { name: 'page.pdf', mimeType: 'application/pdf', buffer: Buffer.from('<html></html>') },
+    { name: 'invoice.pdf', mimeType: 'application/pdf', buffer: pdf() },
+  ]);
+  await see(page, /“scan.pdf” was not attached: it is larger than 15 MB\.\s+“page.pdf” was not attached/);
+  await tap(page, 'Save');
+  await sheetsClosed(page);
+
+  await tap(page, /^Test Timber.*€850\.00/);
+  await tap(page, /photo 1/i);
+  expect((await downloadBy(page, 'Share')).name).toBe('Attachment 1.jpeg');
+  await tap(page, 'Close');
+  await tap(page, 'Attachment 2.pdf');
+  await page.locator('iframe[src^="blob:"]').waitFor();
+  expect(await downloadBy(page, 'Share')).toEqual({ name: 'Attachment 2.pdf', bytes: pdf() });
+});
+
+test('the filtered ledger exports as CSV in the user’s locale', async () => {
+  const firm = await buildFirm(product.url);
+  await firm.manager.post('/expenses', firm.expense({ supplier: '=Holz', amount: '1234.50' }));
+  await firm.manager.post('/expenses', firm.expense({ supplier: 'Beton' }));
+  await firm.manager.post('/timesheets', firm.timesheet({ workerName: 'Holzer' }));
+  const page = await openTab(firm, 'expenses', { locale: 'de-DE' });
+  await see(page, '1.574,50 €');
+  await type(page, 'Kosten durchsuchen', 'holz');
+  await seeNo(page, 'Beton');
+  await pick(page, 'Kategorie', 'Material');
+  await seeNo(page, 'Holzer');
+
+  const { name, bytes } = await downloadBy(page, 'CSV-Export');
+  expect(name).toBe(`Kosten Mill Lane ${today()} EUR.csv`);
+  expect(parse(bytes, { bom: true, columns: true, delimiter: ';' })).toMatchObject([
+    { 'Lieferant oder Mitarbeiter': "'=Holz", Betrag: '1234,50', Währung: 'EUR' },
+  ]);
+});
