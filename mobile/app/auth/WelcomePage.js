@@ -24,7 +24,10 @@ export function WelcomePage({ navigation }) {
   return (
     <Screen fill="yellow">
       <Page>
-        <Row style={styles.top}>
+        <Row spread wrap style={styles.top}>
+          <Text variant="heading" role="none" tone="forest">
+            {t('auth.appName')}
+          </Text>
           <Chip
             role="button"
             icon="globe-outline"
@@ -64,7 +67,7 @@ export function WelcomePage({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  top: { justifyContent: 'flex-end' },
+  top: { paddingHorizontal: space.sm },
   body: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.sm },
   wideBody: { flexDirection: 'row', alignItems: 'center', gap: 2 * space.xl },
   picture: { flexGrow: 1, minHeight: width.form / 4, maxHeight: width.form },

@@ -70,7 +70,7 @@ export function CurrencyField({ value, onChange, error }) {
           items={CURRENCIES.map((currency) => ({ value: currency, label: nameOf(currency) }))}
           placeholder={t('common.choose')}
           props={{
-            role: 'button',
+            accessibilityRole: 'button',
             'aria-label': value ? `${label}: ${nameOf(value)}` : label,
             'aria-expanded': isOpen,
           }}
