@@ -9,9 +9,9 @@ import { Text } from '../Text';
 export function Stepper({ label, onEarlier, onLater }) {
   const { t } = useTranslation();
   return (
-    <Row gap="none" spread style={styles.row}>
+    <Row gap="none" style={styles.row}>
       <IconButton icon="chevron-back" label={t('charts.earlier')} disabled={!onEarlier} onPress={onEarlier} />
-      <Text variant="strong" align="center" aria-live="polite">
+      <Text variant="label" align="center" aria-live="polite">
         {label}
       </Text>
       <IconButton icon="chevron-forward" label={t('charts.later')} disabled={!onLater} onPress={onLater} />
@@ -19,4 +19,7 @@ export function Stepper({ label, onEarlier, onLater }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { marginHorizontal: -space.md, marginVertical: -space.xs } });
+// The arrows' touch targets reach into the room around them, so the row is no taller than a heading.
+const styles = StyleSheet.create({
+  row: { flexShrink: 1, marginHorizontal: -space.lg, marginVertical: -space.sm },
+});

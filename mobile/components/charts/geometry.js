@@ -2,7 +2,7 @@
 import { scaleLinear } from 'd3-scale';
 import { area, curveMonotoneX, line } from 'd3-shape';
 
-const TICKS_WANTED = 4;
+const MOST_TICKS = 6;
 /** An empty chart still needs an axis, and a tiny one must not tick in fractions of a cent. */
 const EMPTY_AXIS_TOP = 100_000;
 const SMALLEST_AXIS = 400;
@@ -13,10 +13,14 @@ const SLIMMEST_BAR = 1.5;
 export function roundTicks(values) {
   const [low, high] = [Math.min(0, ...values), Math.max(0, ...values)];
   const top = low === high ? EMPTY_AXIS_TOP : Math.max(high, low + SMALLEST_AXIS);
-  const [first, second] = scaleLinear([low, top], [0, 1]).ticks(TICKS_WANTED);
-  const step = second - first;
-  const [below, above] = [Math.floor(low / step), Math.ceil(top / step)];
-  return Array.from({ length: above - below + 1 }, (_, index) => (below + index) * step);
+  const about = (count) => {
+    const scale = scaleLinear([low, top], [0, 1]).nice(count);
+    const [first, second] = scale.ticks(count);
+    const step = second - first;
+    const [below, above] = [Math.floor(low / step), Math.ceil(top / step)];
+    return Array.from({ length: above - below + 1 }, (_, index) => (below + index) * step);
+  };
+  return [5, 4, 3].map(about).find((ticks) => ticks.length <= MOST_TICKS) ?? about(2);
 }
 
 /** Each month has a band of equal width. `inset` keeps dots at the top and bottom whole. */

@@ -13,8 +13,10 @@ export function useMonthRows({ months, figures, runningMonth, cumulative }) {
       months.map((row) => {
         const name = format.month(row.month, { withYear: true });
         const isRunning = row.month === runningMonth;
-        const finished = cumulative ? t('charts.upTo', { month: name }) : name;
-        const title = isRunning ? t('charts.soFar', { month: finished }) : finished;
+        const titles = cumulative
+          ? [t('charts.upTo', { month: name }), t('charts.upToToday')]
+          : [name, t('charts.soFar', { month: name })];
+        const title = titles[Number(isRunning)];
         const texts = Object.fromEntries(figures.map((figure) => [figure, format.amount(row[figure])]));
         const said = figures.map((figure) => `${t(SERIES[figure].labelKey)} ${texts[figure]}`);
         return { ...row, name, title, isRunning, texts, spoken: `${title}: ${said.join(', ')}` };

@@ -41,17 +41,18 @@ function AlertRow({ alert, ...props }) {
     spent > budget
       ? t('dashboard.alerts.over', { amount: format.amount(spent - budget) })
       : t('dashboard.alerts.left', { amount: format.amount(budget - spent) });
+  const state = [alert.isClosed && t('dashboard.alerts.closed'), used, rest].filter(Boolean);
   const badge = (
     <View style={[styles.badge, { backgroundColor: pastels[fill] }]}>
       <Icon name={icon} tone={tone} size="small" />
     </View>
   );
   return (
-    <LineRow label={`${alert.name}: ${used}, ${rest}`} leading={badge} {...props}>
+    <LineRow label={`${alert.name}: ${state.join(', ')}`} leading={badge} {...props}>
       <Stack gap="none">
         <Text variant="label">{alert.name}</Text>
         <Text variant="small" tone={tone}>
-          {`${used} · ${rest}`}
+          {state.join(' · ')}
         </Text>
       </Stack>
     </LineRow>
@@ -102,6 +103,9 @@ export function AlertsPanel({ alerts, onOpen }) {
           {...{ title, renderRow }}
           items={asItems(alerts)}
           most={Math.min(count, MOST_ALERTS)}
+          moreLabel={
+            count > MOST_ALERTS ? undefined : t('dashboard.alerts.withClosed', { total: alerts.length })
+          }
           onChoose={onOpen}
         />
       )}

@@ -16,6 +16,7 @@ import { Row, Stack, useIsWide } from '../Layout';
 import { Text } from '../Text';
 
 const NARROWEST_PAIR = 300;
+const SHORTEST_LINE = 100;
 const ARROWS = { '-1': 'arrow-down', 0: 'remove', 1: 'arrow-up' };
 
 function Change({ period, figure }) {
@@ -37,7 +38,11 @@ function Change({ period, figure }) {
   );
 }
 
-function FigureCard({ period, figure, title, isMain, fill, note, style }) {
+function FigureCard({ period, figure, title, fill, color, isMain, note, inOneRow, style }) {
+  const textScale = useTextScale();
+  const values = period.course?.map((step) => step[figure]);
+  // On a phone the main card's line stands beside its notes, which keeps the chart below on the first screen.
+  const besideNotes = isMain && !inOneRow;
   return (
     <Card fill={fill} testID={figure} style={[styles.card, style]}>
       <Stack gap="none">
@@ -45,18 +50,21 @@ function FigureCard({ period, figure, title, isMain, fill, note, style }) {
           {title}
         </Text>
         <Amount value={period[figure]} variant={isMain ? 'figure' : 'subfigure'} profit={isMain} />
-        <Row wrap gap="md" style={styles.notes}>
-          {period.before && <Change {...{ period, figure }} />}
-          {Boolean(note) && <Text variant="small">{note}</Text>}
+        <Row wrap gap="lg" align="flex-end" style={styles.notes}>
+          <View style={[styles.words, !besideNotes && styles.wordsInRow]}>
+            {period.before && <Change {...{ period, figure }} />}
+            {Boolean(note) && <Text variant="small">{note}</Text>}
+          </View>
+          {values && besideNotes && (
+            <Sparkline
+              {...{ values, color }}
+              height={36}
+              style={{ flexGrow: 1, flexBasis: SHORTEST_LINE * textScale }}
+            />
+          )}
         </Row>
       </Stack>
-      {period.course && (
-        <Sparkline
-          values={period.course.map((step) => step[figure])}
-          color={isMain ? palette.forest : SERIES[figure].color}
-          height={isMain ? 44 : 32}
-        />
-      )}
+      {values && !besideNotes && <Sparkline {...{ values, color }} height={inOneRow ? 52 : 28} />}
     </Card>
   );
 }
@@ -69,12 +77,22 @@ export function FigureCards({ period, periodName }) {
   const fitsPair = useWindowDimensions().width >= NARROWEST_PAIR * textScale;
   const inOneRow = useIsWide() && textScale < 1.5;
   const marginPct = marginSoFarPct(period);
-  const half = fitsPair && styles.half;
+  const isLoss = period.netProfit < 0;
+  const lesser = (figure, fill) => (
+    <FigureCard
+      {...{ period, figure, fill, inOneRow }}
+      title={t(SERIES[figure].labelKey)}
+      color={SERIES[figure].color}
+      style={fitsPair && styles.half}
+    />
+  );
   return (
     <View style={[styles.cards, inOneRow && styles.row]}>
       <FigureCard
         isMain
-        fill="aqua"
+        fill={isLoss ? 'red' : 'aqua'}
+        color={isLoss ? palette.red : palette.forest}
+        inOneRow={inOneRow}
         figure="netProfit"
         period={period}
         title={[t('terms.netProfit'), periodName].filter(Boolean).join(' · ')}
@@ -82,20 +100,8 @@ export function FigureCards({ period, periodName }) {
         style={inOneRow && styles.half}
       />
       <View style={[styles.cards, fitsPair && styles.row, inOneRow && styles.pair]}>
-        <FigureCard
-          fill="blue"
-          figure="productionValue"
-          period={period}
-          title={t('terms.productionValue')}
-          style={half}
-        />
-        <FigureCard
-          fill="orange"
-          figure="expenses"
-          period={period}
-          title={t('terms.expenses')}
-          style={half}
-        />
+        {lesser('productionValue', 'blue')}
+        {lesser('expenses', 'orange')}
       </View>
     </View>
   );
@@ -107,7 +113,9 @@ const styles = StyleSheet.create({
   half: { flex: 1 },
   // The main card's padding lies outside its share, so the pair's share starts from as much.
   pair: { flexGrow: 1, flexShrink: 1, flexBasis: 2 * space.lg },
-  card: { justifyContent: 'space-between', gap: space.xs },
+  card: { justifyContent: 'space-between', gap: space.xs, paddingVertical: space.md },
   notes: { rowGap: 0 },
+  words: { maxWidth: '100%', columnGap: space.md },
+  wordsInRow: { flexDirection: 'row', flexWrap: 'wrap' },
   change: { maxWidth: '100%' },
 });

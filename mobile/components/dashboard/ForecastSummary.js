@@ -14,7 +14,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { RowsSheet } from './RowsSheet';
 
-const MOST_NAMED = 2;
+const MOST_NAMED = 3;
 
 function LeftOut({ projects, onOpen }) {
   const { t } = useTranslation();

@@ -17,7 +17,7 @@ const NARROWEST_METER = 110;
 export const budgetColor = (usedPct) => (usedPct >= 100 ? palette.red : palette.green);
 
 /** The two meters as `{ name, percent, text, color }`. */
-export function useMeters({ progressPct, budgetUsedPct }, maxDecimals) {
+export function useMeters({ progressPct, budgetUsedPct, headingOverBudget }, maxDecimals) {
   const { t } = useTranslation();
   const format = useFormat();
   const meter = (name, percent, color) => ({
@@ -31,7 +31,7 @@ export function useMeters({ progressPct, budgetUsedPct }, maxDecimals) {
     meter(
       budgetUsedPct === null ? t('budget.none') : t('budget.used'),
       budgetUsedPct,
-      budgetColor(budgetUsedPct),
+      headingOverBudget ? palette.red : budgetColor(budgetUsedPct),
     ),
   ];
 }

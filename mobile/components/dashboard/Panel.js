@@ -1,13 +1,16 @@
 /** The white, outlined card that holds one of the dashboard's answers under its heading. */
 import { Card } from '../Card';
-import { Stack } from '../Layout';
+import { Row, Stack } from '../Layout';
 import { Text } from '../Text';
 
-export function Panel({ title, hint, children, ...props }) {
+export function Panel({ title, hint, action, children, ...props }) {
   return (
     <Card fill="white" role="group" aria-label={title} {...props}>
       <Stack gap="none">
-        <Text variant="heading">{title}</Text>
+        <Row spread wrap>
+          <Text variant="heading">{title}</Text>
+          {action}
+        </Row>
         {Boolean(hint) && (
           <Text variant="small" tone="secondary">
             {hint}

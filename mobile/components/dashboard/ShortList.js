@@ -6,7 +6,7 @@ import { space } from '@/constants/sizes';
 import { Button } from '../Button';
 import { RowsSheet } from './RowsSheet';
 
-export function ShortList({ title, items, most, renderRow, onChoose }) {
+export function ShortList({ title, items, most, moreLabel, renderRow, onChoose }) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   return (
@@ -19,7 +19,7 @@ export function ShortList({ title, items, most, renderRow, onChoose }) {
       {items.length > most && (
         <Button
           kind="plain"
-          label={t('dashboard.showAll', { total: items.length })}
+          label={moreLabel ?? t('dashboard.showAll', { total: items.length })}
           onPress={() => setOpen(true)}
         />
       )}

@@ -1,12 +1,11 @@
 /** Where a period's money went: by category, and by project or, within one project, by stage. */
 import { useTranslation } from 'react-i18next';
 import { COST_CATEGORIES } from '#rules';
-import { chartColors } from '@/constants/palette';
+import { chartColors, palette } from '@/constants/palette';
 import { useFormat } from '@/context/format';
 import { Amount } from '../Amount';
 import { Donut } from '../charts/Donut';
 import { LineRow, NameAndFigure } from '../charts/LineRow';
-import { SERIES } from '../charts/series';
 import { ShareBar } from '../charts/ShareBar';
 import { Text } from '../Text';
 import { Panel } from './Panel';
@@ -21,7 +20,7 @@ function PlaceRow({ place: { name, amount }, largest, ...props }) {
       <NameAndFigure name={name}>
         <Amount value={amount} variant="label" align="right" />
       </NameAndFigure>
-      <ShareBar percent={amount > 0 ? (amount / largest) * 100 : 0} color={SERIES.expenses.color} />
+      <ShareBar percent={amount > 0 ? (amount / largest) * 100 : 0} color={palette.active} />
     </LineRow>
   );
 }

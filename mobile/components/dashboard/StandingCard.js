@@ -11,15 +11,14 @@ import { Meters, useMeters } from './Meters';
 export function StandingCard({ overview }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const headingOverBudget = overview.outlook?.headingOverBudget;
   const unallocated = toCents(overview.unallocated);
   const amount = format.amount(Math.abs(unallocated));
   return (
     <Stack gap="lg">
       <Card fill="white" testID="standing">
-        <Meters large meters={useMeters(overview)} />
-        {overview.outlook?.headingOverBudget && (
-          <Tag tone="red" icon="trending-up" label={t('outlook.headingOver')} />
-        )}
+        <Meters large meters={useMeters({ ...overview, headingOverBudget })} />
+        {headingOverBudget && <Tag tone="red" icon="trending-up" label={t('outlook.headingOver')} />}
       </Card>
       {unallocated !== 0 && (
         <Notice

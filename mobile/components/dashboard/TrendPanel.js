@@ -25,25 +25,28 @@ export function TrendPanel({ history, runningMonth, onOpenMonth }) {
   const hasEarlier = history[0]?.month < firstMonth;
   const hasLater = yearsBack > 0 || history.at(-1)?.month > lastMonth;
   const span = [firstMonth, lastMonth].map((month) =>
-    format.month(month, { style: 'short', withYear: true }),
+    format.month(month, { style: 'short', withYear: true }).replaceAll(' ', '\u00a0'),
   );
   const drawing =
     view === 'monthly'
       ? { months: inView.months, bars: BARS }
       : { months: runningMonths(inView), opening: inView.earlier };
 
+  const stepper = (
+    <Stepper
+      label={span.join(' – ')}
+      onEarlier={hasEarlier ? () => setYearsBack(yearsBack + 1) : undefined}
+      onLater={hasLater ? () => setYearsBack(yearsBack - 1) : undefined}
+    />
+  );
+
   return (
-    <Panel title={t('dashboard.trend')}>
+    <Panel title={t('dashboard.trend')} action={stepper}>
       <Segments
         label={t('dashboard.trend')}
         options={VIEWS.map((value) => ({ value, label: t(`dashboard.views.${value}`) }))}
         value={view}
         onChange={setView}
-      />
-      <Stepper
-        label={span.join(' – ')}
-        onEarlier={hasEarlier ? () => setYearsBack(yearsBack + 1) : undefined}
-        onLater={hasLater ? () => setYearsBack(yearsBack - 1) : undefined}
       />
       {view === 'table' ? (
         <MonthTable months={inView.months} {...{ runningMonth, onOpenMonth }} />

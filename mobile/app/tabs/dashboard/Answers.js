@@ -78,7 +78,7 @@ export function Answers({
         {figures}
         <Footnote before={period.before} updatedAt={updatedAt} />
       </Stack>
-      <TwoColumns cards={cards} left={['trend', 'spending', 'billing']} />
+      <TwoColumns cards={cards} left={['trend', 'spending']} />
       {openMonth && <DrillDownSheet month={openMonth} project={project} onClose={() => setOpenMonth(null)} />}
     </>
   );

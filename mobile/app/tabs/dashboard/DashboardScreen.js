@@ -33,7 +33,7 @@ export function DashboardScreen({ navigation }) {
   );
   return (
     <Screen>
-      <Page onRefresh={read.refetch}>
+      <Page testID="dashboard" onRefresh={read.refetch}>
         <Row wrap={isWide} style={styles.header}>
           <Stack gap="none" grow={!isWide} style={styles.greeting}>
             <Text variant="title">{t('dashboard.greeting', { name: user.displayName.split(' ')[0] })}</Text>

@@ -42,6 +42,7 @@ export function Filters({ project, period, onProject, onPeriod }) {
       />
       <Chip
         role="button"
+        testID="period"
         label={t(`dashboard.periods.${period}`)}
         trailingIcon="chevron-down"
         onPress={() => setPicking('period')}

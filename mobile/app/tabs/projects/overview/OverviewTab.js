@@ -28,7 +28,6 @@ export function OverviewTab({ project, navigation }) {
 
   function renderCards(overview) {
     const cards = {
-      forecast: <ForecastCard overview={overview} />,
       course: (
         <ReadState read={monthsRead}>
           {({ history, runningMonth }) => (
@@ -36,6 +35,7 @@ export function OverviewTab({ project, navigation }) {
           )}
         </ReadState>
       ),
+      forecast: <ForecastCard overview={overview} />,
       outlook: <OutlookCard overview={overview} onOpenStage={openStage} />,
       stages: (
         <ReadState read={stagesRead}>
@@ -58,7 +58,7 @@ export function OverviewTab({ project, navigation }) {
   }
 
   return (
-    <Page onRefresh={refresh}>
+    <Page testID="overview" onRefresh={refresh}>
       <StaleNotice read={read} />
       <ReadState read={read}>{renderCards}</ReadState>
       {openMonth && <DrillDownSheet month={openMonth} project={project} onClose={() => setOpenMonth(null)} />}
