@@ -6,11 +6,13 @@ import { useFormat } from '@/context/format';
 import { useSyncState } from '@/context/outbox';
 import { useReportWords } from '@/context/reportWords';
 import { hasNews } from '@/services/outbox/items';
+import { reportOfItem } from '@/services/outbox/views';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Row, Stack } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { ReportSummary } from './ReportSummary';
 import { SYNC_LOOKS, SyncTag } from './SyncTag';
 
 const INTENT_KEYS = { edit: 'outbox.isEdit', delete: 'outbox.isDeletion' };
@@ -63,11 +65,7 @@ export function OutboxCard({ item, onOpen, onEdit, onRetry, onShare, onDiscard }
         <Text variant="small" tone="secondary">
           {details.filter(Boolean).join(' · ')}
         </Text>
-        {Boolean(report.notes) && (
-          <Text variant="small" numberOfLines={1}>
-            {report.notes}
-          </Text>
-        )}
+        <ReportSummary report={reportOfItem(item)} />
       </Heading>
       {words.news({ item, notices: item.notices }).map((line) => (
         <Text key={line} variant="label" tone={isStuck ? 'red' : 'amber'}>

@@ -1,4 +1,5 @@
 /** The daily report's fields over a bar that keeps the camera and Submit under the thumb. */
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { palette } from '@/constants/palette';
@@ -83,6 +84,10 @@ export function ReportForm({ form, header, ...bar }) {
   const words = useReportWords();
   const { site, location } = form;
   const date = form.field('date');
+  const page = useRef(null);
+  useEffect(() => {
+    page.current.scrollTo({ y: 0, animated: false });
+  }, [form.draft.id]);
   const weathers = Object.entries(WEATHER_ICONS).map(([value, icon]) => ({
     value,
     icon,
@@ -90,7 +95,7 @@ export function ReportForm({ form, header, ...bar }) {
   }));
   return (
     <>
-      <Page keyboardDismissMode="on-drag">
+      <Page ref={page} keyboardDismissMode="on-drag">
         {header}
         <Columns gap="xl">
           <Stack gap="lg">

@@ -62,9 +62,10 @@ export function useReport(reportId) {
 export function usePhotoFiles(photos) {
   const { store } = useOutbox();
   const [local, setLocal] = useState({});
-  // The files go once their report has synced.
-  const unsentCount = useOutboxItems().filter(isUnsent).length;
-  const ids = photos.map(({ id }) => id).join();
+  const ids = photos.filter(({ uploadState }) => !uploadState).map(({ id }) => id);
+  // The files go once their report has synced, and must then be looked for again.
+  const isQueued = useOutboxItems().some((item) => item.localPhotoIds.some((id) => ids.includes(id)));
+  const idList = ids.join();
 
   useEffect(() => {
     const open = async (id) => [
@@ -72,15 +73,18 @@ export function usePhotoFiles(photos) {
       { thumb: await store.photos.open(id, 'thumb'), file: await store.photos.open(id) },
     ];
     let isCurrent = true;
-    Promise.all(ids.split(',').filter(Boolean).map(open)).then(
+    Promise.all(idList.split(',').filter(Boolean).map(open)).then(
       (entries) => isCurrent && setLocal(Object.fromEntries(entries)),
       (error) => recordError(error, 'photos'),
     );
     return () => void (isCurrent = false);
-  }, [store, ids, unsentCount]);
+  }, [store, idList, isQueued]);
 
   return photos.map(({ id, uploadState }) => {
-    if (!local[id] || local[id].file || uploadState === 'pending') return { id, ...local[id] };
-    return { id, thumb: { path: `/media/${id}/thumb` }, file: { path: `/media/${id}` } };
+    const isOnServer = uploadState ? uploadState === 'done' : local[id]?.file === null;
+    return {
+      id,
+      ...(isOnServer ? { thumb: { path: `/media/${id}/thumb` }, file: { path: `/media/${id}` } } : local[id]),
+    };
   });
 }

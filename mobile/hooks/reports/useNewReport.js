@@ -2,6 +2,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOutbox, useOutboxItem } from '@/context/outbox';
+import { recordError } from '@/services/crashLog';
 import { confirm } from '@/services/device/confirm';
 import { newId } from '@/services/ids';
 import { blankDraft, hasContent, leftAfter } from '@/services/outbox/draft';
@@ -11,6 +12,7 @@ import { useSiteFix } from './useSiteFix';
 import { useStoredDraft } from './useStoredDraft';
 
 const LAST_SITE = 'last-site';
+const LATE_FIX_MS = 120_000;
 
 export const useNewDraft = () =>
   useStoredDraft((drafts) => {
@@ -24,6 +26,19 @@ function siteOf(draft, projects, sites) {
   const chosen = projects.find(({ id }) => id === draft.projectId);
   if (draft.projectId && hasContent(draft)) return chosen;
   return sites.find(({ id }) => id === (draft.projectId ?? draft.lastSiteId)) ?? sites[0];
+}
+
+/** Submit never waits for the GPS, so a fix that comes just after it is sent on as an edit. */
+function useLateFix(item, fix) {
+  const outbox = useOutbox();
+  const attach = useEffectEvent(() => {
+    const isRecent = item && Date.now() - Date.parse(item.report.createdAt) < LATE_FIX_MS;
+    if (isRecent && item.report.lat === null)
+      outbox.edit(item, fix).catch((error) => recordError(error, 'outbox'));
+  });
+  useEffect(() => {
+    if (fix) attach();
+  }, [fix]);
 }
 
 export function useNewReport(stored, projects) {
@@ -71,6 +86,7 @@ export function useNewReport(stored, projects) {
     },
   });
   const lastItem = useOutboxItem(submitted);
+  useLateFix(lastItem, location.fix);
 
   function chooseSite(projectId) {
     form.chooseSite(projectId);

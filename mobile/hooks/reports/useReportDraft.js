@@ -13,6 +13,14 @@ import { hasContent, holdsProgress, readDraft } from '@/services/outbox/draft';
 import { useStagesWithQueued } from './reads';
 import { useDraftPhotos } from './useDraftPhotos';
 
+const SECTION_KEYS = {
+  projectId: 'report.chooseSite',
+  date: 'terms.date',
+  progress: 'terms.progress',
+  notes: 'report.notes',
+  costs: 'report.costs',
+};
+
 /** `stored` comes from useStoredDraft. `save(report, labels)` queues it, or resolves to a refusal's text. */
 export function useReportDraft({ stored, site, fix, save }) {
   const { t } = useTranslation();
@@ -32,7 +40,7 @@ export function useReportDraft({ stored, site, fix, save }) {
     setFailure(null);
     return stored.change((now) => {
       const next = { ...now, projectId: site?.id ?? now.projectId, ...update(now) };
-      return { ...next, date: next.date ?? (hasContent(next) ? today() : null) };
+      return { ...next, date: hasContent(next) || next.isDayPicked ? (next.date ?? today()) : null };
     });
   }
   function edit(field, update) {
@@ -102,7 +110,11 @@ export function useReportDraft({ stored, site, fix, save }) {
       ...fix,
     });
     setErrors(found ?? {});
-    if (found) return t('common.checkFields');
+    // The field at fault may be far out of view.
+    if (found)
+      return t('report.checkSection', {
+        section: t(SECTION_KEYS[Object.keys(found)[0].split('.')[0]] ?? 'report.title'),
+      });
     if (!(await mayLower(report))) return null;
     photos.clearOutcome();
     return save(report, labelsOf(report));
@@ -142,7 +154,8 @@ export function useReportDraft({ stored, site, fix, save }) {
     field: (name) => ({
       value: name === 'date' ? (draft.date ?? today()) : draft[name],
       error: errorOf(name),
-      onChange: (value) => edit(name, () => ({ [name]: value })),
+      onChange: (value) =>
+        edit(name, () => ({ [name]: value, ...(name === 'date' && { isDayPicked: true }) })),
     }),
     chooseSite: (projectId) =>
       edit('projectId', (now) => ({

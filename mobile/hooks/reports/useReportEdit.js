@@ -20,6 +20,7 @@ export function useReportEdit({ stored, report, item, onDone }) {
   const { userId } = useSession();
   const projects = useProjects().items;
   const { base, projectId, isTouched } = stored.draft;
+  const { lat, lng, gpsAccuracyM } = base.report;
   const untouched = () => draftOfEdit(base);
   // A report that the server holds stays with its project.
   const canMove = item?.state === 'refused' && (!isStored(item) || isGone(item));
@@ -27,6 +28,7 @@ export function useReportEdit({ stored, report, item, onDone }) {
   const form = useReportDraft({
     stored,
     site: projects.find(({ id }) => id === projectId) ?? { id: projectId, name: base.labels.siteName },
+    fix: { lat, lng, gpsAccuracyM },
     async save(changed, labels) {
       const changes = changesFrom(base.report, changed);
       if (item?.state === 'refused' || Object.keys(changes).length > 0)

@@ -10,6 +10,7 @@ export const blankDraft = (id) => ({
   id,
   projectId: null,
   date: null,
+  isDayPicked: false,
   notes: '',
   weather: null,
   progress: {},
@@ -28,6 +29,7 @@ export function draftOfEdit(base) {
   const { id, projectId, date, notes, weather, progress, costs, photos } = base.report;
   return {
     ...blankDraft(editDraftId(id)),
+    isDayPicked: true,
     ...{ base, projectId, date, notes, weather, costs, photos },
     progress: Object.fromEntries(progress.map(({ stageId, ...line }) => [stageId, { ...line, projectId }])),
   };

@@ -12,7 +12,10 @@
 export const FORMAT = 1;
 export const MAX_ATTEMPTS = 5;
 
-const EDITABLE_FIELDS = ['projectId', 'date', 'notes', 'weather', 'currency', 'progress', 'costs', 'photos'];
+const EDITABLE_FIELDS = [
+  ...['projectId', 'date', 'notes', 'weather', 'currency', 'progress', 'costs', 'photos'],
+  ...['lat', 'lng', 'gpsAccuracyM'],
+];
 const GONE = 410;
 const FRESH_START = { state: 'queued', attempts: 0, reason: null };
 

@@ -1,0 +1,40 @@
+/** The gist of a report, for a card: its first progress lines and the start of its notes. */
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { tabularFigures } from '@/constants/type';
+import { useReportWords } from '@/context/reportWords';
+import { Row } from '../Layout';
+import { Text } from '../Text';
+
+const STAGES_SHOWN = 3;
+
+export function ReportSummary({ report: { progress, notes } }) {
+  const { t } = useTranslation();
+  const words = useReportWords();
+  return (
+    <>
+      {progress.slice(0, STAGES_SHOWN).map((line) => (
+        <Row key={line.stageId} spread>
+          <Text variant="small" numberOfLines={1}>
+            {words.stage(line)}
+          </Text>
+          <Text variant="label" style={styles.figure}>
+            {words.change(line)}
+          </Text>
+        </Row>
+      ))}
+      {progress.length > STAGES_SHOWN && (
+        <Text variant="small" tone="secondary">
+          {t('report.otherStages', { count: progress.length - STAGES_SHOWN })}
+        </Text>
+      )}
+      {Boolean(notes) && (
+        <Text variant="small" tone="secondary" numberOfLines={2}>
+          {notes}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ figure: { flexShrink: 0, ...tabularFigures } });
