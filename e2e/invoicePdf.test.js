@@ -41,7 +41,7 @@ test.each([
   ['en', /Invoice \S+ Draft .* Total without VAT RON 1,000\.00$/],
   ['es', /Factura \S+ Borrador .* Total sin IVA 1\.?000,00 RON$/],
   ['fr', /Facture \S+ Brouillon .* Total hors TVA 1 ?000,00 RON$/],
-  ['de', /Rechnung \S+ Entwurf .* Summe ohne MwSt\. 1\.000,00 RON$/],
+  ['de', /Rechnung \S+ Entwurf .* Summe ohne Umsatzsteuer 1\.000,00 RON$/],
 ])('with no locale given, a draft is marked as one in the user’s language: %s', async (language, wording) => {
   await firm.owner.patch('/me', { language });
   expect((await printed(firm.owner, firm.invoice({ status: 'draft' }))).text).toMatch(wording);

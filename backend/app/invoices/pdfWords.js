@@ -58,6 +58,6 @@ export const PDF_WORDS = {
     site: 'Baustelle',
     stage: 'Bauabschnitt',
     amount: 'Betrag',
-    total: 'Summe ohne MwSt.',
+    total: 'Summe ohne Umsatzsteuer',
   },
 };

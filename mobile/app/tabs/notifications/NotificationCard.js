@@ -26,14 +26,14 @@ export function NotificationCard({ notification, onPress }) {
       <Row gap="md" align="flex-start">
         <Icon name={icon} tone={isUnread ? tone : 'secondary'} />
         <Stack gap="xs" grow>
+          <Text variant="strong">{title}</Text>
+          <Text variant="small">{text}</Text>
           <Row spread wrap>
-            <Text variant="strong">{title}</Text>
+            <Text variant="caption" tone="secondary">
+              {format.instant(notification.createdAt)}
+            </Text>
             {isUnread && <Tag tone="link" label={t('feed.unread')} />}
           </Row>
-          <Text variant="small">{text}</Text>
-          <Text variant="caption" tone="secondary">
-            {format.instant(notification.createdAt)}
-          </Text>
         </Stack>
       </Row>
     </Card>

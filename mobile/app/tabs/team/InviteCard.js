@@ -1,6 +1,6 @@
 /** An open invite. The server sends its code only to the owner, who can copy or revoke it. */
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '@/components/Button';
+import { IconButton } from '@/components/Button';
 import { RecordCard } from '@/components/Card';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
@@ -28,7 +28,7 @@ export function InviteCard({ invite }) {
             <InviteCode code={invite.code} />
             <IconButton icon="copy-outline" label={t('team.copy')} onPress={copy} />
           </Row>
-          <Button kind="plain" label={t('team.revoke')} onPress={revoke} />
+          <IconButton icon="trash-outline" tone="red" label={t('team.revoke')} onPress={revoke} />
         </Row>
       )}
     </RecordCard>

@@ -7,7 +7,7 @@ import { FormSheet } from '@/components/FormSheet';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/context/format';
 import { useInviteActions } from '@/hooks/team/useInviteActions';
-import { useInviteForm } from '@/hooks/team/useInviteForm';
+import { useNewInvite } from '@/hooks/team/useNewInvite';
 import { InviteCode } from './InviteCard';
 import { RoleField } from './RoleField';
 
@@ -20,7 +20,7 @@ function CopyButton({ invite }) {
 export function InviteSheet({ onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { form, invite } = useInviteForm();
+  const { form, invite } = useNewInvite();
 
   // The code takes the form's place in the same sheet: iOS can't show one sheet while another is closing.
   if (invite) {

@@ -5,7 +5,7 @@ import { newId } from '@/services/ids';
 import { useForm } from '../useForm';
 import { useSend } from '../writes';
 
-export function useInviteForm() {
+export function useNewInvite() {
   const send = useSend();
   const [invite, setInvite] = useState(null);
   // An invite can't be edited, so only a second try with the same values may share the first one's id.

@@ -1,0 +1,289 @@
+/** Projects, stages, invoices, the team and notifications, on a phone. */
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import * as Notifications from 'expo-notifications';
+import { keychain } from 'expo-secure-store';
+import { AppState } from 'react-native';
+import { answerDialog, buildFirm, foundCompany, hire, pick, see, setUpApp, tap, type } from './support';
+
+const app = setUpApp();
+
+const gone = (words) => waitFor(() => expect(screen.queryByText(words)).toBeNull());
+const holds = (read, expected) => waitFor(async () => expect(await read()).toMatchObject(expected));
+
+async function openProject(person, tab) {
+  await app.open(person);
+  await tap('Projects', 'tab');
+  await tap(/Mill Lane/);
+  await tap(tab, 'tab');
+}
+
+describe('projects and stages', () => {
+  test('a project is created, edited, archived, found again and deleted', async () => {
+    const owner = await foundCompany(app.url);
+    await app.open(owner);
+    await tap('Projects', 'tab');
+    await tap('New project');
+    await type('Project name', 'Școala Nouă');
+    await type('Contract value', '5,000');
+    await type('Budget', '4000');
+    await tap('Save');
+    await see(/^Split the work into stages/);
+
+    await tap('Project details');
+    await tap('Edit project');
+    await type('Client', 'Town Hall');
+    await tap('Save');
+    await see('Town Hall');
+    await tap('Archive');
+    await see('Make active again');
+    await holds(
+      () => owner.all('/projects'),
+      [{ client: 'Town Hall', budget: '4000.00', status: 'archived' }],
+    );
+    await tap('Close');
+    await tap('Back');
+    await see('Archived (1)');
+    await gone('Școala Nouă');
+
+    await type('Search projects', 'scoala');
+    await tap(/Școala Nouă/);
+    await tap('Project details');
+    await tap('Delete project');
+    await type('Project name', 'Școala Nouă');
+    await tap('Delete for good');
+    await see('“Școala Nouă” is deleted.');
+    expect(await owner.all('/projects')).toEqual([]);
+  });
+
+  test('a stage takes the chosen place, also among orders with gaps, and an unused one can be deleted', async () => {
+    const stages = ['Walls', 'Floors', 'Roof'].map((name, index) => ({ name, order: 10 * index }));
+    const { manager } = await buildFirm(app.url, { stages });
+    const names = async () => (await manager.all('/stages')).map(({ name }) => name);
+    await openProject(manager, 'Stages');
+
+    await tap(/^Walls/);
+    await tap('Edit stage');
+    await pick('Order', 'After Floors');
+    await tap('Save');
+    await holds(names, ['Floors', 'Walls', 'Roof']);
+    await gone('Save');
+    await tap('Delete stage');
+    await answerDialog('Delete');
+    await gone('Walls');
+
+    await tap('New stage');
+    await type('Stage name', 'Site setup');
+    await pick('Order', 'First');
+    await type('Contract value', '0');
+    await type('Budget', '0');
+    await tap('Save');
+    await holds(names, ['Site setup', 'Floors', 'Roof']);
+  });
+
+  test('finalizing asks first, and the owner’s reopening is in the log', async () => {
+    const { owner, stages } = await buildFirm(app.url);
+    await openProject(owner, 'Stages');
+    await tap(/^Foundations/);
+    await tap('Finalize');
+    await answerDialog('Cancel');
+    expect(await owner.get(`/stages/${stages[0].id}`)).toMatchObject({ status: 'open', progressPct: 0 });
+
+    await tap('Finalize');
+    await answerDialog('Finalize');
+    await tap('Reopen');
+    await answerDialog('Reopen');
+    await see('Edit stage');
+    await tap('Close');
+    await tap('Log of changes');
+    await see('Stage reopened');
+    await see(/^Olga Owner · /);
+  });
+});
+
+describe('invoices', () => {
+  async function firmAt40Percent() {
+    const firm = await buildFirm(app.url);
+    const progress = [{ stageId: firm.stages[0].id, newPct: 40 }];
+    await firm.worker.post('/reports', firm.report({ progress }));
+    return { ...firm, invoices: () => firm.owner.all('/invoices') };
+  }
+
+  test('an invoice stops at the unbilled work, which does not count the invoice itself', async () => {
+    const { manager, invoices } = await firmAt40Percent();
+    await openProject(manager, 'Invoices');
+    await see('Bill each stage as its work gets done.');
+    await tap('New invoice');
+    await screen.findByDisplayValue('INV-0001');
+    await pick('Stage', 'Foundations');
+    await type('Amount', '4000.01');
+    await tap('Sent', 'radio');
+    await tap('Save');
+    await see(/^At most €4,000\.00 is allowed: that is the work done/);
+    await type('Amount', '3000');
+    await tap('Save');
+
+    await tap(/^INV-0001/);
+    await tap('Edit invoice');
+    await see('Billed €3,000.00 · unbilled €1,000.00');
+    await type('Amount', '4000');
+    await tap('Save');
+    await holds(invoices, [{ number: 'INV-0001', amount: '4000.00', status: 'sent' }]);
+    await tap('Delete invoice');
+    await answerDialog('Delete');
+    await see('Bill each stage as its work gets done.');
+  });
+
+  test('a colleague’s overbilled invoice can be marked paid but not edited, and a draft can’t follow it', async () => {
+    const { owner, manager, invoice, invoices } = await firmAt40Percent();
+    await owner.post('/invoices', invoice({ number: 'A1', amount: 4500 }));
+    await owner.post('/invoices', invoice({ number: 'A2', status: 'draft' }));
+    await openProject(manager, 'Invoices');
+    await see('Overbilled');
+
+    await tap(/^A1/);
+    await tap('Paid', 'radio');
+    await screen.findByRole('radio', { name: 'Paid', checked: true });
+    expect(screen.queryByText('Edit invoice')).toBeNull();
+    await tap('Close');
+    await tap(/^A2/);
+    await tap('Sent', 'radio');
+    await see(/^At most €0\.00 is allowed/);
+    expect(await invoices()).toMatchObject([{ status: 'draft' }, { status: 'paid' }]);
+  });
+});
+
+describe('the team', () => {
+  async function openTeam(person) {
+    await app.open(person);
+    await tap('Settings', 'tab');
+    await tap(/^Team/);
+  }
+
+  test('the owner invites once despite a lost answer, copies and revokes; a manager sees no code', async () => {
+    const { owner, manager } = await buildFirm(app.url);
+    const open = () => owner.all('/invites?status=open');
+    await openTeam(owner);
+    await tap('Invite someone');
+    await type('Email', 'ana@example.test');
+    await app.setFault({ dropAnswer: true, only: 'POST /invites', times: 1 });
+    await tap('Create code');
+    await see(/This needs a connection/);
+    await tap('Create code');
+    await see('Invite code');
+    await tap('Copy code');
+    const invites = await open();
+    expect(invites).toMatchObject([{ role: 'field', code: setStringAsync.mock.lastCall[0] }]);
+
+    await openTeam(manager);
+    await see('ana@example.test');
+    for (const hidden of [invites[0].code, 'Invite someone']) expect(screen.queryByText(hidden)).toBeNull();
+
+    await openTeam(owner);
+    await tap('Revoke');
+    await answerDialog('Revoke');
+    await gone('ana@example.test');
+    await tap(/^Will Worker/);
+    await tap('Manager', 'radio');
+    await tap('Save');
+    await holds(() => owner.all('/members'), [{ role: 'owner' }, { role: 'manager' }, { role: 'manager' }]);
+  });
+
+  test('quick ticks on a project’s Team tab are all saved, and a failed one is taken back', async () => {
+    const { owner, project } = await buildFirm(app.url);
+    const ana = await hire(owner, 'field', { displayName: 'Ana' });
+    await openProject(owner, 'Team');
+    await screen.findByRole('checkbox', { name: 'Will Worker', checked: true });
+
+    await app.setFault({ delayMs: 300, only: 'PATCH /projects' });
+    await tap('Ana', 'checkbox');
+    await tap('Will Worker', 'checkbox');
+    await holds(() => owner.get(`/projects/${project.id}`), { assignedUserIds: [ana.user.id] });
+
+    await app.setFault({ offline: true, only: 'PATCH /projects' });
+    await tap('Ana', 'checkbox');
+    await see(/This needs a connection/);
+    await screen.findByRole('checkbox', { name: 'Ana', checked: true });
+  });
+});
+
+describe('notifications', () => {
+  const shown = () => Notifications.scheduleNotificationAsync.mock.calls.map(([{ content }]) => content);
+  const titles = () => shown().map(({ title }) => title);
+  const tapOn = (content) => ({ notification: { request: { content } } });
+  const bringToFront = () =>
+    act(async () => {
+      for (const state of ['background', 'active']) {
+        for (const [event, listener] of AppState.addEventListener.mock.calls)
+          if (event === 'change') listener(state);
+      }
+    });
+
+  async function listenAs(person) {
+    await app.open(person);
+    await waitFor(() => expect(keychain.has(`notified.${person.user.id}`)).toBe(true));
+  }
+
+  async function alertedOf(expected) {
+    await bringToFront();
+    await holds(titles, expected);
+  }
+
+  beforeEach(() => Notifications.scheduleNotificationAsync.mockClear());
+
+  test('each of the four events is shown once, also across a restart, and none from before the sign-in', async () => {
+    const firm = await buildFirm(app.url);
+    const { owner, manager, worker } = firm;
+    await listenAs(owner);
+    await holds(() => owner.get('/me'), { user: { pushToken: expect.stringMatching(/^local:/) } });
+
+    await worker.post('/reports', firm.report());
+    await manager.post('/expenses', firm.expense({ amount: 6400 }));
+    const first = ['Report submitted', '80% of the budget spent'];
+    await alertedOf(first);
+
+    await app.open(null);
+    await manager.post(`/stages/${firm.stages[1].id}/finalize`, {});
+    await hire(owner, 'field');
+    await listenAs(owner);
+    await alertedOf([...first, 'Stage finalized', 'Member joined']);
+
+    const [listener] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+    await act(async () => listener(tapOn(shown()[2])));
+    await see(/^Finalized on .* It is locked/);
+
+    Notifications.getLastNotificationResponse.mockReturnValueOnce(tapOn(shown()[3]));
+    await listenAs(owner);
+    await see('Open invites');
+    await holds(() => owner.get('/notifications'), { unread: 4 });
+    expect(shown()).toHaveLength(4);
+  });
+
+  test('many that came while the app was closed make one alert', async () => {
+    const { owner, worker, report } = await buildFirm(app.url);
+    await listenAs(owner);
+    await app.open(null);
+    for (let sent = 0; sent < 5; sent += 1) await worker.post('/reports', report());
+    await listenAs(owner);
+    await holds(shown, [{ body: 'Several new notifications are waiting.' }]);
+  });
+
+  test('the feed works with alerts denied: it counts the unread, opens a record or says that it is gone', async () => {
+    const { owner, manager, worker, report } = await buildFirm(app.url);
+    await worker.post('/reports', report({ notes: 'Scaffold is up' }));
+    await owner.delete(`/members/${manager.memberId}`);
+    Notifications.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
+    await app.open(owner);
+
+    await tap('Notifications, 3', 'tab');
+    await tap(/Max Manager joined/);
+    await see(/^This is no longer there/);
+    await tap(/Will Worker reported/);
+    await see('Scaffold is up');
+    await tap('Back');
+    await screen.findByRole('tab', { name: 'Notifications, 1' });
+    await tap('Mark all as read');
+    await screen.findByRole('tab', { name: 'Notifications' });
+    expect((await owner.get('/me')).user.pushToken).toBeNull();
+  });
+});
