@@ -6,7 +6,8 @@ import { ROOT, runExpo } from './expo.js';
 const lan = Object.values(networkInterfaces())
   .flat()
   .find(({ family, internal }) => family === 'IPv4' && !internal);
-const { HOST = lan?.address, PORT = '4000' } = process.env;
+const HOST = process.env.HOST ?? lan?.address;
+const PORT = process.env.PORT ?? '4000';
 
 if (!HOST) {
   console.error('This computer is on no network that a phone could reach. Join one, or set HOST.');

@@ -1,4 +1,5 @@
 /** The pastel card, and the rows that cards and sheets are filled with. */
+import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, pastels } from '@/constants/palette';
 import { radius, space, target } from '@/constants/sizes';
@@ -7,10 +8,19 @@ import { Row, Stack } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** True inside a list, where the cards of one row stretch to the tallest. */
+export const FillsCell = createContext(false);
+
 /** `fill` names a pastel; `white` draws an outline. With `onPress` the whole card is a button. */
 export function Card({ fill = 'grey', style, ...props }) {
   const Box = props.onPress ? Touchable : View;
-  const look = [styles.card, { backgroundColor: pastels[fill] }, fill === 'white' && styles.outlined, style];
+  const look = [
+    styles.card,
+    { backgroundColor: pastels[fill] },
+    fill === 'white' && styles.outlined,
+    use(FillsCell) && styles.filling,
+    style,
+  ];
   return <Box style={look} {...props} />;
 }
 
@@ -68,6 +78,7 @@ export function Section({ title, action, children }) {
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, padding: space.lg, gap: space.sm, minHeight: target.normal },
+  filling: { flexGrow: 1 },
   outlined: { borderWidth: 1, borderColor: palette.hairline },
   figure: { maxWidth: '50%', alignItems: 'flex-end', gap: space.xs },
   fact: { rowGap: 0 },

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette } from '@/constants/palette';
 import { ADD_BUTTON_CLEARANCE, space, width } from '@/constants/sizes';
+import { FillsCell } from './Card';
 import { Stack, useIsWide } from './Layout';
 import { PullToRefresh } from './PullToRefresh';
 import { EmptyState, ReadState, StaleNotice } from './States';
@@ -25,7 +26,11 @@ export function List({ read, items = read.items, renderCard, header, empty, sing
         data={items}
         numColumns={columns}
         keyExtractor={(item) => item.id}
-        renderItem={({ item, index }) => <View style={styles.cell}>{renderCard(item, index)}</View>}
+        renderItem={({ item, index }) => (
+          <View style={styles.cell}>
+            <FillsCell value>{renderCard(item, index)}</FillsCell>
+          </View>
+        )}
         ListHeaderComponent={
           <Stack style={(header || read.error) && styles.header}>
             <StaleNotice read={read} />
@@ -54,5 +59,5 @@ const GUTTER = space.md / 2;
 const styles = StyleSheet.create({
   frame: { flex: 1, width: '100%', maxWidth: width.page, alignSelf: 'center' },
   header: { padding: GUTTER },
-  cell: { padding: GUTTER },
+  cell: { flexGrow: 1, padding: GUTTER },
 });

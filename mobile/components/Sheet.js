@@ -1,4 +1,6 @@
 /** The white sheet over a dimmed page: at the bottom of a phone, in the middle of a tablet. Mount it to open it. */
+import { NavigationContext } from '@react-navigation/native';
+import { use, useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,11 +11,25 @@ import { Row, Stack, useIsWide } from './Layout';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
+/** A modal floats over every screen, so a sheet steps aside while its own is covered, as after a tap on an alert. */
+function useIsScreenInFront() {
+  const navigation = use(NavigationContext);
+  const subscribe = useCallback(
+    (listener) => {
+      const stops = ['focus', 'blur'].map((event) => navigation?.addListener(event, listener));
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
 /** `footer` stays in view. `tall` gives a fixed height to content that scrolls by itself, such as a List. */
 export function Sheet({ title, subtitle, onClose, onBack, footer, tall, children }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
+  if (!useIsScreenInFront()) return null;
   const place = isWide ? styles.centred : { paddingBottom: bottom };
   return (
     <Modal

@@ -10,7 +10,7 @@ export function Text({ variant = 'body', tone = 'ink', align, style, ...props })
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[type[variant], { color: palette[tone], textAlign: align, flexShrink: 1 }, style]}
+      style={[type[variant], { color: palette[tone], textAlign: align, flexShrink: 1, minWidth: 0 }, style]}
       {...props}
     />
   );
