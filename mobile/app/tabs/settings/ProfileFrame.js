@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { FitText } from '@/components/FitText';
 import { Row, Stack } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -33,9 +34,9 @@ export function ProfileFrame({ narrow, children }) {
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fill}>
         <Row gap="lg" style={column}>
           <View aria-hidden style={styles.avatar}>
-            <Text variant="title" role="none" tone="forest" maxFontSizeMultiplier={1.2}>
+            <FitText variant="title" role="none" tone="forest" align="center">
               {initialsOf(user.displayName)}
-            </Text>
+            </FitText>
           </View>
           <Stack gap="none" grow>
             <Text variant="title" tone="onDark">
@@ -65,8 +66,10 @@ const styles = StyleSheet.create({
   avatar: {
     width: AVATAR,
     height: AVATAR,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: space.sm,
     borderRadius: radius.pill,
     borderWidth: 2,
     borderColor: palette.onDark,
