@@ -153,7 +153,7 @@ test('a project is deleted by typing its name, with its records and files, and i
 
   await tap(page, /^Notifications/, 'tab');
   await text(page, '80% of the budget spent').click();
-  await banner(page, /^This is no longer there/).waitFor();
+  await see(page, /^This no longer exists/);
 });
 
 test('of 252 stages only a screenful is drawn, and a search finds the last', async () => {

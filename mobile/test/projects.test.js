@@ -8,7 +8,8 @@ import { answerDialog, buildFirm, foundCompany, hire, pick, see, setUpApp, tap, 
 
 const app = setUpApp();
 
-const gone = (words) => waitFor(() => expect(screen.queryByText(words)).toBeNull());
+// A failed match on an element would print its whole tree at every try.
+const gone = (words) => waitFor(() => expect(screen.queryAllByText(words).length).toBe(0));
 const holds = (read, expected) => waitFor(async () => expect(await read()).toMatchObject(expected));
 
 async function openProject(person, tab) {
@@ -278,6 +279,7 @@ describe('notifications', () => {
     await tap('Notifications, 3', 'tab');
     await tap(/Max Manager joined/);
     await see(/^This is no longer there/);
+    await tap('Back');
     await tap(/Will Worker reported/);
     await see('Scaffold is up');
     await tap('Back');

@@ -8,11 +8,11 @@ import { FEED_PATH } from '@/services/push/feed';
 import { showToast } from '@/services/toast';
 import { noteUnexpected, useSend } from '../writes';
 
-/** The page that shows the record, and the list in which it is found. A report's page says itself if it is gone. */
+/** The page that shows the record, and the list that holds it if it has no page of its own to say that it is gone. */
 function targetOf({ type, targetId, projectId, stageId }) {
   if (type === 'report_submitted') return { page: ['ReportDetail', { reportId: targetId }] };
   if (type === 'member_joined') return { page: ['Team'], list: ['/members'] };
-  if (!stageId) return { page: ['Project', { projectId, screen: 'Overview' }], list: ['/projects'] };
+  if (!stageId) return { page: ['Project', { projectId, screen: 'Overview' }] };
   return {
     page: ['Project', { projectId, screen: 'Stages', params: { stageId } }],
     list: ['/stages', { projectId }],
@@ -26,23 +26,19 @@ export function useOpenNotification() {
   const queryClient = useQueryClient();
   const send = useSend();
 
-  /** With no answer from the server, the page opens on what the device holds. */
-  async function isGone(id, [path, params]) {
-    const query = allQuery(api, path, params, { staleTime: 0 });
-    const isIn = (records) => records?.some((record) => record.id === id);
-    const kept = queryClient.getQueryState(query.queryKey);
-    if (isIn(kept?.data) && !kept.isInvalidated) return false;
-    return queryClient.fetchQuery(query).then(
-      (records) => !isIn(records),
-      (error) => error.kind === 'refused',
+  const isGone = (id, [path, params]) =>
+    queryClient.fetchQuery(allQuery(api, path, params, { staleTime: 0 })).then(
+      (records) => !records.some((record) => record.id === id),
+      // The page reads the same list, and shows the failure.
+      () => false,
     );
-  }
 
   return async (notification) => {
     const { id, targetId, readAt } = notification;
     const { page, list } = targetOf(notification);
+    // The page opens at once on what the device holds, however weak the signal.
+    navigation.navigate(...page);
     if (list && (await isGone(targetId, list))) showToast({ text: t('feed.gone') });
-    else navigation.navigate(...page);
     if (!readAt) await send('POST', `${FEED_PATH}/${id}/read`, {}).catch(noteUnexpected);
   };
 }

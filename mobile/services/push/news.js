@@ -5,7 +5,7 @@ import { preferences } from '../device/preferences';
 export async function takeNews(userId, items) {
   const key = `notified.${userId}`;
   const seen = JSON.parse(await preferences.read(key));
-  // Deleting a project takes its notifications, and older ones move up into the head: `since` keeps them old.
+  // A worker taken off a project loses its notifications, and older ones move up: `since` keeps those old.
   const isNew = ({ id, createdAt }) => !seen.ids.includes(id) && createdAt >= seen.since;
   if (seen && !items.some(isNew)) return [];
 
