@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FitText } from '@/components/FitText';
+import { tabLayout } from '@/components/tabLayout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { palette } from '@/constants/palette';
@@ -83,6 +84,7 @@ export function MainTabs() {
     <Tabs.Navigator
       initialRouteName={can(dashboardTab.permission) ? dashboardTab.name : reportTab.name}
       backBehavior="initialRoute"
+      screenLayout={tabLayout}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
