@@ -1,7 +1,17 @@
 /** Reporting from the site, in a real browser that is really taken offline. */
 import { expect, test } from '@jest/globals';
 import sharp from 'sharp';
-import { buildFirm, eventually, picture, see, seeNo, setUpProduct, tap, type } from './support/index.js';
+import {
+  addSite,
+  buildFirm,
+  eventually,
+  picture,
+  see,
+  seeNo,
+  setUpProduct,
+  tap,
+  type,
+} from './support/index.js';
 import { cacheHolds } from './support/storedCache.js';
 
 const product = setUpProduct();
@@ -169,7 +179,7 @@ test.each([
     await addPhotos(tab, [await picture()]);
   }
   for (const tab of tabs) await submit(tab);
-  for (const tab of tabs) await see(tab, '2 to send');
+  for (const tab of tabs) await tab.getByLabel('2 to send').waitFor();
 
   const posts = [];
   context.on(
@@ -177,7 +187,7 @@ test.each([
     (request) => request.method() === 'POST' && posts.push(new URL(request.url()).pathname),
   );
   await context.setOffline(false);
-  for (const tab of tabs) await seeNo(tab, /to send/);
+  for (const tab of tabs) await tab.getByLabel('Open the outbox').waitFor();
   expect(posts.sort()).toEqual(['/media', '/media', '/reports', '/reports']);
   const arrived = (await reports()).map(({ notes, photos }) => [notes, photos[0].uploadState]);
   expect(arrived.sort()).toEqual([
@@ -218,4 +228,46 @@ test('a colleague’s report that was never opened can be read offline', async (
   await page.goto(`${product.url}/app/projects/${firm.project.id}/reports`);
   await tap(page, /Crane comes on Friday/);
   await see(page, 'Location not recorded');
+});
+
+async function queueOffline(page) {
+  await page.context().setOffline(true);
+  await tap(page, 'Foundations: +5%');
+  await type(page, 'Notes', 'Shuttering struck');
+  await submit(page);
+  await see(page, 'Queued');
+}
+
+test('a report for a project deleted meanwhile is refused, and can be sent to another site', async () => {
+  const { page, owner, worker, project } = await openForm();
+  await queueOffline(page);
+  await owner.delete(`/projects/${project.id}?confirmName=Mill%20Lane`);
+  const other = await addSite(owner, { name: 'Oak Villa', assignedUserIds: [worker.user.id] });
+  await page.context().setOffline(false);
+
+  await tap(page, 'Open the outbox');
+  await see(page, /has been deleted in the office/);
+  await tap(page, 'Edit');
+  await tap(page, 'Mill Lane, change site');
+  await tap(page, 'Oak Villa', 'radio');
+  await tap(page, 'Save');
+  await see(page, 'Synced');
+  expect(await owner.all('/reports')).toMatchObject([
+    { projectId: other.project.id, notes: 'Shuttering struck' },
+  ]);
+});
+
+test('a worker who was removed meanwhile still reaches the refused report, and can copy it', async () => {
+  const { page, owner, worker } = await openForm({ permissions: ['clipboard-read', 'clipboard-write'] });
+  await queueOffline(page);
+  await owner.delete(`/members/${worker.memberId}`);
+  await page.context().setOffline(false);
+
+  await tap(page, /Unsent reports/);
+  await see(page, 'Refused');
+  await tap(page, 'Share as text');
+  await see(page, /has been copied/);
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
+    'Foundations: 0% → 5%\nShuttering struck',
+  );
 });

@@ -130,7 +130,7 @@ test('another user of the phone sees neither the queue nor the draft', async () 
   await app.setSignal(false);
   await type('Notes', 'Queued words');
   await submit();
-  await see('1 to send');
+  await screen.findByLabelText('1 to send');
   await type('Notes', 'Draft words');
   await app.kill();
   await app.setSignal(true);
@@ -138,7 +138,7 @@ test('another user of the phone sees neither the queue nor the draft', async () 
   await app.open(manager);
   await tap('Report', 'tab');
   expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('');
-  expect([screen.queryByText('1 to send'), await reports()]).toEqual([null, []]);
+  expect([screen.queryByLabelText('1 to send'), await reports()]).toEqual([null, []]);
 
   await app.restart(worker);
   expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Draft words');

@@ -27,7 +27,6 @@ export function ReportCard({ report, thumb, syncState, ...props }) {
       title={format.day(date)}
       detail={details.filter(Boolean).join(' · ')}
       leading={photos.length > 0 && <MediaImage file={thumb} style={styles.thumb} />}
-      figure={syncState && <SyncTag state={syncState} />}
       {...props}
     >
       <ReportSummary report={report} />
@@ -36,6 +35,7 @@ export function ReportCard({ report, thumb, syncState, ...props }) {
           {line}
         </Text>
       ))}
+      {syncState && <SyncTag state={syncState} />}
     </RecordCard>
   );
 }

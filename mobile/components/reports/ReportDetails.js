@@ -1,10 +1,11 @@
 /** Everything that one report says. */
 import { useTranslation } from 'react-i18next';
 import { pastelAt } from '@/constants/palette';
+import { tabularFigures } from '@/constants/type';
 import { useFormat } from '@/context/format';
 import { useReportWords } from '@/context/reportWords';
-import { Amount } from '../Amount';
 import { Card, RecordCard, Section } from '../Card';
+import { FitText } from '../FitText';
 import { Columns, Row, Stack } from '../Layout';
 import { PhotoStrip } from '../media/PhotoStrip';
 import { Notice } from '../Notice';
@@ -27,14 +28,20 @@ function ProgressLines({ lines }) {
   ));
 }
 
-function CostLines({ lines }) {
+/** In the report's own currency, which for a refused one may no longer be the company's. */
+function CostLines({ lines, currency }) {
   const { t } = useTranslation();
+  const format = useFormat();
   return lines.map((line) => (
     <RecordCard
       key={line.id}
       title={line.description}
       detail={line.expenseId ? t('report.costConverted') : line.stageName}
-      figure={<Amount value={line.amount} />}
+      figure={
+        <FitText variant="strong" style={tabularFigures}>
+          {format.amount(line.amount, { currency })}
+        </FitText>
+      }
     />
   ));
 }
@@ -81,7 +88,7 @@ export function ReportDetails({ report, item, syncState, photoFiles }) {
         )}
         {costs.length > 0 && (
           <Section title={t('report.costs')}>
-            <CostLines lines={costs} />
+            <CostLines lines={costs} currency={report.currency} />
           </Section>
         )}
         <Section title={t('location.title')}>

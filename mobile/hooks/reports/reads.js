@@ -46,7 +46,9 @@ export function useReport(reportId) {
   const id = item?.report.id ?? reportId;
   const enabled = isOpen && (!item || isStored(item));
   const read = useRead(`/reports/${id}`, {}, { enabled, ...listedReport(useQueryClient(), id) });
-  const isOwnCopy = Boolean(item) && (isUnsent(item) || (!read.error && isAheadOf(item, read.dataUpdatedAt)));
+  const isOwnCopy =
+    Boolean(item) &&
+    (isUnsent(item) || (read.error?.kind !== 'refused' && isAheadOf(item, read.dataUpdatedAt)));
   const data = useMemo(() => (isOwnCopy ? reportOfItem(item) : read.data), [isOwnCopy, item, read.data]);
   const project = useProjects().items.find((each) => each.id === data?.projectId);
   return {

@@ -6,7 +6,9 @@ import { allQuery, pagesQuery } from '@/services/cache/queries';
 import { useProjects } from '../reads';
 import { reportListParams } from './reads';
 
-const FRESH_FOR_MS = 5 * 60_000;
+/** A site of one's own that has changed is read again, but no more often than this: the outbox shares the link. */
+const ROUND_MS = 60_000;
+const FRESH_FOR_MS = 30 * 60_000;
 /** A manager sees every site in the firm. Beyond their own, this many are kept. */
 const OTHER_SITES = 25;
 
@@ -22,15 +24,12 @@ export function useFetchAhead() {
     const sites = [...active.filter(isOwn), ...active.filter((site) => !isOwn(site)).slice(0, OTHER_SITES)];
     const isDue = ({ queryKey }, site) => {
       const state = queryClient.getQueryState(queryKey);
-      return (
-        !state?.data ||
-        Date.now() - state.dataUpdatedAt > FRESH_FOR_MS ||
-        (state.isInvalidated && isOwn(site))
-      );
+      const keepsFor = state?.isInvalidated && isOwn(site) ? ROUND_MS : FRESH_FOR_MS;
+      return !state?.data || Math.abs(Date.now() - state.dataUpdatedAt) > keepsFor;
     };
 
     let isCurrent = true;
-    // One at a time and stages first: the form needs them, and the outbox shares this link.
+    // One at a time, and stages first, because the form needs them.
     async function fetchAll() {
       for (const site of sites) {
         const query = allQuery(api, '/stages', { projectId: site.id });
@@ -41,8 +40,13 @@ export function useFetchAhead() {
         if (isCurrent && isDue(query, site)) await queryClient.fetchInfiniteQuery(query);
       }
     }
-    // It starts again when the list of projects is next read.
-    fetchAll().catch(() => {});
-    return () => void (isCurrent = false);
+    // A round that fails is made up for by the next.
+    const startRound = () => fetchAll().catch(() => {});
+    const timer = setInterval(startRound, ROUND_MS);
+    startRound();
+    return () => {
+      isCurrent = false;
+      clearInterval(timer);
+    };
   }, [api, userId, seesAll, queryClient, projects, dataUpdatedAt]);
 }

@@ -5,10 +5,11 @@ import { isUnsent } from './items.js';
 const NO_STAGE = { name: null, fromPct: null };
 
 /** An item's report as the server would answer it. */
-export function reportOfItem({ report, labels, notices }) {
+export function reportOfItem({ report, revision, labels, notices }) {
   const stageOf = (line) => labels.stages[line.stageId] ?? NO_STAGE;
   return {
     ...report,
+    revision,
     authorId: labels.authorId,
     authorName: labels.authorName,
     notices,

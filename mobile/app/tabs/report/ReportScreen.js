@@ -55,7 +55,8 @@ function OutboxButton({ onPress }) {
       role="button"
       size="glove"
       icon="cloud-upload-outline"
-      label={t('outbox.waiting', { number: count })}
+      label={String(count)}
+      aria-label={t('outbox.waiting', { number: count })}
       onPress={onPress}
     />
   );
