@@ -66,9 +66,8 @@ function WithCache({ connection, children }) {
 function SignedIn({ connection, children }) {
   const queryClient = useQueryClient();
   const { data: me, error, refetch } = useQuery(oneQuery(connection.api, '/me'));
-  const companyId = me?.company?.id;
 
-  useEffect(() => companyId && followChanges(connection, queryClient), [connection, queryClient, companyId]);
+  useEffect(() => followChanges(connection, queryClient), [connection, queryClient]);
 
   const session = useMemo(
     () => ({

@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { useErrorText } from '@/context/errorText';
 import { useSession } from '@/context/session';
+import { readAgain } from '@/services/cache/queries';
 import { recordError } from '@/services/crashLog';
 import { RequestFailure } from '@/services/http';
 import { showToast } from '@/services/toast';
@@ -14,7 +15,7 @@ export function useSend() {
   return useCallback(
     async (method, url, data, params) => {
       const answer = await api.request({ method, url, data, params });
-      queryClient.invalidateQueries();
+      readAgain(queryClient);
       return answer;
     },
     [api, queryClient],

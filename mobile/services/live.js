@@ -1,6 +1,6 @@
 /** The server's hints that something changed. They carry no data: the app answers them by reading again. */
 import { io } from 'socket.io-client';
-import { projectOfQuery } from './cache/queries';
+import { projectOfQuery, readAgain } from './cache/queries';
 
 const PAUSE_MS = 400;
 const EVERYTHING = Symbol('everything');
@@ -19,7 +19,7 @@ export function followChanges({ server, token }, queryClient) {
       const projects = changed;
       changed = new Set();
       const isTouched = (id) => !id || projects.has(EVERYTHING) || projects.has(id);
-      await queryClient.invalidateQueries({ predicate: (query) => isTouched(projectOfQuery(query)) });
+      await readAgain(queryClient, (query) => isTouched(projectOfQuery(query)));
       await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
     }
     isRefreshing = false;
@@ -28,7 +28,8 @@ export function followChanges({ server, token }, queryClient) {
   // WebSocket alone: long polling would need sticky sessions in front of several server processes.
   const socket = io(server, { auth: { token }, transports: ['websocket'], forceNew: true });
   socket.on('changed', (hint) => refresh(hint?.projectId ?? undefined));
-  socket.io.on('reconnect', () => refresh());
+  // Whatever changed while the socket was not listening.
+  socket.on('connect', () => refresh());
   socket.on('disconnect', (reason) => {
     if (reason !== 'io server disconnect') return;
     refresh();

@@ -41,3 +41,11 @@ export const pagesQuery = (api, path, params = {}, options = {}) => ({
 export function projectOfQuery({ queryKey: [path, params], state }) {
   return params?.projectId ?? path.match(/^\/projects\/([^/]+)/)?.[1] ?? state.data?.projectId;
 }
+
+/** Refreshes the reads that `predicate` picks, or all. */
+export async function readAgain(queryClient, predicate) {
+  const touched = new Set(queryClient.getQueryCache().findAll({ predicate }));
+  // A first read still on its way may hold the state before the change, and invalidating would not restart it.
+  await Promise.allSettled([...touched].map((query) => query.state.data === undefined && query.promise));
+  await queryClient.invalidateQueries({ predicate: (query) => touched.has(query) });
+}
