@@ -43,29 +43,57 @@ function admitSignedIn(io, { db, logError }) {
   });
 }
 
+/** Lets processes talk through PostgreSQL. */
+async function joinProcesses(io, { pool, logError }) {
+  const { createAdapter } = await import('@socket.io/postgres-adapter');
+  async function connect() {
+    const client = await pool.connect();
+    // The adapter never hands back a listening connection that it has lost, which would drain the pool.
+    client.once('end', () => client.release(true));
+    // A removal may have gone unheard meanwhile, so the sockets must sign in again.
+    for (const socket of io.of('/').sockets.values()) socket.conn.close();
+    return client;
+  }
+  const ready = [await connect()];
+  const connections = {
+    query: (...query) => pool.query(...query),
+    connect: async () => ready.pop() ?? connect(),
+  };
+  io.adapter(createAdapter(connections, { errorHandler: logError }));
+}
+
 /** With a PostgreSQL `pool`, events reach the sockets of the other processes too. */
 export async function openLive(app, { db, pool, logError }) {
   const io = new Server(app.server, { serveClient: false, maxHttpBufferSize: 4096 });
-  if (pool) {
-    const { createAdapter } = await import('@socket.io/postgres-adapter');
-    io.adapter(createAdapter(pool, { errorHandler: logError }));
-  }
+  if (pool) await joinProcesses(io, { pool, logError });
   admitSignedIn(io, { db, logError });
   app.addHook('preClose', async () => {
     io.engine.close();
     await io.of('/').adapter.close();
   });
 
+  // The adapter keeps no order between two messages, so each act travels as one and is carried out locally.
+  function everywhere(name, act) {
+    io.on(name, act);
+    return (...details) => {
+      act(...details);
+      if (pool) io.serverSideEmit(name, ...details);
+    };
+  }
+  const join = everywhere('join', (room, more) => io.local.in(room).socketsJoin(more));
+
   return {
-    hint: (to, projectId) => io.to(to).emit('changed', projectId ? { projectId } : {}),
+    hint: everywhere('hint', (to, projectId) =>
+      io.local.to(to).emit('changed', projectId ? { projectId } : {}),
+    ),
 
     /** Lets the open sockets of someone who has just joined a company hear of it. */
-    admit: (member) => io.in(rooms.user(member.userId)).socketsJoin(roomsOf({ ...member, sessionId: null })),
+    admit: (member) => join(rooms.user(member.userId), roomsOf({ ...member, sessionId: null })),
 
     /** Closes a room's sockets, after a hint from which the app learns what has happened. */
-    drop(room) {
-      io.to(room).emit('changed', {});
-      io.in(room).disconnectSockets();
-    },
+    drop: everywhere('drop', (room) => {
+      io.local.to(room).emit('changed', {});
+      io.local.in(room).disconnectSockets();
+    }),
   };
 }

@@ -184,10 +184,18 @@ export function list(item, max, ...uniqueBy) {
   }).meta({ maxItems: max });
 }
 
+/** Yup would take an unknown key such as "constructor" for one of the schema's fields, and throw. */
+function knownFieldsOnly(value, _raw, schema) {
+  if (!schema.isType(value)) return value;
+  const known = {};
+  for (const name of Object.keys(schema.fields)) if (value[name] !== undefined) known[name] = value[name];
+  return known;
+}
+
 /** An object of these fields. Those in `defaults` may be left out. */
 export function record(shape, defaults = {}) {
   const filled = Object.entries(defaults).map(([name, value]) => [name, shape[name].default(value)]);
-  return needed(object({ ...shape, ...Object.fromEntries(filled) }));
+  return needed(object({ ...shape, ...Object.fromEntries(filled) })).transform(knownFieldsOnly);
 }
 
 /** An edit of a record: any of its fields, and no defaults. */

@@ -23,7 +23,7 @@ class CachingDatabase extends Database {
 }
 
 export function openSqlite(file) {
-  if (file !== ':memory:') mkdirSync(path.dirname(file), { recursive: true });
+  if (file !== ':memory:') mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
   const database = new CachingDatabase(file);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');

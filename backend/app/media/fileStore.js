@@ -3,7 +3,7 @@ import { mkdir, open, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 export async function openFileStore(folder) {
-  await mkdir(folder, { recursive: true });
+  await mkdir(folder, { recursive: true, mode: 0o700 });
   const pathOf = (storageKey, { thumbnail } = {}) =>
     path.join(folder, thumbnail ? `${storageKey}.thumb` : storageKey);
 

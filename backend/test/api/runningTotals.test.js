@@ -1,0 +1,190 @@
+/** After any mix of writes, the running totals equal a plain recomputation, whatever the order of arrival. */
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from '@jest/globals';
+import fc from 'fast-check';
+
+import {
+  COST_CATEGORIES,
+  EXPENSE_CATEGORIES,
+  fromCents,
+  INVOICE_STATUSES,
+  lastDayOf,
+  productionValue,
+  progressOn,
+  sumOf,
+  toCents,
+} from '#rules';
+
+import { findDrift } from '../../app/books/recompute.js';
+import { addSite, foundCompany, startStandIn } from '../support/index.js';
+import { serverForTests } from '../support/suite.js';
+
+const server = serverForTests();
+const SEED = 20_270_106;
+const MONTHS = ['2025-12', '2026-01', '2026-02'];
+const STAGES = [
+  { contractValue: '3333.33', budget: 900 },
+  { contractValue: '10000.01', budget: 0 },
+];
+
+const date = fc.constantFrom('2025-12-31', '2026-01-01', '2026-01-15', '2026-01-31', '2026-02-28');
+const amount = fc.integer({ min: 0, max: 150_000 }).map(fromCents);
+const stage = fc.nat(STAGES.length - 1);
+const report = fc.record({
+  date,
+  createdAt: fc.constantFrom('2026-03-01T08:00:00.000Z', '2026-03-01T09:00:00.000Z'),
+  progress: fc.uniqueArray(fc.record({ stage, newPct: fc.nat(100) }), {
+    selector: (line) => line.stage,
+    maxLength: 2,
+  }),
+  costs: fc.array(fc.record({ stage: fc.option(stage), amount, description: fc.constant('Sand') }), {
+    maxLength: 2,
+  }),
+});
+const CONTENTS = {
+  reports: report,
+  expenses: fc.record({
+    stage,
+    date,
+    amount,
+    category: fc.constantFrom(...EXPENSE_CATEGORIES),
+    isRefund: fc.boolean(),
+  }),
+  timesheets: fc.record({
+    stage,
+    date,
+    workerName: fc.constant('Ion'),
+    hours: fc.constantFrom(0.3333, 7.25),
+    hourlyRate: fc.constantFrom('15.25', '16.15'),
+  }),
+  invoices: fc.record({ stage, date, amount, status: fc.constantFrom(...INVOICE_STATUSES) }),
+};
+const step = (act, kind, content = fc.constant(undefined)) =>
+  fc.record({ act: fc.constant(act), kind: fc.constant(kind), site: fc.nat(1), pick: fc.nat(), content });
+const steps = fc.array(
+  fc.oneof(
+    ...Object.entries(CONTENTS).flatMap(([kind, content]) => [
+      { arbitrary: step('create', kind, content), weight: kind === 'reports' ? 10 : 3 },
+      { arbitrary: step('edit', kind, content), weight: kind === 'reports' ? 4 : 2 },
+      step('delete', kind),
+    ]),
+    { arbitrary: step('edit', 'stages', fc.record({ contractValue: amount, budget: amount })), weight: 3 },
+    step('finalize', 'stages'),
+    step('reopen', 'stages'),
+  ),
+  { minLength: 25, maxLength: 40 },
+);
+
+/** A generated body, with real ids in place of the stages' numbers. */
+function bodyFor({ project, stages }, content) {
+  const placed = ({ stage: index, ...fields }) => ({ ...fields, stageId: stages[index]?.id });
+  return {
+    ...placed(content),
+    projectId: project.id,
+    progress: content.progress?.map(placed),
+    costs: content.costs?.map(placed),
+  };
+}
+
+async function play(owner, site, { act, kind, pick, content }) {
+  const { id } = site[kind][pick % site[kind].length] ?? {};
+  if (act !== 'create' && !id) return;
+  const [method, path] = { create: ['POST', ''], edit: ['PATCH', `/${id}`], delete: ['DELETE', `/${id}`] }[
+    act
+  ] ?? ['POST', `/${id}/${act}`];
+  const body = content && { id: randomUUID(), ...bodyFor(site, content) };
+  const answer = await owner.send(method, `/${kind}${path}`, body);
+  if (answer.status >= 400)
+    expect(['stage_finalized', 'invoice_over_contract']).toContain(answer.body.error.code);
+  else if (act === 'create') site[kind].push(body);
+  else if (act === 'delete') site[kind] = site[kind].filter((record) => record.id !== id);
+}
+
+/** Each month's figures from the definitions alone: the value at its end less the value at the last one's. */
+async function monthsByDefinition(owner) {
+  const [stages, expenses, timesheets, reports] = await Promise.all(
+    ['/stages', '/expenses', '/timesheets', '/reports'].map((path) => owner.all(path)),
+  );
+  const entries = await server.db.selectFrom('progress').selectAll().execute();
+  const worthOn = (day) =>
+    sumOf(stages, ({ id, contractValue }) => {
+      const progressPct = progressOn(
+        entries.filter((entry) => entry.stageId === id),
+        day,
+      );
+      return productionValue({ contractValue: toCents(contractValue), progressPct });
+    });
+  const costs = [
+    ...expenses.map((expense) => [expense.date, toCents(expense.amount) * (expense.isRefund ? -1 : 1)]),
+    ...timesheets.map((timesheet) => [timesheet.date, toCents(timesheet.cost)]),
+    ...reports.flatMap((item) => item.costs.map((line) => [item.date, toCents(line.amount)])),
+  ];
+  return MONTHS.map((month, index) => ({
+    production: worthOn(lastDayOf(month)) - (index ? worthOn(lastDayOf(MONTHS[index - 1])) : 0),
+    expenses: sumOf(costs, ([day, cents]) => (day.startsWith(month) ? cents : 0)),
+  }));
+}
+
+async function storedMonths(scopeId) {
+  const rows = await server.db.selectFrom('totals').selectAll().where('scopeId', '=', scopeId).execute();
+  for (const row of rows) expect(sumOf(COST_CATEGORIES, (category) => row[category])).toBe(row.expenses);
+  return MONTHS.map((month) => {
+    const { production = 0, expenses = 0 } = rows.find((row) => row.period === month) ?? {};
+    return { production, expenses };
+  });
+}
+
+test('back-dated, edited and deleted records and changed contract values leave the totals right', async () => {
+  const owner = await foundCompany(server.url);
+  const property = fc.asyncProperty(steps, async (script) => {
+    const sites = [];
+    for (let count = 0; count < 2; count++) {
+      const site = await addSite(owner, { budget: 2000, stages: STAGES });
+      sites.push({ ...site, reports: [], expenses: [], timesheets: [], invoices: [] });
+    }
+    try {
+      for (const next of script) await play(owner, sites[next.site], next);
+      expect(await findDrift(server.db)).toEqual([]);
+      expect(await storedMonths(owner.company.id)).toEqual(await monthsByDefinition(owner));
+    } finally {
+      for (const { project } of sites)
+        await owner.delete(`/projects/${project.id}?confirmName=${project.name}`);
+    }
+  });
+  await fc.assert(property, { seed: SEED, numRuns: Number(process.env.TOTALS_RUNS ?? 25) });
+});
+
+test('the order in which reports arrive changes no figure', async () => {
+  const owner = await foundCompany(server.url);
+  const arrivals = fc.array(report, { minLength: 2, maxLength: 8 }).chain((reports) => {
+    const numbered = reports.map((content, number) => ({ content, number }));
+    return fc.tuple(fc.constant(numbered), fc.shuffledSubarray(numbered, { minLength: reports.length }));
+  });
+  async function figuresAfter(arrival) {
+    const site = await addSite(owner, { stages: STAGES });
+    for (const { content, number } of arrival) {
+      await owner.post('/reports', { id: number + randomUUID().slice(1), ...bodyFor(site, content) });
+    }
+    const stages = await owner.all(`/stages?projectId=${site.project.id}`);
+    return [stages.map((item) => item.progressPct), await storedMonths(site.project.id)];
+  }
+  const property = fc.asyncProperty(arrivals, async ([first, second]) => {
+    expect(await figuresAfter(second)).toEqual(await figuresAfter(first));
+  });
+  await fc.assert(property, { seed: SEED, numRuns: 15 });
+});
+
+test('the recomputation notices a total that is one cent off', async () => {
+  const { url, db, close } = await startStandIn();
+  const owner = await foundCompany(url);
+  const { stages, expense } = await addSite(owner);
+  await owner.post('/expenses', expense());
+  await db
+    .updateTable('totals')
+    .set({ material: 10_001 })
+    .where('scopeId', '=', stages[0].id)
+    .where('span', '=', 'all')
+    .execute();
+  expect(await findDrift(db).finally(close)).toMatchObject([{ scopeId: stages[0].id, material: -1 }]);
+});

@@ -1,0 +1,108 @@
+/**
+ * What the route walk sends, and who should get through. It is written apart from the routes' own permissions so
+ * that it can disagree with them. A route that is not listed is for managers, and must need no body.
+ *
+ *   who       anyone, users, members, managers or owner
+ *   id        the record that `:id` stands for, if not the one that the path's first word names
+ *   body      and `query`: functions of the planted site
+ *   form      makes an upload in place of a body
+ *   answer    the status for those who get through, or for some by name, if it is a refusal all the same
+ *   ignoresIds  true if the route stores nothing and never looks at the ids in its body
+ *   people    true if the route ends a sign-in or a membership, so that the walk needs new people afterwards
+ */
+import { randomUUID } from 'node:crypto';
+
+import { PASSWORD, pdf, today, uploadForm } from '../support/index.js';
+
+const newEmail = () => `${randomUUID()}@example.test`;
+const priced = { name: 'New', contractValue: 10, budget: 10 };
+const place = ({ ids }) => ({ projectId: ids.project, stageId: ids.stage });
+const reportLines = ({ ids }) => ({
+  projectId: ids.project,
+  progress: [{ stageId: ids.stage, newPct: 50 }],
+  costs: [{ stageId: ids.stage, description: 'Sand', amount: '12.34' }],
+});
+const shift = (fields) => ({ id: randomUUID(), workerName: 'Dan', hours: 20, hourlyRate: 10, ...fields });
+const crew = (site) => ({
+  ...place(site),
+  date: today(),
+  workers: [shift(), shift({ stageId: site.ids.stage, workerName: 'Ion' })],
+});
+
+export const SAMPLES = {
+  'GET /health': { who: 'anyone' },
+  'GET /openapi.json': { who: 'anyone' },
+  'POST /auth/signup': {
+    who: 'anyone',
+    body: () => ({ email: newEmail(), password: PASSWORD, displayName: 'New' }),
+  },
+  'POST /auth/login': { who: 'anyone', answer: 401, body: () => ({ email: newEmail(), password: PASSWORD }) },
+  'POST /auth/code/request': { who: 'anyone', body: () => ({ email: newEmail() }) },
+  'POST /auth/code/verify': {
+    who: 'anyone',
+    answer: 401,
+    body: () => ({ email: newEmail(), code: '123456' }),
+  },
+  'POST /auth/logout': { who: 'users', people: true },
+  'GET /me': { who: 'users' },
+  'PATCH /me': { who: 'users', body: () => ({ language: 'fr' }) },
+  'DELETE /me': { who: 'users', people: true, answer: { owner: 422, stranger: 422 } },
+
+  'POST /company': { who: 'users', answer: 422, body: () => ({ name: 'New', currency: 'XXX' }) },
+  'GET /company': { who: 'members' },
+  'PATCH /company': { who: 'owner', body: () => ({ currency: 'EUR' }) },
+  'PATCH /members/:id': { who: 'owner', body: () => ({ role: 'field' }) },
+  'DELETE /members/:id': { who: 'owner', people: true },
+  'POST /invites': { who: 'owner', body: () => ({ email: newEmail(), role: 'field' }) },
+  'DELETE /invites/:id': { who: 'owner' },
+  'POST /invites/accept': { who: 'users', answer: 422, body: () => ({ code: '000000' }) },
+
+  'POST /projects': {
+    body: ({ ids }) => ({ ...priced, startDate: today(), assignedUserIds: [ids.user] }),
+    answer: { stranger: 422 },
+  },
+  'GET /projects': { who: 'members' },
+  'GET /projects/:id': { who: 'members' },
+  'PATCH /projects/:id': { body: ({ ids }) => ({ assignedUserIds: [ids.user] }) },
+  'DELETE /projects/:id': { query: ({ name }) => ({ confirmName: name }) },
+
+  'POST /stages': { body: ({ ids }) => ({ ...priced, projectId: ids.project }) },
+  'GET /stages': { who: 'members' },
+  'GET /stages/:id': { who: 'members' },
+  'PATCH /stages/:id': { body: ({ ids }) => ({ projectId: ids.project, order: 2 }) },
+  'DELETE /stages/:id': { id: 'emptyStage' },
+  'POST /stages/:id/finalize': { body: () => ({}) },
+  'POST /stages/:id/reopen': { who: 'owner' },
+
+  'POST /reports': { who: 'members', body: (site) => site.report(reportLines(site)) },
+  'GET /reports': { who: 'members' },
+  'GET /reports/:id': { who: 'members', id: 'managersReport' },
+  'PATCH /reports/:id': { who: 'members', body: reportLines },
+  'DELETE /reports/:id': { who: 'members' },
+
+  'POST /media': { who: 'members', form: () => uploadForm(pdf()) },
+  'GET /media/:id': { id: 'bill' },
+  'GET /media/:id/thumb': { who: 'members', id: 'photo' },
+
+  'POST /expenses': {
+    body: ({ expense, ids }) => expense({ attachmentIds: [ids.bill], costLineId: ids.costLine }),
+  },
+  'PATCH /expenses/:id': { body: (site) => ({ ...place(site), attachmentIds: [site.ids.bill] }) },
+  'GET /expenses/same-invoice': { query: () => ({ supplier: 'Zebrawood', invoiceNo: 'A1' }) },
+  'POST /timesheets': { body: (site) => site.timesheet() },
+  'PATCH /timesheets/:id': { body: place },
+  'POST /timesheets/crew': { body: crew },
+  'POST /timesheets/long-days': {
+    body: (site) => ({ ...crew(site), workers: [shift({ workerName: site.name })] }),
+    ignoresIds: true,
+  },
+  'GET /timesheets/last-crew': { query: ({ ids }) => ({ projectId: ids.project }) },
+  'POST /invoices': { body: (site) => site.invoice({ number: randomUUID() }) },
+  'PATCH /invoices/:id': { body: place },
+  'GET /costs/months': { query: ({ ids }) => ({ projectId: ids.project }) },
+  'GET /dashboard/breakdown': { query: () => ({ month: today().slice(0, 7) }) },
+
+  'GET /notifications': { who: 'members' },
+  'POST /notifications/:id/read': { who: 'owner' },
+  'POST /notifications/read-all': { who: 'members' },
+};

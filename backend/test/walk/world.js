@@ -1,0 +1,86 @@
+/** Two companies for the route walk. The first has marker amounts and names in every kind of record. */
+import { randomUUID } from 'node:crypto';
+
+import { addSite, clientFor, foundCompany, hire, pdf, picture } from '../support/index.js';
+
+/** The one amount that the assigned worker may see: their own cost line. */
+export const OWN_AMOUNT = '12.34';
+/** In every amount of the first company, and its tax rate, so that they are found in any format. */
+export const MARKER_AMOUNTS = /7[., ]?3[., ]?1[., ]?9[., ]?7[., ]?3|37[.,]19/;
+/** In every name and note of the first company. */
+export const MARKER_NAME = 'Zebrawood';
+
+export async function gatherPeople(url) {
+  const owner = await foundCompany(url, { name: MARKER_NAME, employerTaxPct: 37.19 });
+  const [manager, worker, unassigned, removed, spare] = await Promise.all(
+    ['manager', 'field', 'field', 'manager', 'field'].map((role) =>
+      hire(owner, role, { displayName: MARKER_NAME }),
+    ),
+  );
+  await removed.patch('/me', { displayName: 'Former Manager' });
+  await owner.delete(`/members/${removed.memberId}`);
+  const stranger = await foundCompany(url);
+  const strangersWorker = await hire(stranger, 'field');
+  return {
+    owner,
+    manager,
+    worker,
+    unassigned,
+    removed,
+    stranger,
+    nobody: clientFor(url),
+    spare,
+    strangersWorker,
+  };
+}
+
+/** A site with one of every record, as `{ ids, name, ...makers of bodies }`. `author` writes `ids.report`. */
+export async function plantSite({ owner, manager, worker, spare, author = worker }, { marked = true } = {}) {
+  const [name, amount] = marked ? [MARKER_NAME, '7319.73'] : ['Plain', '50.00'];
+  const priced = { name, contractValue: marked ? '73197.30' : '500.00', budget: amount };
+  const site = await addSite(owner, {
+    ...priced,
+    assignedUserIds: [worker.user.id],
+    stages: [priced, priced],
+  });
+  const stageId = site.stages[0].id;
+  const reportBy = async (person, cost, photos) => {
+    const costs = [{ stageId, description: name, amount: cost }];
+    return person.post(
+      '/reports',
+      site.report({ notes: name, progress: [{ stageId, newPct: 100 }], costs, photos }),
+    );
+  };
+
+  const bill = await manager.upload(pdf(`${name} ${amount}`));
+  const photo = await manager.upload(await picture({ width: 8, height: 8 }));
+  const managersReport = await reportBy(manager, amount, [{ id: photo.mediaId }]);
+  const ids = {
+    project: site.project.id,
+    stage: stageId,
+    emptyStage: site.stages[1].id,
+    managersReport: managersReport.id,
+    costLine: managersReport.costs[0].id,
+    report: (await reportBy(author, OWN_AMOUNT)).id,
+    bill: bill.mediaId,
+    photo: photo.mediaId,
+    expense: (
+      await manager.post(
+        '/expenses',
+        site.expense({ amount, supplier: name, invoiceNo: 'A1', attachmentIds: [bill.mediaId] }),
+      )
+    ).id,
+    timesheet: (await manager.post('/timesheets', site.timesheet({ workerName: name, hourlyRate: amount })))
+      .id,
+    invoice: (await manager.post('/invoices', site.invoice({ amount, number: `${name} ${randomUUID()}` })))
+      .id,
+    invite: (await owner.post('/invites', { email: `${name}@example.test`, role: 'field' })).id,
+    notification: (await owner.get('/notifications?limit=1')).items[0].id,
+    member: spare.memberId,
+    user: worker.user.id,
+  };
+  return { ...site, ids, name };
+}
+
+export const plantStrangersSite = ({ stranger, strangersWorker: worker }) =>
+  plantSite({ owner: stranger, manager: stranger, worker, spare: worker }, { marked: false });
