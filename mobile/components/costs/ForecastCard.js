@@ -6,6 +6,7 @@ import { useFormat } from '@/context/format';
 import { today } from '@/services/clock';
 import { Amount } from '../Amount';
 import { Card, Fact } from '../Card';
+import { FitText } from '../FitText';
 import { Stack } from '../Layout';
 import { Text } from '../Text';
 
@@ -22,9 +23,9 @@ function Working({ overview }) {
 
   return (
     <>
-      <Text variant="figure" tone={forecast.marginPct < 0 ? 'red' : 'ink'} style={tabularFigures}>
+      <FitText variant="figure" tone={forecast.marginPct < 0 ? 'red' : 'ink'} style={tabularFigures}>
         {format.percent(forecast.marginPct)}
-      </Text>
+      </FitText>
       <Text variant="small">
         {t('forecast.working', {
           spent: format.amount(overview.expenses),

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { toCents } from '#rules';
+import { fromCents, sumOf, toCents } from '#rules';
 import { target } from '@/constants/sizes';
 import { useFormat } from '@/context/format';
 import { Amount } from '../Amount';
@@ -34,13 +34,16 @@ function Sentence({ mark, text, onPress }) {
 }
 
 /** With `onOpenStage(id)`, a sentence about a stage can be tapped. */
-export function OutlookCard({ overview: { outlook }, onOpenStage }) {
+export function OutlookCard({ overview: { outlook, budgetUsedPct }, onOpenStage }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [showsAll, setShowsAll] = useState(false);
   if (!outlook) return null;
 
   const { drivers, missingCosts, budgetDifference } = outlook;
+  const explained = sumOf(drivers, ({ difference }) => toCents(difference));
+  const rest = drivers.length > 0 && budgetDifference !== null ? toCents(budgetDifference) - explained : 0;
+  const lines = rest === 0 ? drivers : [...drivers, { reason: 'rest', difference: fromCents(rest) }];
   const wayOf = (amount) => (toCents(amount) > 0 ? 'over' : 'under');
   const sentence = (key, mark, { stageId, stageName }, amount) => (
     <Sentence
@@ -57,7 +60,13 @@ export function OutlookCard({ overview: { outlook }, onOpenStage }) {
   return (
     <Card fill={outlook.headingOverBudget ? 'orange' : 'blue'}>
       <Text variant="heading">{t('outlook.title')}</Text>
-      {outlook.headingOverBudget && <Tag tone="red" icon="trending-up" label={t('outlook.headingOver')} />}
+      {outlook.headingOverBudget && (
+        <Tag
+          tone="red"
+          icon="trending-up"
+          label={budgetUsedPct > 100 ? t('budget.over') : t('outlook.headingOver')}
+        />
+      )}
       <Stack gap="none">
         <Text variant="small" tone="secondary">
           {t('outlook.finalCost')}
@@ -75,7 +84,7 @@ export function OutlookCard({ overview: { outlook }, onOpenStage }) {
           <Amount value={budgetDifference} signed tone={outlook.headingOverBudget ? 'red' : 'ink'} />
         </Fact>
       )}
-      {drivers.map(({ reason, difference, ...stage }) =>
+      {lines.map(({ reason, difference, ...stage }) =>
         sentence(`outlook.drivers.${reason}.${wayOf(difference)}`, wayOf(difference), stage, difference),
       )}
       {missingCosts.length > 0 && <Text variant="label">{t('outlook.missingTitle')}</Text>}

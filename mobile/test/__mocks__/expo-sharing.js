@@ -1,0 +1,2 @@
+/** The system's share sheet. */
+export const shareAsync = jest.fn(async () => {});
