@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/Screen';
 import { ReadState } from '@/components/States';
+import { tabLayout } from '@/components/tabLayout';
 import { TabStrip } from '@/components/TabStrip';
 import { useSession } from '@/context/session';
 import { useProject } from '@/hooks/reads';
@@ -52,6 +53,7 @@ function ProjectTabs({ project }) {
   return (
     <Tabs.Navigator
       backBehavior="none"
+      screenLayout={tabLayout}
       screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
       tabBar={({ state, navigation }) => (
         <TabStrip
