@@ -156,6 +156,21 @@ test('a project is deleted by typing its name, with its records and files, and i
   await see(page, /^This no longer exists/);
 });
 
+test('a worker with no signal sees their own unsent progress on the stage', async () => {
+  const { worker } = await buildFirm(product.url);
+  const page = await product.open(worker);
+  await see(page, 'Foundations');
+  await page.context().setOffline(true);
+  await tap(page, 'Foundations: set to 100%');
+  await tap(page, 'Submit report');
+  await see(page, 'Queued');
+
+  await tap(page, 'Projects', 'tab');
+  await card(page, 'Mill Lane').click();
+  await see(card(page, 'Foundations'), '100%');
+  await see(card(page, 'Foundations'), /waiting to be sent/);
+});
+
 test('of 252 stages only a screenful is drawn, and a search finds the last', async () => {
   const stages = Array.from({ length: 252 }, (_, index) => ({ name: `Étage ${index + 1}` }));
   const owner = await foundCompany(product.url);

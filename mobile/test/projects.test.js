@@ -1,8 +1,10 @@
 /** Projects, stages, invoices, the team and notifications, on a phone. */
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { File } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
 import { keychain } from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
 import { AppState } from 'react-native';
 import { answerDialog, buildFirm, foundCompany, hire, pick, see, setUpApp, tap, type } from './support';
 
@@ -135,14 +137,21 @@ describe('invoices', () => {
     await see('Bill each stage as its work gets done.');
   });
 
-  test('a colleague’s overbilled invoice can be marked paid but not edited, and a draft can’t follow it', async () => {
+  test('a colleague’s overbilled invoice can be shared and marked paid, not edited, and a draft can’t follow it', async () => {
     const { owner, manager, invoice, invoices } = await firmAt40Percent();
-    await owner.post('/invoices', invoice({ number: 'A1', amount: 4500 }));
+    const { id } = await owner.post('/invoices', invoice({ number: 'A1', amount: 4500 }));
     await owner.post('/invoices', invoice({ number: 'A2', status: 'draft' }));
     await openProject(manager, 'Invoices');
     await see('Overbilled');
 
     await tap(/^A1/);
+    File.downloadFileAsync = jest.fn(async (_url, target) => target);
+    await tap('Share PDF');
+    await holds(
+      () => shareAsync.mock.calls,
+      [[expect.stringMatching(/Invoice A1\.pdf$/), { mimeType: 'application/pdf' }]],
+    );
+    expect(File.downloadFileAsync.mock.lastCall[0]).toBe(`${app.url}/invoices/${id}/pdf?locale=en-US`);
     await tap('Paid', 'radio');
     await screen.findByRole('radio', { name: 'Paid', checked: true });
     expect(screen.queryByText('Edit invoice')).toBeNull();
