@@ -1,6 +1,6 @@
 /** The marked month. It lives in a store, so that moving it renders only the parts in this file and the readout. */
 import { useMemo, useSyncExternalStore } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { palette, pastels } from '@/constants/palette';
 import { radius } from '@/constants/sizes';
 import { Scrubber } from './Scrubber';
@@ -9,14 +9,14 @@ import { SERIES } from './series';
 const RING = 14;
 const WIDEST_BAND = 56;
 
-const indexOf = (rows, month) => {
-  const index = rows.findIndex((row) => row.month === month);
-  return index < 0 ? rows.length - 1 : index;
-};
-
 /** The marked row's index: the latest month until the user picks one of those in view. */
+export function markedIndex(marker, rows) {
+  const index = rows.findIndex((row) => row.month === marker.get());
+  return index < 0 ? rows.length - 1 : index;
+}
+
 export const useMarkedIndex = (marker, rows) =>
-  indexOf(rows, useSyncExternalStore(marker.subscribe, marker.get));
+  useSyncExternalStore(marker.subscribe, () => markedIndex(marker, rows));
 
 /** Lies behind the drawing. */
 export function MarkerBand({ marker, rows, frame: { x, band, height } }) {
@@ -29,7 +29,7 @@ export function MarkerBand({ marker, rows, frame: { x, band, height } }) {
 export function MarkerHandle({ marker, rows, lines, frame, label, onOpen }) {
   const index = useMarkedIndex(marker, rows);
   const controls = useMemo(() => {
-    const marked = () => indexOf(rows, marker.get());
+    const marked = () => markedIndex(marker, rows);
     const mark = (next) => marker.set(rows[Math.min(rows.length - 1, Math.max(0, next))].month);
     const open = () => onOpen(rows[marked()].month);
     const pointAt = (position) => mark(frame.indexAt(position));
@@ -62,10 +62,13 @@ export function MarkerHandle({ marker, rows, lines, frame, label, onOpen }) {
   );
 }
 
+// A browser then slides these over the chart without painting it again.
+const sliding = { position: 'absolute', ...Platform.select({ web: { willChange: 'transform' } }) };
+
 const styles = StyleSheet.create({
-  band: { position: 'absolute', borderRadius: radius.small, backgroundColor: pastels.blue },
+  band: { ...sliding, borderRadius: radius.small, backgroundColor: pastels.blue },
   ring: {
-    position: 'absolute',
+    ...sliding,
     top: -RING / 2,
     left: -RING / 2,
     width: RING,

@@ -39,7 +39,7 @@ export function MonthChart({ label, months, figures, bars = NO_BARS, opening, ru
     setHidden(hidden.includes(figure) ? hidden.filter((each) => each !== figure) : [...hidden, figure]);
 
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" style={styles.chart}>
       <Row align="flex-start">
         <AmountAxis {...{ ticks, height }} />
         <View testID="plot" style={[styles.plot, { height: height + 2 * line }]} onLayout={room.onLayout}>
@@ -63,4 +63,7 @@ export function MonthChart({ label, months, figures, bars = NO_BARS, opening, ru
   );
 }
 
-const styles = StyleSheet.create({ plot: { flex: 1, marginRight: -space.xs } });
+const styles = StyleSheet.create({
+  chart: { marginTop: space.xs },
+  plot: { flex: 1, marginRight: -space.xs },
+});

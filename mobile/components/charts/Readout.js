@@ -1,6 +1,6 @@
 /** The marked month's exact figures. They stand under the chart, clear of the finger, and each is its series' switch. */
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { pastels } from '@/constants/palette';
 import { radius, space, target } from '@/constants/sizes';
 import { tabularFigures } from '@/constants/type';
@@ -9,23 +9,37 @@ import { Icon } from '../Icon';
 import { Row } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { useMarkedIndex } from './Marker';
+import { markedIndex, useMarkedIndex } from './Marker';
 import { Swatch } from './marks';
 import { SERIES } from './series';
-import { useRoom } from './useRoom';
+import { LARGE_TEXT, useRoom } from './useRoom';
 
-const AMOUNT_POINTS = 14;
-const NAME_POINTS = 11;
+// Less than they are drawn at: shrinking a little is better than another row.
+const AMOUNT_POINTS = 12;
+const NAME_POINTS = 10;
+const LINE = 20;
 
-function SeriesSwitch({ figure, row, asBar, isOn, onToggle, width }) {
-  const { t } = useTranslation();
-  const name = t(`charts.series.${figure}`);
+/** The only part that a drag renders. Its box has a set size, so that new words never lay out the page again. */
+function MarkedText({ marker, rows, figure, tone, textScale }) {
+  const row = rows[useMarkedIndex(marker, rows)];
   const isLoss = figure === 'netProfit' && row[figure] < 0;
+  return (
+    <View style={{ height: LINE * textScale }}>
+      <View style={styles.apart}>
+        <FitText variant="label" tone={tone ?? (isLoss ? 'red' : 'ink')} style={tabularFigures}>
+          {figure ? row.texts[figure] : row.title}
+        </FitText>
+      </View>
+    </View>
+  );
+}
+
+function SeriesSwitch({ figure, asBar, isOn, onToggle, width, ...marked }) {
+  const { t } = useTranslation();
   return (
     <Touchable
       role="switch"
       aria-checked={isOn}
-      label={`${t(SERIES[figure].labelKey)}, ${row.texts[figure]}`}
       style={[styles.switch, { width }]}
       onPress={() => onToggle(figure)}
     >
@@ -35,13 +49,11 @@ function SeriesSwitch({ figure, row, asBar, isOn, onToggle, width }) {
         ) : (
           <Icon name="eye-off-outline" size="small" tone="secondary" />
         )}
-        <Text variant="caption" tone="secondary" style={!isOn && styles.off}>
-          {name}
-        </Text>
+        <FitText variant="caption" tone="secondary" style={!isOn && styles.off}>
+          {t(`charts.series.${figure}`)}
+        </FitText>
       </Row>
-      <FitText variant="label" tone={!isOn ? 'secondary' : isLoss ? 'red' : 'ink'} style={tabularFigures}>
-        {row.texts[figure]}
-      </FitText>
+      <MarkedText figure={figure} tone={isOn ? undefined : 'secondary'} {...marked} />
     </Touchable>
   );
 }
@@ -49,26 +61,22 @@ function SeriesSwitch({ figure, row, asBar, isOn, onToggle, width }) {
 export function Readout({ marker, rows, figures, bars, hidden, onToggle, onOpen }) {
   const { t } = useTranslation();
   const room = useRoom();
-  const row = rows[useMarkedIndex(marker, rows)];
+  const marked = { marker, rows, textScale: room.textScale };
 
   // The columns are fitted to the longest figure of any month, so that nothing jumps during a drag.
   const amounts = rows.flatMap(({ texts }) => figures.map((figure) => texts[figure]));
   const names = figures.map((figure) => t(`charts.series.${figure}`));
-  const needed = Math.max(room.widthOf(amounts, AMOUNT_POINTS), room.widthOf(names, NAME_POINTS) + space.xl);
+  const needed = Math.max(room.widthOf(amounts, AMOUNT_POINTS), room.widthOf(names, NAME_POINTS) + space.lg);
   const fitting = Math.floor(room.width / needed);
   const columns = fitting >= figures.length ? figures.length : Math.min(2, Math.max(1, fitting));
 
   return (
     <View style={styles.panel}>
-      <Touchable
-        label={t('charts.openMonth', { month: row.name })}
-        style={styles.month}
-        onPress={() => onOpen(row.month)}
-      >
+      <Touchable style={styles.month} onPress={() => onOpen(rows[markedIndex(marker, rows)].month)}>
         <View style={styles.name}>
-          <FitText variant="label">{row.title}</FitText>
+          <MarkedText {...marked} />
         </View>
-        {room.textScale < 1.5 && (
+        {room.textScale < LARGE_TEXT && (
           <Text variant="label" tone="link" style={styles.link}>
             {t('charts.details')}
           </Text>
@@ -79,7 +87,8 @@ export function Readout({ marker, rows, figures, bars, hidden, onToggle, onOpen 
         {figures.map((figure) => (
           <SeriesSwitch
             key={figure}
-            {...{ figure, row, onToggle }}
+            {...{ figure, onToggle }}
+            {...marked}
             asBar={bars.includes(figure)}
             isOn={!hidden.includes(figure)}
             width={`${Math.floor(100 / columns)}%`}
@@ -101,6 +110,12 @@ const styles = StyleSheet.create({
   },
   month: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: target.normal },
   name: { flex: 1 },
+  apart: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    ...Platform.select({ web: { contain: 'strict' } }),
+  },
   link: { flexShrink: 0 },
   switches: { flexDirection: 'row', flexWrap: 'wrap' },
   switch: { minHeight: target.normal, paddingRight: space.xs, paddingBottom: space.xs, gap: space.xs / 2 },

@@ -11,11 +11,13 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate
 export function Scrubber({ controls, ...spoken }) {
   const gesture = useMemo(() => {
     const drag = Gesture.Pan()
+      .withTestId('chart-drag')
       .runOnJS(true)
       .activeOffsetX(SIDEWAYS)
       .failOffsetY(UPRIGHT)
       .onUpdate(({ x }) => controls.pointAt(x));
     const tap = Gesture.Tap()
+      .withTestId('chart-tap')
       .runOnJS(true)
       .onStart(({ x }) => controls.tapAt(x));
     return Gesture.Race(drag, tap);

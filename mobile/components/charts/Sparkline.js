@@ -16,7 +16,7 @@ function Drawing({ values, color, width, height }) {
   const points = values.map((value, index) => [x(index), y(value)]);
   return (
     <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-      <Wash points={points} base={height} color={color} />
+      <Wash points={points} base={y(0)} color={color} />
       {low < 0 && <Rule y={y(0)} width={width} color={palette.shadow} />}
       <Stroke d={linePath(points)} series={{ color }} width={2} />
       <Dot point={points.at(-1)} color={color} />

@@ -5,7 +5,7 @@ import { area, curveMonotoneX, line } from 'd3-shape';
 const MOST_TICKS = 6;
 /** An empty chart still needs an axis, and a tiny one must not tick in fractions of a cent. */
 const EMPTY_AXIS_TOP = 100_000;
-const SMALLEST_AXIS = 400;
+const SMALLEST_AXIS = 4;
 const BAR_CORNER = 3;
 const SLIMMEST_BAR = 1.5;
 

@@ -45,13 +45,14 @@ export function Stroke({ d, series: { color, dashes }, width = LINE_WIDTH }) {
   );
 }
 
-/** The fading fill under a line. */
+/** The fill between a line and its `base`, fading towards the base. */
 export function Wash({ points, base, color }) {
   const id = usePaintId();
+  const endsBelow = points.at(-1)[1] > base;
   return (
     <>
       <Defs>
-        <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
+        <LinearGradient id={id} x1={0} x2={0} y1={endsBelow ? 1 : 0} y2={endsBelow ? 0 : 1}>
           <Stop offset="0" stopColor={color} stopOpacity={0.22} />
           <Stop offset="1" stopColor={color} stopOpacity={0} />
         </LinearGradient>

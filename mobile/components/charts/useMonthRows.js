@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/context/format';
 import { SERIES } from './series';
 
+/** Most languages write months in lower case, except where they begin a line. */
+export const asTitle = (text) => text[0].toUpperCase() + text.slice(1);
+
 /** `months` are `{ month, [figure]: cents }`. `spoken` is the whole month as a screen reader says it. */
 export function useMonthRows({ months, figures, runningMonth, cumulative }) {
   const { t } = useTranslation();
@@ -16,7 +19,7 @@ export function useMonthRows({ months, figures, runningMonth, cumulative }) {
         const titles = cumulative
           ? [t('charts.upTo', { month: name }), t('charts.upToToday')]
           : [name, t('charts.soFar', { month: name })];
-        const title = titles[Number(isRunning)];
+        const title = asTitle(titles[Number(isRunning)]);
         const texts = Object.fromEntries(figures.map((figure) => [figure, format.amount(row[figure])]));
         const said = figures.map((figure) => `${t(SERIES[figure].labelKey)} ${texts[figure]}`);
         return { ...row, name, title, isRunning, texts, spoken: `${title}: ${said.join(', ')}` };

@@ -5,6 +5,9 @@ import { useTextScale } from './useTextScale';
 /** Inter's digits and average letters are a little narrower than this share of the font size. */
 const CHARACTER_WIDTH = 0.6;
 
+/** From this text scale on, what is only a help gives up its room. */
+export const LARGE_TEXT = 1.5;
+
 export function useRoom() {
   const [width, setWidth] = useState(0);
   const textScale = useTextScale();

@@ -7,8 +7,11 @@ import { pastels } from '@/constants/palette';
 import { radius, space, target } from '@/constants/sizes';
 import { useFormat } from '@/context/format';
 import { LineRow } from '../charts/LineRow';
+import { LARGE_TEXT } from '../charts/useRoom';
+import { useTextScale } from '../charts/useTextScale';
+import { FitText } from '../FitText';
 import { Icon } from '../Icon';
-import { Stack } from '../Layout';
+import { Row, Stack } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { Panel } from './Panel';
@@ -42,7 +45,7 @@ function AlertRow({ alert, ...props }) {
       ? t('dashboard.alerts.over', { amount: format.amount(spent - budget) })
       : t('dashboard.alerts.left', { amount: format.amount(budget - spent) });
   const state = [alert.isClosed && t('dashboard.alerts.closed'), used, rest].filter(Boolean);
-  const badge = (
+  const badge = useTextScale() < LARGE_TEXT && (
     <View style={[styles.badge, { backgroundColor: pastels[fill] }]}>
       <Icon name={icon} tone={tone} size="small" />
     </View>
@@ -51,9 +54,13 @@ function AlertRow({ alert, ...props }) {
     <LineRow label={`${alert.name}: ${state.join(', ')}`} leading={badge} {...props}>
       <Stack gap="none">
         <Text variant="label">{alert.name}</Text>
-        <Text variant="small" tone={tone}>
-          {state.join(' · ')}
-        </Text>
+        <Row wrap gap="xs" style={styles.state}>
+          {state.map((part, index) => (
+            <FitText key={part} variant="small" tone={tone}>
+              {index < state.length - 1 ? `${part} ·` : part}
+            </FitText>
+          ))}
+        </Row>
       </Stack>
     </LineRow>
   );
@@ -114,6 +121,7 @@ export function AlertsPanel({ alerts, onOpen }) {
 }
 
 const styles = StyleSheet.create({
+  state: { rowGap: 0 },
   badge: {
     width: space.xxl,
     height: space.xxl,

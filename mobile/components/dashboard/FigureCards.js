@@ -8,6 +8,7 @@ import { useFormat } from '@/context/format';
 import { Amount } from '../Amount';
 import { Card } from '../Card';
 import { SERIES } from '../charts/series';
+import { LARGE_TEXT } from '../charts/useRoom';
 import { Sparkline } from '../charts/Sparkline';
 import { useTextScale } from '../charts/useTextScale';
 import { FitText } from '../FitText';
@@ -15,7 +16,10 @@ import { Icon } from '../Icon';
 import { Row, Stack, useIsWide } from '../Layout';
 import { Text } from '../Text';
 
+const PAIR = ['productionValue', 'expenses'];
+/** Below these screen widths, two cards side by side would shrink their amounts too far. */
 const NARROWEST_PAIR = 300;
+const WIDTH_PER_CHARACTER = 22;
 const SHORTEST_LINE = 100;
 const ARROWS = { '-1': 'arrow-down', 0: 'remove', 1: 'arrow-up' };
 
@@ -43,18 +47,22 @@ function FigureCard({ period, figure, title, fill, color, isMain, note, inOneRow
   const values = period.course?.map((step) => step[figure]);
   // On a phone the main card's line stands beside its notes, which keeps the chart below on the first screen.
   const besideNotes = isMain && !inOneRow;
+  // The pair's titles keep to one line, so that their amounts stand level.
+  const Title = isMain ? Text : FitText;
   return (
     <Card fill={fill} testID={figure} style={[styles.card, style]}>
       <Stack gap="none">
-        <Text variant="small" tone={isMain ? 'ink' : 'secondary'}>
+        <Title variant="small" tone={isMain ? 'ink' : 'secondary'}>
           {title}
-        </Text>
+        </Title>
         <Amount value={period[figure]} variant={isMain ? 'figure' : 'subfigure'} profit={isMain} />
         <Row wrap gap="lg" align="flex-end" style={styles.notes}>
-          <View style={[styles.words, !besideNotes && styles.wordsInRow]}>
-            {period.before && <Change {...{ period, figure }} />}
-            {Boolean(note) && <Text variant="small">{note}</Text>}
-          </View>
+          {Boolean(period.before || note) && (
+            <View style={[styles.words, !besideNotes && styles.wordsInRow]}>
+              {period.before && <Change {...{ period, figure }} />}
+              {Boolean(note) && <Text variant="small">{note}</Text>}
+            </View>
+          )}
           {values && besideNotes && (
             <Sparkline
               {...{ values, color }}
@@ -74,8 +82,10 @@ export function FigureCards({ period, periodName }) {
   const { t } = useTranslation();
   const format = useFormat();
   const textScale = useTextScale();
-  const fitsPair = useWindowDimensions().width >= NARROWEST_PAIR * textScale;
-  const inOneRow = useIsWide() && textScale < 1.5;
+  const { width } = useWindowDimensions();
+  const inOneRow = useIsWide() && textScale < LARGE_TEXT;
+  const longest = Math.max(...PAIR.map((figure) => format.amount(period[figure]).length));
+  const fitsPair = inOneRow || width >= Math.max(NARROWEST_PAIR, longest * WIDTH_PER_CHARACTER) * textScale;
   const marginPct = marginSoFarPct(period);
   const isLoss = period.netProfit < 0;
   const lesser = (figure, fill) => (

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PERIODS } from '#rules';
+import { useTextScale } from '@/components/charts/useTextScale';
 import { AlertCount } from '@/components/dashboard/Alerts';
 import { Row, Stack, useIsWide } from '@/components/Layout';
 import { Page } from '@/components/Page';
@@ -15,10 +16,13 @@ import { useDashboard } from '@/hooks/dashboard/reads';
 import { Answers } from './Answers';
 import { Filters } from './Filters';
 
+const GREETING_WIDTH = 180;
+
 export function DashboardScreen({ navigation }) {
   const { t } = useTranslation();
   const { user, company } = useSession();
   const isWide = useIsWide();
+  const textScale = useTextScale();
   const [chosen, setProject] = useState(null);
   const [period, setPeriod] = useState(PERIODS[0]);
   const read = useDashboard(chosen?.id);
@@ -34,8 +38,8 @@ export function DashboardScreen({ navigation }) {
   return (
     <Screen>
       <Page testID="dashboard" onRefresh={read.refetch}>
-        <Row wrap={isWide} style={styles.header}>
-          <Stack gap="none" grow={!isWide} style={styles.greeting}>
+        <Row wrap style={styles.header}>
+          <Stack gap="none" style={[styles.greeting, { flexBasis: GREETING_WIDTH * textScale }]}>
             <Text variant="title">{t('dashboard.greeting', { name: user.displayName.split(' ')[0] })}</Text>
             <Text variant="small" tone="secondary">
               {company.name}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NO_STAGE } from '#rules';
 import { FigureRow } from '@/components/charts/FigureRow';
+import { asTitle } from '@/components/charts/useMonthRows';
 import { MonthFigures } from '@/components/dashboard/MonthFigures';
 import { Rows } from '@/components/dashboard/RowsSheet';
 import { Sheet } from '@/components/Sheet';
@@ -48,7 +49,7 @@ export function DrillDownSheet({ month, project: fixedProject, onClose }) {
   return (
     <Sheet
       tall
-      title={format.month(month, { withYear: true })}
+      title={asTitle(format.month(month, { withYear: true }))}
       subtitle={path.map(({ name }) => name).join(' › ') || t('dashboard.allProjects')}
       onBack={opened.length > 0 ? () => setOpened(opened.slice(0, -1)) : undefined}
       onClose={onClose}
