@@ -3,7 +3,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { addMonths, monthOf } from '#rules';
-import { roundTicks } from '@/components/charts/geometry';
+import { roundAxis } from '@/components/charts/geometry';
 import { Plot } from '@/components/charts/Plot';
 import { buildFirm, foundCompany, see, setUpApp, tap, today } from './support';
 
@@ -85,12 +85,15 @@ test('the Overview names what the stages lack, and of many stages shows the bigg
 test('an axis has a few round, evenly spaced ticks that hold zero and every value', () => {
   const sizes = [0, 1, 3, 7, 99, 101, 26_000, 1_234_567, 99_999_999_999];
   for (const [low, high] of sizes.flatMap((loss) => sizes.map((gain) => [-loss, gain]))) {
-    const ticks = roundTicks([low, high]);
+    const { ticks, bottom, top } = roundAxis([low, high]);
     const step = ticks[1] - ticks[0];
     expect(String(step)).toMatch(/^[125]0*$/);
     expect(ticks.map((tick) => tick - ticks[0])).toEqual(ticks.map((_, index) => index * step));
-    expect([ticks.includes(0), ticks[0] <= low, ticks.at(-1) >= high, ticks.length <= 6]).not.toContain(
-      false,
-    );
+    expect([ticks.includes(0), bottom <= low, top >= high, ticks.length <= 6]).not.toContain(false);
   }
+});
+
+test('a small loss does not take a whole step of the axis', () => {
+  expect(roundAxis([-15, 2570])).toEqual({ ticks: [0, 1000, 2000, 3000], bottom: -15, top: 3000 });
+  expect(roundAxis([-800, 2570]).ticks[0]).toBe(-1000);
 });

@@ -6,6 +6,9 @@ import { Icon } from '../Icon';
 import { Stack } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useTextScale } from './useTextScale';
+
+const NARROWEST_NAME = 120;
 
 export function LineRow({ label, onPress, isFirst, isTight, leading, gap = 'xs', children }) {
   const content = (
@@ -24,9 +27,10 @@ export function LineRow({ label, onPress, isFirst, isTight, leading, gap = 'xs',
 
 /** A name on the left and a figure on the right, which drops to its own line when the two don't fit. */
 export function NameAndFigure({ name, variant = 'small', children }) {
+  const flexBasis = NARROWEST_NAME * useTextScale();
   return (
     <View style={styles.pair}>
-      <Text variant={variant} style={styles.name}>
+      <Text variant={variant} style={{ flexGrow: 1, flexBasis }}>
         {name}
       </Text>
       <View style={styles.figure}>{children}</View>
@@ -45,6 +49,5 @@ const styles = StyleSheet.create({
   tight: { paddingVertical: space.sm },
   ruled: { borderTopWidth: 1, borderColor: palette.hairline },
   pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-  name: { flexGrow: 1, flexBasis: '50%' },
   figure: { maxWidth: '100%' },
 });

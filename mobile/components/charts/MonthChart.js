@@ -5,7 +5,7 @@ import { space } from '@/constants/sizes';
 import { createStore } from '@/services/store';
 import { Row, Stack, useIsWide } from '../Layout';
 import { AmountAxis, LABEL_LINE, MonthAxis } from './Axes';
-import { layOut, roundTicks } from './geometry';
+import { layOut, roundAxis } from './geometry';
 import { MarkerBand, MarkerHandle } from './Marker';
 import { Plot } from './Plot';
 import { Readout } from './Readout';
@@ -30,10 +30,10 @@ export function MonthChart({ label, months, figures, bars = NO_BARS, opening, ru
   const shown = figures.filter((figure) => !hidden.includes(figure));
   const lines = shown.filter((figure) => !bars.includes(figure));
   const drawn = opening ? [opening, ...rows] : rows;
-  const ticks = roundTicks(drawn.flatMap((row) => shown.map((figure) => row[figure] ?? 0)));
+  const { ticks, ...bounds } = roundAxis(drawn.flatMap((row) => shown.map((figure) => row[figure] ?? 0)));
   const line = LABEL_LINE * room.textScale;
   const height = Math.max(usualHeight, ticks.length * line * LINES_PER_TICK);
-  const frame = layOut({ count: rows.length, ticks, width: room.width, height, inset: line / 2 });
+  const frame = layOut({ count: rows.length, ...bounds, width: room.width, height, inset: line / 2 });
 
   const toggle = (figure) =>
     setHidden(hidden.includes(figure) ? hidden.filter((each) => each !== figure) : [...hidden, figure]);
@@ -41,7 +41,7 @@ export function MonthChart({ label, months, figures, bars = NO_BARS, opening, ru
   return (
     <Stack gap="sm" style={styles.chart}>
       <Row align="flex-start">
-        <AmountAxis {...{ ticks, height }} />
+        <AmountAxis ticks={ticks} height={frame.y(ticks[0]) + line / 2} />
         <View testID="plot" style={[styles.plot, { height: height + 2 * line }]} onLayout={room.onLayout}>
           {room.width > 0 && (
             <View style={StyleSheet.absoluteFill}>

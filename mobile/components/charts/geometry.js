@@ -9,29 +9,33 @@ const SMALLEST_AXIS = 4;
 const BAR_CORNER = 3;
 const SLIMMEST_BAR = 1.5;
 
-/** Evenly spaced round ticks that hold zero and every value, lowest first. */
-export function roundTicks(values) {
+/**
+ * An axis from `bottom` to `top` that holds zero and every value, with evenly spaced round `ticks`, lowest first.
+ * A small loss gets only the room it needs under the zero line, not a whole step.
+ */
+export function roundAxis(values) {
   const [low, high] = [Math.min(0, ...values), Math.max(0, ...values)];
-  const top = low === high ? EMPTY_AXIS_TOP : Math.max(high, low + SMALLEST_AXIS);
+  const reach = low === high ? EMPTY_AXIS_TOP : Math.max(high, low + SMALLEST_AXIS);
   const about = (count) => {
-    const scale = scaleLinear([low, top], [0, 1]).nice(count);
-    const [first, second] = scale.ticks(count);
+    const [first, second] = scaleLinear([low, reach], [0, 1]).nice(count).ticks(count);
     const step = second - first;
-    const [below, above] = [Math.floor(low / step), Math.ceil(top / step)];
-    return Array.from({ length: above - below + 1 }, (_, index) => (below + index) * step);
+    const isSmallLoss = low < 0 && -low < step / 2;
+    const [below, above] = [isSmallLoss ? 0 : Math.floor(low / step), Math.ceil(reach / step)];
+    const ticks = Array.from({ length: above - below + 1 }, (_, index) => (below + index) * step);
+    return { ticks, bottom: Math.min(low, ticks[0]), top: ticks.at(-1) };
   };
-  return [5, 4, 3].map(about).find((ticks) => ticks.length <= MOST_TICKS) ?? about(2);
+  return [5, 4, 3].map(about).find(({ ticks }) => ticks.length <= MOST_TICKS) ?? about(2);
 }
 
 /** Each month has a band of equal width. `inset` keeps dots at the top and bottom whole. */
-export function layOut({ count, ticks, width, height, inset }) {
+export function layOut({ count, bottom, top, width, height, inset }) {
   const band = width / count;
   return {
     width,
     height,
     band,
     x: (index) => band * (index + 0.5),
-    y: scaleLinear([ticks[0], ticks.at(-1)], [height - inset, inset]),
+    y: scaleLinear([bottom, top], [height - inset, inset]),
     indexAt: (position) => Math.min(count - 1, Math.max(0, Math.floor(position / band))),
   };
 }

@@ -78,7 +78,7 @@ function FigureCard({ period, figure, title, fill, color, isMain, note, inOneRow
 }
 
 /** `period` has the three figures, and perhaps a `course` and the figures `before`. */
-export function FigureCards({ period, periodName }) {
+export function FigureCards({ period, periodName, withMargin }) {
   const { t } = useTranslation();
   const format = useFormat();
   const textScale = useTextScale();
@@ -86,7 +86,7 @@ export function FigureCards({ period, periodName }) {
   const inOneRow = useIsWide() && textScale < LARGE_TEXT;
   const longest = Math.max(...PAIR.map((figure) => format.amount(period[figure]).length));
   const fitsPair = inOneRow || width >= Math.max(NARROWEST_PAIR, longest * WIDTH_PER_CHARACTER) * textScale;
-  const marginPct = marginSoFarPct(period);
+  const marginPct = withMargin ? marginSoFarPct(period) : null;
   const isLoss = period.netProfit < 0;
   const lesser = (figure, fill) => (
     <FigureCard

@@ -6,6 +6,7 @@ import { useFormat } from '@/context/format';
 import { Amount } from '../Amount';
 import { LineRow, NameAndFigure } from '../charts/LineRow';
 import { ShareBar } from '../charts/ShareBar';
+import { FitText } from '../FitText';
 import { Row } from '../Layout';
 import { Text } from '../Text';
 import { budgetColor } from './Meters';
@@ -40,9 +41,9 @@ function StageRow({ stage: { name, spent, budget, progressPct, status }, ...prop
         <Text variant="caption" tone="secondary">
           {work}
         </Text>
-        <Text variant="caption" tone={isOver ? 'red' : 'secondary'}>
+        <FitText variant="caption" tone={isOver ? 'red' : 'secondary'}>
           {over || ofBudget}
-        </Text>
+        </FitText>
       </Row>
     </LineRow>
   );

@@ -46,7 +46,7 @@ export function Answers({
   const periodName = t(`dashboard.periods.${periodKey}`);
   const onOpen = ({ id }) => onOpenProject(id);
 
-  const figures = <FigureCards {...{ period, periodName }} />;
+  const figures = <FigureCards withMargin {...{ period, periodName }} />;
   if (projects.length === 0) {
     return (
       <>

@@ -28,6 +28,7 @@ export function OverviewTab({ project, navigation }) {
 
   function renderCards(overview) {
     const cards = {
+      forecast: <ForecastCard overview={overview} />,
       course: (
         <ReadState read={monthsRead}>
           {({ history, runningMonth }) => (
@@ -35,7 +36,6 @@ export function OverviewTab({ project, navigation }) {
           )}
         </ReadState>
       ),
-      forecast: <ForecastCard overview={overview} />,
       outlook: <OutlookCard overview={overview} onOpenStage={openStage} />,
       stages: (
         <ReadState read={stagesRead}>
