@@ -9,6 +9,8 @@ import { profitFigures } from './figures.js';
 export const MONTHS_IN_VIEW = 12;
 export const PERIODS = ['all', 'year', 'twelveMonths', 'month'];
 
+const LARGEST_GROWTH = 10;
+
 export const addUpFigures = (parts) =>
   profitFigures({
     productionValue: sumOf(parts, (part) => part.productionValue),
@@ -59,10 +61,11 @@ export function periodSpans(today) {
   };
 }
 
-/** A percentage of nothing, of a loss, or from a gain to a loss misleads, so there only the amount is given. */
+/** A percentage of next to nothing, of a loss, or from a gain to a loss misleads: there only the amount is given. */
 export function changeBetween(before, now) {
   const amount = now - before;
-  return { amount, pct: before > 0 && now >= 0 ? percentOf(amount, before) : null };
+  const isComparable = before > 0 && now >= 0 && amount < before * LARGEST_GROWTH;
+  return { amount, pct: isComparable ? percentOf(amount, before) : null };
 }
 
 /** Net profit as a share of the work done, or null with none done. */

@@ -66,6 +66,7 @@ describe('a period is compared with the like part of the one before', () => {
     [200, 250, { amount: 50, pct: 25 }],
     [200, 0, { amount: -200, pct: -100 }],
     [0, 250, { amount: 250, pct: null }],
+    [20, 250, { amount: 230, pct: null }],
     [-200, -100, { amount: 100, pct: null }],
     [200, -100, { amount: -300, pct: null }],
   ])('from %d to %d', (before, now, change) => {

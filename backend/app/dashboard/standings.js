@@ -55,8 +55,10 @@ export function standingsAnswer({ projects, stages, isOneProject }) {
   const { billed, unbilled, overbilled, forecast, leftOutIds } = companyFigures(standings);
   const unpaid = sumOf(projects, (project) => project.unpaid);
   const leftOut = new Set(isOneProject ? [] : leftOutIds);
+  // The stage alerts of ended projects would pile up for ever, so they are given only with their project alone.
+  const watched = (project) => (isOneProject || project.status === 'active' ? stagesOf(project.id) : []);
   const alerts = projects.flatMap((project) =>
-    [undefined, ...stagesOf(project.id)]
+    [undefined, ...watched(project)]
       .filter((stage) => (stage ?? project).alertLevel > 0)
       .map((stage) => alertOf(project, stage)),
   );

@@ -118,6 +118,6 @@ const styles = StyleSheet.create({
   },
   link: { flexShrink: 0 },
   switches: { flexDirection: 'row', flexWrap: 'wrap' },
-  switch: { minHeight: target.normal, paddingRight: space.xs, paddingBottom: space.xs, gap: space.xs / 2 },
+  switch: { minHeight: target.normal, paddingRight: space.md, paddingBottom: space.xs, gap: space.xs / 2 },
   off: { textDecorationLine: 'line-through' },
 });

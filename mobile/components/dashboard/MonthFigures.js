@@ -1,6 +1,7 @@
 /** The three figures that the rows below it add up to. */
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { toCents } from '#rules';
 import { space } from '@/constants/sizes';
 import { Amount } from '../Amount';
 import { Card, Fact } from '../Card';
@@ -11,7 +12,7 @@ export function MonthFigures({ figures, heading }) {
   const { t } = useTranslation();
   return (
     <Stack gap="lg" style={styles.room}>
-      <Card fill="aqua" testID="month-figures">
+      <Card fill={toCents(figures.netProfit) < 0 ? 'red' : 'aqua'} testID="month-figures">
         <Stack gap="none">
           <Text variant="small">{t('terms.netProfit')}</Text>
           <Amount value={figures.netProfit} variant="figure" profit />
