@@ -1,7 +1,7 @@
 /** Nothing on the dashboard or the Overview overlaps or is cut off, whatever the width, text size and figures. */
 import { expect, test } from '@jest/globals';
 import { AWKWARD_FIRMS } from './support/awkwardFirms.js';
-import { setUpProduct } from './support/index.js';
+import { eventually, setUpProduct } from './support/index.js';
 import { layoutFaults } from './support/layoutFaults.js';
 
 const product = setUpProduct();
@@ -53,7 +53,7 @@ test.each([
 
   await page.goto(`${product.url}/app/projects/${project.id}/overview`);
   await page.getByTestId('standing').waitFor();
-  await page.waitForLoadState('networkidle');
+  await eventually(async () => expect(await page.getByRole('progressbar').count()).toBe(0));
   faults.push(...(await sweep(page, 'overview', page.getByTestId('overview'))));
   expect(faults).toEqual([]);
 });

@@ -63,6 +63,16 @@ test('a drag, a tap and a screen reader move the marker without a new drawing, a
   await see('Olga Owner');
 });
 
+test('a firm whose work lies years back reaches it in one tap', async () => {
+  const { owner, expense } = await buildFirm(app.url);
+  await owner.post('/expenses', expense({ date: '2009-07-14', amount: '640.00' }));
+  await app.open(owner);
+  await tap('Table', 'radio');
+  await tap('Go to the last activity: July 2009');
+  await tap('July 2009: Production value €0.00, Expenses €640.00, Net profit -€640.00');
+  expect(within(await screen.findByTestId('month-figures')).getByText('€640.00')).toBeOnTheScreen();
+});
+
 test('the Overview names what the stages lack, and of many stages shows the biggest overspend first', async () => {
   const stages = Array.from({ length: 12 }, (_, at) => ({
     name: `Floor ${at + 1}`,

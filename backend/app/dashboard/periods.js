@@ -50,8 +50,8 @@ export async function readPeriods(call, { scopeId, projectId, today, months, pla
   }
   const sharesOf = (rows, column) => rows.map((row) => ({ id: row.id, name: row.name, amount: row[column] }));
 
-  const known = [...months.map(({ period }) => period), monthOf(today)].sort();
-  const allTime = { firstMonth: known[0], lastMonth: known.at(-1) };
+  const [firstMonth, lastMonth] = [months[0], months.at(-1)].map((row) => row?.period ?? monthOf(today));
+  const allTime = { firstMonth, lastMonth };
   const periods = { all: { ...periodAnswer(allTime, sharesOf(places, 'spent')), before: null } };
   for (const [name, span] of spans) {
     const before = await figuresBefore(call.db, scopeId, months, span.before);

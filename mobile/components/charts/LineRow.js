@@ -6,9 +6,11 @@ import { Icon } from '../Icon';
 import { Stack } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { widestOf } from './useRoom';
 import { useTextScale } from './useTextScale';
 
 const NARROWEST_NAME = 120;
+const NAME_POINTS = 14;
 
 export function LineRow({ label, onPress, isFirst, isTight, leading, gap = 'xs', children }) {
   const content = (
@@ -27,7 +29,7 @@ export function LineRow({ label, onPress, isFirst, isTight, leading, gap = 'xs',
 
 /** A name on the left and a figure on the right, which drops to its own line when the two don't fit. */
 export function NameAndFigure({ name, variant = 'small', children }) {
-  const flexBasis = NARROWEST_NAME * useTextScale();
+  const flexBasis = Math.max(NARROWEST_NAME, widestOf(name.split(' '), NAME_POINTS)) * useTextScale();
   return (
     <View style={styles.pair}>
       <Text variant={variant} style={{ flexGrow: 1, flexBasis }}>

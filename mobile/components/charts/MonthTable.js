@@ -20,7 +20,7 @@ const CHEVRON = space.lg + space.sm;
 function Cells({ name, figures, variant }) {
   return (
     <Row>
-      <Text variant={variant} style={styles.cell}>
+      <Text variant={variant} style={styles.name}>
         {name}
       </Text>
       {FIGURES.map((figure) => (
@@ -41,7 +41,7 @@ function Heads() {
   const { t } = useTranslation();
   return (
     <Row aria-hidden style={styles.heads}>
-      <View style={styles.cell} />
+      <View style={styles.name} />
       {FIGURES.map((figure) => (
         <View key={figure} style={styles.cell}>
           <FitText variant="tag" tone="secondary" align="right">
@@ -91,6 +91,7 @@ export function MonthTable({ months, runningMonth, onOpenMonth }) {
 }
 
 const styles = StyleSheet.create({
+  name: { flex: 1.25 },
   cell: { flex: 1 },
   heads: { paddingRight: CHEVRON, paddingBottom: space.sm },
   total: { paddingRight: CHEVRON },

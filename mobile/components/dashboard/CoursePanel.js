@@ -7,14 +7,13 @@ import { Panel } from './Panel';
 const FIGURES = ['productionValue', 'expenses'];
 const WITH_BUDGET = [...FIGURES, 'budget'];
 
-export function CoursePanel({ project, history, runningMonth, onOpenMonth }) {
+export function CoursePanel({ budget: projectBudget, history, runningMonth, onOpenMonth }) {
   const { t } = useTranslation();
   const title = t('overview.course');
   if (history.length === 0) return <Panel title={title} hint={t('overview.nothingYet')} />;
 
-  const budget = toCents(project.budget);
-  const lastRecorded = history.at(-1).month;
-  const lastMonth = project.status === 'active' && runningMonth > lastRecorded ? runningMonth : lastRecorded;
+  const budget = toCents(projectBudget);
+  const lastMonth = history.at(-1).month;
   const life = monthWindow(history, lastMonth, countMonths(history[0].month, lastMonth));
   return (
     <Panel title={title}>

@@ -21,12 +21,12 @@ const PAIR = ['productionValue', 'expenses'];
 const NARROWEST_PAIR = 300;
 const WIDTH_PER_CHARACTER = 22;
 const SHORTEST_LINE = 100;
-const ARROWS = { '-1': 'arrow-down', 0: 'remove', 1: 'arrow-up' };
 
 function Change({ period, figure }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { amount, pct } = changeBetween(period.before[figure], period[figure]);
+  if (amount === 0) return <Text variant="small">{t('dashboard.noChange')}</Text>;
   const text = pct === null ? format.amount(amount, { signed: true }) : format.percent(pct, { signed: true });
   return (
     <Row
@@ -36,7 +36,7 @@ function Change({ period, figure }) {
       aria-label={t('dashboard.change', { change: text })}
       style={styles.change}
     >
-      <Icon name={ARROWS[Math.sign(amount)]} size="small" />
+      <Icon name={amount > 0 ? 'arrow-up' : 'arrow-down'} size="small" />
       <FitText variant="label">{text}</FitText>
     </Row>
   );

@@ -16,6 +16,10 @@ const NARROWEST_METER = 110;
 
 export const budgetColor = (usedPct) => (usedPct >= 100 ? palette.red : palette.green);
 
+/** The words for a project that is heading over budget, or is there already. */
+export const budgetWarningKey = ({ budgetUsedPct }) =>
+  budgetUsedPct > 100 ? 'budget.over' : 'outlook.headingOver';
+
 /** The two meters as `{ name, percent, text, color }`. */
 export function useMeters({ progressPct, budgetUsedPct, headingOverBudget }, maxDecimals) {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { LineRow, NameAndFigure } from '../charts/LineRow';
 import { Row, Stack } from '../Layout';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
-import { Meters, useMeters } from './Meters';
+import { budgetWarningKey, Meters, useMeters } from './Meters';
 import { Panel } from './Panel';
 import { ShortList } from './ShortList';
 
@@ -38,7 +38,7 @@ function ProjectRow({ project, today, ...props }) {
   const margin = forecast
     ? t('dashboard.margin', { margin: format.percent(forecast.marginPct) })
     : t('dashboard.ranking.noForecast');
-  const warning = project.headingOverBudget && t('outlook.headingOver');
+  const warning = project.headingOverBudget && t(budgetWarningKey(project));
   const said = [
     forecast && `${t('dashboard.forecast.title')} ${format.amount(forecast.profit)}`,
     margin,

@@ -15,7 +15,8 @@ import { ShortList } from './ShortList';
 
 const MOST_STAGES = 8;
 
-const aheadOfWork = ({ spent, budget, progressPct }) => spent - scaleHalfUp(budget, progressPct, 100);
+const aheadOfWork = ({ spent, budget, progressPct }) =>
+  budget > 0 ? spent - scaleHalfUp(budget, progressPct, 100) : 0;
 
 function StageRow({ stage: { name, spent, budget, progressPct, status }, ...props }) {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { Card } from '../Card';
 import { Stack } from '../Layout';
 import { Notice } from '../Notice';
 import { Tag } from '../Tag';
-import { Meters, useMeters } from './Meters';
+import { budgetWarningKey, Meters, useMeters } from './Meters';
 
 export function StandingCard({ overview }) {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function StandingCard({ overview }) {
     <Stack gap="lg">
       <Card fill="white" testID="standing">
         <Meters large meters={useMeters({ ...overview, headingOverBudget })} />
-        {headingOverBudget && <Tag tone="red" icon="trending-up" label={t('outlook.headingOver')} />}
+        {headingOverBudget && <Tag tone="red" icon="trending-up" label={t(budgetWarningKey(overview))} />}
       </Card>
       {unallocated !== 0 && (
         <Notice

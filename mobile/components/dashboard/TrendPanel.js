@@ -1,8 +1,9 @@
 /** Twelve months at a time: month by month, added up, or as a table. */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addMonths, MONTHS_IN_VIEW, monthWindow, runningMonths } from '#rules';
+import { addMonths, countMonths, MONTHS_IN_VIEW, monthWindow, runningMonths } from '#rules';
 import { useFormat } from '@/context/format';
+import { Button } from '../Button';
 import { MonthChart } from '../charts/MonthChart';
 import { MonthTable } from '../charts/MonthTable';
 import { Segments } from '../charts/Segments';
@@ -22,6 +23,7 @@ export function TrendPanel({ history, runningMonth, onOpenMonth }) {
   const lastMonth = addMonths(runningMonth, -yearsBack * MONTHS_IN_VIEW);
   const inView = monthWindow(history, lastMonth);
   const firstMonth = inView.months[0].month;
+  const lastActive = history.findLast(({ month }) => month <= lastMonth)?.month;
   const hasEarlier = history[0]?.month < firstMonth;
   const hasLater = yearsBack > 0 || history.at(-1)?.month > lastMonth;
   const span = [firstMonth, lastMonth].map((month) =>
@@ -48,6 +50,15 @@ export function TrendPanel({ history, runningMonth, onOpenMonth }) {
         value={view}
         onChange={setView}
       />
+      {lastActive < firstMonth && (
+        <Button
+          kind="plain"
+          label={t('dashboard.jumpTo', { month: format.month(lastActive, { withYear: true }) })}
+          onPress={() =>
+            setYearsBack(Math.floor((countMonths(lastActive, runningMonth) - 1) / MONTHS_IN_VIEW))
+          }
+        />
+      )}
       {view === 'table' ? (
         <MonthTable months={inView.months} {...{ runningMonth, onOpenMonth }} />
       ) : (

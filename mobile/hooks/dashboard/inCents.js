@@ -10,10 +10,12 @@ export const figuresIn = (record) => ({
   netProfit: toCents(record.netProfit),
 });
 
-/** How a period's figures built up from nothing: by month, or by day while it has only the running one. */
+/** How a period's figures built up from nothing: by month, or by day if it is just the running month. */
 function courseOf({ firstMonth, lastMonth }, history, days) {
-  const count = countMonths(firstMonth, lastMonth);
-  const steps = count > 1 ? monthWindow(history, lastMonth, count).months : days;
+  const isRunningMonth = firstMonth === lastMonth && lastMonth === monthOf(days[0].date);
+  const steps = isRunningMonth
+    ? days
+    : monthWindow(history, lastMonth, countMonths(firstMonth, lastMonth)).months;
   return [NOTHING, ...runningMonths({ earlier: NOTHING, months: steps })];
 }
 

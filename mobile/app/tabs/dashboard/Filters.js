@@ -14,7 +14,7 @@ function ProjectPicker({ project, onProject, onClose }) {
   const projects = useDashboard().data?.projects ?? [];
   const options = projects
     .map(({ id, name, client }) => ({ value: id, label: name, detail: client }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .sort((a, b) => a.label.localeCompare(b.label, undefined, { numeric: true }));
   return (
     <PickerSheet
       searchable

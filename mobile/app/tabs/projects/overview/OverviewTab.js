@@ -32,7 +32,7 @@ export function OverviewTab({ project, navigation }) {
       course: (
         <ReadState read={monthsRead}>
           {({ history, runningMonth }) => (
-            <CoursePanel {...{ project, history, runningMonth }} onOpenMonth={setOpenMonth} />
+            <CoursePanel budget={overview.budget} {...{ history, runningMonth }} onOpenMonth={setOpenMonth} />
           )}
         </ReadState>
       ),
