@@ -31,6 +31,13 @@ test('a first write that is cut short leaves nothing', async () => {
   expect(await (await interruptAt('write', [OTHER])).all()).toEqual([OTHER]);
 });
 
+test('erasing one user’s store leaves another’s', async () => {
+  const stores = [randomUUID(), randomUUID()].map(openOutboxStore);
+  for (const { drafts } of stores) await drafts.update(OTHER.id, () => OTHER);
+  await stores[0].erase();
+  expect(await Promise.all(stores.map(({ drafts }) => drafts.all()))).toEqual([[], [OTHER]]);
+});
+
 test('a record deleted after an interrupted write does not come back', async () => {
   const items = await interruptAt('replace', [BEFORE]);
   await items.update(BEFORE.id, () => null);

@@ -145,6 +145,21 @@ test('another user of the phone sees neither the queue nor the draft', async () 
   await arrived([{ notes: 'Queued words', authorId: worker.user.id }]);
 });
 
+test('an amount typed before the currency changed must be typed again', async () => {
+  const { owner, arrived } = await app.openForm({ contractValue: 0, budget: 0, stages: [] });
+  await tap('Add a cost');
+  await type('Description', 'Cement');
+  await type('Amount', '85');
+  await owner.patch('/company', { currency: 'RON' });
+  await see(/You typed EUR.85.00, but the company now uses RON/);
+  await submit();
+  await see(/under “Costs on site”/);
+
+  await type('Amount', '425');
+  await submit();
+  await arrived([{ currency: 'RON', costs: [{ amount: '425.00' }] }]);
+});
+
 test('the author edits a synced report with no signal, and then deletes it', async () => {
   const costs = [{ description: 'Sand', amount: '20.00' }];
   const { arrived } = await app.openForm({

@@ -1,6 +1,7 @@
 /** The form's cost lines: what was paid for on site that day. */
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#rules';
+import { useFormat } from '@/context/format';
 import { Amount } from '../Amount';
 import { Button, IconButton } from '../Button';
 import { Card, RecordCard, Section } from '../Card';
@@ -8,13 +9,23 @@ import { AmountField } from '../fields/AmountField';
 import { StageField } from '../fields/StageField';
 import { TextField } from '../fields/TextField';
 import { Row, Stack } from '../Layout';
+import { Notice } from '../Notice';
 
 function CostLine({ form, line, number }) {
   const { t } = useTranslation();
+  const format = useFormat();
+  const former = form.draft.formerAmounts[line.id];
+  const typedAs = former && format.amount(former.amount, { currency: former.currency, withCode: true });
   const field = (name) => ({ size: 'glove', ...form.costField(line, name) });
   return (
     <Card fill="white" role="group" aria-label={t('report.costLine', { number })}>
       <TextField label={t('report.costDescription')} {...field('description')} />
+      {former && (
+        <Notice
+          kind="warning"
+          text={t('report.formerAmount', { amount: typedAs, currency: format.currency })}
+        />
+      )}
       <AmountField label={t('terms.amount')} hint={t('terms.withoutVat')} {...field('amount')} />
       <Row align="flex-end">
         <Stack grow>

@@ -9,7 +9,7 @@ import { today } from '@/services/clock';
 import { recordError } from '@/services/crashLog';
 import { confirm } from '@/services/device/confirm';
 import { newId } from '@/services/ids';
-import { hasContent, holdsProgress, readDraft } from '@/services/outbox/draft';
+import { hasContent, holdsProgress, inCurrency, readDraft } from '@/services/outbox/draft';
 import { useStagesWithQueued } from './reads';
 import { useDraftPhotos } from './useDraftPhotos';
 
@@ -28,7 +28,8 @@ export function useReportDraft({ stored, site, fix, save }) {
   const errorText = useErrorText();
   const { user } = useSession();
   const { store } = useOutbox();
-  const { draft, current } = stored;
+  const draft = inCurrency(stored.draft, format.currency);
+  const current = () => inCurrency(stored.current(), format.currency);
   const stages = useStagesWithQueued(site?.id);
   const [errors, setErrors] = useState({});
   const [failure, setFailure] = useState(null);
@@ -38,7 +39,8 @@ export function useReportDraft({ stored, site, fix, save }) {
   // The first entry fixes the site and the day, so a draft taken up tomorrow is still today's, and here.
   function change(update) {
     setFailure(null);
-    return stored.change((now) => {
+    return stored.change(() => {
+      const now = current();
       const next = { ...now, projectId: site?.id ?? now.projectId, ...update(now) };
       return { ...next, date: hasContent(next) || next.isDayPicked ? (next.date ?? today()) : null };
     });

@@ -83,6 +83,7 @@ export function openOutboxStore(owner) {
     items: recordsIn(folder('items')),
     drafts: recordsIn(folder('drafts')),
     photos: photosIn(folder('photos')),
+    erase: async () => deleteIfThere(new Directory(Paths.document, 'outbox', owner)),
     // A phone runs one copy of the app, and its background task shares that copy's outbox.
     exclusively: (work) => work(),
     watchItems: () => () => {},

@@ -1,5 +1,5 @@
 /** One user's unsent work in a browser: IndexedDB, shared by all the app's tabs. */
-import { createStore, delMany, get, promisifyRequest, setMany, values } from 'idb-keyval';
+import { clear, createStore, delMany, get, promisifyRequest, setMany, values } from 'idb-keyval';
 import { newId } from '../ids';
 
 const SIZES = ['full', 'thumb'];
@@ -77,6 +77,7 @@ export function openOutboxStore(owner) {
     items: recordsIn(database('items'), (id) => otherTabs.postMessage(id)),
     drafts: recordsIn(database('drafts')),
     photos: photosIn(database('photos')),
+    erase: () => Promise.all(['items', 'drafts', 'photos'].map((part) => clear(database(part)))),
     exclusively: (work) => (navigator.locks ? navigator.locks.request(name, work) : withLease(leases, work)),
     watchItems(listener) {
       const tell = ({ data }) => listener(data);

@@ -15,6 +15,9 @@ export const blankDraft = (id) => ({
   weather: null,
   progress: {},
   costs: [],
+  // What the amounts were typed in, and by line those typed in a currency that the company has since left.
+  currency: null,
+  formerAmounts: {},
   photos: [],
   // The photos whose files belong to this draft, and go with it.
   ownPhotoIds: [],
@@ -26,12 +29,26 @@ export const editDraftId = (reportId) => `edit-${reportId}`;
 
 /** `base` is what `storedFormOf` gives. */
 export function draftOfEdit(base) {
-  const { id, projectId, date, notes, weather, progress, costs, photos } = base.report;
+  const { id, projectId, date, currency, notes, weather, progress, costs, photos } = base.report;
   return {
     ...blankDraft(editDraftId(id)),
     isDayPicked: true,
-    ...{ base, projectId, date, notes, weather, costs, photos },
+    ...{ base, projectId, date, currency, notes, weather, costs, photos },
     progress: Object.fromEntries(progress.map(({ stageId, ...line }) => [stageId, { ...line, projectId }])),
+  };
+}
+
+/** An amount is never relabelled: after a change of currency each must be typed again. */
+export function inCurrency(draft, currency) {
+  if (draft.currency === currency) return draft;
+  const former = draft.costs
+    .filter(({ amount }) => typeof amount === 'string')
+    .map(({ id, amount }) => [id, { amount, currency: draft.currency }]);
+  return {
+    ...draft,
+    currency,
+    costs: draft.costs.map((line) => ({ ...line, amount: null })),
+    formerAmounts: { ...draft.formerAmounts, ...Object.fromEntries(former) },
   };
 }
 

@@ -41,6 +41,12 @@ export function startOutbox({ store, transport, watchConnection, clock = systemC
     else actor.send({ type: 'disconnected' });
   });
 
+  function stop() {
+    stopWatchingTabs();
+    stopWatchingConnection();
+    actor.stop();
+  }
+
   const itemIdOf = (reportId) => queue.list().find(({ report }) => report.id === reportId)?.id ?? reportId;
 
   /** Changes a report's unsent work, starting from `stored`, the server's copy, when there is none. */
@@ -99,10 +105,12 @@ export function startOutbox({ store, transport, watchConnection, clock = systemC
     /** Resolves when there is nothing more to do for the moment. */
     settled: () => waitFor(actor, (snapshot) => snapshot.hasTag('settled')),
 
-    stop() {
-      stopWatchingTabs();
-      stopWatchingConnection();
-      actor.stop();
+    stop,
+
+    /** For a deleted account, whose work can never be sent. */
+    erase() {
+      stop();
+      return store.erase();
     },
   };
 }
