@@ -4,12 +4,16 @@ import { hash, verify } from '@node-rs/argon2';
 import { limitedGuess } from '../access/guesses.js';
 import { startSession } from '../access/sessions.js';
 import { created, Refusal } from '../http/answers.js';
+import { oneAtATime } from '../turns.js';
 import { addUser, userAnswer, userByEmail } from './users.js';
 
 // Keyboards differ in how they compose a letter such as ș.
 const composed = (password) => password.normalize('NFKC');
 
-export const hashPassword = (password) => hash(composed(password));
+// Each hash takes 19 MiB.
+const inTurn = oneAtATime();
+
+export const hashPassword = (password) => inTurn(() => hash(composed(password)));
 
 export async function signUp(call) {
   const { password, ...profile } = call.body;
@@ -23,7 +27,7 @@ export async function signUp(call) {
 
 async function userWithPassword(db, { email, password }) {
   const user = await userByEmail(db, email);
-  if (user?.passwordHash) return (await verify(user.passwordHash, composed(password))) && user;
+  if (user?.passwordHash) return (await inTurn(() => verify(user.passwordHash, composed(password)))) && user;
   // Takes as long as a real check, so that the time does not tell who has an account.
   await hashPassword(password);
   return false;

@@ -46,9 +46,10 @@ function stamp(call) {
 
 /** Runs `write` with the company's lock, and then what it has put off until `afterCommit`. */
 export async function writeInCompany(call, companyId, write) {
-  const pending = [];
+  let pending;
   const result = await inCompanyTurn(call.db, companyId, (db, company) => {
     if (!company) throw new Refusal('no_company');
+    pending = [];
     return write(stamp({ ...call, db, company, afterCommit: (task) => pending.push(task) }));
   });
   for (const task of pending) {

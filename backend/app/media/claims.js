@@ -1,4 +1,6 @@
 /** Which records claim a file, and removing the files of deleted records. */
+import { sql } from 'kysely';
+
 import { batchesOf } from '../database/queries.js';
 
 /** Photos joined to their `reports` and, once the report's own author has uploaded it, to their file in `media`. */
@@ -10,7 +12,8 @@ export const photosWithFiles = (db) =>
       join
         .onRef('media.id', '=', 'photos.id')
         .onRef('media.createdBy', '=', 'reports.createdBy')
-        .onRef('media.companyId', '=', 'reports.companyId'),
+        // As an expression it cannot lead SQLite to search all of the company's reports for the photo.
+        .on('media.companyId', '=', sql`${sql.ref('reports.companyId')} || ''`),
     );
 
 const photoFiles = (db) => photosWithFiles(db).select('media.id').where('media.id', 'is not', null);

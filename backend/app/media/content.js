@@ -4,6 +4,7 @@ import { open } from 'node:fs/promises';
 import { LIMITS } from '#rules';
 
 import { Refusal } from '../http/answers.js';
+import { oneAtATime } from '../turns.js';
 
 export const PDF = 'application/pdf';
 
@@ -49,11 +50,7 @@ async function shrink(file) {
     .catch(refuse);
 }
 
-let lastTurn = Promise.resolve();
+const inTurn = oneAtATime();
 
-/** A JPEG of the picture, upright. Pictures take turns, so memory does not grow with the number of phones. */
-export function thumbnailOf(file) {
-  const turn = lastTurn.then(() => shrink(file));
-  lastTurn = turn.catch(() => {});
-  return turn;
-}
+/** A JPEG of the picture, upright. */
+export const thumbnailOf = (file) => inTurn(() => shrink(file));

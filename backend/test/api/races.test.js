@@ -27,6 +27,15 @@ test('invoices never pass the cap, and never share a number', async () => {
   expect(new Set((await owner.all('/invoices')).map((item) => item.number)).size).toBe(3);
 });
 
+test('a refused write takes none of those beside it along, and none of them counts twice', async () => {
+  const firm = await buildFirm(server.url);
+  const faulty = { attachmentIds: [randomUUID()] };
+  const send = (index) =>
+    firm.owner.send('POST', '/expenses', firm.expense({ id: null, ...(index % 4 === 3 && faulty) }));
+  expect(statusesOf(await atOnce(40, send))).toEqual([...repeated(30, 201), ...repeated(10, 422)]);
+  expect(await overviewOf(firm)).toMatchObject({ expenses: '3000.00' });
+});
+
 test('an expense lands before the finalizing or not at all', async () => {
   const { owner, manager, stages, expense } = await buildFirm(server.url, { stages: repeated(ROUNDS, {}) });
   for (const [round, { id }] of stages.entries()) {
