@@ -7,6 +7,7 @@ import { CrashBoundary } from '@/app/CrashBoundary';
 import { Text } from '@/components/Text';
 import * as outbox from '@/context/outbox';
 import * as serverSwitch from '@/services/device/serverSwitch';
+import { outboxOf } from '@/services/outbox/device';
 import {
   addSite,
   answerDialog,
@@ -159,9 +160,11 @@ test('an owner can delete their account only alone, and by the company’s name'
   await tap('Delete for good');
   await see(/The name doesn’t match/);
   await type('Company name', 'Test Builders');
+  const erase = jest.spyOn(outboxOf(storedSession()), 'erase');
   await tap('Delete for good');
   await see('Know what every site earns');
   expect((await owner.send('GET', '/me')).status).toBe(401);
+  expect(erase).toHaveBeenCalledTimes(1);
 });
 
 test('a screen that crashes offers a way back', async () => {

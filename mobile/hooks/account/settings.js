@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { companyChangesSchema, fieldRules, profileChangesSchema } from '#rules';
 import { useFormat } from '@/context/format';
-import { useUnsentCount } from '@/context/outbox';
+import { useOutbox, useUnsentCount } from '@/context/outbox';
 import { useSession } from '@/context/session';
 import { confirm } from '@/services/device/confirm';
 import { shareServerFile } from '@/services/device/serverFiles';
@@ -49,6 +49,7 @@ export function useAccountDeletion() {
   const { api, token, server, company, role } = useSession();
   const { locale, currency } = useFormat();
   const { t } = useTranslation();
+  const outbox = useOutbox();
   const isOwner = role === 'owner';
   const members = useAll('/members', {}, { enabled: isOwner });
   const { run, isBusy } = useErrand();
@@ -58,7 +59,7 @@ export function useAccountDeletion() {
     defaults: { confirmName: '' },
     async submit(params) {
       await api.delete('/me', { params });
-      await endSession(token);
+      await outbox.erase().finally(() => endSession(token));
     },
   });
 
