@@ -1,5 +1,13 @@
 /** What a component test needs: the whole app, mounted against the real routes. */
-import { act, cleanupAsync, renderAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  fireEvent,
+  renderAsync,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { keychain } from 'expo-secure-store';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
@@ -50,8 +58,11 @@ const last = async (matches) => (await matches).at(-1);
 export const see = (words) => last(screen.findAllByText(words));
 
 /** Taps the last match, which is the one in the topmost sheet. */
-export const tap = async (name, role = 'button') =>
-  userEvent.press(await last(screen.findAllByRole(role, { name })));
+export async function tap(name, role = 'button') {
+  const control = await last(screen.findAllByRole(role, { name, disabled: false }));
+  // userEvent would hold each press for 130 ms.
+  await act(async () => void fireEvent.press(control));
+}
 
 export const type = async (label, typed) =>
   userEvent.paste(await last(screen.findAllByLabelText(label)), typed);
