@@ -1,5 +1,5 @@
 /** Reporting on a phone: the form, the camera, the disk, the outbox and the background task. */
-import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { registerTaskAsync } from 'expo-background-task';
 import { Directory, disk, Paths } from 'expo-file-system';
 import { picker } from 'expo-image-picker';
@@ -45,7 +45,9 @@ test('stages under way come first, the rest can be searched, and lowering one as
   await see('More stages (6)');
   expect(screen.getAllByText(/^Floor/)[0]).toHaveTextContent('Floor 9');
 
-  await type('Floor 9: progress in percent', '140');
+  const typed = screen.getByLabelText('Floor 9: progress in percent');
+  await userEvent.clear(typed);
+  await userEvent.type(typed, '1,5');
   await submit();
   await see('Check what is marked in red under “Progress”.');
   await type('Floor 9: progress in percent', '45');

@@ -110,7 +110,7 @@ export function ReportForm({ form, header, ...bar }) {
             {location && date.value !== today() && (
               <Notice kind="warning" text={words.notToday(date.value)} />
             )}
-            {site && <ProgressSection key={site.id} form={form} />}
+            {site && <ProgressSection key={`${site.id} ${form.draft.id}`} form={form} />}
           </Stack>
           <Stack gap="xl">
             <PhotoSection photos={form.photos} canAdd={!form.cannotAddPhotos} />

@@ -1,4 +1,5 @@
 /** One stage in the report form, with buttons large enough for gloves. A finalized stage is only shown. */
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { parsePercent } from '#rules';
@@ -31,6 +32,27 @@ function StepButton({ text, isMain, ...props }) {
   );
 }
 
+/** `value` is a number, or `{ typed }` when unreadable. The card says what is wrong, since this box is too narrow. */
+function PctInput({ label, value, onChange }) {
+  const [text, setText] = useState('');
+  const read = (typed) => parsePercent(typed, { decimals: 0 }).percent;
+  return (
+    <TextField
+      size="glove"
+      inputMode="numeric"
+      selectTextOnFocus
+      aria-label={label}
+      // Rewriting "1," as "1" would turn "1,5" into 15.
+      value={value.typed ?? (read(text) === value ? text : String(value))}
+      onChange={(typed) => {
+        setText(typed);
+        onChange(read(typed) ?? { typed });
+      }}
+      style={styles.input}
+    />
+  );
+}
+
 /** `line` is the report's line for this stage, if it has one. */
 export function StageProgressCard({ stage, startPct, line, hasError, fill, onStep, onSet }) {
   const { t } = useTranslation();
@@ -54,7 +76,7 @@ export function StageProgressCard({ stage, startPct, line, hasError, fill, onSte
   const isChanged = Number.isFinite(line?.newPct);
   const pct = isChanged ? line.newPct : startPct;
   return (
-    <Card fill={fill} style={[styles.card, line && styles.changed]}>
+    <Card fill={fill} style={[styles.card, isChanged && styles.changed]}>
       <Row spread align="flex-start">
         <Text variant="strong">{name}</Text>
         <Text
@@ -75,14 +97,10 @@ export function StageProgressCard({ stage, startPct, line, hasError, fill, onSte
           onPress={() => onStep(-STEP)}
         />
         <View style={styles.typed}>
-          <TextField
-            size="glove"
-            inputMode="numeric"
-            selectTextOnFocus
-            aria-label={t('report.typedProgress', { name })}
-            value={isChanged || !line ? String(pct) : line.newPct.typed}
-            onChange={(typed) => onSet(parsePercent(typed, { decimals: 0 }).percent ?? { typed })}
-            style={styles.input}
+          <PctInput
+            label={t('report.typedProgress', { name })}
+            value={line ? line.newPct : startPct}
+            onChange={onSet}
           />
         </View>
         <StepButton

@@ -13,6 +13,7 @@ import { useStoredDraft } from './useStoredDraft';
 
 const LAST_SITE = 'last-site';
 const LATE_FIX_MS = 120_000;
+const STATUS_SHOWN_MS = 10 * 60_000;
 
 export const useNewDraft = () =>
   useStoredDraft((drafts) => {
@@ -87,6 +88,13 @@ export function useNewReport(stored, projects) {
   });
   const lastItem = useOutboxItem(submitted);
   useLateFix(lastItem, location.fix);
+
+  // Left on screen, yesterday's "synced" would pass for today's.
+  useEffect(() => {
+    if (!submitted) return undefined;
+    const timer = setTimeout(setSubmitted, STATUS_SHOWN_MS, null);
+    return () => clearTimeout(timer);
+  }, [submitted]);
 
   function chooseSite(projectId) {
     form.chooseSite(projectId);

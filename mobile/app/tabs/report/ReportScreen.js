@@ -2,13 +2,16 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/Button';
-import { RecordCard } from '@/components/Card';
+import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
+import { Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
+import { LocationLine } from '@/components/reports/LocationLine';
 import { ReportForm } from '@/components/reports/ReportForm';
 import { SYNC_LOOKS, SyncTag } from '@/components/reports/SyncTag';
 import { Screen } from '@/components/Screen';
 import { EmptyState, Loading, ReadState } from '@/components/States';
+import { Text } from '@/components/Text';
 import { useFormat } from '@/context/format';
 import { useSyncState, useTroubleCount, useUnsentCount } from '@/context/outbox';
 import { useSession } from '@/context/session';
@@ -23,14 +26,13 @@ function JustSubmitted({ item, onPress }) {
   const { t } = useTranslation();
   const state = useSyncState(item);
   return (
-    <RecordCard
-      aria-live="polite"
-      fill={SYNC_LOOKS[state].fill}
-      title={t(STATUS_KEYS[state] ?? 'report.heldUp')}
-      detail={item.report.lat === null && t('location.none')}
-      figure={<SyncTag state={state} />}
-      onPress={onPress}
-    />
+    <Card aria-live="polite" fill={SYNC_LOOKS[state].fill} onPress={onPress}>
+      <Row spread wrap>
+        <Text variant="label">{t(STATUS_KEYS[state] ?? 'report.heldUp')}</Text>
+        <SyncTag state={state} />
+      </Row>
+      {item.report.lat === null && <LocationLine fix={null} />}
+    </Card>
   );
 }
 
