@@ -24,7 +24,7 @@ export const monthOf = (day) => day.slice(0, 7);
 
 export const firstDayOf = (month) => `${month}-01`;
 
-export const daysInMonth = (month) => getDaysInMonth(dayToDate(firstDayOf(month)));
+const daysInMonth = (month) => getDaysInMonth(dayToDate(firstDayOf(month)));
 
 export const lastDayOf = (month) => `${month}-${daysInMonth(month)}`;
 

@@ -15,8 +15,6 @@ export const EXPENSE_CATEGORIES = ['material', 'labour', 'supplier_invoice', 'ot
 export const COST_CATEGORIES = [...EXPENSE_CATEGORIES, 'site'];
 export const COST_KINDS = ['expense', 'timesheet', 'cost_line'];
 
-export const NOTIFICATION_TYPES = ['report_submitted', 'stage_finalized', 'member_joined', 'budget_alert'];
-
 /** What an upload may be, judged by its content. */
 export const FILE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'application/pdf'];
 

@@ -102,8 +102,8 @@ export const stageSchema = creating(stage);
 export const stageChangesSchema = changesTo(stage);
 export const stageFinalizeSchema = record({ date: optional(pastDay()) });
 
-export const progressLineSchema = creating({ stageId: id(), newPct: between(0, 100, 0) });
-export const costLineSchema = creating(
+const progressLineSchema = creating({ stageId: id(), newPct: between(0, 100, 0) });
+const costLineSchema = creating(
   { stageId: optional(id()), description: text(), amount: amount() },
   { stageId: null },
 );

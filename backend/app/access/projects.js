@@ -20,7 +20,7 @@ export const assignedProjects = ({ db, member }) =>
     .select('assignments.projectId')
     .where('assignments.userId', '=', member.userId);
 
-export async function canReachProject({ db, member }, projectId) {
+async function canReachProject({ db, member }, projectId) {
   return can(member.role, 'seeAllProjects') || (await assignedUserIds(db, projectId)).includes(member.userId);
 }
 

@@ -12,8 +12,8 @@ import { batchesOf, prepared } from '../database/queries.js';
  * `expenses` is the sum of the categories, and `timesheets` a part of `labour`. `unpaid` is the part of `billed`
  * that is sent and not paid.
  */
-export const MEASURES = ['production', 'expenses', ...COST_CATEGORIES, 'timesheets', 'billed', 'unpaid'];
-export const NO_TOTALS = Object.fromEntries(MEASURES.map((measure) => [measure, 0]));
+const MEASURES = ['production', 'expenses', ...COST_CATEGORIES, 'timesheets', 'billed', 'unpaid'];
+const NO_TOTALS = Object.fromEntries(MEASURES.map((measure) => [measure, 0]));
 
 const KEY = ['scopeId', 'span', 'period'];
 const COLUMNS = [...KEY, ...MEASURES];

@@ -19,6 +19,8 @@ export const loggableError = ({ name, code, message, stack }) => ({ type: name, 
 export function answerError(error, request, reply) {
   const { code, message, field, details, retryAfterSeconds } = refusalFor(error);
   if (code === 'server_error') request.log.error({ err: error, route: request.routeOptions.url });
+  // Fastify would hang up, and a client that is still sending would see that instead of the answer.
+  if (code === 'request_too_large') reply.removeHeader('connection');
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   return reply
     .code(ERRORS[code].status)
