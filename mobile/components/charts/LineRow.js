@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   tight: { paddingVertical: space.sm },
   ruled: { borderTopWidth: 1, borderColor: palette.hairline },
   pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-  figure: { maxWidth: '100%' },
+  figure: { maxWidth: '100%', marginLeft: 'auto' },
 });

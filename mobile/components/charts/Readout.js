@@ -19,20 +19,25 @@ const AMOUNT_POINTS = 12;
 const NAME_POINTS = 10;
 const LINE = 20;
 
-/** The only part that a drag renders. Its box has a set size, so that new words never lay out the page again. */
-function MarkedText({ marker, rows, figure, tone, textScale }) {
+/** The only part of the readout that a drag renders: one figure of the marked month, or else its title. */
+function MarkedWords({ marker, rows, figure, tone }) {
   const row = rows[useMarkedIndex(marker, rows)];
   const isLoss = figure === 'netProfit' && row[figure] < 0;
   return (
-    <View style={{ height: LINE * textScale }}>
-      <View style={styles.apart}>
-        <FitText variant="label" tone={tone ?? (isLoss ? 'red' : 'ink')} style={tabularFigures}>
-          {figure ? row.texts[figure] : row.title}
-        </FitText>
-      </View>
-    </View>
+    <FitText variant="label" tone={tone ?? (isLoss ? 'red' : 'ink')} style={tabularFigures}>
+      {figure ? row.texts[figure] : row.title}
+    </FitText>
   );
 }
+
+/** The box has a set size, so that new words never lay out the page again. */
+const MarkedText = ({ textScale, ...props }) => (
+  <View style={{ height: LINE * textScale }}>
+    <View style={styles.apart}>
+      <MarkedWords {...props} />
+    </View>
+  </View>
+);
 
 function SeriesSwitch({ figure, asBar, isOn, onToggle, width, ...marked }) {
   const { t } = useTranslation();

@@ -18,6 +18,7 @@ export function Scrubber({ controls, ...spoken }) {
       .onUpdate(({ x }) => controls.pointAt(x));
     const tap = Gesture.Tap()
       .withTestId('chart-tap')
+      .maxDistance(UPRIGHT[1])
       .runOnJS(true)
       .onStart(({ x }) => controls.tapAt(x));
     return Gesture.Race(drag, tap);

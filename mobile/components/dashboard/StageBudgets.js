@@ -1,7 +1,8 @@
 /** Spending against budget for each stage. The notch on a bar is the stage's progress: a bar past it is overspending. */
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { percentOf, scaleHalfUp, toCents } from '#rules';
+import { BUDGET_LEVELS, percentOf, spentAheadOfWork, toCents } from '#rules';
+import { palette } from '@/constants/palette';
 import { useFormat } from '@/context/format';
 import { Amount } from '../Amount';
 import { LineRow, NameAndFigure } from '../charts/LineRow';
@@ -15,14 +16,12 @@ import { ShortList } from './ShortList';
 
 const MOST_STAGES = 8;
 
-const aheadOfWork = ({ spent, budget, progressPct }) =>
-  budget > 0 ? spent - scaleHalfUp(budget, progressPct, 100) : 0;
-
-function StageRow({ stage: { name, spent, budget, progressPct, status }, ...props }) {
+function StageRow({ stage: { name, spent, budget, progressPct, status, alertLevel }, ...props }) {
   const { t } = useTranslation();
   const format = useFormat();
   const usedPct = percentOf(spent, budget);
   const isOver = budget > 0 && spent > budget;
+  const isNear = status === 'open' && alertLevel === BUDGET_LEVELS[0];
   const work =
     status === 'finalized'
       ? t('terms.finalized')
@@ -37,7 +36,13 @@ function StageRow({ stage: { name, spent, budget, progressPct, status }, ...prop
       <NameAndFigure name={name} variant="label">
         <Amount value={spent} variant="label" align="right" tone={isOver ? 'red' : 'ink'} />
       </NameAndFigure>
-      {budget > 0 && <ShareBar percent={usedPct} color={budgetColor(usedPct)} mark={progressPct} />}
+      {budget > 0 && (
+        <ShareBar
+          percent={usedPct}
+          color={isNear ? palette.amber : budgetColor(usedPct)}
+          mark={progressPct}
+        />
+      )}
       <Row spread wrap style={styles.notes}>
         <Text variant="caption" tone="secondary">
           {work}
@@ -60,7 +65,7 @@ export function StageBudgets({ stages, onOpen }) {
     budget: toCents(stage.budget),
   }));
   const isRanked = items.length > MOST_STAGES;
-  if (isRanked) items.sort((a, b) => aheadOfWork(b) - aheadOfWork(a));
+  if (isRanked) items.sort((a, b) => spentAheadOfWork(b) - spentAheadOfWork(a));
   const hints = [t('overview.notch'), isRanked && t('overview.ranked')];
   return (
     <Panel title={title} hint={items.length > 0 ? hints.filter(Boolean).join(' ') : t('overview.noStages')}>
