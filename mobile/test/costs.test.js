@@ -53,7 +53,7 @@ async function pickStage(name) {
   await tap(name);
 }
 
-const saved = () => waitFor(() => expect(screen.queryByLabelText('Save')).toBeNull());
+const saved = () => waitFor(() => expect(screen.queryAllByLabelText('Save').length).toBe(0));
 
 test('a suggested supplier’s invoice entered twice asks first', async () => {
   const costs = await openTab(ExpensesTab, ({ expense }) =>

@@ -61,7 +61,10 @@ export function CrewSheet({ stages, onClose, ...start }) {
     <Stack gap="none">
       <LabourFacts {...costs} taxPct={crew.taxPct} />
       <Row spread wrap>
-        <Text variant="strong">{t('timesheet.cost', { count: workers.length })}</Text>
+        <Text variant="strong">
+          {t('timesheet.cost')}
+          {workers.length > 1 && ` (${workers.length})`}
+        </Text>
         <Amount value={costs.cost} variant="subfigure" />
       </Row>
     </Stack>
