@@ -96,6 +96,7 @@ describe('the ledger', () => {
 
   test('a search has a total too, and the months with costs are offered', async () => {
     expect((await costs({ q: 'ret' })).total).toBe('-50.25');
+    expect(await costs({ q: 'l', limit: 1 })).toMatchObject({ items: [{ title: 'Nails' }], total: '900.49' });
     const months = await firm.manager.get(`/costs/months?projectId=${firm.project.id}`);
     expect(months.items).toEqual(['2025-03', '2025-02', '2025-01']);
   });

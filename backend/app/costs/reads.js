@@ -1,5 +1,5 @@
 /** The ledger as it is answered. An item is its expense or timesheet, with a signed `amount` and a `title`. */
-import { firstDayOf, fromCents, monthOf } from '#rules';
+import { firstDayOf, fromCents, monthOf, sumOf, toCents } from '#rules';
 
 import { findProject } from '../access/projects.js';
 import { stageRecordAnswer, withNames } from '../books/named.js';
@@ -40,7 +40,13 @@ export async function listCosts(call) {
   const page = await pageOf(ledgerRows(db).where(scope), query, newestFirst('costs'), (rows) =>
     ledgerItems(db, rows),
   );
-  return { ...page, total: query.q && query.cursor ? null : fromCents(await ledgerTotal(call, scope)) };
+  if (query.q && query.cursor) return { ...page, total: null };
+  // A search's total visits every record again, which is not needed when one page holds all that it found.
+  const isAllFound = query.q && !page.next;
+  const total = isAllFound
+    ? sumOf(page.items, (item) => toCents(item.amount))
+    : await ledgerTotal(call, scope);
+  return { ...page, total: fromCents(total) };
 }
 
 /** Steps from each month to the one before through the date index, whatever lies between. */

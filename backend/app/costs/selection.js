@@ -23,6 +23,9 @@ export async function ledgerScope(call) {
   // A category that follows from the rest of the filter is spelt out, because it has an index.
   const categories = [category, CATEGORY_OF_KIND[kind], hasNoStage && CATEGORY_OF_KIND.cost_line];
 
+  // Else the database would walk all of a company's costs in search of the few with no stage.
+  const inCompanyByNoIndex = sql`costs."companyId" || '' = ${call.member.companyId}`;
+
   return (where) => {
     const matches = ({ word, cents }) =>
       where.or([
@@ -30,7 +33,7 @@ export async function ledgerScope(call) {
         ...(cents === null ? [] : [where('costs.amount', '=', cents)]),
       ]);
     const conditions = [
-      inPlace(where),
+      hasNoStage && !projectId ? inCompanyByNoIndex : inPlace(where),
       // A cost line that has become an expense is listed as that expense.
       where('costs.expenseId', 'is', null),
       hasNoStage && where('costs.stageId', 'is', null),
