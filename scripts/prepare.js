@@ -39,10 +39,11 @@ async function buildForGlobalInstall() {
 }
 
 const isPacking = ['pack', 'publish'].includes(process.env.npm_command);
+const isGlobal = process.env.npm_config_global === 'true' || process.env.npm_config_location === 'global';
 const isForAnotherProject = realpathSync(process.env.npm_config_local_prefix ?? root) !== root;
 
 // npm sets this for the install that it runs inside a git clone, and runs this script again when that is over.
 if (!process.env._PACOTE_NO_PREPARE_) {
-  if (process.env.npm_config_global) await buildForGlobalInstall();
+  if (isGlobal) await buildForGlobalInstall();
   else if (isPacking || isForAnotherProject) await build();
 }
