@@ -1,6 +1,6 @@
 /** What every form promises, shown on the stage sheet: nothing typed is lost, and nothing is stored twice. */
-import { screen, waitFor } from '@testing-library/react-native';
-import { answerDialog, buildFirm, see, setUpApp, tap, type } from './support';
+import { screen } from '@testing-library/react-native';
+import { answerDialog, buildFirm, see, seeNo, setUpApp, tap, type } from './support';
 
 const app = setUpApp();
 
@@ -19,7 +19,7 @@ async function fillNewStage() {
   return { roofs };
 }
 
-const sheetCloses = () => waitFor(() => expect(screen.queryByLabelText('Stage name')).toBeNull());
+const sheetCloses = () => seeNo('Stage name');
 
 test('bad input is named at its field, and the rest stays', async () => {
   const { roofs } = await fillNewStage();

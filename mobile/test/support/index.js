@@ -57,6 +57,9 @@ const last = async (matches) => (await matches).at(-1);
 
 export const see = (words) => last(screen.findAllByText(words));
 
+// A count, because a failed match on an element prints the whole tree at every try.
+export const seeNo = (words) => waitFor(() => expect(screen.queryAllByText(words).length).toBe(0));
+
 /** Taps the last match, which is the one in the topmost sheet. */
 export async function tap(name, role = 'button') {
   const control = await last(screen.findAllByRole(role, { name, disabled: false }));
