@@ -5,7 +5,7 @@ import { Directory, disk, Paths } from 'expo-file-system';
 import { picker } from 'expo-image-picker';
 import { gps } from 'expo-location';
 import { tasks } from 'expo-task-manager';
-import { cpSync } from 'node:fs';
+import { cpSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { Linking, Platform, Share } from 'react-native';
 import { answerDialog, buildFirm, see, tap, type } from './support';
@@ -162,7 +162,7 @@ test('an amount typed before the currency changed must be typed again', async ()
   await arrived([{ currency: 'RON', costs: [{ amount: '425.00' }] }]);
 });
 
-test('the author edits a synced report with no signal, and then deletes it', async () => {
+test('the author edits a synced report with no signal, and then deletes it with an unfinished edit', async () => {
   const costs = [{ description: 'Sand', amount: '20.00' }];
   const { arrived } = await app.openForm({
     prepare: ({ worker, report }) => worker.post('/reports', report({ notes: 'First', costs })),
@@ -181,9 +181,16 @@ test('the author edits a synced report with no signal, and then deletes it', asy
 
   await app.setSignal(true);
   await arrived([{ notes: 'First', costs: [{ amount: '25.50' }] }]);
+  await tap('Edit report');
+  await type('Notes', 'Never saved');
+  await tap('Back');
+  const drafts = () =>
+    readdirSync(Paths.document.path, { recursive: true }).filter((name) => /edit-.*json$/.test(name));
+  expect(drafts()).toHaveLength(1);
   await tap('Delete report');
   await answerDialog('Delete report');
   await arrived([]);
+  await waitFor(() => expect(drafts()).toEqual([]));
 });
 
 test('a stored outbox of format 1 opens: its work syncs, its refusal is shown, and its draft is back', async () => {

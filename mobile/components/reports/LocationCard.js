@@ -1,12 +1,11 @@
-/** Where a report was made: a pin on the map where the device has one, and always the coordinates. */
-import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
-import { radius } from '@/constants/sizes';
+/** Where a report was made: the map where the device has one, and always a pin with the coordinates. */
+import { StyleSheet, View } from 'react-native';
+import { palette } from '@/constants/palette';
+import { radius, target } from '@/constants/sizes';
 import { useReportWords } from '@/context/reportWords';
-import { mapAddress, PinMap } from '@/services/device/map';
-import { showToast } from '@/services/toast';
-import { Button } from '../Button';
+import { PinMap } from '@/services/device/map';
 import { Card } from '../Card';
+import { Icon } from '../Icon';
 import { Row, Stack } from '../Layout';
 import { Text } from '../Text';
 import { LocationLine } from './LocationLine';
@@ -14,7 +13,6 @@ import { LocationLine } from './LocationLine';
 const MAP_HEIGHT = 180;
 
 export function LocationCard({ report }) {
-  const { t } = useTranslation();
   const words = useReportWords();
   const { lat, lng } = report;
   if (lat === null || lng === null) {
@@ -24,19 +22,19 @@ export function LocationCard({ report }) {
       </Card>
     );
   }
-  const openMap = () =>
-    Linking.openURL(mapAddress(report)).catch(() => showToast({ text: t('location.noMapApp') }));
   return (
     <Card>
       <PinMap lat={lat} lng={lng} style={styles.map} />
-      <Row spread wrap>
-        <Stack gap="xs" style={styles.text}>
+      <Row gap="md">
+        <View style={styles.pin}>
+          <Icon name="location" size="large" tone="red" />
+        </View>
+        <Stack gap="xs" grow>
           <Text variant="strong" selectable>
             {words.coordinates(report)}
           </Text>
-          <LocationLine fix={report} />
+          <LocationLine fix={report} besidePin />
         </Stack>
-        <Button kind="plain" icon="map-outline" label={t('location.openMap')} onPress={openMap} />
       </Row>
     </Card>
   );
@@ -44,5 +42,12 @@ export function LocationCard({ report }) {
 
 const styles = StyleSheet.create({
   map: { height: MAP_HEIGHT, borderRadius: radius.small },
-  text: { flexShrink: 1 },
+  pin: {
+    width: target.glove,
+    height: target.glove,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: palette.page,
+  },
 });

@@ -7,7 +7,7 @@ import { Row } from '../Layout';
 import { Text } from '../Text';
 
 /** `fix` is `{ gpsAccuracyM }`, or null when there is no position. */
-export function LocationLine({ fix, isFinding }) {
+export function LocationLine({ fix, isFinding, besidePin }) {
   const { t } = useTranslation();
   const format = useFormat();
   const accuracy = fix?.gpsAccuracyM ?? null;
@@ -24,7 +24,7 @@ export function LocationLine({ fix, isFinding }) {
   const [icon, text] = describe();
   return (
     <Row gap="xs">
-      <Icon name={icon} size="small" tone={isRough ? 'amber' : 'ink'} />
+      {(isRough || !besidePin) && <Icon name={icon} size="small" tone={isRough ? 'amber' : 'ink'} />}
       <Text variant={isRough ? 'label' : 'small'}>{text}</Text>
     </Row>
   );

@@ -1,4 +1,4 @@
-/** The form's stages: those under way first, a few at a time, with a search when there are more. */
+/** The form's stages: those under way first, a few at a time, with a search when there are many. */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pastelAt } from '@/constants/palette';
@@ -13,6 +13,7 @@ import { StageProgressCard } from './StageProgressCard';
 
 const FIRST_SHOWN = 6;
 const MORE_SHOWN = 20;
+const SEARCH_FROM = 12;
 
 /** By where the stage stood before this report, so that no card moves under the thumb. */
 function rankOf(stage, startPct) {
@@ -52,7 +53,7 @@ export function ProgressSection({ form }) {
 
   return (
     <Section title={t('terms.progress')}>
-      {stages.items.length > FIRST_SHOWN && (
+      {stages.items.length >= SEARCH_FROM && (
         <SearchField size="glove" label={t('report.findStage')} value={search} onChange={setSearch} />
       )}
       {!stages.data && stages.error?.kind === 'offline' ? (

@@ -19,10 +19,14 @@ export function SiteCard({ site, sites, onChoose, error, children }) {
       <Card fill="aqua" {...asButton}>
         <Row>
           <Stack gap="none" grow>
-            <Text variant="title" aria-level={2}>
+            <Text variant="title" aria-level={2} numberOfLines={3}>
               {name}
             </Text>
-            {Boolean(site?.siteAddress) && <Text variant="small">{site.siteAddress}</Text>}
+            {Boolean(site?.siteAddress) && (
+              <Text variant="small" numberOfLines={2}>
+                {site.siteAddress}
+              </Text>
+            )}
           </Stack>
           {canChoose && <Icon name="chevron-down-circle" size="large" />}
         </Row>

@@ -45,7 +45,11 @@ export function useReport(reportId) {
   const isOpen = useOutboxIsOpen();
   const id = item?.report.id ?? reportId;
   const enabled = isOpen && (!item || isStored(item));
-  const read = useRead(`/reports/${id}`, {}, { enabled, ...listedReport(useQueryClient(), id) });
+  const read = useRead(
+    `/reports/${encodeURIComponent(id)}`,
+    {},
+    { enabled, ...listedReport(useQueryClient(), id) },
+  );
   const isOwnCopy =
     Boolean(item) &&
     (isUnsent(item) || (read.error?.kind !== 'refused' && isAheadOf(item, read.dataUpdatedAt)));

@@ -1,11 +1,13 @@
 /** The report form on a report that exists. Leaving keeps the changes as a draft, for the next visit. */
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { canChangeRecord } from '#rules';
 import { Notice } from '@/components/Notice';
 import { ReportForm } from '@/components/reports/ReportForm';
 import { Screen } from '@/components/Screen';
-import { Loading, ReadState } from '@/components/States';
+import { EmptyState, Loading, ReadState } from '@/components/States';
 import { useReportWords } from '@/context/reportWords';
+import { useSession } from '@/context/session';
 import { useReport } from '@/hooks/reports/reads';
 import { useEditDraft, useReportEdit } from '@/hooks/reports/useReportEdit';
 
@@ -34,13 +36,18 @@ function WithDraft({ siteName, ...props }) {
 
 export function ReportEditScreen({ route, navigation }) {
   const { t } = useTranslation();
+  const session = useSession();
   const read = useReport(route.params.reportId);
   return (
     <Screen title={t('report.edit')} onBack={navigation.goBack}>
       <ReadState read={read}>
-        {(report) => (
-          <WithDraft report={report} item={read.item} siteName={read.siteName} onDone={navigation.goBack} />
-        )}
+        {(report) =>
+          canChangeRecord(session, report.authorId) ? (
+            <WithDraft report={report} item={read.item} siteName={read.siteName} onDone={navigation.goBack} />
+          ) : (
+            <EmptyState icon="lock-closed-outline" text={t('ledger.lockedByAuthor')} />
+          )
+        }
       </ReadState>
     </Screen>
   );

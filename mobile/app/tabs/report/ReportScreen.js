@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
 import { Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { LocationLine } from '@/components/reports/LocationLine';
@@ -53,8 +52,8 @@ function OutboxButton({ onPress }) {
   if (count === 0)
     return <IconButton size="glove" icon="cloud-done-outline" label={t('outbox.open')} onPress={onPress} />;
   return (
-    <Chip
-      role="button"
+    <Button
+      kind="outline"
       size="glove"
       icon="cloud-upload-outline"
       label={String(count)}

@@ -1,5 +1,6 @@
 /** The Report tab, and the pages of a report. */
 import { useUnsentCount } from '@/context/outbox';
+import { useDraftSweep } from '@/hooks/reports/useDraftSweep';
 import { useFetchAhead } from '@/hooks/reports/useFetchAhead';
 import { OutboxScreen } from './OutboxScreen';
 import { ReportDetailScreen } from './ReportDetailScreen';
@@ -9,7 +10,8 @@ import { ReportScreen } from './ReportScreen';
 /** Also open to a user who has lost their company, whose refused reports are still theirs. */
 export const outboxPage = { name: 'Outbox', path: 'outbox', component: OutboxScreen };
 
-function FetchAhead() {
+function Upkeep() {
+  useDraftSweep();
   useFetchAhead();
   return null;
 }
@@ -21,7 +23,7 @@ export const reportTab = {
   icon: 'pencil-square-o',
   Home: ReportScreen,
   useBadge: useUnsentCount,
-  Companion: FetchAhead,
+  Companion: Upkeep,
   pages: [
     outboxPage,
     { name: 'ReportDetail', path: 'reports/:reportId', component: ReportDetailScreen },

@@ -39,7 +39,7 @@ export function ProfileFrame({ narrow, children }) {
             </FitText>
           </View>
           <Stack gap="none" grow>
-            <Text variant="title" tone="onDark">
+            <Text variant="title" tone="onDark" numberOfLines={3}>
               {user.displayName}
             </Text>
             <Text variant="small" tone="onDark">

@@ -1,0 +1,33 @@
+/** Clears unfinished edits of reports that have been deleted, since nothing leads to them any more. */
+import { useEffect } from 'react';
+import { useOutbox, useOutboxIsOpen, useOutboxItems } from '@/context/outbox';
+import { useSession } from '@/context/session';
+import { recordError } from '@/services/crashLog';
+import { isUnsent } from '@/services/outbox/items';
+
+export function useDraftSweep() {
+  const { api } = useSession();
+  const { store } = useOutbox();
+  const isOpen = useOutboxIsOpen();
+  const unsentIds = useOutboxItems()
+    .filter(isUnsent)
+    .map(({ report }) => report.id)
+    .join();
+
+  useEffect(() => {
+    const isDeleted = (reportId) =>
+      api.get(`/reports/${reportId}`).then(
+        () => false,
+        ({ code }) => code === 'not_found' || code === 'deleted',
+      );
+
+    async function sweep() {
+      for (const { id, base, ownPhotoIds } of await store.drafts.all()) {
+        if (!base || unsentIds.includes(base.report.id) || !(await isDeleted(base.report.id))) continue;
+        await store.photos.remove(ownPhotoIds);
+        await store.drafts.update(id, () => null);
+      }
+    }
+    if (isOpen) sweep().catch((error) => recordError(error, 'draft'));
+  }, [api, store, isOpen, unsentIds]);
+}
