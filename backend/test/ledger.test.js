@@ -149,6 +149,8 @@ describe('the export', () => {
     ['de-CH', ';', 'Betrag', '7.25', '-1234.50'],
     ['es-MX', ',', 'Importe', '7.25', '-1234.50'],
     ['fr-CA', ';', 'Montant', '7,25', '-1234,50'],
+    ['de_DE', ';', 'Betrag', '7,25', '-1234,50'],
+    ['it-IT', ';', 'Amount', '7,25', '-1234,50'],
     ['ro-RO', ';', 'Sumă', '7,25', '-1234,50'],
   ])('in %s has that locale’s separators and words', async (locale, delimiter, heading, hours, refund) => {
     const text = await csvOf({ locale });

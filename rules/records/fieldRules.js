@@ -7,12 +7,11 @@ import { array, mixed, object } from 'yup';
 import { addDays, isDay, isMonth } from '../books/calendar.js';
 import { fromCents, fromUnits, readDecimal, toCents } from '../books/exact.js';
 import { HOUR_DECIMALS } from '../books/labour.js';
-import { LANGUAGES } from './kinds.js';
 import { LIMITS } from './limits.js';
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const EMAIL = /^[^\s@<>(),;:"\\[\]]+@[a-z0-9\u00a1-\uffff-]+(\.[a-z0-9\u00a1-\uffff-]+)+$/;
-const LOCALE = /^([a-z]{2})(-([A-Za-z]{2}|\d{3}))?$/;
+const LOCALE = /^[a-z]{2}(-([a-z]{2}|\d{3}))?$/i;
 const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 
 const problem = (code, details) => ({ code, details });
@@ -65,12 +64,19 @@ export const id = () =>
     (value) => !UUID.test(value) && problem('invalid'),
   ).meta({ format: 'uuid' });
 
+/** One of `values`, in either letter case. */
 export const choice = (values) =>
-  checked(tidied(), (value) => !values.includes(value) && problem('invalid')).meta({ enum: values });
+  checked(
+    tidied((raw) => values.find((value) => value.toLowerCase() === raw.toLowerCase()) ?? raw),
+    (value) => !values.includes(value) && problem('invalid'),
+  ).meta({ enum: values });
 
-/** One of the app's languages, alone or with a region: `de` or `de-CH`. */
+/** A language, alone or with a region: `de`, `de-CH` or `de_CH`. It need not be one of the app's. */
 export const locale = () =>
-  checked(tidied(), (value) => !LANGUAGES.includes(LOCALE.exec(value)?.[1]) && problem('invalid'));
+  checked(
+    tidied((raw) => raw.replace('_', '-')),
+    (value) => !LOCALE.test(value) && problem('invalid'),
+  );
 
 export const flag = () => scalar('boolean');
 
@@ -184,11 +190,17 @@ export function list(item, max, ...uniqueBy) {
   }).meta({ maxItems: max });
 }
 
+/** A list, or a field with a default, that is sent as null counts as left out. */
+const isLeftOut = (value, { type, spec }) =>
+  value === undefined || (value === null && (type === 'array' || spec.default !== undefined));
+
 /** Yup would take an unknown key such as "constructor" for one of the schema's fields, and throw. */
 function knownFieldsOnly(value, _raw, schema) {
   if (!schema.isType(value)) return value;
   const known = {};
-  for (const name of Object.keys(schema.fields)) if (value[name] !== undefined) known[name] = value[name];
+  for (const [name, rule] of Object.entries(schema.fields)) {
+    if (!isLeftOut(value[name], rule)) known[name] = value[name];
+  }
   return known;
 }
 

@@ -51,6 +51,7 @@ describe('a schema', () => {
       id: ID,
       date: '2027-01-06',
       lat: 91,
+      lng: 23.59,
       progress,
       costs: [{ description: 'Sand', amount: 1e10 }],
     };
@@ -62,6 +63,26 @@ describe('a schema', () => {
         { field: 'costs[0].amount', code: 'amount_too_large', details: { max: '999999999.99' } },
       ]),
     );
+  });
+
+  test('takes a choice in either letter case, and a null list as left out', () => {
+    expect(validate(rules.companySchema, { name: 'A', currency: 'eur', language: 'RO' }).value).toMatchObject(
+      { currency: 'EUR', language: 'ro' },
+    );
+    const report = { id: ID, projectId: ID, date: '2027-01-06', costs: null };
+    expect(validate(rules.reportSchema, report).value.costs).toEqual([]);
+    expect(validate(rules.reportChangesSchema, { costs: null })).toEqual({ value: {} });
+  });
+
+  test.each([
+    [{ lat: 46.77 }, ['lng']],
+    [{ lat: null, lng: 0 }, ['lat']],
+    [{ lat: null }, ['lng']],
+    [{ lat: 0, lng: 0 }, []],
+    [{ lat: null, lng: null }, []],
+  ])('wants both coordinates or neither: %j lacks %j', (location, missing) => {
+    const { errors = [] } = validate(rules.reportChangesSchema, location);
+    expect(errors).toEqual(missing.map((field) => ({ field, code: 'required' })));
   });
 
   const schemas = Object.entries(rules).filter(([name]) => name.endsWith('Schema'));

@@ -110,14 +110,20 @@ const costLineSchema = creating(
 const pixels = () => optional(between(0, LIMITS.picturePixels, 0));
 const photoLine = creating({ width: pixels(), height: pixels() }, { width: null, height: null });
 
+/** The two coordinates are set together and cleared together. */
+const coordinate = (max, other) =>
+  optional(between(-max, max)).test('paired', 'required', (value, { parent }) =>
+    value === undefined ? parent[other] === undefined : value !== null || typeof parent[other] !== 'number',
+  );
+
 const report = {
   projectId: id(),
   date: pastDay(),
   currency: optional(choice(CURRENCIES)),
   notes: freeText(LIMITS.notesLength),
   weather: optional(text()),
-  lat: optional(between(-90, 90)),
-  lng: optional(between(-180, 180)),
+  lat: coordinate(90, 'lng'),
+  lng: coordinate(180, 'lat'),
   gpsAccuracyM: optional(between(0, 40_000_000)),
   progress: list(progressLineSchema, LIMITS.stagesPerProject, idOf, (line) => line.stageId),
   costs: list(costLineSchema, LIMITS.costLinesPerReport, idOf),

@@ -1,17 +1,24 @@
 /** The ledger as a CSV file that a spreadsheet in the reader's locale opens with numbers as numbers. */
 import { Readable } from 'node:stream';
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 
 import { stringify } from 'csv-stringify/sync';
 
-import { fromCents, LIMITS, numberSigns } from '#rules';
+import { fromCents, numberSigns } from '#rules';
 
 import { rowById } from '../access/records.js';
-import { newestFirst, pageOf } from '../http/paging.js';
+import { newestFirst, slicesOf, sortedBy } from '../http/paging.js';
 import { labourOf } from '../timesheets/reads.js';
 import { CSV_WORDS } from './csvWords.js';
 import { ledgerRows } from './reads.js';
 import { ledgerScope } from './selection.js';
+
+const SLICE_ROWS = 500;
+// Only what a line shows, since building the rows is much of the export's time.
+const COLUMNS = [
+  ...['date', 'kind', 'category', 'supplier', 'workerName', 'invoiceNo', 'description', 'counted'],
+  ...['hoursTenThousandths', 'hourlyRate', 'taxHundredths'],
+  ...['projects.name as projectName', 'stages.name as stageName', 'users.displayName as authorName'],
+];
 
 function formatFor(locale) {
   const { decimal } = numberSigns(locale);
@@ -40,32 +47,28 @@ function cellsOf(row, words, currency) {
   ];
 }
 
-/** Reads a page at a time, as the client takes it, and holds no transaction in between. */
-async function* csvText(rows, { locale, currency }) {
-  const words = CSV_WORDS[new Intl.Locale(locale).language];
+/** Reads a slice at a time, as the client takes it, and holds no transaction in between. */
+async function* csvText(db, { scope, candidates }, { locale, currency }) {
+  const words = CSV_WORDS[new Intl.Locale(locale).language] ?? CSV_WORDS.en;
   const format = formatFor(locale);
+  const order = newestFirst('costs');
+  const rows = sortedBy(ledgerRows(db).clearSelect().select(COLUMNS).where(scope), order);
   // Without the byte order mark, Excel reads UTF-8 as a legacy code page.
   yield stringify([words.columns], { ...format, bom: true });
-  let cursor;
-  do {
-    const page = await pageOf(rows, { limit: LIMITS.maxPageSize, cursor }, newestFirst('costs'));
-    yield stringify(
-      page.items.map((row) => cellsOf(row, words, currency)),
-      format,
-    );
-    cursor = page.next;
-    await letOthersRun();
-  } while (cursor);
+  for await (const slice of slicesOf(candidates, order, { size: SLICE_ROWS })) {
+    const records = (await rows.where(slice).execute()).map((row) => cellsOf(row, words, currency));
+    if (records.length > 0) yield stringify(records, format);
+  }
 }
 
 export async function exportCosts(call) {
   const { db, member, query, reply } = call;
-  const rows = ledgerRows(db).where(await ledgerScope(call));
+  const selection = await ledgerScope(call);
   const { currency } = await rowById(db, 'companies', member.companyId);
   const locale = query.locale ?? (await rowById(db, 'users', member.userId)).language;
   reply.headers({
     'content-type': 'text/csv; charset=utf-8',
     'content-disposition': `attachment; filename="costs-${query.month ?? call.today}-${currency}.csv"`,
   });
-  return Readable.from(csvText(rows, { locale, currency }), { objectMode: false });
+  return Readable.from(csvText(db, selection, { locale, currency }), { objectMode: false });
 }

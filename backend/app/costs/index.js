@@ -14,7 +14,7 @@ export const costRoutes = [
       'List expenses, timesheets and cost lines, newest first, with the `total` of all that match; `stageId=none` gives those with no stage, and a search (`q`) has its total on the first page only',
     permission: 'seeMoney',
     query: listQuery(ledgerFilters),
-    read: listCosts,
+    handle: listCosts,
   },
   {
     route: 'GET /costs.csv',

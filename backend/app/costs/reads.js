@@ -1,11 +1,14 @@
 /** The ledger as it is answered. An item is its expense or timesheet, with a signed `amount` and a `title`. */
-import { firstDayOf, fromCents, monthOf, sumOf, toCents } from '#rules';
+import { firstDayOf, fromCents, monthOf } from '#rules';
 
 import { findProject } from '../access/projects.js';
 import { stageRecordAnswer, withNames } from '../books/named.js';
+import { inSnapshot } from '../database/transactions.js';
 import { expenseAnswers } from '../expenses/reads.js';
+import { onWire } from '../http/amounts.js';
 import { newestFirst, pageOf } from '../http/paging.js';
 import { timesheetAnswer } from '../timesheets/reads.js';
+import { searchLedger } from './search.js';
 import { ledgerScope, ledgerTotal } from './selection.js';
 
 /** Selects whole cost rows with the names of their project, stage and author. */
@@ -34,19 +37,27 @@ export async function ledgerItems(db, rows) {
   }));
 }
 
+const ledgerPage = (db, condition, query) =>
+  pageOf(ledgerRows(db).where(condition), query, newestFirst('costs'), (rows) => ledgerItems(db, rows));
+
+async function listFiltered(call) {
+  const { scope } = await ledgerScope(call);
+  return { ...(await ledgerPage(call.db, scope, call.query)), total: await ledgerTotal(call) };
+}
+
+async function listFound(call) {
+  const { ids, total } = await searchLedger(call);
+  const isFound = (where) => where('costs.id', 'in', ids);
+  const page =
+    ids.length > 0
+      ? await ledgerPage(call.db, isFound, { limit: call.query.limit })
+      : { items: [], next: null };
+  return { ...page, total };
+}
+
 export async function listCosts(call) {
-  const { db, query } = call;
-  const scope = await ledgerScope(call);
-  const page = await pageOf(ledgerRows(db).where(scope), query, newestFirst('costs'), (rows) =>
-    ledgerItems(db, rows),
-  );
-  if (query.q && query.cursor) return { ...page, total: null };
-  // A search's total visits every record again, which is not needed when one page holds all that it found.
-  const isAllFound = query.q && !page.next;
-  const total = isAllFound
-    ? sumOf(page.items, (item) => toCents(item.amount))
-    : await ledgerTotal(call, scope);
-  return { ...page, total: fromCents(total) };
+  const list = call.query.q ? listFound(call) : inSnapshot(call.db, (db) => listFiltered({ ...call, db }));
+  return onWire(await list, 'total');
 }
 
 /** Steps from each month to the one before through the date index, whatever lies between. */

@@ -12,9 +12,12 @@ const CATEGORY_OF_KIND = { timesheet: 'labour', cost_line: 'site' };
 export const holds = (column, word) =>
   sql`${sql.ref(column)} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
 
-/** The condition for the call's query, as `where` takes it. Refuses a project or stage that is not the company's. */
+/**
+ * Gives `scope`, the condition for the call's query, and `candidates`, a query for the rows that an index alone
+ * cannot rule out. Refuses a project or stage that is not the company's.
+ */
 export async function ledgerScope(call) {
-  const { projectId, stageId, month, category, kind, q } = call.query;
+  const { projectId, stageId, month, category, kind, q, cursor } = call.query;
   const hasNoStage = stageId === NO_STAGE;
   const inPlace = await listScope(
     { ...call, query: { projectId, stageId: hasNoStage ? null : stageId } },
@@ -26,7 +29,14 @@ export async function ledgerScope(call) {
   // Else the database would walk all of a company's costs in search of the few with no stage.
   const inCompanyByNoIndex = sql`costs."companyId" || '' = ${call.member.companyId}`;
 
-  return (where) => {
+  // With a cursor the month's end must not be where the index is entered, or later pages would get slower.
+  const dateUpTo = cursor ? sql`costs.date || ''` : 'costs.date';
+  const inMonth = (where) =>
+    where.and(
+      month ? [where('costs.date', '>=', firstDayOf(month)), where(dateUpTo, '<=', lastDayOf(month))] : [],
+    );
+
+  const scope = (where) => {
     const matches = ({ word, cents }) =>
       where.or([
         holds('costs.searchText', word),
@@ -38,12 +48,14 @@ export async function ledgerScope(call) {
       where('costs.expenseId', 'is', null),
       hasNoStage && where('costs.stageId', 'is', null),
       kind && where('costs.kind', '=', kind),
-      month && where.between('costs.date', firstDayOf(month), lastDayOf(month)),
+      month && inMonth(where),
       ...categories.map((each) => each && where('costs.category', '=', each)),
       ...searchTerms(q ?? '').map(matches),
     ];
     return where.and(conditions.filter(Boolean));
   };
+  const indexed = hasNoStage && !projectId ? (where) => where('costs.stageId', 'is', null) : inPlace;
+  return { scope, candidates: call.db.selectFrom('costs').where(indexed).where(inMonth) };
 }
 
 /** What the running totals of one scope hold for a kind and a category, either of which may be left open. */
@@ -58,15 +70,13 @@ function measureOf({ kind, category }) {
   );
 }
 
-async function sumUp(query, expression) {
+export async function sumUp(query, expression) {
   return Number((await query.select(sql`coalesce(sum(${expression}), 0)`.as('sum')).executeTakeFirst()).sum);
 }
 
-/** In cents. Only a search has to visit the records; any other filter is answered from the running totals. */
-export async function ledgerTotal({ db, member, query }, scope) {
-  const { projectId, stageId, month, q } = query;
-  if (q) return sumUp(db.selectFrom('costs').where(scope), sql.ref('counted'));
-
+/** The total of any filter but a search, in cents, from the running totals. */
+export async function ledgerTotal({ db, member, query }) {
+  const { projectId, stageId, month } = query;
   const inPeriod = db
     .selectFrom('totals')
     .where('span', '=', month ? 'month' : 'all')

@@ -1,4 +1,6 @@
 /** Lists are paged by the sort key of their last item, so the last page is as quick as the first. */
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+
 import { sql } from 'kysely';
 
 import { fieldRules, LIMITS } from '#rules';
@@ -10,9 +12,14 @@ const { between, id, optional, record, text } = fieldRules;
 const NUMERIC_COLUMNS = ['order'];
 const CURSOR_LENGTH = 2000;
 
+// Asking for more than a page can hold is no fault: it gives a full page.
+const pageSize = between(1, LIMITS.maxPageSize, 0).transform((size) =>
+  typeof size === 'number' ? Math.min(size, LIMITS.maxPageSize) : size,
+);
+
 /** The query schema of a list: `limit`, `cursor` and these filters, all optional. */
 export function listQuery(filters = {}) {
-  const shape = { limit: between(1, Number.MAX_SAFE_INTEGER, 0), cursor: text(CURSOR_LENGTH), ...filters };
+  const shape = { limit: pageSize, cursor: text(CURSOR_LENGTH), ...filters };
   return record(Object.fromEntries(Object.entries(shape).map(([name, rule]) => [name, optional(rule)])));
 }
 
@@ -38,29 +45,45 @@ const writeCursor = (row, keys) =>
 /** The order of dated records, for `pageOf`. */
 export const newestFirst = (table) => ({ keys: [`${table}.date`, `${table}.createdAt`, `${table}.id`] });
 
+export const sortedBy = (query, { keys, direction = 'desc' }) =>
+  keys.reduce((sorted, key) => sorted.orderBy(key, direction), query);
+
+const columnsOf = (keys) => sql`(${sql.join(keys.map((key) => sql.ref(key)))})`;
+const compared = (keys, operator, values) =>
+  sql`${columnsOf(keys)} ${sql.raw(operator)} (${sql.join(values)})`;
+
 /**
  * One page of `query` as `{ items, next }`, sorted by `keys`, which must end in a unique one.
  * `present` turns the page's rows into its items.
  */
-export async function pageOf(
-  query,
-  { limit, cursor },
-  { keys, direction = 'desc' },
-  present = (rows) => rows,
-) {
-  const size = Math.min(limit ?? LIMITS.pageSize, LIMITS.maxPageSize);
-  let page = keys.reduce((sorted, key) => sorted.orderBy(key, direction), query).limit(size + 1);
-  if (cursor) {
-    const columns = sql`(${sql.join(keys.map((key) => sql.ref(key)))})`;
-    page = page.where(
-      columns,
-      direction === 'desc' ? '<' : '>',
-      sql`(${sql.join(readCursor(cursor, keys))})`,
-    );
-  }
+export async function pageOf(query, { limit, cursor }, order, present = (rows) => rows) {
+  const { keys, direction } = order;
+  const size = limit ?? LIMITS.pageSize;
+  let page = sortedBy(query, order).limit(size + 1);
+  if (cursor) page = page.where(compared(keys, direction === 'asc' ? '>' : '<', readCursor(cursor, keys)));
   const rows = await page.execute();
   return {
     items: await present(rows.slice(0, size)),
     next: rows.length > size ? writeCursor(rows[size - 1], keys) : null,
   };
+}
+
+/**
+ * Cuts the rows of `query`, highest key first, into slices of `size`, and yields the condition for each. Other
+ * requests run between two slices, which one long query on SQLite would not let them. Use it in no transaction.
+ */
+export async function* slicesOf(query, { keys }, { size, cursor }) {
+  const lastOfSlice = sortedBy(query.select(keys), { keys })
+    .limit(1)
+    .offset(size - 1);
+  let start = cursor && compared(keys, '<', readCursor(cursor, keys));
+  for (;;) {
+    const last = await (start ? lastOfSlice.where(start) : lastOfSlice).executeTakeFirst();
+    const values = last && keys.map((key) => last[columnOf(key)]);
+    const bounds = [start, last && compared(keys, '>=', values)].filter(Boolean);
+    yield (where) => where.and(bounds);
+    if (!last) return;
+    start = compared(keys, '<', values);
+    await letOthersRun();
+  }
 }

@@ -56,7 +56,7 @@ function amountRow(pdf, text, amount, style) {
 
 /** Resolves to the file's bytes. `invoice.amount` is in cents. */
 export function drawInvoice({ invoice, project, company, locale }) {
-  const words = PDF_WORDS[new Intl.Locale(locale).language];
+  const words = PDF_WORDS[new Intl.Locale(locale).language] ?? PDF_WORDS.en;
   const title = `${words.invoice} ${invoice.number}`;
   const amount = formatAmount(invoice.amount, { locale, currency: company.currency, withCode: true });
   const info = { Title: title, Author: company.name };
