@@ -19,7 +19,7 @@ const CONTENTS = /^(manifest\.json|records\.sqlite|media\/[\w-]+(\.thumb)?)$/;
 
 /** Runs `work(folder)` on a new folder inside `parent`, and removes that however the work or the process ends. */
 export async function inScratchFolder(parent, work) {
-  mkdirSync(parent, { recursive: true });
+  mkdirSync(parent, { recursive: true, mode: 0o700 });
   const folder = mkdtempSync(path.join(parent, '.unfinished-'));
   const remove = () => rmSync(folder, { recursive: true, force: true });
   process.once('exit', remove);

@@ -34,6 +34,7 @@ async function restored(file) {
 test('a restored server has every record and file, keeps its sign-ins, and is not restored over', async () => {
   const { target, url, owner } = await restored(backupFile);
   expect(await readEveryRecord(owner)).toEqual(atBackup);
+  expect(statSync(target.settings.dataDir).mode & 0o077).toBe(0);
   expect(Object.keys(atBackup.files)).toHaveLength(3);
   const resent = await clientFor(url, firm.manager.token).send('POST', '/expenses', firm.deleted);
   expect(resent.status).toBe(410);
