@@ -1,7 +1,9 @@
 /** The phone app's native settings. Crash reports and Android's map are switched on by their keys being there. */
 import firebase from './firebaseFiles.cjs';
+import permissions from './locales/permissions.json' with { type: 'json' };
 
 const BRAND_YELLOW = '#FFDE1A';
+const FIREBASE_LINKING = { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] };
 
 export default () => {
   const hasFirebase = firebase.arePresent;
@@ -15,9 +17,11 @@ export default () => {
     scheme: 'sitetracking',
     icon: './assets/icon.png',
     userInterfaceStyle: 'light',
+    locales: Object.fromEntries(Object.entries(permissions).map(([language, ios]) => [language, { ios }])),
     ios: {
       bundleIdentifier: appId,
       supportsTablet: true,
+      infoPlist: { ...permissions.en },
       ...(hasFirebase && { googleServicesFile: firebase.ios }),
     },
     android: {
@@ -25,7 +29,7 @@ export default () => {
       adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_YELLOW },
       // A restored outbox would have no keychain to go with it, and the cache holds a firm's figures.
       allowBackup: false,
-      blockedPermissions: ['android.permission.RECORD_AUDIO'],
+      blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
       ...(hasFirebase && { googleServicesFile: firebase.android }),
     },
     web: { output: 'single', favicon: './assets/favicon.png', themeColor: BRAND_YELLOW },
@@ -40,10 +44,10 @@ export default () => {
         'expo-build-properties',
         {
           android: { usesCleartextTraffic: false },
-          ios: { useFrameworks: 'static', enableSceneSupport: true },
+          ios: { enableSceneSupport: true, ...(hasFirebase && FIREBASE_LINKING) },
         },
       ],
-      ['expo-localization', { supportedLocales: ['en', 'ro', 'es', 'fr', 'de'] }],
+      ['expo-localization', { supportedLocales: Object.keys(permissions) }],
       ['expo-image-picker', { microphonePermission: false }],
       ['expo-location', { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false }],
       ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

@@ -6,6 +6,7 @@ import assert from 'node:assert/strict';
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { LANGUAGES } from '#rules';
 import { APP_FOLDER, ROOT, runExpo } from './expo.js';
 
 const SETTINGS = ['app.config.js', 'firebaseFiles.cjs', 'package.json', 'assets', 'locales'];
@@ -38,6 +39,19 @@ function checkPlainProjects() {
   assert.match(manifest, /usesCleartextTraffic="false"/);
   assert.match(read('ios/SiteTracking/Info.plist'), /NSAllowsArbitraryLoads<\/key>\s*<false/);
   assert.doesNotMatch(read('android/app/build.gradle'), /google-services/);
+  checkPermissionPrompts(read);
+}
+
+/** iOS says why the app asks, in each language. */
+function checkPermissionPrompts(read) {
+  const prompts = JSON.parse(read('locales/permissions.json'));
+  for (const [key, english] of Object.entries(prompts.en)) {
+    assert.ok(read('ios/SiteTracking/Info.plist').includes(english), key);
+    for (const language of LANGUAGES) {
+      const strings = read(`ios/SiteTracking/Supporting/${language}.lproj/InfoPlist.strings`);
+      assert.ok(strings.includes(`${key} = "${prompts[language][key]}";`), `${key} in ${language}`);
+    }
+  }
 }
 
 function checkFirebaseProjects() {
