@@ -5,9 +5,6 @@ import MapView, { Marker } from 'react-native-maps';
 
 const SPAN_DEGREES = 0.004;
 
-export const mapAddress = ({ lat, lng }) =>
-  Platform.OS === 'ios' ? `maps:?ll=${lat},${lng}&q=${lat},${lng}` : `geo:${lat},${lng}?q=${lat},${lng}`;
-
 export function PinMap({ lat, lng, style }) {
   // Android's map crashes the app when it was built without an API key.
   if (Platform.OS === 'android' && !Constants.expoConfig?.extra?.hasAndroidMapKey) return null;

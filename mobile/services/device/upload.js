@@ -13,13 +13,14 @@ function readAnswer({ status, headers, body }) {
 }
 
 /** `file` is `{ uri }`. Resolves to `{ mediaId, thumbUrl, fullUrl }`, or rejects with a RequestFailure. */
-export function uploadFile({ server, token, onSignedOut }, { id, file, mimeType, signal }) {
+export function uploadFile({ server, token, onSignedOut }, { id, file, mimeType, name, signal }) {
   return uploadUnlessStalled({ id, signal }, async (watch) => {
     const task = new File(file.uri).createUploadTask(`${server}/media`, {
       uploadType: UploadType.MULTIPART,
       fieldName: 'file',
       mimeType,
-      parameters: { id },
+      // The file's own name is that of a temporary copy.
+      parameters: { id, ...(name && { fileName: name }) },
       headers: { Authorization: `Bearer ${token}` },
       // iOS's default, a background session, waits for a connection in silence and at its own pace.
       sessionType: 'foreground',
