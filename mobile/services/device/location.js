@@ -2,6 +2,13 @@
 import * as Location from 'expo-location';
 
 const RECENT_MS = 120_000;
+const WATCH = {
+  accuracy: Location.Accuracy.High,
+  timeInterval: 5_000,
+  distanceInterval: 0,
+  // Android would ask for Google's network location at each opening, and give no GPS fix after a no.
+  mayShowUserSettingsDialog: false,
+};
 
 /** Calls `onFix(coords)` as positions come, or `onUnavailable()`. Returns how to stop. */
 export function watchLocation({ onFix, onUnavailable }) {
@@ -10,8 +17,7 @@ export function watchLocation({ onFix, onUnavailable }) {
     if (!granted || !(await Location.hasServicesEnabledAsync())) return onUnavailable();
     const recent = await Location.getLastKnownPositionAsync({ maxAge: RECENT_MS });
     if (recent) onFix(recent.coords);
-    const options = { accuracy: Location.Accuracy.High, timeInterval: 5_000, distanceInterval: 0 };
-    return Location.watchPositionAsync(options, ({ coords }) => onFix(coords), onUnavailable);
+    return Location.watchPositionAsync(WATCH, ({ coords }) => onFix(coords), onUnavailable);
   }
   const watching = start().catch(onUnavailable);
   return () => watching.then((subscription) => subscription?.remove());
