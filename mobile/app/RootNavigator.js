@@ -1,6 +1,7 @@
 /** Chooses what the user sees: signing in, finding a company, or the company's app for their role. */
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { OverlayHost } from '@/components/Overlay';
 import { Screen } from '@/components/Screen';
 import { ReadState } from '@/components/States';
 import { palette } from '@/constants/palette';
@@ -27,11 +28,13 @@ const KEEP_PAGE_TITLE = { enabled: false };
 function Pages({ pages, children }) {
   return (
     <NavigationContainer theme={THEME} linking={linkingFor(pages)} documentTitle={KEEP_PAGE_TITLE}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {pages.map(({ name, component }) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
-      </Stack.Navigator>
+      <OverlayHost>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {pages.map(({ name, component }) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+      </OverlayHost>
       {children}
     </NavigationContainer>
   );

@@ -1,4 +1,6 @@
 /** A line that the user should not miss, with room for a button below it. */
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -13,6 +15,10 @@ const KINDS = {
 
 export function Notice({ text, kind = 'info', icon, children }) {
   const look = KINDS[kind];
+  // Only a browser reads an alert out by its role.
+  useEffect(() => {
+    if (kind === 'error') AccessibilityInfo.announceForAccessibility(text);
+  }, [kind, text]);
   return (
     <Card fill={look.fill} role={kind === 'error' ? 'alert' : 'status'}>
       <Row align="flex-start">

@@ -1,15 +1,16 @@
 /** A screen's scrolling body, centred on wide screens. */
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, width } from '@/constants/sizes';
 import { PullToRefresh } from './PullToRefresh';
+import { Scroller } from './Scroller';
 
 /** `narrow` keeps a form at a readable width. */
 export function Page({ narrow, onRefresh, style, ...props }) {
   const { bottom } = useSafeAreaInsets();
   const frame = { maxWidth: narrow ? width.form : width.page, paddingBottom: space.xl + bottom };
   return (
-    <ScrollView
+    <Scroller
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={[styles.content, frame, style]}

@@ -1,28 +1,16 @@
 /** The white sheet over a dimmed page: at the bottom of a phone, in the middle of a tablet. Mount it to open it. */
-import { NavigationContext } from '@react-navigation/native';
-import { use, useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette } from '@/constants/palette';
 import { radius, space, width } from '@/constants/sizes';
 import { IconButton } from './Button';
 import { Row, Stack, useIsWide } from './Layout';
+import { Overlay } from './Overlay';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
-
-/** A modal floats over every screen, so a sheet steps aside while its own is covered, as after a tap on an alert. */
-function useIsScreenInFront() {
-  const navigation = use(NavigationContext);
-  const subscribe = useCallback(
-    (listener) => {
-      const stops = ['focus', 'blur'].map((event) => navigation?.addListener(event, listener));
-      return () => stops.forEach((stop) => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
+import { useIsScreenInFront } from './useIsScreenInFront';
 
 /** `footer` stays in view. `tall` gives a fixed height to content that scrolls by itself, such as a List. */
 export function Sheet({ title, subtitle, onClose, onBack, footer, tall, children }) {
@@ -32,13 +20,7 @@ export function Sheet({ title, subtitle, onClose, onBack, footer, tall, children
   if (!useIsScreenInFront()) return null;
   const place = isWide ? styles.centred : { paddingBottom: bottom };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.dim}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={[styles.room, { paddingTop: top + space.xl }, isWide && styles.wideRoom]}>
@@ -46,9 +28,11 @@ export function Sheet({ title, subtitle, onClose, onBack, footer, tall, children
             <Row gap="xs" style={[styles.header, onBack && styles.headerWithBack]}>
               {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
               <Stack gap="none" grow>
-                <Text variant="heading">{title}</Text>
+                <Text variant="heading" numberOfLines={3}>
+                  {title}
+                </Text>
                 {Boolean(subtitle) && (
-                  <Text variant="small" tone="secondary">
+                  <Text variant="small" tone="secondary" numberOfLines={1}>
                     {subtitle}
                   </Text>
                 )}
@@ -58,16 +42,16 @@ export function Sheet({ title, subtitle, onClose, onBack, footer, tall, children
             {tall ? (
               <View style={styles.fill}>{children}</View>
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              <Scroller keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
                 {children}
-              </ScrollView>
+              </Scroller>
             )}
             {footer && <View style={styles.footer}>{footer}</View>}
           </View>
         </View>
         <ToastHost />
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -5,6 +5,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { ExpensesTab } from '@/app/tabs/projects/costs/ExpensesTab';
 import { TimesheetsTab } from '@/app/tabs/projects/costs/TimesheetsTab';
+import { OverlayHost } from '@/components/Overlay';
 import { SessionProvider, useSession } from '@/context/session';
 import { loadLanguage } from '@/services/i18n';
 import { beginSession, chooseServer } from '@/services/session';
@@ -36,7 +37,9 @@ async function openTab(Tab, prepare) {
   await renderAsync(
     <SessionProvider>
       <OnceSignedIn>
-        <Tab project={site.project} />
+        <OverlayHost>
+          <Tab project={site.project} />
+        </OverlayHost>
       </OnceSignedIn>
     </SessionProvider>,
   );

@@ -1,5 +1,5 @@
 /** A text field. `leading` and `trailing` stand inside its box; other props go to the TextInput. */
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { palette } from '@/constants/palette';
 import { space, target } from '@/constants/sizes';
@@ -8,6 +8,10 @@ import { boxStyle, Field } from './Field';
 
 export function TextField({ label, hint, error, value, onChange, size, leading, trailing, style, ...props }) {
   const [isFocused, setFocused] = useState(false);
+  // In a sheet on iOS the form's value comes one render late, and the old one would send the caret to the end.
+  const [justTyped, setJustTyped] = useState(null);
+  // eslint-disable-next-line react-hooks/set-state-in-effect
+  useEffect(() => setJustTyped(null), [justTyped]);
   return (
     <Field label={label} hint={hint} error={error}>
       <View style={boxStyle({ size, error, isFocused })}>
@@ -15,8 +19,11 @@ export function TextField({ label, hint, error, value, onChange, size, leading, 
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
-          value={value ?? ''}
-          onChangeText={onChange}
+          value={justTyped ?? value ?? ''}
+          onChangeText={(text) => {
+            setJustTyped(text);
+            onChange(text);
+          }}
           placeholderTextColor={palette.placeholder}
           {...props}
           style={[styles.input, props.multiline && styles.multiline, style]}

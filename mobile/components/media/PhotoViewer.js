@@ -1,14 +1,17 @@
 /** Photos at full size on a dark page, turned with a swipe or the arrows. Mount it to open it. */
+import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette } from '@/constants/palette';
 import { radius, space, target } from '@/constants/sizes';
 import { IconButton } from '../Button';
 import { Row } from '../Layout';
+import { Overlay } from '../Overlay';
 import { Text } from '../Text';
 import { ToastHost } from '../ToastHost';
+import { useIsScreenInFront } from '../useIsScreenInFront';
 import { MediaImage } from './MediaImage';
 
 const BUTTON = { size: 'glove', tone: 'onDark' };
@@ -19,6 +22,7 @@ export function PhotoViewer({ photos, startAt = 0, onClose, renderActions }) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const [chosen, setChosen] = useState(startAt);
   const swipeStart = useRef(0);
+  if (!useIsScreenInFront()) return null;
   const index = Math.min(chosen, photos.length - 1);
   const photo = photos[index];
   const position = t('photos.position', { number: index + 1, total: photos.length });
@@ -36,7 +40,8 @@ export function PhotoViewer({ photos, startAt = 0, onClose, renderActions }) {
   );
   const insets = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={position} onRequestClose={onClose}>
+    <Overlay label={position} onClose={onClose}>
+      <StatusBar style="light" />
       <View style={[styles.page, insets]}>
         <Row spread style={styles.bar}>
           <IconButton {...BUTTON} icon="close" label={t('common.close')} onPress={onClose} />
@@ -75,7 +80,7 @@ export function PhotoViewer({ photos, startAt = 0, onClose, renderActions }) {
         )}
       </View>
       <ToastHost />
-    </Modal>
+    </Overlay>
   );
 }
 

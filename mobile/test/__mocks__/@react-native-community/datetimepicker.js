@@ -1,2 +1,3 @@
-/** A host element, so that a test can read its props and pick a day through them. */
+/** The system's calendar: a host element on iOS and a call on Android. A test picks a day through their props. */
 export default 'DateTimePicker';
+export const DateTimePickerAndroid = { open: jest.fn() };
