@@ -54,12 +54,16 @@ test('check 11: 100,000 at 50% with 40,000 spent shows a forecast margin of 20%'
   const [foundations, walls] = firm.stages.map((stage) => stage.id);
   const progress = [foundations, walls].map((stageId) => ({ stageId, newPct: 50 }));
   await firm.worker.post('/reports', firm.report({ progress }));
-  await firm.manager.post('/expenses', firm.expense({ stageId: walls, amount: '40000.00' }));
+  await firm.manager.post(
+    '/expenses',
+    firm.expense({ stageId: walls, amount: '40000.00', date: addDays(today(), -1) }),
+  );
 
   const card = page.getByRole('heading', { name: 'Forecast margin' }).locator('..');
   await see(card, '20%');
+  await see(card, 'Last cost: yesterday');
   await see(card, '€40,000.00 spent at 50% progress. At this pace the whole job costs €80,000.00.');
-  await see(card, 'Last cost: today');
+  await see(card, 'Last progress: today');
   await see(page, 'Heading over budget');
   await see(page, /^Walls is on course to end €[\d,.]+ over budget/);
   await see(page, /^Foundations has little booked for the work done/);
@@ -112,11 +116,11 @@ test('an expense keeps its photo and PDF, and names the files that it refuses', 
 
   await tap(page, /^Test Timber.*€850\.00/);
   await tap(page, /photo 1/i);
-  expect((await downloadBy(page, 'Share')).name).toBe('Attachment 1.jpeg');
+  expect((await downloadBy(page, 'Share')).name).toBe('receipt.jpeg');
   await tap(page, 'Close');
-  await tap(page, 'Attachment 2.pdf');
+  await tap(page, 'invoice.pdf');
   await page.locator('iframe[src^="blob:"]').waitFor();
-  expect(await downloadBy(page, 'Share')).toEqual({ name: 'Attachment 2.pdf', bytes: pdf() });
+  expect(await downloadBy(page, 'Share')).toEqual({ name: 'invoice.pdf', bytes: pdf() });
 });
 
 test('the filtered ledger exports as CSV in the user’s locale', async () => {

@@ -32,5 +32,6 @@ export function useProject(projectId) {
   const read = useProjects();
   const project = read.items.find(({ id }) => id === projectId);
   const isGone = !project && read.isSuccess && !read.isFetching;
-  return { ...read, data: project, error: isGone ? { kind: 'refused', code: 'not_found' } : read.error };
+  const code = useSession().can('seeAllProjects') ? 'not_found' : 'not_assigned';
+  return { ...read, data: project, error: isGone ? { kind: 'refused', code } : read.error };
 }

@@ -17,6 +17,7 @@ import {
   mailedCode,
   pick,
   see,
+  seeNo,
   setUpApp,
   signUp,
   tap,
@@ -122,7 +123,7 @@ test('the owner changes the tax and the currency, and is told why the currency l
   await tap('Currency: Euro (EUR)');
   await pick('Currency', 'Romanian leu (RON)');
   await tap('Save');
-  await waitFor(() => expect(screen.queryByText('Amounts look like this')).toBeNull());
+  await seeNo('Amounts look like this');
 
   await addSite(owner);
   await openSettings(owner);

@@ -95,7 +95,7 @@ test('a cost line becomes an expense with its PDF, which opens and can be shared
   expect(await costs()).toMatchObject([{ kind: 'expense', category: 'supplier_invoice', amount: '85.00' }]);
 
   await tap(/^Cement, Supplier invoice/);
-  await tap('Attachment 1.pdf');
+  await tap('invoice.pdf');
   const { uri } = (await screen.findByTestId('pdf')).props.source;
   expect(await new File(uri).text()).toBe(pdf().toString());
   await tap('Share');

@@ -8,7 +8,7 @@ import { tasks } from 'expo-task-manager';
 import { cpSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { Linking, Platform, Share } from 'react-native';
-import { answerDialog, buildFirm, see, tap, type } from './support';
+import { answerDialog, buildFirm, see, seeNo, tap, type } from './support';
 import { setUpReporting, sharp, snapshot } from './support/reports';
 
 const app = setUpReporting();
@@ -226,5 +226,5 @@ test('a stored outbox of format 1 opens: its work syncs, its refusal is shown, a
   expect(share).toHaveBeenCalledWith({ message: 'Mill Lane · Mar 2, 2026 · Will Worker\nHeld back' });
   await tap('Discard');
   await answerDialog('Delete report');
-  await waitFor(() => expect(screen.queryByText('Held back')).toBeNull());
+  await seeNo('Held back');
 });

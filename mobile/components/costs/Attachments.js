@@ -1,4 +1,4 @@
-/** An expense's photos and PDFs, each `{ mediaId, contentType, thumbUrl, fullUrl }`, to view and to share. */
+/** An expense's photos and PDFs, each `{ mediaId, fileName, contentType, thumbUrl, fullUrl }`, to view and to share. */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '@/context/errorText';
@@ -21,8 +21,9 @@ export function Attachments({ files, onRemove }) {
   const errorText = useErrorText();
   const [openPdf, setOpenPdf] = useState(null);
 
-  const named = files.map((file, index) => {
-    const title = t('attachments.numbered', { number: index + 1 });
+  const named = files.map((file) => {
+    const title = file.fileName.replace(/\.[a-z]{3,4}$/i, '') || t('attachments.file');
+    // The ending follows the content, whatever the file was called.
     const name = `${title}.${file.contentType.split('/')[1]}`;
     return { ...file, id: file.mediaId, title, name, path: file.fullUrl, mimeType: file.contentType };
   });

@@ -18,6 +18,7 @@ function Working({ overview }) {
   function ageOf(day) {
     if (!day) return t('forecast.noneYet');
     const count = daysBetween(day, today());
+    if (count === 1) return t('forecast.yesterday');
     return count > 0 ? t('forecast.daysAgo', { count, day: format.day(day) }) : t('forecast.today');
   }
 

@@ -8,6 +8,7 @@ import { useFormat } from '@/context/format';
 import { Amount } from '../Amount';
 import { Button } from '../Button';
 import { Card, Fact } from '../Card';
+import { budgetWarningKey } from '../dashboard/Meters';
 import { Icon } from '../Icon';
 import { Row, Stack } from '../Layout';
 import { Tag } from '../Tag';
@@ -61,11 +62,7 @@ export function OutlookCard({ overview: { outlook, budgetUsedPct }, onOpenStage 
     <Card fill={outlook.headingOverBudget ? 'orange' : 'blue'}>
       <Text variant="heading">{t('outlook.title')}</Text>
       {outlook.headingOverBudget && (
-        <Tag
-          tone="red"
-          icon="trending-up"
-          label={budgetUsedPct > 100 ? t('budget.over') : t('outlook.headingOver')}
-        />
+        <Tag tone="red" icon="trending-up" label={t(budgetWarningKey({ budgetUsedPct }))} />
       )}
       <Stack gap="none">
         <Text variant="small" tone="secondary">

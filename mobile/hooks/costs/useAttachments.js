@@ -31,7 +31,7 @@ export function useAttachments(stored) {
     if (room() === 0) return t('attachments.tooMany', { name, max: LIMITS.attachmentsPerExpense });
     if (size > LIMITS.fileBytes) return t('attachments.tooLarge', { name });
     try {
-      const uploaded = await uploadFile(session, { id: newId(), ...upload });
+      const uploaded = await uploadFile(session, { id: newId(), name, ...upload });
       keep([...latest.current, uploaded]);
     } catch (error) {
       noteUnexpected(error);
