@@ -1,6 +1,8 @@
 /** Where a phone differs from a browser: its keychain, its calendar, its keyboard and its overlays. */
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, renderAsync, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { picker } from 'expo-image-picker';
 import { keychain } from 'expo-secure-store';
 import { createRef, useState } from 'react';
 import { Modal, Platform, ScrollView, TextInput, View } from 'react-native';
@@ -11,7 +13,9 @@ import { OverlayHost } from '@/components/Overlay';
 import { Scroller } from '@/components/Scroller';
 import { Sheet } from '@/components/Sheet';
 import { FormatProvider } from '@/context/format';
+import { pickPhotos } from '@/services/device/photos';
 import { see, tap } from './support';
+import { snapshot } from './support/reports';
 
 function Form({ initial, children }) {
   const [value, onChange] = useState(initial);
@@ -52,6 +56,13 @@ test('a field in a sheet never hands the keyboard the text from before a keystro
     input.forceUpdate();
   });
   expect(new Set(drawn)).toEqual(new Set(['Roof']));
+});
+
+test('the camera’s full-size copy is deleted once the photo is shrunk', async () => {
+  const original = await snapshot();
+  picker.choose = async () => [original];
+  const { photos } = await pickPhotos('camera', 1);
+  expect([original, photos[0].file.uri].map((uri) => new File(uri).exists)).toEqual([false, true]);
 });
 
 const dateField = (field) => <DateField label="Date" {...field} />;

@@ -1,4 +1,5 @@
 /** Turns a picked picture into upright JPEGs with no EXIF data. The library applies the orientation on loading. */
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 async function render(source, size) {
@@ -7,6 +8,15 @@ async function render(source, size) {
     return await (size ? context.resize(size) : context).renderAsync();
   } finally {
     context.release();
+  }
+}
+
+/** The picker's full-size copy weighs megabytes and still has its EXIF position. The gallery's own is never touched. */
+function dropPickedCopy({ uri }) {
+  try {
+    if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+  } catch {
+    // The system empties the cache in the end, and the photo itself is safe.
   }
 }
 
@@ -22,6 +32,7 @@ export async function shrinkPhoto(asset, fits, quality) {
       const { uri, width, height } = await saving.finally(() => image.release());
       copies.push({ uri, width, height });
     }
+    dropPickedCopy(asset);
     return copies;
   } finally {
     upright.release();
