@@ -5,7 +5,8 @@ import { uploadFile } from './upload.js';
 export const mediaRoutes = [
   {
     route: 'POST /media',
-    summary: 'Upload a JPEG, PNG, WebP or PDF as multipart: the field `id`, then `file`',
+    summary:
+      'Upload a JPEG, PNG, WebP or PDF as multipart: the fields `id` and `fileName` (optional), then `file`',
     permission: 'uploadFiles',
     handle: uploadFile,
   },

@@ -17,9 +17,10 @@ const FORM_LIMITS = { fileSize: LIMITS.fileBytes, files: 1, fields: 10, fieldSiz
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 
 const tooLarge = () => new Refusal('file_too_large', { field: 'file', details: { max: LIMITS.fileBytes } });
-const tidyName = (name = '') =>
-  name
+const tidyName = (name) =>
+  (typeof name === 'string' ? name : '')
     .replace(/\p{Cc}/gu, '')
+    .trim()
     .slice(-LIMITS.nameLength)
     .toWellFormed();
 
@@ -32,9 +33,15 @@ async function receive({ request, files }, storageKey) {
       if (part.type === 'file') {
         await files.write(storageKey, part.file);
         if (part.file.truncated) throw tooLarge();
-        Object.assign(form, { fileName: tidyName(part.filename), bytes: part.file.bytesRead });
+        Object.assign(form, {
+          fileName: form.fileName || tidyName(part.filename),
+          bytes: part.file.bytesRead,
+        });
       } else if (part.fieldname === 'id') {
         form.id = part.value;
+      } else if (part.fieldname === 'fileName') {
+        // A phone's uploader names the part after a random file in its cache.
+        form.fileName = tidyName(part.value) || form.fileName;
       }
     }
   } catch (error) {

@@ -33,7 +33,11 @@ const UPLOAD = {
     schema: {
       type: 'object',
       required: ['file'],
-      properties: { id: UUID, file: { ...TEXT, contentMediaType: 'application/octet-stream' } },
+      properties: {
+        id: UUID,
+        fileName: TEXT,
+        file: { ...TEXT, contentMediaType: 'application/octet-stream' },
+      },
     },
   },
 };

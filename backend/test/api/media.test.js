@@ -60,6 +60,13 @@ describe('an upload', () => {
     },
   );
 
+  test.each([
+    [' Factură\t 12.pdf ', 'Factură 12.pdf'],
+    [' ', 'a1b2.pdf'],
+  ])('with the field fileName %j is named %s', async (fileName, kept) => {
+    expect(await firm.owner.upload(pdf(), { name: 'a1b2.pdf', fileName })).toMatchObject({ fileName: kept });
+  });
+
   test('of exactly 15 MiB is taken', async () => {
     expect(await firm.owner.upload(pdfOf(LIMITS.fileBytes))).toMatchObject({
       bytes: LIMITS.fileBytes,

@@ -4,10 +4,14 @@ import http from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
 /** The body and headers of an upload, for `send('POST', '/media', ...uploadForm(bytes))`. */
-export function uploadForm(bytes, { id = randomUUID(), name = 'photo.jpg', type = 'image/jpeg' } = {}) {
+export function uploadForm(
+  bytes,
+  { id = randomUUID(), name = 'photo.jpg', type = 'image/jpeg', fileName } = {},
+) {
   const boundary = randomUUID();
   const part = (field) => `--${boundary}\r\nContent-Disposition: form-data; ${field}\r\n\r\n`;
-  const head = `${part('name="id"')}${id}\r\n${part(`name="file"; filename="${name}"\r\nContent-Type: ${type}`)}`;
+  const named = fileName === undefined ? '' : `${part('name="fileName"')}${fileName}\r\n`;
+  const head = `${part('name="id"')}${id}\r\n${named}${part(`name="file"; filename="${name}"\r\nContent-Type: ${type}`)}`;
   const body = Buffer.concat([Buffer.from(head), bytes, Buffer.from(`\r\n--${boundary}--\r\n`)]);
   return [body, { 'content-type': `multipart/form-data; boundary=${boundary}` }];
 }
