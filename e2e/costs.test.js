@@ -115,6 +115,9 @@ test('an expense keeps its photo and PDF, and names the files that it refuses', 
   await sheetsClosed(page);
 
   await tap(page, /^Test Timber.*€850\.00/);
+  const [{ id }] = await firm.manager.all('/expenses');
+  await firm.owner.patch(`/expenses/${id}`, { amount: '805.00' });
+  await see(page.getByRole('dialog'), '€805.00');
   await tap(page, /photo 1/i);
   expect((await downloadBy(page, 'Share')).name).toBe('receipt.jpeg');
   await tap(page, 'Close');

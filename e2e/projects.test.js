@@ -109,7 +109,12 @@ test('check 8: with 3,000 of 5,000 billed, an invoice of 2,500 is told that at m
   await see(page, /^At most €2,000\.00 is allowed/);
   expect(await firm.manager.all('/invoices')).toHaveLength(1);
 
+  // The first answer is lost, and the second try must not count the invoice against itself.
+  await page.route('**/invoices', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await type(page, 'Amount', '2,000');
+  await tap(page, 'Save');
+  await see(page, /^Billed €5,000\.00/);
+  await see(page, /^This needs a connection/);
   await tap(page, 'Save');
   await sheetsClosed(page);
   await see(card(page, 'F-0042'), '€2,000.00');

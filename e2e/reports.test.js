@@ -217,9 +217,9 @@ test('a draft open in two tabs is sent once, and what the other tab added stays 
   );
 });
 
-test('a colleague’s report that was never opened can be read offline', async () => {
+test('a colleague’s report that was never opened can be read offline, until it is known to be deleted', async () => {
   const firm = await buildFirm(product.url);
-  await firm.manager.post('/reports', firm.report({ notes: 'Crane comes on Friday' }));
+  const { id } = await firm.manager.post('/reports', firm.report({ notes: 'Crane comes on Friday' }));
   const page = await product.open(firm.worker, { serviceWorkers: 'allow' });
   await page.evaluate(() => navigator.serviceWorker.ready);
   await cacheHolds(page, 'Crane comes on Friday');
@@ -228,6 +228,12 @@ test('a colleague’s report that was never opened can be read offline', async (
   await page.goto(`${product.url}/app/projects/${firm.project.id}/reports`);
   await tap(page, /Crane comes on Friday/);
   await see(page, 'Location not recorded');
+
+  await firm.manager.delete(`/reports/${id}`);
+  await page.context().setOffline(false);
+  await page.goto(`${product.url}/app/reports/${id}`);
+  await see(page, /^This no longer exists/);
+  await seeNo(page, 'Crane comes on Friday');
 });
 
 async function queueOffline(page) {

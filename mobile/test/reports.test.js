@@ -7,7 +7,7 @@ import { gps } from 'expo-location';
 import { tasks } from 'expo-task-manager';
 import { cpSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { Linking, Platform, Share } from 'react-native';
+import { AppState, Linking, Platform, Share } from 'react-native';
 import { answerDialog, buildFirm, see, seeNo, tap, type } from './support';
 import { setUpReporting, sharp, snapshot } from './support/reports';
 
@@ -58,6 +58,22 @@ test('stages under way come first, the rest can be searched, and lowering one as
   await submit();
   expect((await answerDialog('Lower it')).message).toBe('Floor 9: 50% → 45%');
   await arrived([{ progress: [{ fromPct: 50, newPct: 45 }], lat: null }, {}]);
+});
+
+test('location that is switched on in the settings is found on the return', async () => {
+  gps.granted = false;
+  await app.openForm();
+  await see('Location not recorded');
+  const appTurns = (state) => {
+    for (const [event, listener] of AppState.addEventListener.mock.calls)
+      if (event === 'change') listener(state);
+  };
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - 10_000);
+  act(() => appTurns('background'));
+  clock.mockRestore();
+  gps.granted = true;
+  await act(async () => appTurns('active'));
+  await see('Finding your location…');
 });
 
 test('a denied camera offers the settings and the gallery, which stops at ten photos', async () => {

@@ -1,35 +1,45 @@
 /** The site that a report is for, named large so that nobody reports on the wrong one. */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/sizes';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Row, Stack } from '../Layout';
 import { PickerSheet } from '../PickerSheet';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
-/** With other `sites` to choose from, the card is a button. */
+/** With other `sites` to choose from, the name is a button. `children` stay outside it, for screen readers. */
 export function SiteCard({ site, sites, onChoose, error, children }) {
   const { t } = useTranslation();
   const [isChoosing, setChoosing] = useState(false);
   const name = site?.name ?? t('report.chooseSite');
   const canChoose = sites.some(({ id }) => id !== site?.id);
-  const asButton = canChoose && { label: t('report.changeSite', { name }), onPress: () => setChoosing(true) };
+  const asButton = canChoose && {
+    label: t('report.changeSite', { name }),
+    onPress: () => setChoosing(true),
+    style: styles.button,
+  };
+  const Heading = canChoose ? Touchable : View;
   return (
     <>
-      <Card fill="aqua" {...asButton}>
-        <Row>
-          <Stack gap="none" grow>
-            <Text variant="title" aria-level={2} numberOfLines={3}>
-              {name}
-            </Text>
-            {Boolean(site?.siteAddress) && (
-              <Text variant="small" numberOfLines={2}>
-                {site.siteAddress}
+      <Card fill="aqua">
+        <Heading {...asButton}>
+          <Row>
+            <Stack gap="none" grow>
+              <Text variant="title" aria-level={2} numberOfLines={3}>
+                {name}
               </Text>
-            )}
-          </Stack>
-          {canChoose && <Icon name="chevron-down-circle" size="large" />}
-        </Row>
+              {Boolean(site?.siteAddress) && (
+                <Text variant="small" numberOfLines={2}>
+                  {site.siteAddress}
+                </Text>
+              )}
+            </Stack>
+            {canChoose && <Icon name="chevron-down-circle" size="large" />}
+          </Row>
+        </Heading>
         {children}
       </Card>
       {Boolean(error) && (
@@ -53,3 +63,6 @@ export function SiteCard({ site, sites, onChoose, error, children }) {
     </>
   );
 }
+
+// The button reaches the card's edges.
+const styles = StyleSheet.create({ button: { margin: -space.lg, padding: space.lg } });

@@ -2,7 +2,7 @@
 import { invoiceCapProblem, invoiceShare, toCents } from '#rules';
 
 /** Marking an invoice as paid must work even when the stage's progress has been lowered since it was sent. */
-const billsAnew = (wanted, stored) =>
+export const billsAnew = (wanted, stored) =>
   wanted.amount !== stored?.amount ||
   wanted.stageId !== stored.stageId ||
   (stored.status === 'draft' && wanted.status !== 'draft');

@@ -1,12 +1,14 @@
 /** The form that bills one of `stages`, or edits `invoice`. Its amount stops at the stage's unbilled work. */
+import { useState } from 'react';
 import { invoiceSchema } from '#rules';
 import { today } from '@/services/clock';
 import { useRead } from '../reads';
 import { useRecordForm } from '../useRecordForm';
-import { capProblemOf } from './caps';
+import { billsAnew, capProblemOf } from './caps';
 
 export function useInvoiceForm({ projectId, stages, invoice, onSaved }) {
   const suggestion = useRead('/invoices/next-number', {}, { enabled: !invoice, transient: true });
+  const [tried, setTried] = useState();
 
   const form = useRecordForm({
     path: '/invoices',
@@ -21,7 +23,12 @@ export function useInvoiceForm({ projectId, stages, invoice, onSaved }) {
       amount: null,
       status: 'draft',
     },
-    check: (body) => capProblemOf(body, stages, invoice),
+    // If only the answer to a try was lost, the stage already counts this invoice as billed.
+    check: (body) => billsAnew(body, tried) && capProblemOf(body, stages, invoice),
+    prepare(body) {
+      setTried(body);
+      return body;
+    },
     onSaved,
   });
   const stage = stages.find(({ id }) => id === form.values.stageId);

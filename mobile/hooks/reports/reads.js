@@ -30,8 +30,13 @@ export function useProjectReports(projectId) {
   return { ...read, items };
 }
 
+const reportPath = (id) => `/reports/${encodeURIComponent(id)}`;
+
 /** A report from a cached list, so that one never opened before still opens offline. */
 function listedReport(queryClient, reportId) {
+  // Once the server has refused it, an older list must not bring it back.
+  const asked = queryClient.getQueryCache().find({ queryKey: [reportPath(reportId)], exact: false });
+  if (asked?.state.errorUpdateCount > 0) return {};
   for (const { state } of queryClient.getQueryCache().findAll({ queryKey: ['/reports'] })) {
     const data = state.data?.pages?.flatMap((page) => page.items).find(({ id }) => id === reportId);
     if (data) return { initialData: data, initialDataUpdatedAt: state.dataUpdatedAt, staleTime: 0 };
@@ -45,11 +50,7 @@ export function useReport(reportId) {
   const isOpen = useOutboxIsOpen();
   const id = item?.report.id ?? reportId;
   const enabled = isOpen && (!item || isStored(item));
-  const read = useRead(
-    `/reports/${encodeURIComponent(id)}`,
-    {},
-    { enabled, ...listedReport(useQueryClient(), id) },
-  );
+  const read = useRead(reportPath(id), {}, { enabled, ...listedReport(useQueryClient(), id) });
   const isOwnCopy =
     Boolean(item) &&
     (isUnsent(item) || (read.error?.kind !== 'refused' && isAheadOf(item, read.dataUpdatedAt)));

@@ -1,12 +1,14 @@
 /** Where the device is, followed only while the report form is in view. */
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { watchLocation } from '@/services/device/location';
 
 const FINDING = { state: 'finding', fix: null };
 /** A fix from before a longer absence may be from another site. */
 const LONGEST_ABSENCE_MS = 5 * 60_000;
+/** Long enough to have switched location on in the settings. Android's request for permission is an absence too. */
+const VISIT_TO_SETTINGS_MS = 3000;
 
 const sixDecimals = (degrees) => Number(degrees.toFixed(6));
 
@@ -22,12 +24,15 @@ export function useSiteFix() {
   const [position, setPosition] = useState(FINDING);
   const [returns, setReturns] = useState(0);
 
+  const patienceMs = useEffectEvent(() =>
+    position.state === 'unavailable' ? VISIT_TO_SETTINGS_MS : LONGEST_ABSENCE_MS,
+  );
   useEffect(() => {
-    let leftAt = null;
+    let staleAt = null;
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') leftAt ??= Date.now();
-      else if (leftAt && Date.now() - leftAt > LONGEST_ABSENCE_MS) setReturns((count) => count + 1);
-      if (state === 'active') leftAt = null;
+      if (state !== 'active') staleAt ??= Date.now() + patienceMs();
+      else if (staleAt && Date.now() > staleAt) setReturns((count) => count + 1);
+      if (state === 'active') staleAt = null;
     });
     return () => subscription.remove();
   }, []);

@@ -10,11 +10,12 @@ import { useDashboard } from '@/hooks/dashboard/reads';
 const ALL = 'all';
 
 function ProjectPicker({ project, onProject, onClose }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const { compare } = new Intl.Collator(i18n.language, { numeric: true });
   const projects = useDashboard().data?.projects ?? [];
   const options = projects
     .map(({ id, name, client }) => ({ value: id, label: name, detail: client }))
-    .sort((a, b) => a.label.localeCompare(b.label, undefined, { numeric: true }));
+    .sort((a, b) => compare(a.label, b.label));
   return (
     <PickerSheet
       searchable

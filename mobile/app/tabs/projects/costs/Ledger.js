@@ -21,7 +21,9 @@ export function Ledger({ project, navigation, kind, addLabel, emptyText }) {
   const { t } = useTranslation();
   const view = useLedgerView(project, kind);
   const stages = useStages(project.id).items;
-  const [{ cost, isEditing }, setOpen] = useState({});
+  const [{ cost: opened, isEditing }, setOpen] = useState({});
+  // A form keeps the record that it began with; the read-only sheet follows the list.
+  const cost = isEditing ? opened : view.read.items.find(({ id }) => id === opened?.id);
   const close = () => setOpen({});
   const add = () => setOpen({ isEditing: true });
 
