@@ -16,6 +16,7 @@ import {
   today,
   type,
 } from './support/index.js';
+import { layoutFaults } from './support/layoutFaults.js';
 
 const product = setUpProduct();
 
@@ -143,4 +144,28 @@ test('the filtered ledger exports as CSV in the user’s locale', async () => {
   expect(parse(bytes, { bom: true, columns: true, delimiter: ';' })).toMatchObject([
     { 'Lieferant oder Mitarbeiter': "'=Holz", Betrag: '1234,50', Währung: 'EUR' },
   ]);
+});
+
+test('a form outlasts a double tap and the back button, takes the space bar, and fits large text', async () => {
+  const firm = await buildFirm(product.url);
+  await firm.manager.post('/expenses', firm.expense({ supplier: 'Timberworks', amount: '12345.00' }));
+  const page = await product.open(firm.manager, { path: 'projects' });
+  await tap(page, /^Mill Lane/);
+  await tap(page, 'Expenses', 'tab');
+  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  const row = page.getByRole('button', { name: /^Timberworks/ });
+  expect(await layoutFaults(row)).toEqual([]);
+
+  await page.getByRole('button', { name: 'Add expense' }).dblclick();
+  const refund = page.getByRole('checkbox', { name: /^This is a refund/ });
+  await refund.press('Space');
+  expect(await refund.isChecked()).toBe(true);
+  expect(await page.getByText('Fill this in.').count()).toBe(0);
+
+  await page.evaluate(() => history.back());
+  await tap(page, 'Keep editing');
+  expect(await refund.isChecked()).toBe(true);
+  await page.evaluate(() => history.back());
+  await tap(page, 'Discard');
+  await page.waitForURL(/app\/projects$/);
 });

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { palette, pastels } from '@/constants/palette';
 import { radius, space, target } from '@/constants/sizes';
 import { tabularFigures } from '@/constants/type';
-import { Row, Stack } from './Layout';
+import { Icon } from './Icon';
+import { Row, Stack, useIsTextLarge } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -26,6 +27,8 @@ export function Card({ fill = 'grey', style, ...props }) {
 
 /** A list's card: title left, figure right, and any `children` below. */
 export function RecordCard({ title, detail, leading, figure, children, ...props }) {
+  // An icon, such as an arrow or a tick, has room beside any text.
+  const isFigureBelow = useIsTextLarge() && figure && figure.type !== Icon;
   return (
     <Card {...props}>
       <Row gap="md">
@@ -38,8 +41,9 @@ export function RecordCard({ title, detail, leading, figure, children, ...props 
             </Text>
           )}
         </Stack>
-        {figure && <View style={styles.figure}>{figure}</View>}
+        {figure && !isFigureBelow && <View style={styles.figure}>{figure}</View>}
       </Row>
+      {isFigureBelow && <View style={styles.figureBelow}>{figure}</View>}
       {children}
     </Card>
   );
@@ -81,5 +85,6 @@ const styles = StyleSheet.create({
   filling: { flexGrow: 1 },
   outlined: { borderWidth: 1, borderColor: palette.hairline },
   figure: { maxWidth: '50%', alignItems: 'flex-end', gap: space.xs },
+  figureBelow: { alignItems: 'flex-end', gap: space.xs },
   fact: { rowGap: 0 },
 });

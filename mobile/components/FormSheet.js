@@ -1,4 +1,6 @@
 /** A form in a sheet. It stays open on a failed save, and asks before it throws typing away. */
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '@/services/device/confirm';
 import { Button } from './Button';
@@ -16,19 +18,40 @@ export function SubmitButton({ form, label, ...props }) {
   );
 }
 
+/** A browser's back and reload buttons go past the sheet, and would take the typing with them. */
+function useQuestionOnLeaving(hasTyping, mayDiscard) {
+  const navigation = use(NavigationContext);
+  const onBack = useEffectEvent(async (event) => {
+    event.preventDefault();
+    if (await mayDiscard()) navigation.dispatch(event.data.action);
+  });
+  useEffect(() => {
+    if (!hasTyping) return undefined;
+    const onReload = (event) => event.preventDefault();
+    const stop = navigation?.addListener('beforeRemove', (event) => onBack(event));
+    globalThis.addEventListener?.('beforeunload', onReload);
+    return () => {
+      stop?.();
+      globalThis.removeEventListener?.('beforeunload', onReload);
+    };
+  }, [navigation, hasTyping]);
+}
+
 /** `summary` stands above the button, for a live total. */
 export function FormSheet({ form, submitLabel, submitKind, summary, onClose, ...props }) {
   const { t } = useTranslation();
 
-  async function close() {
-    if (form.isSubmitting) return;
-    const question = {
+  const mayDiscard = () =>
+    confirm({
       title: t('common.discardTitle'),
       confirmLabel: t('common.discard'),
       cancelLabel: t('common.keepEditing'),
       danger: true,
-    };
-    if (!form.isDirty || (await confirm(question))) onClose();
+    });
+  useQuestionOnLeaving(form.isDirty && !form.isSubmitting, mayDiscard);
+
+  async function close() {
+    if (!form.isSubmitting && (!form.isDirty || (await mayDiscard()))) onClose();
   }
 
   const footer = (

@@ -2,8 +2,12 @@
 import { Children } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space, width } from '@/constants/sizes';
+import { useTextScale } from './charts/useTextScale';
 
 export const useIsWide = () => useWindowDimensions().width >= width.tablet;
+
+/** Text so large that a phone has no room for two things side by side. */
+export const useIsTextLarge = () => useTextScale() >= 1.5;
 
 export const Stack = ({ gap = 'md', grow, style, ...props }) => (
   <View style={[{ gap: space[gap] }, grow && styles.grow, style]} {...props} />
@@ -26,7 +30,8 @@ export const Row = ({ gap = 'sm', spread, wrap, align = 'center', style, ...prop
 /** Equal columns on a tablet, one stack on a phone. `always` keeps short fields side by side on a phone too. */
 export function Columns({ gap = 'lg', always, children }) {
   const isWide = useIsWide();
-  const isRow = always || isWide;
+  const isTextLarge = useIsTextLarge();
+  const isRow = isWide || (always && !isTextLarge);
   return (
     <View style={[{ gap: space[gap] }, isRow && styles.row]}>
       {Children.toArray(children).map((child) => (

@@ -1,4 +1,5 @@
 /** The white sheet over a dimmed page: at the bottom of a phone, in the middle of a tablet. Mount it to open it. */
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +12,18 @@ import { Scroller } from './Scroller';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 import { useIsScreenInFront } from './useIsScreenInFront';
+
+const DOUBLE_TAP_MS = 250;
+
+/** Takes the second tap of a double tap, which would otherwise press whatever the first has just put there. */
+function DoubleTapCover() {
+  const [isUp, setUp] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(setUp, DOUBLE_TAP_MS, false);
+    return () => clearTimeout(timer);
+  }, []);
+  return isUp && <View style={StyleSheet.absoluteFill} />;
+}
 
 /** `footer` stays in view. `tall` gives a fixed height to content that scrolls by itself, such as a List. */
 export function Sheet({ title, subtitle, onClose, onBack, footer, tall, children }) {
@@ -50,6 +63,7 @@ export function Sheet({ title, subtitle, onClose, onBack, footer, tall, children
           </View>
         </View>
         <ToastHost />
+        <DoubleTapCover />
       </KeyboardAvoidingView>
     </Overlay>
   );

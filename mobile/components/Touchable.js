@@ -4,10 +4,17 @@ import { Pressable } from 'react-native';
 const opacityOf = ({ pressed, hovered }) => (pressed ? 0.6 : hovered ? 0.88 : 1);
 
 export function Touchable({ label, role = 'button', style, ...props }) {
+  // A browser's Pressable takes the space bar only as a button.
+  function pressOnSpace(event) {
+    if (event.key !== ' ' || role === 'button' || props.disabled) return;
+    event.preventDefault();
+    if (!event.repeat) props.onPress(event);
+  }
   return (
     <Pressable
       role={role}
       aria-label={label}
+      onKeyDown={pressOnSpace}
       style={(state) => [style, { opacity: props.disabled ? 0.45 : opacityOf(state) }]}
       {...props}
     />
