@@ -9,11 +9,13 @@ export function useDraftSweep() {
   const { api } = useSession();
   const { store } = useOutbox();
   const isOpen = useOutboxIsOpen();
-  const unsentIds = useOutboxItems()
+  const items = useOutboxItems();
+  const unsentIds = items
     .filter(isUnsent)
     .map(({ report }) => report.id)
     .join();
 
+  // At the start, and whenever an item is sent or leaves the outbox, as a deletion does.
   useEffect(() => {
     const isDeleted = (reportId) =>
       api.get(`/reports/${reportId}`).then(
@@ -29,5 +31,5 @@ export function useDraftSweep() {
       }
     }
     if (isOpen) sweep().catch((error) => recordError(error, 'draft'));
-  }, [api, store, isOpen, unsentIds]);
+  }, [api, store, isOpen, unsentIds, items.length]);
 }
