@@ -11,7 +11,7 @@ import { HoursField } from '@/components/fields/HoursField';
 import { StageField } from '@/components/fields/StageField';
 import { FormSheet } from '@/components/FormSheet';
 import { Icon } from '@/components/Icon';
-import { Columns, Row, Stack } from '@/components/Layout';
+import { Columns, Row, Stack, useIsTextLarge } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/sizes';
 import { useFormat } from '@/context/format';
@@ -56,6 +56,8 @@ export function CrewSheet({ stages, onClose, ...start }) {
   const crew = useCrewEntry({ ...start, onSaved: onClose });
   const { form, lastCrew, costs } = crew;
   const { workers } = form.values;
+  // Pinned above Save, a total in large text would leave no room for the fields.
+  const isTextLarge = useIsTextLarge();
 
   const summary = (
     <Stack gap="none">
@@ -71,7 +73,11 @@ export function CrewSheet({ stages, onClose, ...start }) {
   );
 
   return (
-    <FormSheet title={start.cost ? t('timesheet.edit') : t('timesheet.add')} {...{ form, summary, onClose }}>
+    <FormSheet
+      title={start.cost ? t('timesheet.edit') : t('timesheet.add')}
+      summary={!isTextLarge && summary}
+      {...{ form, onClose }}
+    >
       {lastCrew && (
         <RecordCard
           fill="green"
@@ -97,6 +103,7 @@ export function CrewSheet({ stages, onClose, ...start }) {
           onPress={crew.addWorker}
         />
       )}
+      {isTextLarge && summary}
     </FormSheet>
   );
 }
