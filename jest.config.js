@@ -3,6 +3,7 @@ export default {
   testEnvironment: 'node',
   transform: {},
   testTimeout: 60_000,
+  maxWorkers: '100%',
   roots: ['rules', 'backend', 'scripts', 'mobile/services'],
   testRegex: ['/(rules|backend|scripts)/.*\\.test\\.js$', '/mobile/services/.*\\.node\\.test\\.js$'],
 };

@@ -45,4 +45,4 @@ function project({ watchPlugins, testMatch, ...preset }) {
   };
 }
 
-export default { projects: [ios, android].map(project), testTimeout: 60_000 };
+export default { projects: [ios, android].map(project), testTimeout: 60_000, maxWorkers: '100%' };
