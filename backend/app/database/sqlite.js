@@ -27,6 +27,8 @@ export function openSqlite(file) {
   const database = new CachingDatabase(file);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
+  // Commits are durable in the log. Folding it in every 40 MB, not 4, writes busy pages out far less often.
+  database.pragma('wal_autocheckpoint = 10000');
   database.pragma('foreign_keys = ON');
 
   class Driver extends SqliteDriver {
