@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette } from '@/constants/palette';
 import { space, target, width } from '@/constants/sizes';
 import { IconButton } from './Button';
-import { Row, Stack } from './Layout';
-import { Text } from './Text';
+import { HeaderTitle } from './HeaderTitle';
+import { Row } from './Layout';
 
 /** `narrow` centres a form's header over a narrow Page. Without a `title` or `onBack` there is no header. */
 export function Screen({ title, subtitle, onBack, actions, fill = 'page', narrow, children }) {
@@ -20,18 +20,13 @@ export function Screen({ title, subtitle, onBack, actions, fill = 'page', narrow
           {onBack && (
             <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} style={styles.back} />
           )}
-          <Stack gap="none" grow>
-            {Boolean(title) && (
-              <Text variant={onBack ? 'heading' : 'title'} aria-level={1} numberOfLines={2}>
-                {title}
-              </Text>
-            )}
-            {Boolean(subtitle) && (
-              <Text variant="small" tone="secondary" numberOfLines={1}>
-                {subtitle}
-              </Text>
-            )}
-          </Stack>
+          <HeaderTitle
+            title={title}
+            subtitle={subtitle}
+            variant={onBack ? 'heading' : 'title'}
+            aria-level={1}
+            numberOfLines={2}
+          />
           {actions}
         </Row>
       )}

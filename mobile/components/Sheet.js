@@ -6,10 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette } from '@/constants/palette';
 import { radius, space, width } from '@/constants/sizes';
 import { IconButton } from './Button';
-import { Row, Stack, useIsWide } from './Layout';
+import { HeaderTitle } from './HeaderTitle';
+import { Row, useIsWide } from './Layout';
 import { Overlay } from './Overlay';
 import { Scroller } from './Scroller';
-import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 import { useIsScreenInFront } from './useIsScreenInFront';
 
@@ -40,16 +40,7 @@ export function Sheet({ title, subtitle, onClose, onBack, footer, tall, children
           <View style={[styles.sheet, place, tall && styles.fill]}>
             <Row gap="xs" style={[styles.header, onBack && styles.headerWithBack]}>
               {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
-              <Stack gap="none" grow>
-                <Text variant="heading" numberOfLines={3}>
-                  {title}
-                </Text>
-                {Boolean(subtitle) && (
-                  <Text variant="small" tone="secondary" numberOfLines={1}>
-                    {subtitle}
-                  </Text>
-                )}
-              </Stack>
+              <HeaderTitle title={title} subtitle={subtitle} variant="heading" numberOfLines={3} />
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </Row>
             {tall ? (
