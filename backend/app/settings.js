@@ -1,4 +1,5 @@
 /** The server's settings, read from environment variables. None is required. */
+import { BlockList, isIPv6 } from 'node:net';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -27,10 +28,26 @@ function trustedProxies(value) {
   return Number.isInteger(hops) ? (_address, hop) => hop < hops : value;
 }
 
+function isLoopback(host) {
+  const loopback = new BlockList();
+  loopback.addSubnet('127.0.0.0', 8);
+  loopback.addAddress('::1', 'ipv6');
+  return host === 'localhost' || loopback.check(host, isIPv6(host) ? 'ipv6' : 'ipv4');
+}
+
+/** A server that strangers can reach, directly or through a proxy, takes only its first company. */
+function newCompanies(value, { host, trustProxy }) {
+  if (!value) return isLoopback(host) && !trustProxy ? 'open' : 'first';
+  if (['open', 'first'].includes(value)) return value;
+  throw new Error('NEW_COMPANIES must be open or first.');
+}
+
 export function readSettings(env) {
+  const host = env.HOST || '127.0.0.1';
+  const trustProxy = trustedProxies(env.TRUST_PROXY);
   const dataDir = path.resolve(env.DATA_DIR || 'data');
   return {
-    host: env.HOST || '127.0.0.1',
+    host,
     port: wholeNumber(env, 'PORT', { fallback: 4000, min: 0, max: 65_535 }),
     dataDir,
     sqliteFile: path.join(dataDir, 'records.sqlite'),
@@ -44,7 +61,8 @@ export function readSettings(env) {
       fallback: LIMITS.requestsPerMinute,
       min: 1,
     }),
-    trustProxy: trustedProxies(env.TRUST_PROXY),
+    trustProxy,
+    newCompanies: newCompanies(env.NEW_COMPANIES, { host, trustProxy }),
     logLevel: env.LOG_LEVEL || 'warn',
   };
 }

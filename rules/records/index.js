@@ -5,5 +5,6 @@ export * from './limits.js';
 export * from './permissions.js';
 export * from './schemas.js';
 export * from './searchKey.js';
+export * from './teamSchemas.js';
 export * from './validate.js';
 export * as fieldRules from './fieldRules.js';

@@ -21,14 +21,7 @@ import {
   record,
   text,
 } from './fieldRules.js';
-import {
-  CURRENCIES,
-  EXPENSE_CATEGORIES,
-  INVITABLE_ROLES,
-  INVOICE_STATUSES,
-  LANGUAGES,
-  PROJECT_STATUSES,
-} from './kinds.js';
+import { CURRENCIES, EXPENSE_CATEGORIES, INVOICE_STATUSES, LANGUAGES, PROJECT_STATUSES } from './kinds.js';
 import { LIMITS } from './limits.js';
 
 const itself = (value) => value;
@@ -61,10 +54,6 @@ const company = {
 };
 export const companySchema = creating(company, { employerTaxPct: 0 });
 export const companyChangesSchema = changesTo(company);
-
-export const inviteSchema = creating({ email: email(), role: choice(INVITABLE_ROLES) });
-export const inviteAcceptSchema = record({ code: code() });
-export const memberChangesSchema = record({ role: choice(INVITABLE_ROLES) });
 
 export const endsBeforeStart = ({ startDate, plannedEnd }) => Boolean(plannedEnd) && plannedEnd < startDate;
 

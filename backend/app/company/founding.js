@@ -1,0 +1,34 @@
+/** Founding a company, with the caller as its owner. */
+import { randomUUID } from 'node:crypto';
+
+import { rowById } from '../access/records.js';
+import { created, Refusal } from '../http/answers.js';
+import { addMember } from '../team/members.js';
+import { companyAnswer } from './answer.js';
+import { columnsOf, saveLanguage } from './fields.js';
+
+async function found(call) {
+  const { db, member, body, now } = call;
+  const id = body.id ?? randomUUID();
+  const company = await db
+    .insertInto('companies')
+    .values({ id, ...columnsOf(body), currencyLocked: 0, ownerId: member.userId, createdAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!company) {
+    const stored = await rowById(db, 'companies', id);
+    if (stored.ownerId !== member.userId) throw new Refusal('id_taken');
+    return { company: stored, isRepeat: true };
+  }
+  await addMember(call, id, 'owner');
+  await saveLanguage(call);
+  return { company };
+}
+
+export async function createCompany(call) {
+  const { company, isRepeat } = await call.db.transaction().execute((db) => found({ ...call, db }));
+  call.live.admit({ ...call.member, companyId: company.id, role: 'owner' });
+  const answer = companyAnswer(company, 'owner');
+  return isRepeat ? answer : created(answer);
+}
