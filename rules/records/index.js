@@ -1,4 +1,5 @@
 /** What a record may hold, who may touch it, and the words for refusing it. */
+export * from './accountSchemas.js';
 export * from './errorCodes.js';
 export * from './kinds.js';
 export * from './limits.js';

@@ -6,9 +6,7 @@ import {
   changesTo,
   checked,
   choice,
-  code,
   day,
-  email,
   flag,
   freeText,
   hours,
@@ -16,7 +14,6 @@ import {
   instant,
   list,
   optional,
-  password,
   pastDay,
   record,
   text,
@@ -27,24 +24,6 @@ import { LIMITS } from './limits.js';
 const itself = (value) => value;
 const idOf = (line) => line.id;
 const creating = (shape, defaults) => record({ id: optional(id()), ...shape }, defaults);
-
-export const signUpSchema = record(
-  { email: email(), password: password(), displayName: text(), language: choice(LANGUAGES) },
-  { language: 'en' },
-);
-export const signInSchema = record({ email: email(), password: password(1) });
-export const codeRequestSchema = record({ email: email(), language: optional(choice(LANGUAGES)) });
-export const codeVerifySchema = record({
-  email: email(),
-  code: code(),
-  language: optional(choice(LANGUAGES)),
-});
-export const profileChangesSchema = changesTo({
-  displayName: text(),
-  language: choice(LANGUAGES),
-  pushToken: optional(text(LIMITS.pushTokenLength)),
-  password: password(),
-});
 
 const company = {
   name: text(),
