@@ -6,6 +6,7 @@ import { LIMITS } from '#rules';
 
 import { startCleanup } from './cleanup/index.js';
 import { openDatabase } from './database/index.js';
+import { announceEpoch } from './epoch.js';
 import { readJsonBodies } from './http/bodies.js';
 import { answerError, answerNotFound, loggableError } from './http/errorAnswers.js';
 import { mountRoutes } from './http/mount.js';
@@ -17,7 +18,7 @@ import { serveWebApp } from './webApp.js';
 
 const IDLE_CONNECTION_MS = 120_000;
 
-/** The Fastify app, not yet listening. Its `services` are `{ settings, clock, db, mail, files, live }`. */
+/** The Fastify app, not yet listening. Routes are given its `services`. */
 export async function createApp(settings, { clock = () => new Date(), logStream } = {}) {
   const app = Fastify({
     bodyLimit: LIMITS.jsonBytes,
@@ -32,7 +33,8 @@ export async function createApp(settings, { clock = () => new Date(), logStream 
   const { db, pool } = await openDatabase(settings, logError);
   app.addHook('onClose', () => db.destroy());
   const live = await openLive(app, { db, pool, logError });
-  app.decorate('services', { settings, clock, db, mail: openMail(settings), files, live });
+  const rereadEpoch = await announceEpoch(app, db);
+  app.decorate('services', { settings, clock, db, mail: openMail(settings), files, live, rereadEpoch });
 
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(answerNotFound);

@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 
 import { pairWithDatabase } from '../app/cleanup/pairing.js';
 import { isPostgres } from '../app/database/queries.js';
+import { startEpoch } from '../app/epoch.js';
 import { inScratchFolder, stagingIn, unpackArchive } from './archive.js';
 import { copyTables, countRows, tablesOf, withDatabase } from './tables.js';
 
@@ -71,6 +72,8 @@ export async function restore(settings, file) {
   return inScratchFolder(settings.dataDir, async (folder) => {
     const staging = stagingIn(folder);
     const manifest = await unpackArchive(file, staging);
+    const epoch = { restoredAt: new Date().toISOString(), wentBackTo: manifest.madeAt };
+    await withDatabase(staging, (db) => startEpoch(db, epoch));
     await flush(staging);
     if (hasDatabase(settings)) {
       await withDatabase(staging, (from) =>

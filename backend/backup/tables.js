@@ -59,9 +59,10 @@ async function* sqliteBatches(db, table) {
   yield rows;
 }
 
-/** On PostgreSQL, `from` must be a transaction. */
+/** Replaces the rows of `to`, which a migration may have given some. On PostgreSQL, `from` must be a transaction. */
 export async function copyTables(tables, { from, to }) {
   const batchesOf = isPostgres(from) ? postgresBatches : sqliteBatches;
+  for (const table of tables.toReversed()) await to.deleteFrom(table).execute();
   for (const table of tables) {
     for await (const rows of batchesOf(from, table)) await insertRows(to, table, rows);
   }

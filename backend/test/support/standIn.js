@@ -7,10 +7,11 @@ import { createApp } from '../../app/factory.js';
 import { readSettings } from '../../app/settings.js';
 import { CLUSTER_URL, createTestDatabase } from './database.js';
 import { addFaultSwitch } from './faults.js';
+import { saveMoment } from './moments.js';
 
 /**
- * Gives `{ url, app, db, dataDir, setFault, advanceClock, close }`. `env` holds settings, as the server reads them.
- * With TEST_DATABASE_URL it runs on a PostgreSQL database of its own, which is then given as `database`.
+ * Gives `{ url, app, db, dataDir, setFault, advanceClock, saveMoment, close }`. `env` holds settings, as the server
+ * reads them. With TEST_DATABASE_URL it runs on a PostgreSQL database of its own, which is then given as `database`.
  */
 export async function startStandIn({ env = {}, logStream } = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'site-tracking-'));
@@ -32,6 +33,7 @@ export async function startStandIn({ env = {}, logStream } = {}) {
     database,
     setFault,
     advanceClock: (ms) => (aheadMs += ms),
+    saveMoment: () => saveMoment(app.services),
     async close() {
       app.server.closeAllConnections();
       await app.close();
