@@ -1,14 +1,10 @@
-/**
- * The first tables, parents before their children. Amounts are cents, days and instants are ISO text, and
- * flags are 0 or 1. A type that ends in `?` may be null.
- */
+/** The first tables, parents before their children. */
 import { sql } from 'kysely';
 
 import { isPostgres } from '../app/database/queries.js';
+import { createTable, NEWEST_FIRST, OWNED } from '../app/database/schema.js';
 
-const owned = { id: 'key', companyId: 'key', createdBy: 'key', createdAt: 'key' };
 const budgeted = { contractValue: 'bigint', budget: 'bigint', alertLevel: 'integer', alertAt: 'key?' };
-const newestFirst = ['date', 'createdAt', 'id'];
 
 const TABLES = {
   users: {
@@ -54,14 +50,14 @@ const TABLES = {
     indexes: [['companyId', 'joinedAt', 'id']],
   },
   invites: {
-    columns: { ...owned, email: 'text', role: 'text', code: 'key', status: 'text', expiresAt: 'key' },
+    columns: { ...OWNED, email: 'text', role: 'text', code: 'key', status: 'text', expiresAt: 'key' },
     parents: { companyId: 'companies' },
     unique: [['code']],
     indexes: [['companyId', 'createdAt', 'id']],
   },
   projects: {
     columns: {
-      ...owned,
+      ...OWNED,
       ...budgeted,
       name: 'text',
       client: 'text',
@@ -82,7 +78,7 @@ const TABLES = {
   },
   stages: {
     columns: {
-      ...owned,
+      ...OWNED,
       ...budgeted,
       projectId: 'key',
       name: 'text',
@@ -98,7 +94,7 @@ const TABLES = {
   },
   reports: {
     columns: {
-      ...owned,
+      ...OWNED,
       projectId: 'key',
       date: 'key',
       notes: 'text',
@@ -111,8 +107,8 @@ const TABLES = {
     },
     parents: { projectId: 'projects' },
     indexes: [
-      ['companyId', ...newestFirst],
-      ['projectId', ...newestFirst],
+      ['companyId', ...NEWEST_FIRST],
+      ['projectId', ...NEWEST_FIRST],
     ],
   },
   // The id is the report's, or that of the finalizing. `production` is what the entry adds to the one before.
@@ -128,7 +124,7 @@ const TABLES = {
       fromPct: 'integer',
       production: 'bigint',
     },
-    key: ['stageId', ...newestFirst],
+    key: ['stageId', ...NEWEST_FIRST],
     parents: { stageId: 'stages' },
     indexes: [['reportId']],
   },
@@ -140,7 +136,7 @@ const TABLES = {
     indexes: [['id']],
   },
   media: {
-    columns: { ...owned, storageKey: 'key', fileName: 'text', contentType: 'text', bytes: 'integer' },
+    columns: { ...OWNED, storageKey: 'key', fileName: 'text', contentType: 'text', bytes: 'integer' },
     parents: { companyId: 'companies' },
     unique: [['storageKey']],
     indexes: [['companyId']],
@@ -148,7 +144,7 @@ const TABLES = {
   // Expenses, timesheets and reports' cost lines. `counted` is what a row adds to the totals.
   costs: {
     columns: {
-      ...owned,
+      ...OWNED,
       projectId: 'key',
       stageId: 'key?',
       kind: 'text',
@@ -173,10 +169,10 @@ const TABLES = {
     },
     parents: { projectId: 'projects' },
     indexes: [
-      ['companyId', ...newestFirst],
-      ['projectId', ...newestFirst],
-      ['stageId', ...newestFirst],
-      ['projectId', 'category', ...newestFirst],
+      ['companyId', ...NEWEST_FIRST],
+      ['projectId', ...NEWEST_FIRST],
+      ['stageId', ...NEWEST_FIRST],
+      ['projectId', 'category', ...NEWEST_FIRST],
     ],
     sparseIndexes: {
       reportId: ['reportId'],
@@ -192,7 +188,7 @@ const TABLES = {
   },
   invoices: {
     columns: {
-      ...owned,
+      ...OWNED,
       projectId: 'key',
       stageId: 'key',
       number: 'text',
@@ -204,9 +200,9 @@ const TABLES = {
     parents: { projectId: 'projects' },
     unique: [['companyId', 'numberKey']],
     indexes: [
-      ['companyId', ...newestFirst],
+      ['companyId', ...NEWEST_FIRST],
       ['companyId', 'createdAt'],
-      ['projectId', ...newestFirst],
+      ['projectId', ...NEWEST_FIRST],
       ['stageId'],
     ],
   },
@@ -249,7 +245,7 @@ const TABLES = {
   },
   auditLog: {
     columns: {
-      ...owned,
+      ...OWNED,
       projectId: 'key',
       action: 'text',
       recordType: 'text',
@@ -270,38 +266,8 @@ const TABLES = {
   },
 };
 
-function createTable(db, name, { columns, key = ['id'], parents = {} }) {
-  // Keys are text that must sort byte by byte, whatever the language of the PostgreSQL cluster.
-  const keyType = isPostgres(db) ? 'text collate "C"' : 'text';
-  let table = db.schema.createTable(name).addPrimaryKeyConstraint(`${name}_key`, key);
-  for (const [column, declared] of Object.entries(columns)) {
-    const type = declared.replace('?', '');
-    table = table.addColumn(column, sql.raw(type === 'key' ? keyType : type), (bare) => {
-      const definition = declared.endsWith('?') ? bare : bare.notNull();
-      return parents[column]
-        ? definition.references(`${parents[column]}.id`).onDelete('cascade')
-        : definition;
-    });
-  }
-  const isClustered = key.length > 1 && !isPostgres(db);
-  return (isClustered ? table.modifyEnd(sql`without rowid`) : table).execute();
-}
-
 export async function up(db) {
-  for (const [name, table] of Object.entries(TABLES)) {
-    await createTable(db, name, table);
-    const index = (columns) =>
-      db.schema
-        .createIndex([name, ...columns].join('_'))
-        .on(name)
-        .columns(columns);
-    for (const columns of table.unique ?? []) await index(columns).unique().execute();
-    for (const columns of table.indexes ?? []) await index(columns).execute();
-    for (const [present, columns] of Object.entries(table.sparseIndexes ?? {})) {
-      await index(columns).where(sql.ref(present), 'is not', null).execute();
-    }
-  }
-
+  for (const [name, table] of Object.entries(TABLES)) await createTable(db, name, table);
   if (isPostgres(db)) {
     // Socket.IO's adapter asks for this table.
     await sql`create table socket_io_attachments (
