@@ -1,14 +1,22 @@
 /** Comparing text as people type it. */
+import deburr from 'lodash/deburr.js';
 
-const singleSpaced = (text) => text.replace(/\s+/g, ' ').trim();
+/** Keyboards choose the shape of an apostrophe, a quote or a dash by themselves. */
+const asTheEyeReads = (text) =>
+  text
+    .replace(/[`´ʼ‘’‚′]/g, "'")
+    .replace(/[“”„«»]/g, '"')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
 
-/** Text as it is compared in a search or a duplicate check: no case, no accents, single spaces. */
-export function searchKey(text) {
-  const plain = text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
-  return singleSpaced(plain.toLowerCase().replace(/ß/g, 'ss'));
-}
+/**
+ * Text as it is compared in a search or a duplicate check: no case, no accents, single spaces. The database holds
+ * such keys, so a change here needs a migration. Romanian's ș and ț are plain only once they are decomposed.
+ */
+export const searchKey = (text) => asTheEyeReads(deburr(text.toLowerCase().normalize('NFD')));
 
 /** Whether what was typed to confirm a deletion is the name, as far as the eye can tell. */
 export function confirmsName(typed, name) {
-  return singleSpaced((typed ?? '').normalize()) === singleSpaced(name.normalize());
+  return asTheEyeReads((typed ?? '').normalize()) === asTheEyeReads(name.normalize());
 }
