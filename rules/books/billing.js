@@ -1,4 +1,5 @@
 /** What has been billed, what is left to bill, and how large an invoice may be. */
+import { INVOICE_STATUSES } from '../records/kinds.js';
 import { fromCents } from './exact.js';
 
 /** What an invoice adds to the billed total, and to the part of it that is sent and not yet paid. */
@@ -15,25 +16,29 @@ export function billingPosition({ productionValue, billed }) {
   };
 }
 
+/** From paid to sent or draft, or from sent to draft. */
+export const takesStatusBack = (from, to) => INVOICE_STATUSES.indexOf(to) < INVOICE_STATUSES.indexOf(from);
+
+/**
+ * Whether the caps apply to saving `wanted` over `stored`, which a new invoice lacks. Lowering an amount and
+ * recording a payment always go through, even if the stage's progress or value has fallen since.
+ */
+export function billsMore(wanted, stored) {
+  if (stored?.stageId !== wanted.stageId) return true;
+  return wanted.amount > stored.amount || (stored.status === 'draft' && wanted.status !== 'draft');
+}
+
 /**
  * The `{ field, code, details }` of an invoice that is too large for its stage, or null. `billed` leaves out
  * the invoice itself. Given `productionValue`, as in the form, it also stops at the unbilled amount.
+ * `details.max` is always the lower cap.
  */
-export function invoiceCapProblem({ amount, contractValue, billed, productionValue = Infinity }) {
-  const caps = [
-    ['invoice_over_contract', Math.max(0, contractValue - billed)],
-    ['invoice_over_unbilled', billingPosition({ productionValue, billed }).unbilled],
-  ];
-  const passed = caps.find(([, max]) => amount > max);
-  return passed ? { field: 'amount', code: passed[0], details: { max: fromCents(passed[1]) } } : null;
-}
-
-/** The number after `last`, in the firm's own pattern: "F-2027/009" gives "F-2027/010". */
-export function invoiceNumberAfter(last = 'INV-0000') {
-  // In "14/2027" the year stands last, and the count before it.
-  const counter =
-    /\d+(?=[/-]20\d\d$)/.exec(/^\D*20\d\d[/-]/.test(last) ? '' : last) ?? /\d+(?=\D*$)/.exec(last);
-  if (!counter) return `${last}-2`;
-  const next = String(BigInt(counter[0]) + 1n).padStart(counter[0].length, '0');
-  return last.slice(0, counter.index) + next + last.slice(counter.index + counter[0].length);
+export function invoiceCapProblem({ amount, contractValue, billed, productionValue = contractValue }) {
+  const contractLeft = Math.max(0, contractValue - billed);
+  const max = Math.min(contractLeft, billingPosition({ productionValue, billed }).unbilled);
+  if (amount <= max) return null;
+  const problem = (code, more) => ({ field: 'amount', code, details: { max: fromCents(max), ...more } });
+  if (max === contractLeft) return problem('invoice_over_contract');
+  if (amount <= contractLeft) return problem('invoice_over_unbilled');
+  return problem('invoice_over_both', { contractMax: fromCents(contractLeft) });
 }

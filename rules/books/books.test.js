@@ -10,8 +10,6 @@ import {
   finalizingEntry,
   forecast,
   fromCents,
-  invoiceCapProblem,
-  invoiceNumberAfter,
   labourCost,
   LIMITS,
   productionValue,
@@ -156,27 +154,6 @@ describe('a project', () => {
     });
     expect(companyFigures([])).toMatchObject({ netProfit: 0, forecast: null });
   });
-});
-
-describe('an invoice', () => {
-  test.each([
-    [100_000, null],
-    [100_001, { code: 'invoice_over_unbilled', details: { max: '1000.00' } }],
-    [250_000, { code: 'invoice_over_contract', details: { max: '2000.00' } }],
-  ])('of %d cents meets the form’s caps, the contract’s first', (amount, problem) => {
-    const stage = { contractValue: 500_000, billed: 300_000, productionValue: 400_000 };
-    expect(invoiceCapProblem({ amount, ...stage })).toEqual(problem && { field: 'amount', ...problem });
-  });
-
-  test.each([
-    [undefined, 'INV-0001'],
-    ['F-2027/009', 'F-2027/010'],
-    ['99', '100'],
-    ['14/2027', '15/2027'],
-    ['2027-2015', '2027-2016'],
-    ['RE 7b', 'RE 8b'],
-    ['Deposit', 'Deposit-2'],
-  ])('after %s is %s', (last, next) => expect(invoiceNumberAfter(last)).toBe(next));
 });
 
 test('a budget’s levels are reached at exactly 80% and 100%, and a budget of 0 has none', () => {

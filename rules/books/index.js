@@ -4,6 +4,7 @@ export * from './budgets.js';
 export * from './calendar.js';
 export * from './exact.js';
 export * from './figures.js';
+export * from './invoiceNumbers.js';
 export * from './labour.js';
 export * from './periods.js';
 export * from './progress.js';

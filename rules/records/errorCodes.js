@@ -60,6 +60,7 @@ export const ERRORS = {
   already_converted: broken('This cost line has already been turned into an expense.'),
   invoice_over_contract: broken('The invoice would pass the stage’s contract value.', ['max']),
   invoice_over_unbilled: broken('The invoice is larger than the unbilled work.', ['max']),
+  invoice_over_both: broken('The invoice passes the unbilled work and the contract.', ['max', 'contractMax']),
   invoice_number_taken: broken('Another invoice has this number.'),
 
   file_unsupported: broken('A file must be a whole JPEG, PNG, WebP or PDF.'),
