@@ -50,7 +50,8 @@ export function startOutbox({ store, transport, watchConnection, clock = systemC
   const itemIdOf = (reportId) => queue.list().find(({ report }) => report.id === reportId)?.id ?? reportId;
 
   /** Changes a report's unsent work, starting from `stored`, the server's copy, when there is none. */
-  async function amend(stored, change) {
+  async function amend(given, change) {
+    const stored = { revision: 1, ...given, report: given.record ?? given.report };
     await opened();
     const id = itemIdOf(stored.report.id);
     return queue.save(id, (item) => {
@@ -66,7 +67,8 @@ export function startOutbox({ store, transport, watchConnection, clock = systemC
     store,
 
     /** Queues a new report, whose photos are already in the store. The same report twice is queued once. */
-    async submit(report, labels) {
+    async submit(given, givenLabels) {
+      const { record: report, labels } = given.record ? given : { record: given, labels: givenLabels };
       await opened();
       // A clock that was set back must not make a later report lose to an earlier one.
       const previous = queue.list().findLast((item) => item.intent === 'create' && Item.isUnsent(item));

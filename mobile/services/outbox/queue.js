@@ -13,13 +13,13 @@ export function createQueue(records, onChange) {
     // An item written by a later release is left alone, for that release to send.
     if (item?.format !== FORMAT) return items.delete(id);
     lastOrder = Math.max(lastOrder, item.order);
-    return items.set(id, item);
+    return items.set(id, { ...item, kind: 'report', record: item.report });
   }
 
   function publish(id, item) {
     hold(id, item);
     onChange(list());
-    return item;
+    return items.get(id) ?? item;
   }
 
   /** Applies `change` to the stored item (null: none) in one step. Rejects if that could not be stored. */

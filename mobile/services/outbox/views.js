@@ -27,7 +27,8 @@ export function storedFormOf(shown, siteName) {
   const { id, projectId, date, createdAt, currency, notes, weather, lat, lng, gpsAccuracyM } = shown;
   const costs = shown.costs ?? [];
   const named = [...costs, ...shown.progress].filter(({ stageId }) => stageId);
-  return {
+  const form = {
+    kind: 'report',
     revision: shown.revision ?? null,
     report: {
       ...{ id, projectId, date, createdAt, currency, notes, weather, lat, lng, gpsAccuracyM },
@@ -44,6 +45,7 @@ export function storedFormOf(shown, siteName) {
       ),
     },
   };
+  return { ...form, record: form.report };
 }
 
 /** Whether a read made at `readAt` may still lack this item's work. */
