@@ -11,6 +11,7 @@ import { invoiceRoutes } from './invoices/index.js';
 import { mediaRoutes } from './media/index.js';
 import { notificationRoutes } from './notifications/index.js';
 import { withDescription } from './openapi/index.js';
+import { progressRoutes } from './progress/index.js';
 import { projectRoutes } from './projects/index.js';
 import { reportRoutes } from './reports/index.js';
 import { stageRoutes } from './stages/index.js';
@@ -26,6 +27,7 @@ export const ROUTES = withDescription([
   ...projectRoutes,
   ...stageRoutes,
   ...reportRoutes,
+  ...progressRoutes,
   ...mediaRoutes,
   ...expenseRoutes,
   ...timesheetRoutes,

@@ -79,6 +79,7 @@ export const SAMPLES = {
   'GET /reports/:id': { who: 'members', id: 'managersReport' },
   'PATCH /reports/:id': { who: 'members', body: reportLines },
   'DELETE /reports/:id': { who: 'members' },
+  'GET /progress': { who: 'members', query: ({ ids }) => ({ projectId: ids.project }) },
 
   'POST /media': { who: 'members', form: () => uploadForm(pdf()) },
   'GET /media/:id': { id: 'bill' },
