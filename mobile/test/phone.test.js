@@ -61,7 +61,7 @@ test('a field in a sheet never hands the keyboard the text from before a keystro
 test('the camera’s full-size copy is deleted once the photo is shrunk', async () => {
   const original = await snapshot();
   picker.choose = async () => [original];
-  const { photos } = await pickPhotos('camera', 1);
+  const { photos } = await pickPhotos('camera', { limit: 1 });
   expect([original, photos[0].file.uri].map((uri) => new File(uri).exists)).toEqual([false, true]);
 });
 

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#rules';
 import { useErrorText } from '@/context/errorText';
 import { useSession } from '@/context/session';
-import { pickDocuments } from '@/services/device/documents';
-import { pickPhotos } from '@/services/device/photos';
+import { pickAttachments } from '@/services/device/attachments';
 import { uploadFile } from '@/services/device/upload';
 import { newId } from '@/services/ids';
 import { noteUnexpected } from '../writes';
@@ -39,19 +38,6 @@ export function useAttachments(stored) {
     }
   }
 
-  async function pick(from) {
-    if (from === 'files')
-      return pickDocuments().then(
-        (picked) => ({ picked }),
-        () => ({ picked: [], unreadable: 1 }),
-      );
-    const { photos, ...rest } = await pickPhotos(from, room());
-    return {
-      picked: photos.map(({ file }) => ({ name: t('attachments.photo'), mimeType: 'image/jpeg', file })),
-      ...rest,
-    };
-  }
-
   async function attachAll(picked, pickOutcome) {
     setStatus({ refusals: [], isBusy: true });
     const reasons = [];
@@ -69,7 +55,7 @@ export function useAttachments(stored) {
     isChanged: isBusy || files !== opened,
     isFull: files.length >= LIMITS.attachmentsPerExpense,
     async add(from) {
-      const { picked, ...pickOutcome } = await pick(from);
+      const { files: picked, ...pickOutcome } = await pickAttachments(from, { limit: room() });
       adding.current = attachAll(picked, pickOutcome).finally(() => (adding.current = null));
     },
     remove: ({ mediaId }) => keep(latest.current.filter((file) => file.mediaId !== mediaId)),

@@ -6,11 +6,14 @@ import { recordError } from '@/services/crashLog';
 import { pickPhotos, recoverPhotos } from '@/services/device/photos';
 import { usePhotoFiles } from './reads';
 
+const DOUBLE_TAP_MS = 700;
+
 export function useDraftPhotos({ draft, current, change }) {
   const { store } = useOutbox();
   const [outcome, setOutcome] = useState(null);
-  const [isBusy, setBusy] = useState(draft.isPickerOpen);
+  const [isBusy, setBusy] = useState(false);
   const adding = useRef(null);
+  const openedAt = useRef(0);
   const room = () => LIMITS.photosPerReport - current().photos.length;
 
   async function keep(picked) {
@@ -28,21 +31,31 @@ export function useDraftPhotos({ draft, current, change }) {
       recordError(error, 'photos');
       setOutcome({ notStored: true });
     }
-    await change(() => ({ isPickerOpen: false }));
-    setBusy(false);
+    if (current().isPickerOpen) await change(() => ({ isPickerOpen: false }));
+  }
+
+  /** Nothing waits for a picker, which may never answer: only for the photos that were chosen in it. */
+  function take(pick) {
+    const taking = pick({ limit: room(), onChosen }).then(keep);
+    function onChosen() {
+      setBusy(true);
+      adding.current = taking.finally(() => setBusy(false));
+    }
   }
 
   function add(from) {
+    // A second picker would leave an iPhone's first with nobody to answer to.
+    if (current().isPickerOpen && Date.now() - openedAt.current < DOUBLE_TAP_MS) return;
+    openedAt.current = Date.now();
     setOutcome(null);
-    setBusy(true);
     // Android may kill the app while the camera is open. The mark says whose photo it is on the return.
-    adding.current = change(() => ({ isPickerOpen: true }))
-      .then(() => pickPhotos(from, room()))
-      .then(keep);
+    // It is not awaited, because WebKit opens a picker only inside the tap.
+    change(() => ({ isPickerOpen: true }));
+    take((options) => pickPhotos(from, options));
   }
 
   const recover = useEffectEvent(() => {
-    if (current().isPickerOpen) adding.current = recoverPhotos(room()).then(keep);
+    if (current().isPickerOpen) take(recoverPhotos);
   });
   useEffect(() => recover(), []);
 

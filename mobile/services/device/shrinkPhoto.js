@@ -1,6 +1,7 @@
 /** Turns a picked picture into upright JPEGs with no EXIF data. The library applies the orientation on loading. */
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { LIMITS } from '#rules';
 
 async function render(source, size) {
   const context = ImageManipulator.manipulate(source);
@@ -20,19 +21,19 @@ function dropPickedCopy({ uri }) {
   }
 }
 
-/** Resolves to one `{ uri, width, height }` for each of `fits`, which give a size from the upright size. */
-export async function shrinkPhoto(asset, fits, quality) {
+/** Resolves to one `{ uri, size, width, height }` for each size that `sizesFor(uprightSize)` lists. */
+export async function shrinkPhoto(picked, sizesFor) {
   // The picker's own width and height can be those before the turn.
-  const upright = await render(asset.uri);
+  const upright = await render(picked.uri);
   try {
     const copies = [];
-    for (const fit of fits) {
-      const image = await render(upright, fit(upright));
-      const saving = image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+    for (const size of sizesFor(upright)) {
+      const image = await render(upright, size);
+      const saving = image.saveAsync({ format: SaveFormat.JPEG, compress: LIMITS.photoQuality });
       const { uri, width, height } = await saving.finally(() => image.release());
-      copies.push({ uri, width, height });
+      copies.push({ uri, size: new File(uri).size, width, height });
     }
-    dropPickedCopy(asset);
+    if (copies.length > 0) dropPickedCopy(picked);
     return copies;
   } finally {
     upright.release();
