@@ -5,10 +5,11 @@ import path from 'node:path';
 
 import { sql } from 'kysely';
 
+import { hasThumbnail } from '#rules';
+
 import { rowById } from '../app/access/records.js';
 import { isPostgres } from '../app/database/queries.js';
 import { inSnapshot } from '../app/database/transactions.js';
-import { PDF } from '../app/media/content.js';
 import { openFileStore } from '../app/media/fileStore.js';
 import { VERSION } from '../app/version.js';
 import { inScratchFolder, packArchive, stagingIn } from './archive.js';
@@ -41,7 +42,7 @@ async function holdFiles(db, snapshot, { mediaDir }, staging) {
   const [live, held] = [await openFileStore(mediaDir), await openFileStore(staging.mediaDir)];
   const outcome = { isWhole: true, lostFiles: [] };
   for await (const { id, storageKey, contentType } of snapshot.selectFrom('media').selectAll().stream()) {
-    for (const thumbnail of contentType === PDF ? [false] : [false, true]) {
+    for (const thumbnail of hasThumbnail(contentType) ? [false, true] : [false]) {
       const original = live.pathOf(storageKey, { thumbnail });
       if (await hold(original, held.pathOf(storageKey, { thumbnail }))) continue;
       // A file that the disk has lost must not stand in the way of saving the rest.

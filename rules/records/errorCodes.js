@@ -63,9 +63,13 @@ export const ERRORS = {
   invoice_over_both: broken('The invoice passes the unbilled work and the contract.', ['max', 'contractMax']),
   invoice_number_taken: broken('Another invoice has this number.'),
 
-  file_unsupported: broken('A file must be a whole JPEG, PNG, WebP or PDF.'),
+  file_unsupported: broken('A file must be a whole JPEG, PNG, WebP, HEIC, PDF or XML document.'),
   file_too_large: reason(413, 'The file is too large.'),
   picture_too_large: reason(413, 'The picture has too many pixels.'),
+  picture_too_heavy: reason(
+    413,
+    'A picture of this kind and size takes too much memory to open. Save it smaller, or as a baseline JPEG.',
+  ),
   request_too_large: reason(413, 'The request is too large.'),
   too_many_guesses: reason(429, 'Too many attempts. Try again later.'),
   too_many_requests: reason(429, 'Too many requests. Try again in a minute.'),

@@ -15,8 +15,11 @@ export const EXPENSE_CATEGORIES = ['material', 'labour', 'supplier_invoice', 'ot
 export const COST_CATEGORIES = [...EXPENSE_CATEGORIES, 'site'];
 export const COST_KINDS = ['expense', 'timesheet', 'cost_line'];
 
+/** The uploads that the server and every browser can draw. HEIC is not one, so it is kept like a document. */
+export const THUMBNAIL_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 /** What an upload may be, judged by its content. */
-export const FILE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'application/pdf'];
+export const FILE_TYPES = [...THUMBNAIL_TYPES, 'image/heic', 'application/pdf', 'application/xml'];
+export const hasThumbnail = (contentType) => THUMBNAIL_TYPES.includes(contentType);
 
 /** Invite codes leave out characters that are taken for others: 0 and O, 1, I and L, 2 and Z, 5 and S, 8 and B, U and V. */
 export const INVITE_ALPHABET = 'ACDEFGHJKMNPQRTWXY34679';

@@ -51,7 +51,7 @@ test('uploads that nothing comes for go, with their thumbnails', async () => {
   const photo = await firm.worker.upload(await picture());
   const bill = await firm.manager.upload(pdf());
 
-  await cleanUpAfter(LIMITS.unclaimedPdfDays - 1);
+  await cleanUpAfter(LIMITS.unclaimedDocumentDays - 1);
   expect([await statusOf(photo), await statusOf(bill)]).toEqual([200, 200]);
   await cleanUpAfter(2);
   expect([await statusOf(photo), await statusOf(bill)]).toEqual([200, 404]);
@@ -65,7 +65,7 @@ test('a sweep gets through more uploads than one step holds', async () => {
   const row = await server.db.selectFrom('media').selectAll().executeTakeFirst();
   const copies = Array.from({ length: 450 }, () => ({ ...row, id: randomUUID(), storageKey: randomUUID() }));
   await insertRows(server.db, 'media', copies);
-  await cleanUpAfter(LIMITS.unclaimedPdfDays + 1);
+  await cleanUpAfter(LIMITS.unclaimedDocumentDays + 1);
   expect(await server.db.selectFrom('media').select('id').execute()).toEqual([]);
 });
 

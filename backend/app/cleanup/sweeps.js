@@ -3,11 +3,10 @@ import { opendir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { LIMITS } from '#rules';
+import { LIMITS, THUMBNAIL_TYPES } from '#rules';
 
 import { inCompanyTurn } from '../database/transactions.js';
 import { isUnclaimed } from '../media/claims.js';
-import { PDF } from '../media/content.js';
 import { isPairedWith } from './pairing.js';
 
 export const DAY_MS = 86_400_000;
@@ -16,14 +15,18 @@ const STORED_NAME = /^([0-9a-f-]{36})(\.thumb)?$/;
 
 /**
  * Uploads that no report or expense has come for. A picture may have gone ahead of a report that is waiting on a
- * phone in a drawer, so it stays far longer than a PDF, which only an open expense form can be about to claim.
+ * phone in a drawer, so it stays far longer than a document, which only an open expense form can be about to claim.
  */
 export async function sweepUnclaimedUploads({ db, files, clock }, signal) {
   const daysAgo = (days) => new Date(clock() - days * DAY_MS).toISOString();
   const isAbandoned = (where) =>
     where.and([
-      where('createdAt', '<', daysAgo(LIMITS.unclaimedPdfDays)),
-      where('contentType', '=', PDF).or('createdAt', '<', daysAgo(LIMITS.unclaimedPictureDays)),
+      where('createdAt', '<', daysAgo(LIMITS.unclaimedDocumentDays)),
+      where('contentType', 'not in', THUMBNAIL_TYPES).or(
+        'createdAt',
+        '<',
+        daysAgo(LIMITS.unclaimedPictureDays),
+      ),
       isUnclaimed(where),
     ]);
 

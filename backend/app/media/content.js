@@ -1,56 +1,63 @@
-/** Judges an upload by its content, whatever its name or label says, and makes a picture's thumbnail. */
+/** Judges an upload by its content, whatever its name or label says. */
 import { open } from 'node:fs/promises';
 
-import { LIMITS } from '#rules';
-
 import { Refusal } from '../http/answers.js';
-import { oneAtATime } from '../turns.js';
 
-export const PDF = 'application/pdf';
+// Room for the licence that some e-invoices carry ahead of their first element.
+const HEAD_BYTES = 16 * 1024;
+const HEIC_BOXES_BEFORE_PIXELS = 20;
 
-const SIGNATURES = [
-  ['image/jpeg', /^\xff\xd8\xff/],
-  ['image/png', /^\x89PNG\r\n/],
-  ['image/webp', /^RIFF.{4}WEBP/s],
-  // Some scanners and mail gateways put a byte order mark or blank lines first.
-  [PDF, /^(\xef\xbb\xbf)?[\s\0]*%PDF-/],
+export const unsupported = () => new Refusal('file_unsupported', { field: 'file' });
+
+const begins = (signature) => (head) => signature.test(head.toString('latin1'));
+
+/** A data file such as an e-invoice. A page or a drawing may be XML too, but it is no one's bill. */
+function isXmlData(head) {
+  const encoding = { fffe: 'utf-16le', feff: 'utf-16be' }[head.toString('hex', 0, 2)] ?? 'utf-8';
+  const text = new TextDecoder(encoding).decode(head).trimStart();
+  const elements = text.replace(/<\?.*?\?>|<!--.*?-->|<!DOCTYPE[^>]*>/gs, '');
+  const [, root, attributes] = /^\s*<(?:[\w.-]+:)?([\p{L}_][^\s/>]*)([^>]*)/u.exec(elements) ?? [];
+  if (!root || /^(html|svg)$/i.test(root)) return false;
+  return text.startsWith('<?xml') || attributes.includes('xmlns');
+}
+
+const JUDGES = [
+  ['image/jpeg', begins(/^\xff\xd8\xff/)],
+  ['image/png', begins(/^\x89PNG\r\n/)],
+  ['image/webp', begins(/^RIFF.{4}WEBP/s)],
+  ['image/heic', begins(/^.{4}ftyp(.{4}){0,12}?hei[cxms]/s)],
+  ['application/xml', isXmlData],
+  // Scanners and mail gateways put lines of text first, and viewers look past a kilobyte of them.
+  // Control characters there mean an archive with a PDF inside.
+  ['application/pdf', begins(/^[\0\t-\r -\xff]{0,1024}%PDF-/)],
 ];
-const HEAD_BYTES = 1024;
 
-const unsupported = () => new Refusal('file_unsupported', { field: 'file' });
+async function bytesAt(handle, position, length) {
+  const { buffer, bytesRead } = await handle.read({ buffer: Buffer.alloc(length), position });
+  return buffer.subarray(0, bytesRead);
+}
+
+/** sharp has no decoder for HEIC, so it counts as whole if the box that holds its pixels is. */
+async function isWholeHeic(handle) {
+  const { size } = await handle.stat();
+  for (let boxes = 0, end = 0; boxes < HEIC_BOXES_BEFORE_PIXELS && end + 16 <= size; boxes += 1) {
+    const box = await bytesAt(handle, end, 16);
+    // A length of 0 means the rest of the file, and 1 that a longer number follows the box's name.
+    const length = box.readUInt32BE(0) || size - end;
+    end += length === 1 ? Number(box.readBigUInt64BE(8)) : length;
+    if (box.toString('latin1', 4, 8) === 'mdat') return end <= size;
+  }
+  return false;
+}
 
 export async function contentTypeOf(file) {
   const handle = await open(file);
-  const { buffer, bytesRead } = await handle.read(Buffer.alloc(HEAD_BYTES)).finally(() => handle.close());
-  const head = buffer.toString('latin1', 0, bytesRead);
-  const match = SIGNATURES.find(([, signature]) => signature.test(head));
-  if (!match) throw unsupported();
-  return match[0];
+  try {
+    const head = await bytesAt(handle, 0, HEAD_BYTES);
+    const [contentType] = JUDGES.find(([, fits]) => fits(head)) ?? [];
+    if (!contentType || (contentType === 'image/heic' && !(await isWholeHeic(handle)))) throw unsupported();
+    return contentType;
+  } finally {
+    await handle.close();
+  }
 }
-
-async function shrink(file) {
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
-  sharp.concurrency(1);
-  const refuse = () => Promise.reject(unsupported());
-
-  // Many cameras write harmless faults, so only a picture that is cut short is refused.
-  const picture = sharp(file, { failOn: 'truncated', limitInputPixels: false });
-  const { width, height } = await picture.metadata().catch(refuse);
-  const max = LIMITS.picturePixels;
-  if (width * height > max) throw new Refusal('picture_too_large', { field: 'file', details: { max } });
-
-  const edge = LIMITS.thumbnailEdgePx;
-  return picture
-    .autoOrient()
-    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: LIMITS.photoQuality * 100 })
-    .toBuffer()
-    .catch(refuse);
-}
-
-const inTurn = oneAtATime();
-
-/** A JPEG of the picture, upright. */
-export const thumbnailOf = (file) => inTurn(() => shrink(file));

@@ -1,4 +1,4 @@
-/** Uploaded photos and PDFs. */
+/** Uploaded photos and documents. */
 import { sendFile } from './reads.js';
 import { uploadFile } from './upload.js';
 
@@ -6,7 +6,7 @@ export const mediaRoutes = [
   {
     route: 'POST /media',
     summary:
-      'Upload a JPEG, PNG, WebP or PDF as multipart: the fields `id` and `fileName` (optional), then `file`',
+      'Upload a JPEG, PNG, WebP, HEIC, PDF or XML file as multipart: the fields `id` and `fileName` (optional), then `file`',
     permission: 'uploadFiles',
     handle: uploadFile,
   },

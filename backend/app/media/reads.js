@@ -1,19 +1,17 @@
 /** Files as they are answered and served. The API's headers keep any of them from running as a page. */
 import { open } from 'node:fs/promises';
 
-import { can } from '#rules';
+import { can, hasThumbnail } from '#rules';
 
 import { assignedProjects } from '../access/projects.js';
 import { findRecord } from '../access/records.js';
 import { Refusal } from '../http/answers.js';
 import { photosWithFiles } from './claims.js';
-import { PDF } from './content.js';
 
-/** A PDF has no thumbnail. */
 export function fileLinks({ id, contentType }) {
   return {
     mediaId: id,
-    thumbUrl: contentType === PDF ? null : `/media/${id}/thumb`,
+    thumbUrl: hasThumbnail(contentType) ? `/media/${id}/thumb` : null,
     fullUrl: `/media/${id}`,
   };
 }
@@ -35,7 +33,7 @@ async function mayFetch(call, file) {
 export async function sendFile(call, { thumbnail }) {
   const file = await findRecord(call, 'media', call.params.id);
   if (!(await mayFetch(call, file))) throw new Refusal('forbidden');
-  if (thumbnail && file.contentType === PDF) throw new Refusal('not_found');
+  if (thumbnail && !hasThumbnail(file.contentType)) throw new Refusal('not_found');
 
   const handle = await open(call.files.pathOf(file.storageKey, { thumbnail }));
   const contentType = thumbnail ? 'image/jpeg' : file.contentType;

@@ -1,7 +1,7 @@
 /** Takes an upload. It streams to disk and is flushed there before its row is written and it is acknowledged. */
 import { randomUUID } from 'node:crypto';
 
-import { fieldRules, LIMITS } from '#rules';
+import { fieldRules, hasThumbnail, LIMITS } from '#rules';
 
 import { findRepeat, newRecord } from '../access/records.js';
 import { insertRows } from '../database/queries.js';
@@ -9,8 +9,9 @@ import { hintProject } from '../hints.js';
 import { created, Refusal } from '../http/answers.js';
 import { accepted, writeInCompany } from '../http/mount.js';
 import { photosWithFiles } from './claims.js';
-import { contentTypeOf, PDF, thumbnailOf } from './content.js';
+import { contentTypeOf } from './content.js';
 import { fileAnswer } from './reads.js';
+import { thumbnailOf } from './thumbnail.js';
 
 const FIELDS = fieldRules.record({ id: fieldRules.optional(fieldRules.id()) });
 const FORM_LIMITS = { fileSize: LIMITS.fileBytes, files: 1, fields: 10, fieldSize: 1024 };
@@ -63,7 +64,9 @@ async function prepare(call, storageKey) {
 
   const original = files.pathOf(storageKey);
   const contentType = await contentTypeOf(original);
-  if (contentType !== PDF) await files.write(storageKey, await thumbnailOf(original), { thumbnail: true });
+  if (hasThumbnail(contentType)) {
+    await files.write(storageKey, await thumbnailOf(original, contentType), { thumbnail: true });
+  }
   await files.flushNames();
   return { ...form, contentType, storageKey };
 }

@@ -1,6 +1,7 @@
-/** An expense's photos and PDFs, each `{ mediaId, fileName, contentType, thumbUrl, fullUrl }`, to view and to share. */
+/** An expense's photos and documents, each `{ mediaId, fileName, contentType, thumbUrl, fullUrl }`, to view and to share. */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasThumbnail } from '#rules';
 import { useErrorText } from '@/context/errorText';
 import { useSession } from '@/context/session';
 import { shareServerFile } from '@/services/device/serverFiles';
@@ -12,6 +13,7 @@ import { Row, Stack } from '../Layout';
 import { PhotoStrip } from '../media/PhotoStrip';
 import { PdfSheet } from './PdfSheet';
 
+/** The one kind of document that the app can show. The others are handed to another app. */
 const isPdf = ({ contentType }) => contentType === 'application/pdf';
 
 /** With `onRemove(file)`, each has a button that removes it. */
@@ -28,8 +30,9 @@ export function Attachments({ files, onRemove }) {
     return { ...file, id: file.mediaId, title, name, path: file.fullUrl, mimeType: file.contentType };
   });
   const photos = named
-    .filter((file) => !isPdf(file))
+    .filter((file) => hasThumbnail(file.contentType))
     .map((photo) => ({ ...photo, thumb: { path: photo.thumbUrl }, file: { path: photo.fullUrl } }));
+  const documents = named.filter((file) => !hasThumbnail(file.contentType));
   const share = (file) =>
     shareServerFile(session, file).catch((error) => showToast({ text: errorText(error), tone: 'error' }));
   const shareButton = (photo) => (
@@ -45,21 +48,22 @@ export function Attachments({ files, onRemove }) {
   return (
     <Stack gap="sm">
       <PhotoStrip photos={photos} onRemove={onRemove} renderActions={shareButton} />
-      {named.filter(isPdf).map((pdf) => (
-        <Row key={pdf.id} gap="xs">
+      {documents.map((file) => (
+        <Row key={file.id} gap="xs">
           <Stack grow>
             <RecordCard
-              title={pdf.name}
-              label={pdf.name}
+              title={file.name}
+              label={file.name}
               leading={<Icon name="document-text-outline" />}
-              onPress={() => setOpenPdf(pdf)}
+              figure={!isPdf(file) && <Icon name="download-outline" tone="secondary" />}
+              onPress={() => (isPdf(file) ? setOpenPdf(file) : share(file))}
             />
           </Stack>
           {onRemove && (
             <IconButton
               icon="close"
-              label={t('attachments.remove', { name: pdf.name })}
-              onPress={() => onRemove(pdf)}
+              label={t('attachments.remove', { name: file.name })}
+              onPress={() => onRemove(file)}
             />
           )}
         </Row>
