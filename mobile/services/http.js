@@ -1,7 +1,11 @@
 /** The one way to the server. Every failure leaves here as a RequestFailure that says what to do about it. */
 import axios from 'axios';
+import { createStore } from './store.js';
 
 export const TIMEOUT_MS = 20_000;
+
+/** The epoch of the server's records, as its latest answer gave it. It changes when they are restored from a backup. */
+export const epochStore = createStore(null);
 
 /**
  * `kind` is one of:
@@ -35,8 +39,11 @@ export function failureOf({ status, contentType = '', body }) {
 
 const offline = () => new RequestFailure('offline');
 
-/** An axios instance for one server and token. Its calls resolve to the answer's body. */
-export function createClient({ server, token, onSignedOut, ...options }) {
+/**
+ * An axios instance for one server and token. Its calls resolve to the answer's body, and
+ * `onAnswer({ status, epoch, date })` is told the rest.
+ */
+export function createClient({ server, token, onSignedOut, onAnswer, ...options }) {
   const client = axios.create({
     baseURL: server,
     // Paths that come from the server must never carry the token to another host.
@@ -48,7 +55,9 @@ export function createClient({ server, token, onSignedOut, ...options }) {
   });
   client.interceptors.response.use(
     async ({ status, headers, data }) => {
-      const contentType = headers['content-type'];
+      const { 'content-type': contentType, 'x-records-epoch': epoch, date } = headers;
+      if (epoch && epoch !== epochStore.get()) epochStore.set(epoch);
+      onAnswer?.({ status, epoch, date });
       // A refused download arrives as a blob too.
       const body =
         contentType?.includes('json') && data instanceof Blob ? JSON.parse(await data.text()) : data;

@@ -81,6 +81,7 @@ export function openOutboxStore(owner) {
   const folder = (name) => () => new Directory(Paths.document, 'outbox', owner, name);
   return {
     items: recordsIn(folder('items')),
+    sent: recordsIn(folder('sent')),
     drafts: recordsIn(folder('drafts')),
     photos: photosIn(folder('photos')),
     erase: async () => deleteIfThere(new Directory(Paths.document, 'outbox', owner)),

@@ -75,9 +75,10 @@ export function openOutboxStore(owner) {
   const leases = recordsIn(database('leases'));
   return {
     items: recordsIn(database('items'), (id) => otherTabs.postMessage(id)),
+    sent: recordsIn(database('sent')),
     drafts: recordsIn(database('drafts')),
     photos: photosIn(database('photos')),
-    erase: () => Promise.all(['items', 'drafts', 'photos'].map((part) => clear(database(part)))),
+    erase: () => Promise.all(['items', 'sent', 'drafts', 'photos'].map((part) => clear(database(part)))),
     exclusively: (work) => (navigator.locks ? navigator.locks.request(name, work) : withLease(leases, work)),
     watchItems(listener) {
       const tell = ({ data }) => listener(data);
