@@ -1,9 +1,10 @@
-/** The amount and hours fields, key by key. */
+/** The amount, hours and percentage fields, key by key. */
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { CURRENCIES, LANGUAGES } from '#rules';
 import { AmountField } from '@/components/fields/AmountField';
 import { HoursField } from '@/components/fields/HoursField';
+import { PercentField } from '@/components/fields/PercentField';
 import { FormatProvider } from '@/context/format';
 import { i18next } from '@/services/i18n';
 
@@ -71,6 +72,45 @@ test('a change of language rewrites the text and keeps the amount', async () => 
   expect(input()).toHaveDisplayValue('1234');
   expect(screen.getByText('= 1.234,00 €')).toBeOnTheScreen();
   expect(handed()).toBe('1234.00');
+});
+
+test('a draft’s unreadable text is handed over once a change of language gives it a meaning', async () => {
+  const handed = mount(AmountField, { stored: { typed: '1.500' } });
+  expect(screen.getByRole('alert')).toHaveTextContent(/two amounts/);
+  await speak('de');
+  expect(input()).toHaveDisplayValue('1.500');
+  expect(screen.getByText('= 1.500,00 €')).toBeOnTheScreen();
+  expect(handed()).toBe('1500.00');
+
+  await speak('en');
+  expect(input()).toHaveDisplayValue('1500');
+  expect(handed()).toBe('1500.00');
+});
+
+test('such a draft that is opened in the other language is handed over too', async () => {
+  await i18next.changeLanguage('de');
+  expect(mount(AmountField, { stored: { typed: '1.500' } })()).toBe('1500.00');
+});
+
+test.each([
+  ['an amount', AmountField, ['1.500', '1,500', '1.234,5', "12'50", '€10,000', '10 lei', 'x']],
+  ['hours', HoursField, ['7,5', '7.5', '7:30', '25']],
+  ['a percentage', PercentField, ['20,5', '20.5', '1.500']],
+])('%s is red exactly when the form has no value, through every language', async (_name, Field, texts) => {
+  const handed = mount(Field);
+  for (const text of texts) {
+    enter(text);
+    fireEvent(input(), 'blur');
+    for (const language of [...LANGUAGES, 'en']) {
+      await speak(language);
+      const value = handed();
+      expect(screen.queryAllByRole('alert')).toHaveLength(value.typed ? 1 : 0);
+      // Typing what it shows gives the same value.
+      enter(input().props.value);
+      fireEvent(input(), 'blur');
+      expect(handed()).toEqual(value);
+    }
+  }
 });
 
 test.each(LANGUAGES)(

@@ -1,30 +1,35 @@
 /**
  * The base of the amount, hours and percentage fields. It keeps the text as typed, and hands the form what it
  * means: a value in wire format, null when blank, or `{ typed }` when unreadable, which no schema accepts.
+ * The text and the value always agree, whatever happens to the language, the region or the currency.
  */
-import { useState } from 'react';
+import isEqual from 'lodash/isEqual.js';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { tabularFigures } from '@/constants/type';
-import { useFormat } from '@/context/format';
 import { TextField } from './TextField';
-
-const isSame = (a, b) => JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
 
 /** `read(text)` gives `{ value, understood? }` or `{ problem }`, in words; `write(value)` gives a value's text. */
 export function NumberField({ value, onChange, read, write, error, hint, onBlur, style, ...props }) {
-  const { locale } = useFormat();
-  const [typing, setTyping] = useState(null);
+  const [typed, setTyped] = useState('');
   const [hasLeft, setLeft] = useState(true);
 
-  const isAsTyped = typing?.locale === locale && isSame(typing.value, value);
+  const meaningOf = (text) => (text.trim() === '' ? null : (read(text).value ?? { typed: text }));
   const stored = (value ?? '') === '' ? '' : (value.typed ?? write(value));
-  const text = isAsTyped ? typing.text : stored;
+  const text = isEqual(meaningOf(typed), value ?? null) ? typed : stored;
   const { understood, problem } = text.trim() === '' ? {} : read(text);
 
-  function change(typed) {
-    const next = typed.trim() === '' ? null : (read(typed).value ?? { typed });
-    setTyping({ text: typed, value: next, locale });
+  // Text that was unreadable may have a meaning in another language, region or currency.
+  const hasBecomeReadable = Boolean(value?.typed) && !problem;
+  if (hasBecomeReadable && typed !== text) setTyped(text);
+  const handOver = useEffectEvent(() => onChange(meaningOf(text)));
+  useEffect(() => {
+    if (hasBecomeReadable) handOver();
+  }, [hasBecomeReadable]);
+
+  function change(next) {
+    setTyped(next);
     setLeft(false);
-    onChange(next);
+    onChange(meaningOf(next));
   }
 
   return (
