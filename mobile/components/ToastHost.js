@@ -18,7 +18,7 @@ const dismiss = () => toastStore.set(null);
 
 export function ToastHost() {
   const id = useId();
-  const topmost = useSyncExternalStore(hosts.subscribe, hosts.get).at(-1);
+  const mounted = useSyncExternalStore(hosts.subscribe, hosts.get);
   const toast = useSyncExternalStore(toastStore.subscribe, toastStore.get);
 
   useEffect(() => {
@@ -26,18 +26,21 @@ export function ToastHost() {
     return () => hosts.set(hosts.get().filter((host) => host !== id));
   }, [id]);
 
-  return toast && topmost === id ? <Toast toast={toast} /> : null;
+  // The page's host outlasts every sheet's, so it keeps the time.
+  const isPage = mounted[0] === id;
+  useEffect(() => {
+    if (!toast || !isPage) return undefined;
+    AccessibilityInfo.announceForAccessibility([toast.title, toast.text].filter(Boolean).join('. '));
+    const timer = toast.stays ? undefined : setTimeout(dismiss, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast, isPage]);
+
+  return toast && mounted.at(-1) === id ? <Toast toast={toast} /> : null;
 }
 
 function Toast({ toast }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(dismiss, SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
 
   function open() {
     dismiss();
