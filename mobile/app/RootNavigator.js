@@ -7,6 +7,7 @@ import { ReadState } from '@/components/States';
 import { palette } from '@/constants/palette';
 import { OutboxProvider } from '@/context/outbox';
 import { useSession } from '@/context/session';
+import { useStanding } from '@/hooks/useStanding';
 import { authPages } from './auth/stack';
 import { linkingFor } from './linking';
 import { onboardingPages } from './onboarding/stack';
@@ -56,7 +57,8 @@ function CompanyApp() {
 }
 
 export function RootNavigator() {
-  const { token, meRead, user, company, role } = useSession();
+  const { token, meRead, user, company } = useSession();
+  const standing = useStanding();
   if (!token) return <Pages pages={authPages} />;
   if (!user) {
     return (
@@ -68,7 +70,7 @@ export function RootNavigator() {
   // The outbox stands outside the company: a removed member still has their unsent work.
   return (
     <OutboxProvider>
-      {company ? <CompanyApp key={`${company.id} ${role}`} /> : <Pages pages={onboardingPages} />}
+      {company ? <CompanyApp key={standing} /> : <Pages pages={onboardingPages} />}
     </OutboxProvider>
   );
 }

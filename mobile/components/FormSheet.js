@@ -1,8 +1,10 @@
 /** A form in a sheet. It stays open on a failed save, and asks before it throws typing away. */
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useEffectEvent } from 'react';
+import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTypedText } from '@/context/fieldWords';
 import { confirm } from '@/services/device/confirm';
+import { listTypedForm } from '@/services/typedForms';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Sheet } from './Sheet';
@@ -37,6 +39,19 @@ function useQuestionOnLeaving(hasTyping, mayDiscard) {
   }, [navigation, hasTyping]);
 }
 
+/** Makes the typing known to a change of role, which may have to take the form away. */
+function useListing(hasTyping, title, form) {
+  const typedText = useTypedText();
+  const asText = useRef(null);
+  useEffect(() => {
+    asText.current = () => [title, typedText(form.typedFields())].join('\n');
+  });
+  useEffect(
+    () => (hasTyping ? listTypedForm({ title, asText: () => asText.current() }) : undefined),
+    [hasTyping, title],
+  );
+}
+
 /** `summary` stands above the button, for a live total. */
 export function FormSheet({ form, submitLabel, submitKind, summary, onClose, ...props }) {
   const { t } = useTranslation();
@@ -49,6 +64,7 @@ export function FormSheet({ form, submitLabel, submitKind, summary, onClose, ...
       danger: true,
     });
   useQuestionOnLeaving(form.isDirty && !form.isSubmitting, mayDiscard);
+  useListing(form.isDirty, props.title, form);
 
   async function close() {
     if (!form.isSubmitting && (!form.isDirty || (await mayDiscard()))) onClose();

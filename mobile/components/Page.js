@@ -2,16 +2,15 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, width } from '@/constants/sizes';
+import { FormScroller } from './FormScroller';
 import { PullToRefresh } from './PullToRefresh';
-import { Scroller } from './Scroller';
 
 /** `narrow` keeps a form at a readable width. */
 export function Page({ narrow, onRefresh, style, ...props }) {
   const { bottom } = useSafeAreaInsets();
   const frame = { maxWidth: narrow ? width.form : width.page, paddingBottom: space.xl + bottom };
   return (
-    <Scroller
-      keyboardShouldPersistTaps="handled"
+    <FormScroller
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={[styles.content, frame, style]}
       {...props}

@@ -6,10 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette } from '@/constants/palette';
 import { radius, space, width } from '@/constants/sizes';
 import { IconButton } from './Button';
+import { FormScroller } from './FormScroller';
 import { HeaderTitle } from './HeaderTitle';
 import { Row, useIsWide } from './Layout';
 import { Overlay } from './Overlay';
-import { Scroller } from './Scroller';
 import { ToastHost } from './ToastHost';
 import { useIsScreenInFront } from './useIsScreenInFront';
 
@@ -46,9 +46,7 @@ export function Sheet({ title, subtitle, onClose, onBack, footer, tall, children
             {tall ? (
               <View style={styles.fill}>{children}</View>
             ) : (
-              <Scroller keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-                {children}
-              </Scroller>
+              <FormScroller contentContainerStyle={styles.body}>{children}</FormScroller>
             )}
             {footer && <View style={styles.footer}>{footer}</View>}
           </View>

@@ -1,13 +1,37 @@
 /** A form's state, checked by the same schema as on the server. A failure stands at its field and loses nothing. */
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { get, set, useForm as useHookForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { validate } from '#rules';
 import { useErrorText } from '@/context/errorText';
+import { useFormat } from '@/context/format';
 import { today } from '@/services/clock';
+import { showFirstError } from '@/services/firstError';
+import { fieldsOf, isAmount } from '@/services/formFields';
 import { noteUnexpected } from './writes';
 
-const dotted = (field) => field.replace(/\[(\d+)\]/g, '.$1');
+const placeOf = ({ field }) => field?.replace(/\[(\d+)\]/g, '.$1') || 'form';
+const errorOf = ({ field, code, details }) => ({ type: code, problem: { field, code, details } });
+const problemsIn = (errors) =>
+  Object.values(errors ?? {}).flatMap((branch) => branch?.problem ?? problemsIn(branch));
+
+/** Typed money is never relabelled. When the currency changes, each amount takes the old one's code and turns red. */
+function useCurrencyGuard(schema, getValues, change) {
+  const format = useFormat();
+  const typedIn = useRef(format.currency);
+
+  const markAmounts = useEffectEvent((currency) => {
+    for (const { path, value } of fieldsOf(schema, getValues()).filter(isAmount)) {
+      if (typeof value === 'string' && Number(value) !== 0)
+        change(path, { typed: format.amount(value, { currency, withCode: true }) });
+      else if (/^[\d\s.,']+$/.test(value?.typed)) change(path, { typed: `${value.typed} ${currency}` });
+    }
+  });
+  useEffect(() => {
+    if (typedIn.current && typedIn.current !== format.currency) markAmounts(typedIn.current);
+    typedIn.current = format.currency;
+  }, [format.currency]);
+}
 
 /**
  * `submit(body)` gets the tidied values. `check(body)` may add a `{ field, code, details }` of the form's own.
@@ -17,52 +41,54 @@ export function useForm({ schema, defaults, check, submit }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const [shownFields] = useState(() => new Set());
-  const [problems, setProblems] = useState([]);
   const isSending = useRef(false);
 
   function resolver(values) {
     const { value, errors = [check?.(value)].filter(Boolean) } = validate(schema, values, { today: today() });
-    setProblems(errors);
     const byField = {};
-    for (const { field, code } of errors) set(byField, dotted(field || 'form'), { type: code });
+    for (const problem of errors) set(byField, placeOf(problem), errorOf(problem));
     return { values: value ?? {}, errors: byField };
   }
 
-  const { control, formState, getValues, handleSubmit, reset, setValue } = useHookForm({
+  const { control, formState, getValues, handleSubmit, reset, setError, setValue, trigger } = useHookForm({
     defaultValues: defaults,
     resolver,
   });
   const values = useWatch({ control });
+  const problems = problemsIn(formState.errors);
+
+  function change(name, value) {
+    setValue(name, value, { shouldDirty: true });
+    if (problems.length > 0) trigger();
+  }
+  useCurrencyGuard(schema, getValues, change);
 
   async function send() {
     // A second tap can land before the button has turned busy.
     if (isSending.current) return;
     isSending.current = true;
     try {
-      await handleSubmit(submit)();
+      await handleSubmit(submit, showFirstError)();
     } catch (error) {
       noteUnexpected(error);
-      setProblems([error]);
+      setError(placeOf(error), errorOf(error));
+      showFirstError();
     } finally {
       isSending.current = false;
     }
   }
 
-  const change = (name, value) =>
-    setValue(name, value, { shouldDirty: true, shouldValidate: problems.length > 0 });
-  const placeOf = (problem) => dotted(problem.field ?? '');
-
   return {
     values,
     getValues,
     set: change,
-    reset(next) {
-      reset(next);
-      setProblems([]);
-    },
+    reset,
     submit: send,
     isDirty: formState.isDirty,
     isSubmitting: formState.isSubmitting,
+    /** The fields that the user has filled in or changed, as `fieldsOf` gives them. */
+    typedFields: () =>
+      fieldsOf(schema, getValues()).filter(({ path, value }) => value !== get(formState.defaultValues, path)),
     field(name) {
       shownFields.add(name);
       const problem = problems.find((each) => placeOf(each) === name);

@@ -1,22 +1,28 @@
 /** What every form promises, shown on the stage sheet: nothing typed is lost, and nothing is stored twice. */
-import { screen } from '@testing-library/react-native';
-import { answerDialog, buildFirm, see, seeNo, setUpApp, tap, type } from './support';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Alert, Share } from 'react-native';
+import { answerDialog, buildFirm, foundCompany, hire, see, seeNo, setUpApp, tap, type } from './support';
 
 const app = setUpApp();
+const HIDDEN_TOO = { includeHiddenElements: true };
 
-async function fillNewStage() {
-  const firm = await buildFirm(app.url);
-  await app.open(firm.owner);
+async function openStages(person) {
+  await app.open(person);
   await tap('Projects', 'tab');
   await tap(/Mill Lane/);
   await tap('Stages', 'tab');
+}
+
+async function fillNewStage() {
+  const firm = await buildFirm(app.url);
+  await openStages(firm.manager);
   await tap('New stage');
   await type('Stage name', 'Roof');
   await type('Contract value', '1.250,50');
   await type('Budget', '900');
   const roofs = async () =>
     (await firm.owner.all(`/stages?projectId=${firm.project.id}`)).slice(firm.stages.length);
-  return { roofs };
+  return { firm, roofs };
 }
 
 const sheetCloses = () => seeNo('Stage name');
@@ -56,4 +62,81 @@ test('closing a sheet asks before it throws typing away', async () => {
   await tap('Close');
   await answerDialog('Discard');
   await sheetCloses();
+});
+
+async function editWalls() {
+  const firm = await buildFirm(app.url);
+  await openStages(firm.manager);
+  await tap(/Walls/);
+  await tap('Edit stage');
+  const path = `/stages/${firm.stages[1].id}`;
+  return { change: (body) => firm.owner.patch(path, body), stored: () => firm.owner.get(path) };
+}
+
+test('an edit whose answer is lost is undone by typing the old value back', async () => {
+  const { change, stored } = await editWalls();
+  const { budget } = await stored();
+  await type('Budget', '800');
+  await app.setFault({ dropAnswer: true, only: 'PATCH /stages', times: 1 });
+  await tap('Save');
+  await see(/This needs a connection/);
+  await change({ name: 'Outer walls' });
+  await type('Budget', budget);
+  await tap('Save');
+  await sheetCloses();
+  expect(await stored()).toMatchObject({ name: 'Outer walls', budget });
+  expect(screen.queryByText(/replaced/)).toBeNull();
+});
+
+test('amounts typed before a change of currency are not saved in the new one', async () => {
+  const owner = await foundCompany(app.url);
+  await app.open(await hire(owner, 'manager'));
+  await tap('Projects', 'tab');
+  await tap('New project');
+  await type('Project name', 'Quay');
+  await type('Contract value', '€10,000');
+  await type('Budget', '8000');
+  await owner.patch('/company', { currency: 'RON' });
+  await waitFor(() => expect(screen.getAllByText(/That is another currency/)).toHaveLength(2));
+  expect(screen.getByLabelText('Budget')).toHaveDisplayValue(/^EUR\s8,000\.00$/);
+  await tap('Save');
+  await see('Check the fields marked in red.');
+  expect(await owner.all('/projects')).toEqual([]);
+
+  await type('Contract value', '50000');
+  await type('Budget', '40000');
+  await tap('Save');
+  await seeNo('Project name');
+  expect(await owner.all('/projects')).toMatchObject([{ contractValue: '50000.00' }]);
+});
+
+describe('a manager who is made a field worker', () => {
+  const demote = (firm) => firm.owner.patch(`/members/${firm.manager.memberId}`, { role: 'field' });
+
+  test('loses sight of money at once, and is offered what they had typed', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+    const { firm } = await fillNewStage();
+    await demote(firm);
+    await waitFor(() => expect(Alert.alert).toHaveBeenCalled());
+    expect(screen.queryAllByText(/€/)).toEqual([]);
+    expect((await answerDialog('Share as text')).message).toMatch(/“New stage”/);
+    expect(share).toHaveBeenCalledWith({
+      message: 'New stage\nName: Roof\nContract value: €1,250.50\nBudget: €900.00',
+    });
+  });
+
+  test('keeps a form that a field worker has too', async () => {
+    const firm = await buildFirm(app.url);
+    await app.open(firm.manager);
+    await see(/€/);
+    await tap('Settings', 'tab');
+    await tap(/^Your name/);
+    await type('Your name', 'Mia Mason');
+    await demote(firm);
+    await waitFor(() => expect(screen.queryAllByLabelText('Dashboard', HIDDEN_TOO).length).toBe(0));
+    expect(screen.queryAllByText(/€/, HIDDEN_TOO)).toEqual([]);
+    await tap('Save');
+    await waitFor(async () => expect((await firm.manager.get('/me')).user.displayName).toBe('Mia Mason'));
+    expect(Alert.alert).not.toHaveBeenCalled();
+  });
 });

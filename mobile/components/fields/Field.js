@@ -2,14 +2,16 @@
 import { StyleSheet } from 'react-native';
 import { palette } from '@/constants/palette';
 import { radius, space, target } from '@/constants/sizes';
+import { useRedField } from '../FormScroller';
 import { Icon } from '../Icon';
 import { Stack } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 export function Field({ label, hint, error, children }) {
+  const view = useRedField(Boolean(error));
   return (
-    <Stack gap="xs">
+    <Stack ref={view} gap="xs">
       {Boolean(label) && <Text variant="label">{label}</Text>}
       {children}
       {Boolean(error || hint) && (

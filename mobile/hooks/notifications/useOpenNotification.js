@@ -1,5 +1,5 @@
 /** Opens a notification's record, or says that it is gone. Either way the notification is then read. */
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@/context/session';
@@ -37,7 +37,8 @@ export function useOpenNotification() {
     const { id, targetId, readAt } = notification;
     const { page, list } = targetOf(notification);
     // The page opens at once on what the device holds, however weak the signal.
-    navigation.navigate(...page);
+    // It opens on top: in place of another project's page, it would take a half-typed form with it.
+    navigation.dispatch(StackActions.push(...page));
     if (list && (await isGone(targetId, list))) showToast({ text: t('feed.gone') });
     if (!readAt) await send('POST', `${FEED_PATH}/${id}/read`, {}).catch(noteUnexpected);
   };

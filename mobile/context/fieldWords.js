@@ -1,0 +1,58 @@
+/** Words a form's field away from its form, as "Hourly rate: €30.00". */
+import { useTranslation } from 'react-i18next';
+import { isDay } from '#rules';
+import { isAmount } from '@/services/formFields';
+import { useFormat } from './format';
+
+const FIELD_LABELS = {
+  amount: 'terms.amount',
+  attachmentIds: 'attachments.title',
+  budget: 'terms.budget',
+  category: 'expense.category',
+  client: 'projects.client',
+  contractValue: 'terms.contractValue',
+  date: 'terms.date',
+  description: 'expense.description',
+  email: 'auth.email',
+  hourlyRate: 'timesheet.hourlyRate',
+  hours: 'timesheet.hours',
+  invoiceNo: 'expense.invoiceNo',
+  isRefund: 'expense.refund',
+  name: 'forms.name',
+  number: 'expense.invoiceNo',
+  order: 'stages.order',
+  plannedEnd: 'projects.plannedEnd',
+  projectId: 'terms.project',
+  siteAddress: 'projects.siteAddress',
+  stageId: 'terms.stage',
+  startDate: 'projects.startDate',
+  status: 'projects.statusLabel',
+  supplier: 'expense.supplier',
+  workerName: 'timesheet.worker',
+};
+
+/** Returns `wordField({ name, rule, value })`, for a field as `fieldsOf` gives it. */
+export function useFieldWords() {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  function wordValue({ name, rule, value }) {
+    if ((value ?? '') === '') return t('forms.blank');
+    if (value.typed) return value.typed;
+    if (isAmount({ rule })) return format.amount(value);
+    if (name === 'category') return t(`categories.${value}`);
+    if (name === 'status') return t([`invoices.status.${value}`, `projects.status.${value}`]);
+    if (typeof value === 'boolean') return value ? t('forms.yes') : t('forms.no');
+    if (typeof value === 'number') return format.number(value, { maxDecimals: 4 });
+    return isDay(value) ? format.day(value) : value;
+  }
+
+  return (field) => t('forms.fieldValue', { label: t(FIELD_LABELS[field.name]), value: wordValue(field) });
+}
+
+/** Returns `typedText(fields)`: a line for each that was typed rather than picked by id. A password has no label here. */
+export function useTypedText() {
+  const wordField = useFieldWords();
+  const isText = ({ name, rule, value }) => FIELD_LABELS[name] && value && rule.meta()?.format !== 'uuid';
+  return (fields) => fields.filter(isText).map(wordField).join('\n');
+}

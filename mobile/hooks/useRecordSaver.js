@@ -1,0 +1,52 @@
+/** How a form that needs a connection saves: safely repeated, in the currency on screen, and never over a colleague unseen. */
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFieldWords } from '@/context/fieldWords';
+import { useFormat } from '@/context/format';
+import { readAgain } from '@/services/cache/queries';
+import { createRecordSaver } from '@/services/recordSaver';
+import { showToast } from '@/services/toast';
+import { useSend } from './writes';
+
+/**
+ * `schema` is one record's. `around(request)` may send each POST and PATCH its own way, for instance after a
+ * question: `request(flags)` sends it with those flags added. `nameOf(id)` words a stage's or a project's id.
+ */
+export function useRecordSaver({ path, schema, around = (request) => request(), nameOf }) {
+  const { t } = useTranslation();
+  const { currency } = useFormat();
+  const queryClient = useQueryClient();
+  const wordField = useFieldWords();
+  const sendPlainly = useSend();
+  const [saver] = useState(() => createRecordSaver(path));
+
+  function tellReplaced({ replaced = [] }) {
+    if (replaced.length === 0) return;
+    const lineOf = ({ field, value }) =>
+      wordField({ name: field, rule: schema.fields[field], value: nameOf?.(value) ?? value });
+    showToast({ title: t('forms.replaced'), text: replaced.map(lineOf).join('\n'), stays: true });
+  }
+
+  async function send(method, url, body) {
+    if (!body) return sendPlainly(method, url);
+    try {
+      const answer = await around((flags) => sendPlainly(method, url, { ...body, currency, ...flags }));
+      tellReplaced(answer);
+      return answer;
+    } catch (failure) {
+      // The form was out of date: the currency has changed, a stage was finalized, a colleague has billed.
+      if (failure.kind === 'refused') readAgain(queryClient);
+      throw failure;
+    }
+  }
+
+  const post = (record) => async () => [await send('POST', path, record)];
+  return {
+    create: async (record) => (await saver.create(send, [record], post(record)))[0],
+    /** Creates `records` with one `body`, sent to `url`. */
+    createAll: (records, url, body) =>
+      saver.create(send, records, async () => (await send('POST', url, body)).items),
+    edit: (opened, record) => saver.edit(send, opened, record),
+  };
+}
