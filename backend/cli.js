@@ -15,6 +15,8 @@ Commands:
   demo           Serve a made-up firm from ./demo-data, and print a sign-in for each role
   backup FILE    Write all records and uploads to FILE; the server may keep running
   restore FILE   Load a backup into an empty data folder and database
+  reset-password EMAIL
+                 Print a new password for that account, and end its sign-ins
 
 Options:
   --data-dir DIR  The SQLite file and the uploads (DATA_DIR, ./data)
@@ -67,7 +69,7 @@ const COMMANDS = {
   },
   backup: {
     failure: 'No backup was made',
-    takesFile: true,
+    takes: 'the name of one file',
     async run(overrides, file) {
       const { backUp } = await import('./backup/backUp.js');
       exitOnInterrupt();
@@ -78,12 +80,25 @@ const COMMANDS = {
   },
   restore: {
     failure: 'Nothing was restored',
-    takesFile: true,
+    takes: 'the name of one file',
     async run(overrides, file) {
       const { restore } = await import('./backup/restore.js');
       exitOnInterrupt();
       const restored = await restore(serverSettings(overrides), file);
       console.log(`Restored ${tally(restored)}, as they were at ${restored.madeAt}`);
+    },
+  },
+  'reset-password': {
+    failure: 'No password was changed',
+    takes: 'one email address',
+    async run(overrides, address) {
+      const { resetPassword } = await import('./app/account/resetPassword.js');
+      const { withDatabase } = await import('./backup/tables.js');
+      const settings = serverSettings(overrides);
+      if (!settings.databaseUrl && !existsSync(settings.sqliteFile))
+        throw new Error(`There are no records in ${settings.dataDir}. Check DATA_DIR.`);
+      const { email, password } = await withDatabase(settings, (db) => resetPassword(db, address));
+      console.log(`${email} is signed out everywhere. Its new password: ${password}`);
     },
   },
 };
@@ -101,8 +116,8 @@ function readArguments() {
     const [name = 'serve', ...files] = positionals;
     if (!Object.hasOwn(COMMANDS, name)) throw new Error(`There is no command "${name}".`);
     const command = COMMANDS[name];
-    if (files.length !== (command.takesFile ? 1 : 0)) {
-      throw new Error(`"${name}" takes ${command.takesFile ? 'the name of one file' : 'only options'}.`);
+    if (files.length !== (command.takes ? 1 : 0)) {
+      throw new Error(`"${name}" takes ${command.takes ?? 'only options'}.`);
     }
     const settings = Object.entries({ DATA_DIR: values['data-dir'], HOST: values.host, PORT: values.port });
     return { command, file: files[0], overrides: Object.fromEntries(settings.filter(([, value]) => value)) };

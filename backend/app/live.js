@@ -4,13 +4,9 @@ import { Server } from 'socket.io';
 import { can } from '#rules';
 
 import { findMember } from './access/sessions.js';
+import { rooms } from './rooms.js';
 
-export const rooms = {
-  session: (sessionId) => `session:${sessionId}`,
-  user: (userId) => `user:${userId}`,
-  company: (companyId) => `company:${companyId}`,
-  managers: (companyId) => `managers:${companyId}`,
-};
+export { rooms };
 
 function roomsOf({ sessionId, userId, companyId, role }) {
   return [
@@ -21,8 +17,8 @@ function roomsOf({ sessionId, userId, companyId, role }) {
   ].filter(Boolean);
 }
 
-function admitSignedIn(io, { db, logError }) {
-  const memberOf = (socket) => findMember(db, socket.handshake.auth.token);
+function admitSignedIn(io, { db, clock, logError }) {
+  const memberOf = (socket) => findMember({ db, now: clock().toISOString() }, socket.handshake.auth.token);
 
   io.use(async (socket, next) => {
     try {
@@ -66,7 +62,7 @@ async function joinProcesses(io, { pool, logError }) {
 export async function openLive(app, { db, pool, logError }) {
   const io = new Server(app.server, { serveClient: false, maxHttpBufferSize: 4096 });
   if (pool) await joinProcesses(io, { pool, logError });
-  admitSignedIn(io, { db, logError });
+  admitSignedIn(io, { db, clock: () => app.services.clock(), logError });
   app.addHook('preClose', async () => {
     io.engine.close();
     await io.of('/').adapter.close();

@@ -1,22 +1,34 @@
 /** The request bodies for signing in and for changing one's own account. */
-import { changesTo, choice, code, email, optional, password, record, text } from './fieldRules.js';
+import { changesTo, choice, code, email, flag, optional, password, record, text } from './fieldRules.js';
 import { LANGUAGES } from './kinds.js';
 import { LIMITS } from './limits.js';
 
+/** Carries a random key that a device keeps, by which the server knows it again. */
+export const DEVICE_KEY_HEADER = 'x-device-key';
+
+const entering = { email: email(), deviceName: optional(text()) };
+
 export const signUpSchema = record(
-  { email: email(), password: password(), displayName: text(), language: choice(LANGUAGES) },
+  { ...entering, password: password(), displayName: text(), language: choice(LANGUAGES) },
   { language: 'en' },
 );
-export const signInSchema = record({ email: email(), password: password(1) });
+export const signInSchema = record({ ...entering, password: password(1) });
 export const codeRequestSchema = record({ email: email(), language: optional(choice(LANGUAGES)) });
-export const codeVerifySchema = record({
-  email: email(),
-  code: code(),
-  language: optional(choice(LANGUAGES)),
-});
+export const codeVerifySchema = record(
+  { ...entering, code: code(), language: optional(choice(LANGUAGES)), createAccount: flag() },
+  { createAccount: true },
+);
+
+/** Either of these shows that the caller is the account's holder, and not only the phone's. */
+const identity = { currentPassword: optional(password(1)), code: optional(code()) };
+
+export const identitySchema = record(identity);
+export const claimSchema = record({ isMine: flag(), deviceName: entering.deviceName, ...identity });
 export const profileChangesSchema = changesTo({
   displayName: text(),
   language: choice(LANGUAGES),
   pushToken: optional(text(LIMITS.pushTokenLength)),
+  newEmail: email(),
   password: password(),
+  ...identity,
 });

@@ -32,6 +32,13 @@ export const ERRORS = {
   wrong_password: reason(401, 'The email or the password is wrong.'),
   wrong_code: reason(401, 'The code is wrong or has expired.'),
   email_taken: broken('This email address already has an account.'),
+  no_account: broken('No account has this email address.'),
+  confirmation_needed: reason(403, 'Give the current password, or a code from POST /me/code.'),
+  wrong_current_password: reason(403, 'The current password is wrong.'),
+  wrong_confirmation_code: reason(403, 'The code is wrong or has expired.'),
+  password_needed: broken('Set a password before changing the email address.'),
+  claim_needed: reason(403, 'First say whether this account is yours, with POST /me/claim.'),
+  already_claimed: broken('This account has already been claimed.'),
 
   forbidden: reason(403, 'Your role does not allow this.'),
   not_author: reason(403, 'Only its author or the owner can change this record.'),
@@ -72,6 +79,11 @@ export const ERRORS = {
   ),
   request_too_large: reason(413, 'The request is too large.'),
   too_many_guesses: reason(429, 'Too many attempts. Try again later.'),
+  email_codes_paused: reason(429, 'Too many wrong codes for this address this week. Use the password.'),
+  invite_codes_paused: reason(
+    429,
+    'Too many wrong invite codes today. A code works only for the invited address.',
+  ),
   too_many_requests: reason(429, 'Too many requests. Try again in a minute.'),
   server_error: reason(500, 'The server could not complete the request.'),
 };

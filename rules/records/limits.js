@@ -26,6 +26,7 @@ export const LIMITS = {
   attachmentsPerExpense: 10,
 
   jsonBytes: MIB,
+  accountJsonBytes: 8192,
   fileBytes: 15 * MIB,
   picturePixels: 100_000_000,
   pictureEdgePx: 65_535,
@@ -46,6 +47,10 @@ export const LIMITS = {
   wrongGuesses: 10,
   wrongGuessesPerAddress: 100,
   guessWindowMinutes: 15,
+  wrongEmailCodesPerWeek: 25,
+  wrongInviteCodesPerDay: 100,
+  freshSignInMinutes: 15,
+  signInIdleDays: 180,
   codeLength: 6,
   emailCodeMinutes: 10,
   emailCodeTries: 5,

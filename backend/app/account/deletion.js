@@ -1,17 +1,33 @@
 /** Deleting an account. A member's records stay in the company's books; an owner takes the company along. */
 import { confirmsName } from '#rules';
 
-import { endSessions } from '../access/sessions.js';
+import { forgetDevices } from '../access/devices.js';
+import { rowById } from '../access/records.js';
+import { endSignIns } from '../access/sessions.js';
 import { updateRow } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
-import { writeInCompany } from '../http/mount.js';
-import { rooms } from '../live.js';
 import { removeFiles } from '../media/claims.js';
 import { endMembership } from '../team/members.js';
+import { confirmIdentity } from './identity.js';
 
-async function closeAccount(db, userId) {
-  await updateRow(db, 'users', userId, { email: null, passwordHash: null, pushToken: null });
-  await endSessions(db, userId);
+/** Someone who never proved the address must not be able to end other companies' invites to its real holder. */
+async function eraseFromInvites({ db, user, member, now }) {
+  const toAddress = db.updateTable('invites').where('email', '=', user.email);
+  const mayEnd = (where) => where('companyId', '=', member.companyId ?? '').or('expiresAt', '<=', now);
+  await (user.emailProvenAt ? toAddress : toAddress.where(mayEnd))
+    .where('status', '=', 'open')
+    .set({ status: 'revoked' })
+    .execute();
+  await toAddress.where('status', '!=', 'open').set({ email: '' }).execute();
+}
+
+async function closeAccount(call) {
+  const { db, user } = call;
+  await eraseFromInvites(call);
+  await db.deleteFrom('emailCodes').where('email', '=', user.email).execute();
+  await forgetDevices(db, user.id);
+  await updateRow(db, 'users', user.id, { email: null, passwordHash: null, pushToken: null });
+  await endSignIns(call, user.id);
 }
 
 async function deleteCompany(call) {
@@ -30,15 +46,16 @@ async function deleteCompany(call) {
   await db.deleteFrom('companies').where('id', '=', company.id).execute();
 }
 
-export async function deleteAccount(call) {
+async function leaveCompany(call) {
   const { userId, companyId, role } = call.member;
-  if (companyId) {
-    await writeInCompany(call, companyId, async (write) => {
-      await (role === 'owner' ? deleteCompany(write) : endMembership(write, userId));
-      await closeAccount(write.db, userId);
-    });
-  } else {
-    await call.db.transaction().execute((db) => closeAccount(db, userId));
-  }
-  call.live.drop(rooms.user(userId));
+  const inCompany = { ...call, company: await rowById(call.db, 'companies', companyId) };
+  await (role === 'owner' ? deleteCompany(inCompany) : endMembership(inCompany, userId));
+}
+
+export async function deleteAccount(call) {
+  const inWrite = await confirmIdentity(call);
+  await inWrite(async (write) => {
+    if (write.member.companyId) await leaveCompany(write);
+    await closeAccount(write);
+  });
 }

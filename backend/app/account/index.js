@@ -1,41 +1,16 @@
-/** The signed-in user's own account. */
-import { fieldRules, profileChangesSchema } from '#rules';
+/** The signed-in user's own account and sign-ins. */
+import { claimSchema, fieldRules, identitySchema, profileChangesSchema } from '#rules';
 
-import { rowById } from '../access/records.js';
-import { endSessions } from '../access/sessions.js';
-import { hashPassword } from '../auth/passwords.js';
-import { userAnswer } from '../auth/users.js';
-import { companyAnswer } from '../company/answer.js';
-import { updateRow } from '../database/queries.js';
-import { Refusal } from '../http/answers.js';
-import { rooms } from '../live.js';
+import { listQuery } from '../http/paging.js';
+import { answerClaim } from './claim.js';
 import { deleteAccount } from './deletion.js';
+import { requestOwnCode } from './identity.js';
+import { changeAccount, readAccount } from './profile.js';
+import { endOwnSignIn, listSignIns, signOutMember } from './signIns.js';
 
 const { optional, record, text } = fieldRules;
 
-async function readAccount({ db, member }) {
-  const user = await rowById(db, 'users', member.userId);
-  const company = member.companyId && (await rowById(db, 'companies', member.companyId));
-  return {
-    user: userAnswer(user),
-    company: company ? companyAnswer(company, member.role) : null,
-    role: member.role,
-  };
-}
-
-async function changeAccount(call) {
-  const { userId, sessionId } = call.member;
-  const { password, ...changes } = call.body;
-  if (password) changes.passwordHash = await hashPassword(password);
-  const endedIds = await call.db.transaction().execute(async (db) => {
-    await updateRow(db, 'users', userId, changes);
-    // A code sign-in may have shut this session out while the password was being hashed.
-    if (!(await rowById(db, 'sessions', sessionId))) throw new Refusal('not_signed_in');
-    return password ? endSessions(db, userId, sessionId) : [];
-  });
-  for (const id of endedIds) call.live.drop(rooms.session(id));
-  return readAccount(call);
-}
+const CONFIRMED = '`currentPassword` or `code`, unless this sign-in has just come by code';
 
 export const accountRoutes = [
   {
@@ -46,17 +21,49 @@ export const accountRoutes = [
   },
   {
     route: 'PATCH /me',
-    summary: 'Change one’s name, language, push token or password; a new password ends other sign-ins',
+    summary: `Change one’s name, language, push token, address or password. The last two need ${CONFIRMED}; a new password ends other sign-ins`,
     permission: 'signedIn',
     body: profileChangesSchema,
     handle: changeAccount,
   },
   {
     route: 'DELETE /me',
-    summary:
-      'Delete one’s account; an owner must be the last member and give the company’s name, and deletes it too',
+    summary: `Delete one’s account, with ${CONFIRMED}. An owner must be the last member and give the company’s name, and deletes it too`,
     permission: 'signedIn',
     query: record({ confirmName: optional(text()) }),
+    body: identitySchema,
     handle: deleteAccount,
+  },
+  {
+    route: 'POST /me/code',
+    summary: 'Mail a code to one’s own address, to confirm a change with',
+    permission: 'signedIn',
+    handle: requestOwnCode,
+  },
+  {
+    route: 'POST /me/claim',
+    summary: `Say whether an account that has \`needsClaim\` is one’s own. A no needs ${CONFIRMED}, and answers a new account’s token and user`,
+    permission: 'signedIn',
+    body: claimSchema,
+    handle: answerClaim,
+  },
+  {
+    route: 'GET /me/sessions',
+    summary: 'List one’s sign-ins, newest first',
+    permission: 'signedIn',
+    query: listQuery(),
+    read: listSignIns,
+  },
+  {
+    route: 'DELETE /me/sessions/:id',
+    summary: 'End one of one’s sign-ins',
+    permission: 'signedIn',
+    handle: endOwnSignIn,
+  },
+  {
+    route: 'POST /members/:id/sign-out',
+    summary: 'End all of a member’s sign-ins',
+    permission: 'manageTeam',
+    write: signOutMember,
   },
 ];

@@ -1,13 +1,16 @@
 /** Signing up, in and out. Each way in answers `{ token, user }`. */
 import { codeRequestSchema, codeVerifySchema, signInSchema, signUpSchema } from '#rules';
 
-import { rooms } from '../live.js';
-import { requestCode, verifyCode } from './emailCodes.js';
+import { endSessionsWhere } from '../access/sessions.js';
+import { writeInAccount } from '../http/mount.js';
+import { signInWithCode } from './codeSignIn.js';
+import { requestCode } from './emailCodes.js';
 import { signIn, signUp } from './passwords.js';
 
-async function signOut({ db, member, live }) {
-  await db.deleteFrom('sessions').where('id', '=', member.sessionId).execute();
-  live.drop(rooms.session(member.sessionId));
+async function signOut(call) {
+  await writeInAccount(call, (write) =>
+    endSessionsWhere(write, (where) => where('id', '=', write.member.sessionId)),
+  );
 }
 
 export const authRoutes = [
@@ -30,14 +33,15 @@ export const authRoutes = [
     summary: 'Mail a sign-in code; the answer is the same for any address',
     permission: 'anyone',
     body: codeRequestSchema,
-    handle: requestCode,
+    handle: (call) => requestCode(call, call.body),
   },
   {
     route: 'POST /auth/code/verify',
-    summary: 'Sign in with a mailed code, creating the account if there is none',
+    summary:
+      'Sign in with a mailed code, creating the account if there is none, unless `createAccount` is false',
     permission: 'anyone',
     body: codeVerifySchema,
-    handle: verifyCode,
+    handle: signInWithCode,
   },
   { route: 'POST /auth/logout', summary: 'End this sign-in', permission: 'signedIn', handle: signOut },
 ];

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { rowById } from '../access/records.js';
 import { created, Refusal } from '../http/answers.js';
+import { writeInAccount } from '../http/mount.js';
 import { addMember } from '../team/members.js';
 import { companyAnswer } from './answer.js';
 import { columnsOf, saveLanguage } from './fields.js';
@@ -27,7 +28,7 @@ async function found(call) {
 }
 
 export async function createCompany(call) {
-  const { company, isRepeat } = await call.db.transaction().execute((db) => found({ ...call, db }));
+  const { company, isRepeat } = await writeInAccount(call, found);
   call.live.admit({ ...call.member, companyId: company.id, role: 'owner' });
   const answer = companyAnswer(company, 'owner');
   return isRepeat ? answer : created(answer);

@@ -50,7 +50,12 @@ export async function migrate(db, { last, print = console.log } = {}) {
     const tools = { report: (text) => report(`Updating the records (${name}): ${text}`) };
     return [name, { up: (transaction) => up(transaction, tools) }];
   }
-  const getMigrations = async () => Object.fromEntries(await Promise.all([...done, ...pending].map(load)));
+  async function getMigrations() {
+    const loaded = [];
+    // One by one: Jest fails to link modules that are imported at once and share an import.
+    for (const name of [...done, ...pending]) loaded.push(await load(name));
+    return Object.fromEntries(loaded);
+  }
 
   // The migrator takes a lock, so two processes can start at once.
   const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateTo(last ?? pending.at(-1));

@@ -5,6 +5,7 @@ export function readJsonBodies(app) {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'string' }, (request, text, done) =>
-    text === '' ? done(null) : parseJson(request, text, done),
+    // An address that no route has is open to anyone, and nothing would read its body.
+    text === '' || request.is404 ? done(null) : parseJson(request, text, done),
   );
 }

@@ -1,14 +1,14 @@
 /** Turns anything thrown into `{ error: { code, message, field?, details? } }`. */
-import { ERRORS, LIMITS } from '#rules';
+import { ERRORS } from '#rules';
 
 import { isDuplicateKey } from '../database/queries.js';
 import { Refusal } from './answers.js';
 
-function refusalFor(error) {
+function refusalFor(error, request) {
   if (error instanceof Refusal) return error;
   if (isDuplicateKey(error)) return new Refusal('id_taken');
   if (error.statusCode === 413)
-    return new Refusal('request_too_large', { details: { max: LIMITS.jsonBytes } });
+    return new Refusal('request_too_large', { details: { max: request.routeOptions.bodyLimit } });
   if (error.statusCode >= 400 && error.statusCode < 500) return new Refusal('unreadable_request');
   return new Refusal('server_error');
 }
@@ -17,7 +17,7 @@ function refusalFor(error) {
 export const loggableError = ({ name, code, message, stack }) => ({ type: name, code, message, stack });
 
 export function answerError(error, request, reply) {
-  const { code, message, field, details, retryAfterSeconds } = refusalFor(error);
+  const { code, message, field, details, retryAfterSeconds } = refusalFor(error, request);
   if (code === 'server_error') request.log.error({ err: error, route: request.routeOptions.url });
   // Fastify would hang up, and a client that is still sending would see that instead of the answer.
   if (code === 'request_too_large') reply.removeHeader('connection');

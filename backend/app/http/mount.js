@@ -5,18 +5,22 @@
  * rules, 'signedIn' or 'anyone'), yup schemas for its `body` and `query` if it takes them, and one of:
  *   read(call)    runs on a snapshot of the database;
  *   write(call)   runs in a transaction that holds the company's lock, with `call.company`;
- *   handle(call)  runs in no transaction, for streams and for callers with no company.
+ *   handle(call)  runs in no transaction, for streams and for callers with no company. It changes records
+ *                 through `writeInCompany` or `writeInAccount`, which look at the caller again.
  * It gives the answer's body, an `Answer`, or nothing for a 204.
  */
 import rateLimit from '@fastify/rate-limit';
 
-import { can, fieldRules, PERMISSIONS, utcDay, validate } from '#rules';
+import { can, fieldRules, LIMITS, PERMISSIONS, utcDay, validate } from '#rules';
 
-import { findMember } from '../access/sessions.js';
+import { networkAddressOf } from '../access/devices.js';
+import { findMember, memberOfSession, noteUse } from '../access/sessions.js';
+import { inAccountTurn } from '../database/accountTurn.js';
 import { inCompanyTurn, inSnapshot } from '../database/transactions.js';
 import { Answer, Refusal } from './answers.js';
 
 const KNOWN_PERMISSIONS = ['anyone', 'signedIn', ...Object.keys(PERMISSIONS)];
+const READING = ['GET', 'HEAD'];
 const ID = fieldRules.id();
 
 // No answer is a page, and none may be kept for whoever uses the browser next.
@@ -44,13 +48,31 @@ function stamp(call) {
   return Object.assign(call, { now: instant.toISOString(), today: utcDay(instant) });
 }
 
-/** Runs `write` with the company's lock, and then what it has put off until `afterCommit`. */
-export async function writeInCompany(call, companyId, write) {
+function authorize({ companyId, role, claim }, { permission, isWrite }) {
+  if (!PERMISSIONS[permission]) return;
+  if (!companyId) throw new Refusal('no_company');
+  if (!can(role, permission)) throw new Refusal('forbidden');
+  if (isWrite && claim === 'held') throw new Refusal('claim_needed');
+}
+
+/** A body can take minutes to arrive, and a write can wait its turn, so what the gate saw may no longer hold. */
+async function callerNow(call) {
+  const member = await memberOfSession(call, call.member.sessionId);
+  if (!member) throw new Refusal('not_signed_in');
+  const { permission } = call.request.routeOptions.config;
+  authorize(member, { permission, isWrite: true });
+  if (PERMISSIONS[permission] && member.companyId !== call.member.companyId) throw new Refusal('forbidden');
+  return member;
+}
+
+/** Runs `write` in the transaction that `transact` opens, and then what it has put off until `afterCommit`. */
+async function writeThrough(transact, call, write) {
   let pending;
-  const result = await inCompanyTurn(call.db, companyId, (db, company) => {
-    if (!company) throw new Refusal('no_company');
+  const result = await transact(async (held) => {
     pending = [];
-    return write(stamp({ ...call, db, company, afterCommit: (task) => pending.push(task) }));
+    const inside = stamp({ ...call, ...held, afterCommit: (task) => pending.push(task) });
+    if (call.member) inside.member = await callerNow(inside);
+    return write(inside);
   });
   for (const task of pending) {
     try {
@@ -63,24 +85,41 @@ export async function writeInCompany(call, companyId, write) {
   return result;
 }
 
+/** Runs `write` holding the company's row, which it gets as `call.company`. */
+export function writeInCompany(call, companyId, write) {
+  const transact = (work) =>
+    inCompanyTurn(call.db, companyId, (db, company) => {
+      if (!company) throw new Refusal('no_company');
+      return work({ db, company });
+    });
+  return writeThrough(transact, call, write);
+}
+
+/** Runs `write` holding a user's row, by default the caller's, which it gets as `call.user`. */
+export function writeInAccount(call, write, userId = call.member.userId) {
+  const transact = (work) => inAccountTurn(call.db, userId, (db, user) => work({ db, user }));
+  return writeThrough(transact, call, write);
+}
+
 function run({ read, write, handle }, call) {
   if (write) return writeInCompany(call, call.member.companyId, write);
   return read ? inSnapshot(call.db, (db) => read({ ...call, db })) : handle(call);
 }
 
 /** Runs before the body is read, so that a refusal is quick. */
-function gate({ permission, unlimited }, { db }, countRequest) {
+function gate({ permission, unlimited }, { db, clock }, countRequest) {
   return async (request, reply) => {
     reply.headers(API_HEADERS);
     if (permission !== 'anyone') {
-      request.member = await findMember(db, /^Bearer +(\S+)$/i.exec(request.headers.authorization)?.[1]);
+      const call = { db, request, now: clock().toISOString() };
+      request.member = await findMember(call, /^Bearer +(\S+)$/i.exec(request.headers.authorization)?.[1]);
       if (!request.member) throw new Refusal('not_signed_in');
+      // A full disk must not stop the reading.
+      await noteUse(call, request.member).catch((error) => request.log.error({ err: error }));
     }
     const count = unlimited ? null : await countRequest(request);
     if (count?.isExceeded) throw new Refusal('too_many_requests', { retryAfterSeconds: count.ttlInSeconds });
-    if (!PERMISSIONS[permission]) return;
-    if (!request.member.companyId) throw new Refusal('no_company');
-    if (!can(request.member.role, permission)) throw new Refusal('forbidden');
+    if (request.member) authorize(request.member, { permission, isWrite: !READING.includes(request.method) });
   };
 }
 
@@ -115,7 +154,7 @@ export async function mountRoutes(app, declarations) {
   const countRequest = app.createRateLimit({
     max: app.services.settings.requestsPerMinute,
     timeWindow: 60_000,
-    keyGenerator: (request) => request.member?.userId ?? rateLimit.normalizeIP(request.ip ?? ''),
+    keyGenerator: (request) => request.member?.userId ?? networkAddressOf(request),
   });
 
   for (const declaration of declarations) {
@@ -124,6 +163,8 @@ export async function mountRoutes(app, declarations) {
       method,
       url,
       config: { permission: declaration.permission },
+      // Anyone can sign up, so what needs no company takes no body that is costly to parse.
+      bodyLimit: PERMISSIONS[declaration.permission] ? undefined : LIMITS.accountJsonBytes,
       onRequest: gate(declaration, app.services, countRequest),
       handler: handler(declaration, app.services),
     });

@@ -3,8 +3,9 @@ import { randomInt } from 'node:crypto';
 
 import { can, INVITE_ALPHABET, LIMITS } from '#rules';
 
-import { limitedGuess } from '../access/guesses.js';
+import { guessInvite } from '../access/guesses.js';
 import { createOnce, findRecord, newRecord } from '../access/records.js';
+import { endSignIns } from '../access/sessions.js';
 import { companyAnswer } from '../company/answer.js';
 import { updateRow } from '../database/queries.js';
 import { hintManagers } from '../hints.js';
@@ -75,6 +76,8 @@ async function join(call) {
   const { companyId, role } = invite;
   const membershipId = await addMember(call, companyId, role);
   await updateRow(call.db, 'invites', invite.id, { status: 'used' });
+  // Whoever else is signed in to this account was not invited.
+  await endSignIns(call, call.member.userId, call.member.sessionId);
   await notify(call, { type: 'member_joined', targetId: membershipId, facts: { role } });
   hintManagers(call);
   call.afterCommit(() => call.live.admit({ ...call.member, companyId, role }));
@@ -83,7 +86,7 @@ async function join(call) {
 
 export async function acceptInvite(call) {
   if (call.member.companyId) throw new Refusal('already_member');
-  const invite = await limitedGuess(call, 'invite', call.member.userId, () => usableInvite(call));
+  const invite = await guessInvite(call, () => usableInvite(call));
   if (!invite) throw new Refusal('invite_invalid', { field: 'code' });
   return writeInCompany(call, invite.companyId, join);
 }

@@ -38,7 +38,7 @@ test.each([
     'a change of role',
     ({ owner, manager }) => owner.patch(`/members/${manager.memberId}`, { role: 'field' }),
   ],
-  ['deleting the account', ({ manager }) => manager.delete('/me')],
+  ['deleting the account', ({ manager }) => manager.delete('/me', { currentPassword: manager.password })],
 ])('%s closes the socket after a hint', async (_, act) => {
   const firm = await buildFirm(server.url);
   const socket = await listen(firm.manager);

@@ -55,7 +55,7 @@ describe('a password', () => {
   test('that is changed ends the other sign-ins only', async () => {
     const person = await signUp(server.url);
     const otherPhone = clientFor(server.url, (await signIn(person.email)).token);
-    await person.patch('/me', { password: 'a-new-password' });
+    await person.patch('/me', { password: 'a-new-password', currentPassword: PASSWORD });
     await expectRefusal(otherPhone.get('/me'), 401, 'not_signed_in');
     await expectRefusal(signIn(person.email), 401, 'wrong_password');
     expect((await signIn(person.email, 'a-new-password')).user).toEqual((await person.get('/me')).user);
@@ -87,6 +87,8 @@ test('neither the log nor the database holds a token, a password or an email cod
 });
 
 describe('one’s account', () => {
+  const confirmed = { currentPassword: PASSWORD };
+
   test('keeps the fields that an edit leaves out', async () => {
     const person = await signUp(server.url, { language: 'ro' });
     const { user } = await person.patch('/me', { pushToken: 'local-1', email: 'other@example.test' });
@@ -96,7 +98,7 @@ describe('one’s account', () => {
   test('of a member can be deleted, which frees the address and leaves their reports with their name', async () => {
     const { owner, worker, report } = await buildFirm(server.url);
     const { id } = await worker.post('/reports', report());
-    await worker.delete('/me');
+    await worker.delete('/me', confirmed);
     await expectRefusal(worker.get('/me'), 401, 'not_signed_in');
     await expectRefusal(signIn(worker.email), 401, 'wrong_password');
     expect(await owner.get(`/reports/${id}`)).toMatchObject({ authorName: 'Will Worker' });
@@ -109,10 +111,10 @@ describe('one’s account', () => {
     const neighbour = await foundCompany(server.url);
     await hire(neighbour, 'field');
 
-    await expectRefusal(owner.delete('/me?confirmName=Test Builders'), 422, 'members_remain');
+    await expectRefusal(owner.delete('/me?confirmName=Test Builders', confirmed), 422, 'members_remain');
     for (const { memberId } of [manager, worker]) await owner.delete(`/members/${memberId}`);
-    await expectRefusal(owner.delete('/me?confirmName=Test'), 422, 'name_mismatch');
-    await owner.delete('/me?confirmName=Test Builders');
+    await expectRefusal(owner.delete('/me?confirmName=Test', confirmed), 422, 'name_mismatch');
+    await owner.delete('/me?confirmName=Test Builders', confirmed);
 
     for (const table of ['projects', 'costs', 'media', 'invites', 'notifications']) {
       expect(

@@ -46,7 +46,17 @@ export const SAMPLES = {
   'POST /auth/logout': { who: 'users', people: true },
   'GET /me': { who: 'users' },
   'PATCH /me': { who: 'users', body: () => ({ language: 'fr' }) },
-  'DELETE /me': { who: 'users', people: true, answer: { owner: 422, stranger: 422 } },
+  'DELETE /me': {
+    who: 'users',
+    people: true,
+    answer: { owner: 422, stranger: 422 },
+    body: () => ({ currentPassword: PASSWORD }),
+  },
+  'POST /me/code': { who: 'users' },
+  'POST /me/claim': { who: 'users', body: () => ({ isMine: true }) },
+  'GET /me/sessions': { who: 'users' },
+  'DELETE /me/sessions/:id': { who: 'users', id: 'user', answer: 404 },
+  'POST /members/:id/sign-out': { who: 'owner', people: true },
 
   'POST /company': { who: 'users', answer: 422, body: () => ({ name: 'New', currency: 'XXX' }) },
   'GET /company': { who: 'members' },
