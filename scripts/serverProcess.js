@@ -10,7 +10,15 @@ export const SERVER_FILE = fileURLToPath(new URL('../backend/server.js', import.
 /** The environment of a child, without settings that would aim it at someone's real records or mail. */
 export function childEnv(settings) {
   // Blank rather than absent, so that a .env file cannot fill them in either.
-  const blank = { DATABASE_URL: '', DATA_DIR: '', SMTP_URL: '', WEB_DIR: '', TRUST_PROXY: '' };
+  const blank = {
+    DATABASE_URL: '',
+    DATA_DIR: '',
+    SMTP_URL: '',
+    WEB_DIR: '',
+    TRUST_PROXY: '',
+    NEW_COMPANIES: '',
+    PUBLIC_URL: '',
+  };
   return { ...process.env, ...blank, HOST: '127.0.0.1', PORT: '0', ...settings };
 }
 

@@ -28,6 +28,15 @@ function trustedProxies(value) {
   return Number.isInteger(hops) ? (_address, hop) => hop < hops : value;
 }
 
+/** The web app lies at /app/ of its address, so nothing may follow the host and port. */
+function publicUrl(env) {
+  const given = address(env, 'PUBLIC_URL', ['https', 'http']);
+  if (!given) return null;
+  const url = URL.parse(given);
+  if (url && /^\/(app\/?)?$/.test(url.pathname)) return url.origin;
+  throw new Error('PUBLIC_URL must be an address with no path, such as https://sites.example.com.');
+}
+
 function isLoopback(host) {
   const loopback = new BlockList();
   loopback.addSubnet('127.0.0.0', 8);
@@ -55,6 +64,7 @@ export function readSettings(env) {
     mailDir: path.join(dataDir, 'mail'),
     webDir: path.resolve(env.WEB_DIR || BUILT_WEB_APP),
     databaseUrl: address(env, 'DATABASE_URL', ['postgres', 'postgresql']),
+    publicUrl: publicUrl(env),
     smtpUrl: address(env, 'SMTP_URL', ['smtp', 'smtps']),
     mailFrom: env.MAIL_FROM || 'no-reply@localhost',
     requestsPerMinute: wholeNumber(env, 'RATE_LIMIT_PER_MINUTE', {

@@ -44,6 +44,10 @@ export const ERRORS = {
   not_author: reason(403, 'Only its author or the owner can change this record.'),
   not_assigned: reason(403, 'You are not assigned to this project.'),
   no_company: reason(403, 'You are not a member of a company.'),
+  new_companies_closed: reason(
+    403,
+    'This server takes no more companies. Ask the owner for an invite. Whoever runs the server can set NEW_COMPANIES=open.',
+  ),
   id_taken: reason(403, 'This id belongs to another record.'),
   not_found: reason(404, 'There is no such record.'),
   stale_edit: reason(409, 'The record has been changed since this edit was made.'),

@@ -2,6 +2,7 @@
 export * from './accountSchemas.js';
 export * from './edits.js';
 export * from './errorCodes.js';
+export * from './inviteLink.js';
 export * from './kinds.js';
 export * from './limits.js';
 export * from './permissions.js';

@@ -55,4 +55,6 @@ export const LIMITS = {
   emailCodeMinutes: 10,
   emailCodeTries: 5,
   inviteDays: 7,
+  sitesPerInvite: 100,
+  inviteMailsPerDay: 100,
 };

@@ -19,6 +19,8 @@ async function eraseFromInvites({ db, user, member, now }) {
     .set({ status: 'revoked' })
     .execute();
   await toAddress.where('status', '!=', 'open').set({ email: '' }).execute();
+  // They may have been invited at another address than their account's.
+  await db.updateTable('invites').where('usedBy', '=', user.id).set({ email: '' }).execute();
 }
 
 async function closeAccount(call) {

@@ -7,7 +7,7 @@ import { hintCompany } from '../hints.js';
 import { Refusal } from '../http/answers.js';
 import { companyAnswer } from './answer.js';
 import { columnsOf, saveLanguage } from './fields.js';
-import { createCompany } from './founding.js';
+import { createCompany, takesNewCompany } from './founding.js';
 
 async function changeCompany(call) {
   const { db, company, member, body } = call;
@@ -22,10 +22,16 @@ async function changeCompany(call) {
 export const companyRoutes = [
   {
     route: 'POST /company',
-    summary: 'Create a company, with the caller as its owner',
+    summary: 'Create a company, with the caller as its owner; 403 if the server takes only its first',
     permission: 'signedIn',
     body: companySchema,
     handle: createCompany,
+  },
+  {
+    route: 'GET /new-companies',
+    summary: 'Ask whether this server would take a new company',
+    permission: 'signedIn',
+    read: async (call) => ({ allowed: await takesNewCompany(call) }),
   },
   {
     route: 'GET /company',

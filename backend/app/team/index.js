@@ -22,16 +22,17 @@ export const teamRoutes = [
   },
   {
     route: 'DELETE /members/:id',
-    summary: 'Remove a member; their records stay',
+    summary: 'Remove a member and revoke any invite to them; their records stay',
     permission: 'manageTeam',
     write: removeMember,
   },
   {
     route: 'POST /invites',
-    summary: 'Create an invite code, good for one use within seven days',
+    summary:
+      'Create an invite, good for one use within seven days, in place of any open one to its address; mail it if the server has SMTP',
     permission: 'manageTeam',
     body: inviteSchema,
-    write: createInvite,
+    handle: createInvite,
   },
   {
     route: 'GET /invites',

@@ -7,6 +7,7 @@ import { hintManagers } from '../hints.js';
 import { Refusal } from '../http/answers.js';
 import { pageOf } from '../http/paging.js';
 import { rooms } from '../live.js';
+import { revokeInvitesOf } from './spareInvites.js';
 
 const selectMembers = ({ db, member }) =>
   db
@@ -41,6 +42,7 @@ export async function endMembership(call, userId) {
   await call.db.deleteFrom('memberships').where('userId', '=', userId).execute();
   await call.db.deleteFrom('assignments').where('userId', '=', userId).execute();
   await call.db.deleteFrom('notifications').where('recipientId', '=', userId).execute();
+  await revokeInvitesOf(call, userId);
   announceChange(call, userId);
 }
 

@@ -8,7 +8,8 @@ import { expectRefusal, MINUTE_MS, notificationsOf, serverForTests } from '../su
 
 const server = serverForTests();
 const UNPRICED = { contractValue: 0, budget: 0, stages: [{}] };
-const invite = (owner, role = 'field') => owner.post('/invites', { email: 'new@example.test', role });
+const invite = (owner, role = 'field') =>
+  owner.post('/invites', { email: `${randomUUID()}@example.test`, role });
 
 test('a user founds one company, and sending it again returns it', async () => {
   const person = await signUp(server.url);

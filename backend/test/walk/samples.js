@@ -59,6 +59,7 @@ export const SAMPLES = {
   'POST /members/:id/sign-out': { who: 'owner', people: true },
 
   'POST /company': { who: 'users', answer: 422, body: () => ({ name: 'New', currency: 'XXX' }) },
+  'GET /new-companies': { who: 'users' },
   'GET /company': { who: 'members' },
   'PATCH /company': { who: 'owner', body: () => ({ currency: 'EUR' }) },
   'PATCH /members/:id': { who: 'owner', body: () => ({ role: 'field' }) },
