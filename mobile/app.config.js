@@ -5,6 +5,14 @@ import permissions from './locales/permissions.json' with { type: 'json' };
 const BRAND_YELLOW = '#FFDE1A';
 const FIREBASE_LINKING = { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] };
 
+/** The stores take each build only under a higher number than the last. */
+function buildNumber() {
+  const number = process.env.BUILD_NUMBER || '1';
+  if (!/^[1-9]\d{0,8}$/.test(number))
+    throw new Error('BUILD_NUMBER must be a whole number from 1 to 999999999.');
+  return number;
+}
+
 export default () => {
   const hasFirebase = firebase.arePresent;
   const androidMapKey = process.env.ANDROID_MAPS_KEY;
@@ -20,12 +28,15 @@ export default () => {
     locales: Object.fromEntries(Object.entries(permissions).map(([language, ios]) => [language, { ios }])),
     ios: {
       bundleIdentifier: appId,
+      buildNumber: buildNumber(),
       supportsTablet: true,
+      // The app never asks for motion, but expo-location links to it, and the App Store then wants a reason.
       infoPlist: { ...permissions.en },
       ...(hasFirebase && { googleServicesFile: firebase.ios }),
     },
     android: {
       package: appId,
+      versionCode: Number(buildNumber()),
       adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_YELLOW },
       // A restored outbox would have no keychain to go with it, and the cache holds a firm's figures.
       allowBackup: false,
@@ -36,6 +47,7 @@ export default () => {
     experiments: { baseUrl: process.env.WEB_BASE_PATH },
     extra: { hasFirebase, hasAndroidMapKey: Boolean(androidMapKey) },
     plugins: [
+      './withoutPush.cjs',
       [
         'expo-splash-screen',
         { image: './assets/splash.png', imageWidth: 200, backgroundColor: BRAND_YELLOW },

@@ -1,11 +1,12 @@
 /** Where a phone differs from a browser: its keychain, its calendar, its keyboard and its overlays. */
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, renderAsync, screen } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { picker } from 'expo-image-picker';
 import { keychain } from 'expo-secure-store';
 import { createRef, useState } from 'react';
 import { Modal, Platform, ScrollView, TextInput, View } from 'react-native';
+import { isBackedUp } from 'react-native-blob-util';
 import { App } from '@/app/App';
 import { DateField } from '@/components/fields/DateField';
 import { TextField } from '@/components/fields/TextField';
@@ -13,6 +14,7 @@ import { OverlayHost } from '@/components/Overlay';
 import { Scroller } from '@/components/Scroller';
 import { Sheet } from '@/components/Sheet';
 import { FormatProvider } from '@/context/format';
+import { cacheFile } from '@/services/device/cacheFile';
 import { pickPhotos } from '@/services/device/photos';
 import { see, tap } from './support';
 import { snapshot } from './support/reports';
@@ -78,6 +80,13 @@ if (Platform.OS === 'android') {
     expect(screen.getByText('Mar 4, 2026')).toBeOnTheScreen();
   });
 } else {
+  test('the read cache stays out of iCloud’s backup each time it is written', async () => {
+    for (const text of ['first', 'second']) {
+      await cacheFile.write(text);
+      expect(isBackedUp(new File(Paths.document, 'read-cache.json').path)).toBe(false);
+    }
+  });
+
   test('the calendar stays open while its wheels turn, and closes on a day', async () => {
     render(form('2026-03-10', dateField));
     await tap(/^Date/);

@@ -1,7 +1,12 @@
 /** Where the read cache is kept: among the documents, because the system may empty the cache folder at will. */
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 
 const file = () => new File(Paths.document, 'read-cache.json');
+
+/** It holds a firm's figures, and can be fetched again. The mark is lost with each file that is replaced. */
+const keepOutOfICloud = ({ uri }) => BlobUtil.ios.excludeFromBackupKey(uri.replace('file://', ''));
 
 export const cacheFile = {
   read: async () => (file().exists ? file().text() : null),
@@ -10,6 +15,7 @@ export const cacheFile = {
     const next = new File(Paths.document, 'read-cache.next');
     next.write(text);
     next.moveSync(file(), { overwrite: true });
+    if (Platform.OS === 'ios') await keepOutOfICloud(file());
   },
   async remove() {
     if (file().exists) file().delete();
