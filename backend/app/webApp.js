@@ -28,6 +28,8 @@ function setHeaders(response, file) {
   const isHashed = HASHED_NAME.test(path.basename(file));
   response.setHeader('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
   response.setHeader('vary', 'accept-encoding');
+  // The service worker lies under /app/, but opens / and /app offline too.
+  if (path.basename(file).startsWith('sw.js')) response.setHeader('service-worker-allowed', '/');
 }
 
 export async function serveWebApp(app, { webDir }) {

@@ -8,10 +8,10 @@ export const DESK = { width: 1280, height: 800 };
 
 const PATIENCE_MS = 20_000;
 
-export function launchBrowser() {
+export function launchBrowser(args = []) {
   const executablePath =
     process.env.CHROMIUM ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
+  return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic', ...args] });
 }
 
 /**

@@ -1,4 +1,4 @@
-/** A line that the user should not miss, with room for a button below it. */
+/** A line that the user should not miss, with room for a button below it and an `action` beside it. */
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Card } from './Card';
@@ -13,7 +13,7 @@ const KINDS = {
   error: { fill: 'red', tone: 'red', icon: 'alert-circle' },
 };
 
-export function Notice({ text, kind = 'info', icon, children }) {
+export function Notice({ text, kind = 'info', icon, action, children }) {
   const look = KINDS[kind];
   // Only a browser reads an alert out by its role.
   useEffect(() => {
@@ -24,6 +24,7 @@ export function Notice({ text, kind = 'info', icon, children }) {
       <Row align="flex-start">
         <Icon name={icon ?? look.icon} tone={look.tone} />
         <Text variant="small">{text}</Text>
+        {action}
       </Row>
       {children}
     </Card>

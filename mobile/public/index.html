@@ -7,6 +7,9 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/app/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/app/icons/apple.png" />
+    <meta name="apple-mobile-web-app-title" content="Site Tracking" />
     <style>
       html,
       body,

@@ -56,6 +56,11 @@ test('hashed files are compressed and kept for good, and the service worker is n
   expect((await get('/app/sw.js')).headers['cache-control']).toBe('no-cache');
 });
 
+test('the service worker alone may take the whole server as its scope', async () => {
+  expect((await get('/app/sw.js')).headers['service-worker-allowed']).toBe('/');
+  expect((await get(`/app/${SCRIPT}`)).headers['service-worker-allowed']).toBeUndefined();
+});
+
 test('the page runs only its own scripts, also on plain HTTP', async () => {
   const policy = (await get('/app/')).headers['content-security-policy'].split(';');
   expect(policy).toEqual(expect.arrayContaining(["default-src 'self'", "script-src 'self'"]));

@@ -13,7 +13,7 @@ function Pages({ path, name }) {
   const { t } = useTranslation();
   const { server, token } = useSession();
   const errorText = useErrorText();
-  const [{ uri, error, isUnreadable = !canShowPdf() }, setState] = useState({});
+  const [{ uri, error, isUnreadable }, setState] = useState({});
 
   useEffect(() => {
     fetchServerFile({ server, token }, { path, name }).then(
@@ -33,6 +33,16 @@ function Pages({ path, name }) {
 
 export function PdfSheet({ file, onShare, onClose }) {
   const { t } = useTranslation();
+  if (!canShowPdf()) {
+    const download = (
+      <Button icon="download-outline" label={t('attachments.downloadPdf')} onPress={onShare} />
+    );
+    return (
+      <Sheet title={file.title} footer={download} onClose={onClose}>
+        <EmptyState icon="document-text-outline" text={t('attachments.pdfAsFile')} />
+      </Sheet>
+    );
+  }
   const share = <Button kind="outline" icon="share-outline" label={t('common.share')} onPress={onShare} />;
   return (
     <Sheet tall title={file.title} footer={share} onClose={onClose}>

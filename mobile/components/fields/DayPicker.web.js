@@ -31,7 +31,8 @@ export function DayPicker({ label, value, onChange, min, max, placeholder, size,
         max,
         style: [StyleSheet.absoluteFill, styles.input, { opacity: isTyping ? 1 : 0 }],
         onChange: (event) => onChange(event.target.value || null),
-        onClick: (event) => event.target.showPicker(),
+        // Safari before 16 has no such call, and opens its calendar by itself.
+        onClick: (event) => event.target.showPicker?.(),
         onKeyDown: () => setTyping(true),
         onFocus: () => setFocused(true),
         onBlur() {

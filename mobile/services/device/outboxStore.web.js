@@ -25,8 +25,6 @@ function recordsIn(database, onChange) {
 function photosIn(database) {
   return {
     async keep({ id, file, thumb }) {
-      // Asks the browser not to clear the site's storage when the disk runs low. Plain HTTP can't ask.
-      navigator.storage?.persist();
       // As bytes, because Safari's private windows store no Blobs.
       const bytes = await Promise.all([file.blob.arrayBuffer(), thumb.blob.arrayBuffer()]);
       await setMany(
@@ -69,6 +67,8 @@ async function withLease(leases, work) {
 }
 
 export function openOutboxStore(owner) {
+  // Asks the browser not to clear the site's storage when the disk runs low. Plain HTTP can't ask.
+  navigator.storage?.persist();
   const name = `outbox/${owner}`;
   const database = (part) => createStore(`${name}/${part}`, 'records');
   const otherTabs = new BroadcastChannel(name);

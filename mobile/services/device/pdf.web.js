@@ -1,7 +1,9 @@
-/** Shows a PDF, given as a blob address, in the browser's own viewer. Browsers on phones mostly have none. */
+/** Shows a PDF, given as a blob address, in the browser's own viewer. */
 import { useEffect } from 'react';
+import { isTouchBrowser } from './touch';
 
-export const canShowPdf = () => navigator.pdfViewerEnabled;
+/** Browsers on phones and tablets have no viewer, or show only the first page in a frame. */
+export const canShowPdf = () => navigator.pdfViewerEnabled && !isTouchBrowser();
 
 export function PdfView({ uri, title }) {
   useEffect(() => () => URL.revokeObjectURL(uri), [uri]);

@@ -1,11 +1,4 @@
-/** The kinds of file that the file picker offers. Systems differ in what they call XML and HEIC. */
-export const PICKABLE_TYPES = [
-  'image/jpeg',
-  'image/png',
-  'image/webp',
-  'image/heic',
-  'image/heif',
-  'application/pdf',
-  'application/xml',
-  'text/xml',
-];
+/** The kinds of file that the file picker offers. Some systems have other names for XML and HEIC. */
+import { FILE_TYPES } from '#rules';
+
+export const PICKABLE_TYPES = [...FILE_TYPES, 'text/xml', 'image/heif'];

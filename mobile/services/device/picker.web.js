@@ -7,7 +7,7 @@ import { PICKABLE_TYPES } from './pickableTypes';
 const INPUTS = {
   camera: { accept: 'image/*', capture: 'environment' },
   gallery: { accept: 'image/*', multiple: '' },
-  files: { accept: [...PICKABLE_TYPES, '.heic'].join(), multiple: '' },
+  files: { accept: [...PICKABLE_TYPES, '.heic', '.xml'].join(), multiple: '' },
 };
 
 const describe = (blob) => ({ name: blob.name, size: blob.size, mimeType: blob.type, file: { blob } });

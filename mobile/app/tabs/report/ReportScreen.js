@@ -1,6 +1,7 @@
 /** The Report tab: today's report, ready to fill in with or without a signal. */
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BrowserHint } from '@/components/BrowserAdvice';
 import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Layout';
@@ -92,7 +93,12 @@ function TodaysReport({ stored, projects, navigation, requestedSiteId }) {
     <ReportForm
       form={form}
       submitLabel={t('report.submit')}
-      header={<Trouble onPress={openOutbox} />}
+      header={
+        <>
+          <Trouble onPress={openOutbox} />
+          <BrowserHint />
+        </>
+      }
       status={form.lastItem && <JustSubmitted item={form.lastItem} onPress={openOutbox} />}
     />
   );

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TAX_DECIMALS } from '#rules';
 import { SettingRow } from '@/components/account/SettingRow';
+import { BrowserAdvice } from '@/components/BrowserAdvice';
 import { Button } from '@/components/Button';
 import { Section } from '@/components/Card';
 import { Columns, Stack } from '@/components/Layout';
@@ -92,6 +93,7 @@ export function SettingsPage({ navigation }) {
         </Section>
       </Columns>
       <Stack gap="sm" style={{ width: '100%', maxWidth: width.form, alignSelf: 'center' }}>
+        <BrowserAdvice />
         <Button label={t('settings.signOut')} kind="outline" icon="log-out-outline" onPress={signOut} />
         <Button label={t('deletion.title')} kind="plain" onPress={opens(DeleteAccountSheet)} />
         <Text variant="caption" tone="secondary" align="center">
