@@ -9,11 +9,22 @@ import { listQuery, pageOf } from '../http/paging.js';
 
 const notificationAnswer = ({ facts, ...row }) => ({ ...row, ...JSON.parse(facts) });
 
-/** Someone who was a manager, or was on a site, no longer sees what they were told then. */
+/**
+ * Someone who was a manager, or was on a site, no longer sees what they were told then. A deleted project
+ * takes its assignments with it, and what its workers were told stays.
+ */
 function feedOf(call) {
   const own = call.db.selectFrom('notifications').where('recipientId', '=', call.member.userId);
   if (can(call.member.role, 'seeMoney')) return own;
-  return own.where('type', '=', 'stage_finalized').where('projectId', 'in', assignedProjects(call));
+  const project = call.db
+    .selectFrom('projects')
+    .select('projects.id')
+    .whereRef('projects.id', '=', 'notifications.projectId');
+  return own
+    .where('type', '=', 'stage_finalized')
+    .where((where) =>
+      where.or([where('projectId', 'in', assignedProjects(call)), where.not(where.exists(project))]),
+    );
 }
 
 async function listNotifications(call) {

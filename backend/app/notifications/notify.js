@@ -21,6 +21,18 @@ async function recipientsOf({ db, company, member }, type, project) {
   return [...userIds];
 }
 
+/** Call before deleting a project, or its notifications would come back to those who were taken off it. */
+export async function forgetHiddenNotifications(call, projectId) {
+  const { db, company } = call;
+  const readerIds = await recipientsOf(call, 'stage_finalized', { id: projectId });
+  const members = db.selectFrom('memberships').select('userId').where('companyId', '=', company.id);
+  await db
+    .deleteFrom('notifications')
+    .where('recipientId', 'in', members.where('userId', 'not in', readerIds))
+    .where('projectId', '=', projectId)
+    .execute();
+}
+
 /** The names are copied in, so that a notification still reads well when its record is gone. */
 export async function notify(call, { type, targetId, project, stage, facts }) {
   const notification = {

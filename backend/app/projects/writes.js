@@ -13,6 +13,7 @@ import { hintProject } from '../hints.js';
 import { inCents } from '../http/amounts.js';
 import { Refusal } from '../http/answers.js';
 import { filesOfProject, releaseFiles } from '../media/claims.js';
+import { forgetHiddenNotifications } from '../notifications/notify.js';
 import { readProject } from './reads.js';
 
 const RECORD_TABLES = ['stages', 'reports', 'costs', 'invoices'];
@@ -78,6 +79,7 @@ export async function deleteProject(call) {
 
   await hintProject(call, project.id);
   const mediaIds = await filesOfProject(db, project.id);
+  await forgetHiddenNotifications(call, project.id);
   await keepRecordsDeleted(db, project.id);
   await keepDeleted(db, project);
   await removeProjectTotals(db, project);

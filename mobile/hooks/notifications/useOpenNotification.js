@@ -7,6 +7,7 @@ import { allQuery } from '@/services/cache/queries';
 import { FEED_PATH } from '@/services/push/feed';
 import { showToast } from '@/services/toast';
 import { noteUnexpected, useSend } from '../writes';
+import { isKnownType } from './wording';
 
 /** The page that shows the record, and the list that holds it if it has no page of its own to say that it is gone. */
 function targetOf({ type, targetId, projectId, stageId }) {
@@ -29,17 +30,21 @@ export function useOpenNotification() {
   const isGone = (id, [path, params]) =>
     queryClient.fetchQuery(allQuery(api, path, params, { staleTime: 0 })).then(
       (records) => !records.some((record) => record.id === id),
-      // The page reads the same list, and shows the failure.
-      () => false,
+      // The list goes with its project. Any other failure is shown by the page, which reads the same list.
+      (error) => error.status === 404,
     );
 
-  return async (notification) => {
-    const { id, targetId, readAt } = notification;
+  async function showRecord(notification) {
     const { page, list } = targetOf(notification);
     // The page opens at once on what the device holds, however weak the signal.
     // It opens on top: in place of another project's page, it would take a half-typed form with it.
     navigation.dispatch(StackActions.push(...page));
-    if (list && (await isGone(targetId, list))) showToast({ text: t('feed.gone') });
+    if (list && (await isGone(notification.targetId, list))) showToast({ text: t('feed.gone') });
+  }
+
+  return async (notification) => {
+    const { id, readAt } = notification;
+    if (isKnownType(notification)) await showRecord(notification);
     if (!readAt) await send('POST', `${FEED_PATH}/${id}/read`, {}).catch(noteUnexpected);
   };
 }

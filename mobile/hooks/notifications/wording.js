@@ -24,5 +24,13 @@ const WORDING = {
   budget_alert: budgetAlert,
 };
 
+function ofUnknownType(t, { projectName }) {
+  return { title: projectName ?? t('feed.unknownTitle'), text: t('feed.unknown') };
+}
+
+/** A newer server may send types that this app has never heard of. */
+export const isKnownType = ({ type }) => Object.hasOwn(WORDING, type);
+
 /** Gives `{ title, text }`. */
-export const describeNotification = (t, notification) => WORDING[notification.type](t, notification);
+export const describeNotification = (t, notification) =>
+  (isKnownType(notification) ? WORDING[notification.type] : ofUnknownType)(t, notification);

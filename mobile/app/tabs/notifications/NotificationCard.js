@@ -14,12 +14,13 @@ const LOOKS = {
   member_joined: { icon: 'person-add', fill: 'purple', tone: 'ink' },
   budget_alert: { icon: 'warning', fill: 'orange', tone: 'amber' },
 };
+const PLAIN_LOOK = { icon: 'notifications', fill: 'blue', tone: 'link' };
 
 export function NotificationCard({ notification, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { title, text } = describeNotification(t, notification);
-  const { icon, fill, tone } = LOOKS[notification.type];
+  const { icon, fill, tone } = LOOKS[notification.type] ?? PLAIN_LOOK;
   const isUnread = !notification.readAt;
   return (
     <Card fill={isUnread ? fill : 'grey'} onPress={onPress}>
