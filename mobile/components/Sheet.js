@@ -1,11 +1,11 @@
 /** The white sheet over a dimmed page: at the bottom of a phone, in the middle of a tablet. Mount it to open it. */
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette } from '@/constants/palette';
 import { radius, space, width } from '@/constants/sizes';
 import { IconButton } from './Button';
+import { DoubleTapCover } from './DoubleTapCover';
 import { FormScroller } from './FormScroller';
 import { HeaderTitle } from './HeaderTitle';
 import { Row, useIsWide } from './Layout';
@@ -13,20 +13,11 @@ import { Overlay } from './Overlay';
 import { ToastHost } from './ToastHost';
 import { useIsScreenInFront } from './useIsScreenInFront';
 
-const DOUBLE_TAP_MS = 250;
-
-/** Takes the second tap of a double tap, which would otherwise press whatever the first has just put there. */
-function DoubleTapCover() {
-  const [isUp, setUp] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(setUp, DOUBLE_TAP_MS, false);
-    return () => clearTimeout(timer);
-  }, []);
-  return isUp && <View style={StyleSheet.absoluteFill} />;
-}
-
-/** `footer` stays in view. `tall` gives a fixed height to content that scrolls by itself, such as a List. */
-export function Sheet({ title, subtitle, onClose, onBack, footer, tall, children }) {
+/**
+ * `actions` stand in the header, and `footer` stays in view. `tall` gives a fixed height to content that scrolls by
+ * itself, such as a List. Give as `layoutKey` whatever decides which buttons the sheet has.
+ */
+export function Sheet({ title, subtitle, onClose, onBack, actions, footer, tall, layoutKey, children }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
@@ -41,6 +32,7 @@ export function Sheet({ title, subtitle, onClose, onBack, footer, tall, children
             <Row gap="xs" style={[styles.header, onBack && styles.headerWithBack]}>
               {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
               <HeaderTitle title={title} subtitle={subtitle} variant="heading" numberOfLines={3} />
+              {actions}
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </Row>
             {tall ? (
@@ -52,7 +44,7 @@ export function Sheet({ title, subtitle, onClose, onBack, footer, tall, children
           </View>
         </View>
         <ToastHost />
-        <DoubleTapCover />
+        <DoubleTapCover layoutKey={layoutKey} />
       </KeyboardAvoidingView>
     </Overlay>
   );
