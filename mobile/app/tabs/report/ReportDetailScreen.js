@@ -10,6 +10,7 @@ import { useSyncState } from '@/context/outbox';
 import { useSession } from '@/context/session';
 import { usePhotoFiles, useReport } from '@/hooks/reports/reads';
 import { useOutboxActions } from '@/hooks/reports/useOutboxActions';
+import { LogButton } from '../projects/log/LogButton';
 
 function Report({ read }) {
   const { data: report, item } = read;
@@ -36,10 +37,21 @@ export function ReportDetailScreen({ route, navigation }) {
 
   const edit = () => navigation.navigate('ReportEdit', { reportId: report.id });
   const remove = async () => (await actions.remove(report, siteName)) && navigation.goBack();
-  const buttons = canChange && (
+  const buttons = (
     <>
-      <IconButton size="glove" icon="create-outline" label={t('report.edit')} onPress={edit} />
-      <IconButton size="glove" icon="trash-outline" tone="red" label={t('report.delete')} onPress={remove} />
+      {report && <LogButton size="glove" recordId={report.id} subtitle={siteName} />}
+      {canChange && (
+        <>
+          <IconButton size="glove" icon="create-outline" label={t('report.edit')} onPress={edit} />
+          <IconButton
+            size="glove"
+            icon="trash-outline"
+            tone="red"
+            label={t('report.delete')}
+            onPress={remove}
+          />
+        </>
+      )}
     </>
   );
   return (

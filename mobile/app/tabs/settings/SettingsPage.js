@@ -17,6 +17,7 @@ import { useLeave } from '@/hooks/account/settings';
 import { DeleteAccountSheet } from '../../account/DeleteAccountSheet';
 import { LanguageSheet } from '../../account/LanguageSheet';
 import { NameSheet, PasswordSheet } from '../../account/ProfileSheets';
+import { CompanyLogRow } from '../projects/log/CompanyLogRow';
 import { CompanyNameSheet, TaxSheet } from './CompanySheets';
 import { ProfileFrame } from './ProfileFrame';
 
@@ -56,6 +57,7 @@ function CompanySection({ opens, navigation }) {
         detail={company.name}
         onPress={ownerOpens(CompanyNameSheet)}
       />
+      {can('editCompany') && <CompanyLogRow />}
     </Section>
   );
 }

@@ -1,0 +1,106 @@
+/**
+ * The server logs a change as facts, and they are put into sentences here. A newer server may log actions, fields
+ * and values that this app has no words for, so each of them has a plain fallback.
+ */
+import { useTranslation } from 'react-i18next';
+import { isDay } from '#rules';
+import { useFormat } from '@/context/format';
+
+const FIELD_LABELS = {
+  amount: 'terms.amount',
+  budget: 'terms.budget',
+  category: 'expense.category',
+  client: 'projects.client',
+  contractValue: 'terms.contractValue',
+  cost: 'timesheet.cost',
+  costs: 'log.fields.costLine',
+  currency: 'currency.title',
+  date: 'terms.date',
+  description: 'expense.description',
+  employerTaxPct: 'settings.tax',
+  hourlyRate: 'timesheet.hourlyRate',
+  hours: 'timesheet.hours',
+  invoiceNo: 'expense.invoiceNo',
+  isRefund: 'expense.refund',
+  name: 'log.fields.name',
+  newPct: 'terms.progress',
+  notes: 'report.notes',
+  number: 'invoices.number',
+  plannedEnd: 'projects.plannedEnd',
+  progress: 'terms.progress',
+  progressPct: 'terms.progress',
+  projectId: 'terms.project',
+  siteAddress: 'projects.siteAddress',
+  stageId: 'terms.stage',
+  startDate: 'projects.startDate',
+  status: 'invoices.statusLabel',
+  supplier: 'expense.supplier',
+  workerName: 'timesheet.worker',
+};
+
+const EFFECT_LABELS = {
+  contractValue: 'terms.contractValue',
+  budget: 'terms.budget',
+  productionValue: 'terms.productionValue',
+  expenses: 'terms.expenses',
+  billed: 'terms.billed',
+  unpaid: 'log.fields.unpaid',
+};
+
+/** The groups of labels that name the values of a field with a closed list. */
+const CHOICE_GROUPS = ['invoices.status.', 'projects.status.', 'categories.'];
+
+const isAmount = (value) => typeof value === 'string' && /^-?\d+\.\d\d$/.test(value);
+const isBlank = (value) => (value ?? '') === '';
+
+export function useLogWords(entry) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { action, recordType, changes = [], effects } = entry;
+  // An entry outlives its record, and with it the lock on the currency.
+  const currency = entry.currency ?? format.currency;
+  const labelOf = (labels, name) => (Object.hasOwn(labels, name) ? t(labels[name]) : name);
+
+  function show(type, value) {
+    if (type === 'amount' && isAmount(value)) return format.amount(value, { currency });
+    if (type === 'day' && isDay(value)) return format.day(value);
+    if (type === 'percent' && Number.isFinite(value)) return format.percent(value, { maxDecimals: 2 });
+    if (type === 'hours' && Number.isFinite(value)) return format.number(value, { maxDecimals: 4 });
+    if (type === 'flag') return value ? t('log.yes') : t('log.no');
+    const text = typeof value === 'object' ? JSON.stringify(value) : String(value);
+    if (type !== 'choice') return t('log.quoted', { text });
+    return t([...CHOICE_GROUPS.map((group) => group + text), 'log.quoted'], { text });
+  }
+
+  function sentenceOf({ field, type, line, before, after }) {
+    // A field of a report's line comes as "costs.amount".
+    const name = labelOf(FIELD_LABELS, field.split('.').pop());
+    const subject = line ? t('log.fieldOfLine', { name, line }) : name;
+    if (isBlank(before) && isBlank(after)) return subject;
+    if (isBlank(before)) return t('log.added', { subject, after: show(type, after) });
+    if (isBlank(after)) return t('log.removed', { subject, before: show(type, before) });
+    return t('log.fromTo', { subject, before: show(type, before), after: show(type, after) });
+  }
+
+  const who = { actor: entry.actorName ?? t('log.upgrade'), label: entry.label ?? '' };
+  // A report's and an expense's label is optional, so their sentences leave it to the line below.
+  const isLabelApart = ['report', 'expense'].includes(recordType);
+  const hasAmountChanged = changes.some(({ field }) => field === 'amount');
+  return {
+    title: t([`log.did.${recordType}.${action}`, `log.did.${recordType}.edited`, 'log.did.other'], who),
+    about: [
+      isLabelApart && entry.label,
+      entry.date && show('day', entry.date),
+      entry.amount && !hasAmountChanged && show('amount', entry.amount),
+      entry.authorName && entry.authorName !== who.actor && t('log.enteredBy', { name: entry.authorName }),
+    ].filter(Boolean),
+    changes: changes.map(sentenceOf),
+    effects: Object.entries(effects ?? {})
+      .filter(([name, value]) => isAmount(value) && !changes.some(({ field }) => field === name))
+      .map(([name, value]) => ({
+        label: labelOf(EFFECT_LABELS, name),
+        figure: format.amount(value, { currency, signed: true }),
+      })),
+    when: format.instant(entry.createdAt),
+  };
+}
