@@ -1,24 +1,23 @@
 /** What can be done with a saved invoice: setting its status, sharing its PDF, and deleting it. */
 import { useTranslation } from 'react-i18next';
-import { useErrorText } from '@/context/errorText';
 import { useFormat } from '@/context/format';
 import { useSession } from '@/context/session';
 import { shareServerFile } from '@/services/device/serverFiles';
-import { showToast } from '@/services/toast';
 import { useConfirmedErrand } from '../useConfirmedErrand';
+import { useSavingChoice } from '../useSavingChoice';
 import { useErrand, useSend } from '../writes';
-import { capProblemOf } from './caps';
+import { useInvoiceChecks } from './useInvoiceChecks';
 
-export function useInvoiceActions(invoice, stages) {
+export function useInvoiceActions(invoice) {
   const { id, number } = invoice;
-  const errorText = useErrorText();
   const { t } = useTranslation();
   const { locale } = useFormat();
   const session = useSession();
   const send = useSend();
-  const saving = useErrand();
+  const { agreesTo, refuseOverCap } = useInvoiceChecks();
+  const { save, saving } = useSavingChoice('/invoices');
   const sharing = useErrand();
-  const { ask } = useConfirmedErrand();
+  const { ask, isBusy: isDeleting } = useConfirmedErrand();
   const path = `/invoices/${id}`;
   const pdf = {
     path: `${path}/pdf?locale=${locale}`,
@@ -31,14 +30,23 @@ export function useInvoiceActions(invoice, stages) {
     danger: true,
   };
 
-  function setStatus(status) {
-    const problem = capProblemOf({ ...invoice, status }, stages, invoice);
-    if (problem) showToast({ text: errorText(problem), tone: 'error' });
-    else saving.run(() => send('PATCH', path, { status }));
+  async function saveStatus(status) {
+    const stored = await session.api.get(path);
+    // A colleague may have moved it on since this screen was read.
+    if (stored.status !== invoice.status && !(await agreesTo(status, stored))) return;
+    await refuseOverCap({ ...stored, status }, stored);
+    await send('PATCH', path, { status });
+  }
+
+  async function setStatus(status) {
+    if (status !== invoice.status && (await agreesTo(status, invoice)))
+      save(status, () => saveStatus(status));
   }
 
   return {
     setStatus,
+    isSavingStatus: Boolean(saving),
+    isDeleting,
     share: () => sharing.run(() => shareServerFile(session, pdf)),
     isSharing: sharing.isBusy,
     remove: () => ask(deleting, 'DELETE', path),

@@ -1,14 +1,29 @@
 /** The form that bills one of `stages`, or edits `invoice`. Its amount stops at the stage's unbilled work. */
+import pickBy from 'lodash/pickBy.js';
 import { useState } from 'react';
 import { invoiceSchema } from '#rules';
+import { useSession } from '@/context/session';
 import { today } from '@/services/clock';
-import { useRead } from '../reads';
 import { useRecordForm } from '../useRecordForm';
-import { billsAnew, capProblemOf } from './caps';
+import { fetchInvoice, useNumberFor } from './reads';
+import { useInvoiceChecks } from './useInvoiceChecks';
 
 export function useInvoiceForm({ projectId, stages, invoice, onSaved }) {
-  const suggestion = useRead('/invoices/next-number', {}, { enabled: !invoice, transient: true });
-  const [tried, setTried] = useState();
+  const { api } = useSession();
+  const { agreesTo, refuseOverCap } = useInvoiceChecks();
+  const [opened] = useState(invoice);
+  const [triedId, setTriedId] = useState(null);
+
+  async function prepare(body, id) {
+    // Even a new invoice may be stored, and counted as billed, if only the answer to a try was lost.
+    const stored = opened || triedId ? await fetchInvoice(api, id) : null;
+    // An edit leaves the fields that it didn't touch as a colleague has set them.
+    const wanted = { ...body, ...(opened && pickBy(stored, (_, name) => body[name] === opened[name])) };
+    await refuseOverCap(wanted, stored);
+    if (stored && !(await agreesTo(wanted.status, stored))) return null;
+    setTriedId(id);
+    return body;
+  }
 
   const form = useRecordForm({
     path: '/invoices',
@@ -23,14 +38,13 @@ export function useInvoiceForm({ projectId, stages, invoice, onSaved }) {
       amount: null,
       status: 'draft',
     },
-    // If only the answer to a try was lost, the stage already counts this invoice as billed.
-    check: (body) => billsAnew(body, tried) && capProblemOf(body, stages, invoice),
-    prepare(body) {
-      setTried(body);
-      return body;
-    },
+    prepare,
     onSaved,
   });
-  const stage = stages.find(({ id }) => id === form.values.stageId);
-  return { form, stage, suggestedNumber: suggestion.data?.number };
+  const { stageId, date } = form.values;
+  return {
+    form,
+    stage: stages.find(({ id }) => id === stageId),
+    suggestedNumber: useNumberFor({ date, triedId, enabled: !invoice && !form.isSubmitting }),
+  };
 }

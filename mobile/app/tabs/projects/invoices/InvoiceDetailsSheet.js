@@ -1,4 +1,4 @@
-/** One invoice. Any manager may set its status and share it; its author or the owner may change the rest. */
+/** One invoice. Any manager may mark it sent or paid and share it; the rest is for its author and the owner. */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canChangeRecord } from '#rules';
@@ -10,6 +10,7 @@ import { Sheet } from '@/components/Sheet';
 import { useFormat } from '@/context/format';
 import { useSession } from '@/context/session';
 import { useInvoiceActions } from '@/hooks/invoices/useInvoiceActions';
+import { LogButton } from '../log/LogButton';
 import { InvoiceSheet } from './InvoiceSheet';
 import { InvoiceStatusField } from './InvoiceStatusField';
 
@@ -17,11 +18,20 @@ export function InvoiceDetailsSheet({ invoice, stages, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const session = useSession();
-  const { setStatus, share, isSharing, remove } = useInvoiceActions(invoice, stages);
+  const { setStatus, isSavingStatus, share, isSharing, remove, isDeleting } = useInvoiceActions(invoice);
   const [isEditing, setEditing] = useState(false);
+  const mayChange = canChangeRecord(session, invoice.createdBy);
+  const title = t('invoices.named', { number: invoice.number });
+  // Every status has a line below it, so that the buttons stay where they are.
+  const statusHint = mayChange ? t(`invoices.${invoice.status}Hint`) : t('invoices.forwardOnly');
 
   return (
-    <Sheet title={t('invoices.named', { number: invoice.number })} onClose={onClose}>
+    <Sheet
+      title={title}
+      actions={<LogButton recordId={invoice.id} subtitle={title} />}
+      layoutKey={invoice.status}
+      onClose={onClose}
+    >
       <Card>
         <Fact label={t('terms.stage')}>{invoice.stageName}</Fact>
         <Fact label={t('terms.date')}>{format.day(invoice.date)}</Fact>
@@ -29,13 +39,24 @@ export function InvoiceDetailsSheet({ invoice, stages, onClose }) {
           <Amount value={invoice.amount} />
         </Fact>
       </Card>
-      <InvoiceStatusField value={invoice.status} onChange={setStatus} />
+      <InvoiceStatusField
+        value={invoice.status}
+        hint={isSavingStatus ? t('invoices.saving') : statusHint}
+        forwardOnly={!mayChange}
+        disabled={isSavingStatus}
+        onChange={setStatus}
+      />
       <Stack gap="sm">
         <Button icon="share-outline" label={t('invoices.sharePdf')} busy={isSharing} onPress={share} />
-        {canChangeRecord(session, invoice.createdBy) && (
+        {mayChange && (
           <>
-            <Button kind="outline" label={t('invoices.edit')} onPress={() => setEditing(true)} />
-            <Button kind="danger" label={t('invoices.delete')} onPress={remove} />
+            <Button
+              kind="outline"
+              label={t('invoices.edit')}
+              disabled={isSavingStatus}
+              onPress={() => setEditing(true)}
+            />
+            <Button kind="danger" label={t('invoices.delete')} busy={isDeleting} onPress={remove} />
           </>
         )}
       </Stack>

@@ -5,7 +5,8 @@ import { AddButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { List } from '@/components/List';
 import { pastelAt } from '@/constants/palette';
-import { usePages, useRead, useStages } from '@/hooks/reads';
+import { useInvoices } from '@/hooks/invoices/reads';
+import { useRead, useStages } from '@/hooks/reads';
 import { BillingFacts } from './BillingFacts';
 import { InvoiceCard } from './InvoiceCard';
 import { InvoiceDetailsSheet } from './InvoiceDetailsSheet';
@@ -13,7 +14,7 @@ import { InvoiceSheet } from './InvoiceSheet';
 
 export function InvoicesTab({ project, navigation }) {
   const { t } = useTranslation();
-  const read = usePages('/invoices', { projectId: project.id });
+  const read = useInvoices(project.id);
   const overview = useRead(`/projects/${project.id}/overview`).data;
   const { items: stages, isSuccess: hasReadStages } = useStages(project.id);
   const [isCreating, setCreating] = useState(false);
@@ -45,7 +46,6 @@ export function InvoicesTab({ project, navigation }) {
         renderCard={(invoice, index) => (
           <InvoiceCard
             invoice={invoice}
-
             fill={invoice.status === 'draft' ? 'grey' : pastelAt(index)}
             onPress={() => setOpenedId(invoice.id)}
           />
@@ -55,14 +55,7 @@ export function InvoicesTab({ project, navigation }) {
       {isCreating && (
         <InvoiceSheet projectId={project.id} stages={stages} onClose={() => setCreating(false)} />
       )}
-      {opened && (
-        <InvoiceDetailsSheet
-          invoice={opened}
-          stages={stages}
-
-          onClose={() => setOpenedId(null)}
-        />
-      )}
+      {opened && <InvoiceDetailsSheet invoice={opened} stages={stages} onClose={() => setOpenedId(null)} />}
     </>
   );
 }
