@@ -161,6 +161,64 @@ test('a project is deleted by typing its name, with its records and files, and i
   await see(page, /^This no longer exists/);
 });
 
+test('a double tap sets one status, and presses nothing in the sheet below', async () => {
+  const { owner, project, invoice } = await buildFirm(product.url);
+  await owner.post('/invoices', invoice({ number: 'A1' }));
+  const page = await openTab(owner, project, 'invoices');
+  const button = (name) => topSheet(page).getByRole('button', { name, exact: true });
+
+  await tap(page, 'Project details');
+  for (const [label, shown] of [
+    ['Mark as completed', 'Completed'],
+    ['Archive', 'Archived'],
+    ['Make active again', 'Active'],
+  ]) {
+    await button(label).click({ trial: true });
+    const { x, y, width, height } = await button(label).boundingBox();
+    const point = [x + width / 2, y + height / 2];
+    await page.mouse.click(...point);
+    await see(topSheet(page).getByRole('status'), shown);
+    expect(await page.evaluate((at) => document.elementFromPoint(...at).textContent, point)).toContain(shown);
+  }
+  await tap(page, 'Close');
+
+  // The question's Cancel stands where the invoice's own Delete is.
+  await card(page, 'A1').click();
+  await tap(page, 'Draft', 'radio');
+  await button('Cancel').dblclick({ delay: 30 });
+  await button('Edit invoice').click();
+  await see(topSheet(page), 'Invoice number');
+});
+
+test('a stage is finalized as of an earlier day, and its work counts in that month', async () => {
+  const firm = await buildFirm(product.url);
+  await reportProgress(firm, 60, { date: '2025-11-20' });
+  const page = await openTab(firm.manager, firm.project, 'stages');
+  await card(page, 'Foundations').click();
+  await tap(page, 'Finalize');
+  await type(page, 'Work finished on', '2025-12-19');
+  await tap(page, 'Finalize');
+  await see(topSheet(page), /It is locked/);
+
+  const { months } = await firm.owner.get('/dashboard?today=2025-12-31');
+  expect(months.slice(-2).map((month) => month.productionValue)).toEqual(['6000.00', '4000.00']);
+});
+
+test('a notification of a type that the app doesn’t know is listed, and read with a tap', async () => {
+  const { owner } = await buildFirm(product.url);
+  const page = await product.open(owner);
+  await page.route(/\/notifications(\?|$)/, async (route) => {
+    const feed = await (await route.fetch()).json();
+    feed.items[0].type = 'payment_overdue';
+    await route.fulfill({ json: feed });
+  });
+  await page.reload();
+  await tap(page, 'Notifications, 2', 'tab');
+  await see(page, /^Max Manager joined/);
+  await text(page, 'Update the app to read this notification.').click();
+  await page.getByRole('tab', { name: 'Notifications, 1' }).waitFor();
+});
+
 test('a worker with no signal sees their own unsent progress on the stage', async () => {
   const { worker } = await buildFirm(product.url);
   const page = await product.open(worker);

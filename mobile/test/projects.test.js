@@ -6,20 +6,22 @@ import * as Notifications from 'expo-notifications';
 import { keychain } from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { AppState } from 'react-native';
-import { answerDialog, buildFirm, foundCompany, hire, pick, see, setUpApp, tap, type } from './support';
+import {
+  addSite,
+  answerDialog,
+  buildFirm,
+  foundCompany,
+  hire,
+  pick,
+  see,
+  seeNo,
+  setUpApp,
+  tap,
+  type,
+} from './support';
+import { holds, openProject } from './support/projects';
 
 const app = setUpApp();
-
-// A failed match on an element would print its whole tree at every try.
-const gone = (words) => waitFor(() => expect(screen.queryAllByText(words).length).toBe(0));
-const holds = (read, expected) => waitFor(async () => expect(await read()).toMatchObject(expected));
-
-async function openProject(person, tab) {
-  await app.open(person);
-  await tap('Projects', 'tab');
-  await tap(/Mill Lane/);
-  await tap(tab, 'tab');
-}
 
 describe('projects and stages', () => {
   test('a project is created, edited, archived, found again and deleted', async () => {
@@ -47,7 +49,7 @@ describe('projects and stages', () => {
     await tap('Close');
     await tap('Back');
     await see('Archived (1)');
-    await gone('Școala Nouă');
+    await seeNo('Școala Nouă');
 
     await type('Search projects', 'scoala');
     await tap(/Școala Nouă/);
@@ -63,17 +65,17 @@ describe('projects and stages', () => {
     const stages = ['Walls', 'Floors', 'Roof'].map((name, index) => ({ name, order: 10 * index }));
     const { manager } = await buildFirm(app.url, { stages });
     const names = async () => (await manager.all('/stages')).map(({ name }) => name);
-    await openProject(manager, 'Stages');
+    await openProject(app, manager, 'Stages');
 
     await tap(/^Walls/);
     await tap('Edit stage');
     await pick('Order', 'After Floors');
     await tap('Save');
     await holds(names, ['Floors', 'Walls', 'Roof']);
-    await gone('Save');
+    await seeNo('Save');
     await tap('Delete stage');
     await answerDialog('Delete');
-    await gone('Walls');
+    await seeNo('Walls');
 
     await tap('New stage');
     await type('Stage name', 'Site setup');
@@ -84,23 +86,68 @@ describe('projects and stages', () => {
     await holds(names, ['Site setup', 'Floors', 'Roof']);
   });
 
-  test('finalizing asks first, and the owner’s reopening is in the log', async () => {
+  test('finalizing asks first, and the owner’s reopening stays at 100% and is in the log', async () => {
     const { owner, stages } = await buildFirm(app.url);
-    await openProject(owner, 'Stages');
+    const stage = () => owner.get(`/stages/${stages[0].id}`);
+    await openProject(app, owner, 'Stages');
     await tap(/^Foundations/);
     await tap('Finalize');
-    await answerDialog('Cancel');
-    expect(await owner.get(`/stages/${stages[0].id}`)).toMatchObject({ status: 'open', progressPct: 0 });
+    await see('Finalize “Foundations”?');
+    await tap('Close');
+    expect(await stage()).toMatchObject({ status: 'open', progressPct: 0 });
 
     await tap('Finalize');
-    await answerDialog('Finalize');
+    await tap('Finalize');
     await tap('Reopen');
-    await answerDialog('Reopen');
+    await tap('Reopen at 100%');
     await see('Edit stage');
+    expect(await stage()).toMatchObject({ status: 'open', progressPct: 100 });
+    await seeNo('Reopen at 100%');
     await tap('Close');
     await tap('Log of changes');
-    await see('Stage reopened');
-    await see(/^Olga Owner · /);
+    await see('Olga Owner reopened the stage “Foundations”.');
+  });
+});
+
+describe('the list of projects', () => {
+  async function openList(person) {
+    await app.open(person);
+    await tap('Projects', 'tab');
+  }
+
+  test('says when all are archived, and shows one that is made while the archive is chosen', async () => {
+    const owner = await foundCompany(app.url);
+    await addSite(owner, { status: 'archived' });
+    await openList(owner);
+    await see('All your projects are archived.');
+    await seeNo(/^Create a project/);
+    await tap('Show them');
+    await see('Mill Lane');
+
+    await tap('New project');
+    await type('Project name', 'Quay Street');
+    await type('Contract value', '0');
+    await type('Budget', '0');
+    await tap('Save');
+    await tap('Back');
+    await screen.findByRole('button', { name: /^Quay Street/ });
+    await screen.findByRole('checkbox', { name: 'Archived (1)', checked: false });
+  });
+
+  test('finds names however they are typed, and keeps its search box when the last project goes', async () => {
+    const owner = await foundCompany(app.url);
+    const name = 'O’Hara, Łódź: gros Œuvre';
+    await addSite(owner, { name });
+    await openList(owner);
+    await type('Search projects', "oeuvre lodz o'hara");
+    await tap(/^O’Hara/);
+    await tap('Project details');
+    await tap('Delete project');
+    await type('Project name', name);
+    await tap('Delete for good');
+    await see('Nothing matches.');
+    await tap('Clear');
+    await see(/^Create a project/);
   });
 });
 
@@ -114,7 +161,7 @@ describe('invoices', () => {
 
   test('an invoice stops at the unbilled work, which does not count the invoice itself', async () => {
     const { manager, invoices } = await firmAt40Percent();
-    await openProject(manager, 'Invoices');
+    await openProject(app, manager, 'Invoices');
     await see('Bill each stage as its work gets done.');
     await tap('New invoice');
     await screen.findByDisplayValue('INV-0001');
@@ -141,7 +188,7 @@ describe('invoices', () => {
     const { owner, manager, invoice, invoices } = await firmAt40Percent();
     const { id } = await owner.post('/invoices', invoice({ number: 'A1', amount: 4500 }));
     await owner.post('/invoices', invoice({ number: 'A2', status: 'draft' }));
-    await openProject(manager, 'Invoices');
+    await openProject(app, manager, 'Invoices');
     await see('Overbilled');
 
     await tap(/^A1/);
@@ -192,7 +239,7 @@ describe('the team', () => {
     await openTeam(owner);
     await tap('Revoke');
     await answerDialog('Revoke');
-    await gone('ana@example.test');
+    await seeNo('ana@example.test');
     await tap(/^Will Worker/);
     await tap('Manager', 'radio');
     await tap('Save');
@@ -202,7 +249,7 @@ describe('the team', () => {
   test('quick ticks on a project’s Team tab are all saved, and a failed one is taken back', async () => {
     const { owner, project } = await buildFirm(app.url);
     const ana = await hire(owner, 'field', { displayName: 'Ana' });
-    await openProject(owner, 'Team');
+    await openProject(app, owner, 'Team');
     await screen.findByRole('checkbox', { name: 'Will Worker', checked: true });
 
     await app.setFault({ delayMs: 300, only: 'PATCH /projects' });
@@ -267,6 +314,16 @@ describe('notifications', () => {
     await see('Open invites');
     await holds(() => owner.get('/notifications'), { unread: 4 });
     expect(shown()).toHaveLength(4);
+  });
+
+  test('a worker’s notification outlives its project, and says that the stage is gone', async () => {
+    const { owner, worker, project, stages } = await buildFirm(app.url);
+    await owner.post(`/stages/${stages[0].id}/finalize`, {});
+    await owner.delete(`/projects/${project.id}?confirmName=Mill Lane`);
+    await app.open(worker);
+    await tap('Notifications, 1', 'tab');
+    await tap(/Olga Owner finalized/);
+    await see(/^This is no longer there/);
   });
 
   test('many that came while the app was closed make one alert', async () => {

@@ -8,3 +8,4 @@ export * from './invoiceNumbers.js';
 export * from './labour.js';
 export * from './periods.js';
 export * from './progress.js';
+export * from './restating.js';

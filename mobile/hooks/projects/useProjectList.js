@@ -13,7 +13,7 @@ export function useProjectList() {
   const read = useProjects();
   const { locale } = useFormat();
   const [search, setSearch] = useState('');
-  const [wantsArchive, setWantsArchive] = useState(false);
+  const [showsArchive, setShowsArchive] = useState(false);
 
   const sorted = useMemo(() => {
     const { compare } = new Intl.Collator(locale, { numeric: true });
@@ -21,7 +21,8 @@ export function useProjectList() {
   }, [read.items, locale]);
 
   const archivedCount = sorted.filter(isArchived).length;
-  const showsArchive = wantsArchive && archivedCount > 0;
+  // The chip goes with the last archived project, and must not come back chosen with the next.
+  if (showsArchive && archivedCount === 0) setShowsArchive(false);
   const isSearching = search.trim() !== '';
   const items = isSearching
     ? searchIn(sorted, search, wordsOf)
@@ -35,6 +36,10 @@ export function useProjectList() {
     isSearching,
     archivedCount,
     showsArchive,
-    toggleArchive: () => setWantsArchive(!showsArchive),
+    toggleArchive: () => setShowsArchive(!showsArchive),
+    clearFilters() {
+      setSearch('');
+      setShowsArchive(false);
+    },
   };
 }

@@ -1,8 +1,10 @@
-/** The button in a project's header, and the sheets that it leads to. */
+/** The buttons in a project's header, and the sheets that they lead to. */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/Button';
-import { DeleteProjectSheet } from './DeleteProjectSheet';
+import { useIsOwnersToDelete } from '@/hooks/projects/reads';
+import { DeleteProjectSheet, OwnersToDeleteSheet } from './DeleteProjectSheet';
+import { LogButton } from './log/LogButton';
 import { ProjectDetailsSheet } from './ProjectDetailsSheet';
 import { ProjectSheet } from './ProjectSheet';
 
@@ -10,9 +12,12 @@ export function ProjectActions({ project }) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const [task, setTask] = useState(null);
+  const isOwnersToDelete = useIsOwnersToDelete(project.id, { enabled: isOpen });
+  const DeleteSheet = isOwnersToDelete ? OwnersToDeleteSheet : DeleteProjectSheet;
   const sheet = { project, onClose: () => setTask(null) };
   return (
     <>
+      <LogButton projectId={project.id} subtitle={project.name} />
       <IconButton icon="ellipsis-horizontal" label={t('projects.details')} onPress={() => setOpen(true)} />
       {isOpen && (
         <ProjectDetailsSheet
@@ -22,7 +27,7 @@ export function ProjectActions({ project }) {
           onClose={() => setOpen(false)}
         >
           {task === 'edit' && <ProjectSheet {...sheet} />}
-          {task === 'delete' && <DeleteProjectSheet {...sheet} />}
+          {task === 'delete' && <DeleteSheet {...sheet} />}
         </ProjectDetailsSheet>
       )}
     </>

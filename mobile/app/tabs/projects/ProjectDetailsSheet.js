@@ -1,31 +1,15 @@
 /** A project's client, address and dates, and for managers its amounts and what can be done with it. */
 import { useTranslation } from 'react-i18next';
-import { PROJECT_STATUSES } from '#rules';
 import { Amount } from '@/components/Amount';
 import { Button } from '@/components/Button';
 import { Card, Fact } from '@/components/Card';
+import { Field } from '@/components/fields/Field';
 import { Stack } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
 import { useFormat } from '@/context/format';
 import { useSession } from '@/context/session';
-import { useErrand, useSend } from '@/hooks/writes';
 import { ProjectStatus } from './ProjectCard';
-
-function StatusButtons({ project }) {
-  const { t } = useTranslation();
-  const send = useSend();
-  const { run, isBusy } = useErrand();
-  return PROJECT_STATUSES.filter((status) => status !== project.status).map((status) => (
-    <Button
-      key={status}
-      kind="outline"
-      label={t(`projects.mark.${status}`)}
-      disabled={isBusy}
-      onPress={() => run(() => send('PATCH', `/projects/${project.id}`, { status }))}
-    />
-  ));
-}
+import { ProjectStatusButtons } from './ProjectStatusButtons';
 
 export function ProjectDetailsSheet({ project, onEdit, onDelete, onClose, children }) {
   const { t } = useTranslation();
@@ -35,9 +19,11 @@ export function ProjectDetailsSheet({ project, onEdit, onDelete, onClose, childr
   return (
     <Sheet title={name} onClose={onClose}>
       <Card>
-        <Fact label={t('projects.statusLabel')}>
-          <ProjectStatus status={status} />
-        </Fact>
+        {!can('editProjects') && (
+          <Fact label={t('projects.statusLabel')}>
+            <ProjectStatus status={status} />
+          </Fact>
+        )}
         {Boolean(client) && <Fact label={t('projects.client')}>{client}</Fact>}
         {Boolean(siteAddress) && <Fact label={t('projects.siteAddress')}>{siteAddress}</Fact>}
         <Fact label={t('projects.startDate')}>{format.day(startDate)}</Fact>
@@ -54,14 +40,17 @@ export function ProjectDetailsSheet({ project, onEdit, onDelete, onClose, childr
         )}
       </Card>
       {can('editProjects') && (
-        <Stack gap="sm">
-          <Button label={t('projects.edit')} onPress={onEdit} />
-          <StatusButtons project={project} />
-          <Text variant="small" tone="secondary" align="center">
-            {t('projects.statusHint')}
-          </Text>
-          <Button kind="danger" label={t('projects.delete')} onPress={onDelete} />
-        </Stack>
+        <>
+          <Field label={t('projects.statusLabel')} hint={t('projects.statusHint')}>
+            <Stack gap="sm">
+              <ProjectStatusButtons project={project} />
+            </Stack>
+          </Field>
+          <Stack gap="sm">
+            <Button label={t('projects.edit')} onPress={onEdit} />
+            <Button kind="danger" label={t('projects.delete')} onPress={onDelete} />
+          </Stack>
+        </>
       )}
       {children}
     </Sheet>

@@ -5,19 +5,25 @@ import { DateField } from '@/components/fields/DateField';
 import { TextField } from '@/components/fields/TextField';
 import { FormSheet } from '@/components/FormSheet';
 import { Columns } from '@/components/Layout';
+import { Notice } from '@/components/Notice';
 import { useProjectForm } from '@/hooks/projects/useProjectForm';
 import { ContractFields } from './ContractFields';
 
-export function ProjectSheet({ project, onClose }) {
+export function ProjectSheet({ project, onCreated, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useProjectForm({
     project,
     onSaved({ id }) {
       onClose();
-      if (!project) navigation.navigate('Project', { projectId: id, screen: 'Stages' });
+      if (project) return;
+      onCreated?.();
+      navigation.navigate('Project', { projectId: id, screen: 'Stages' });
     },
   });
+  const { contractValue } = form.values;
+  const isRepriced =
+    project?.progressPct > 0 && typeof contractValue === 'string' && contractValue !== project.contractValue;
   return (
     <FormSheet title={project ? t('projects.edit') : t('projects.new')} form={form} onClose={onClose}>
       <TextField label={t('projects.name')} {...form.field('name')} />
@@ -28,6 +34,7 @@ export function ProjectSheet({ project, onClose }) {
         <DateField optional label={t('projects.plannedEnd')} {...form.field('plannedEnd')} />
       </Columns>
       <ContractFields contractValue={form.field('contractValue')} budget={form.field('budget')} />
+      {isRepriced && <Notice text={t('projects.repriced')} />}
     </FormSheet>
   );
 }

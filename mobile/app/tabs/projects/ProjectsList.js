@@ -20,7 +20,7 @@ export function ProjectsList({ navigation }) {
   const [isCreating, setCreating] = useState(false);
   const create = () => setCreating(true);
 
-  const header = list.read.items.length > 0 && (
+  const header = (list.read.items.length > 0 || list.isSearching) && (
     <>
       <SearchField label={t('projects.search')} value={list.search} onChange={list.setSearch} />
       {list.archivedCount > 0 && !list.isSearching && (
@@ -36,9 +36,21 @@ export function ProjectsList({ navigation }) {
       )}
     </>
   );
-  const guidance = canCreate
-    ? { text: t('projects.empty'), actionLabel: t('projects.new'), onAction: create }
-    : { text: t('projects.noneAssigned') };
+
+  function guidance() {
+    if (list.isSearching) return { text: t('common.noMatches') };
+    if (list.archivedCount > 0)
+      return {
+        icon: 'archive-outline',
+        text: t('projects.allArchived'),
+        actionLabel: t('projects.showArchived'),
+        actionKind: 'outline',
+        onAction: list.toggleArchive,
+      };
+    const icon = 'business-outline';
+    if (!canCreate) return { icon, text: t('projects.noneAssigned') };
+    return { icon, text: t('projects.empty'), actionLabel: t('projects.new'), onAction: create };
+  }
 
   return (
     <Screen title={t('tabs.projects')}>
@@ -46,7 +58,7 @@ export function ProjectsList({ navigation }) {
         read={list.read}
         items={list.items}
         header={header}
-        empty={list.isSearching ? { text: t('common.noMatches') } : { icon: 'business-outline', ...guidance }}
+        empty={guidance()}
         renderCard={(project, index) => (
           <ProjectCard
             project={project}
@@ -56,7 +68,7 @@ export function ProjectsList({ navigation }) {
         )}
       />
       {canCreate && <AddButton aboveTabBar label={t('projects.new')} onPress={create} />}
-      {isCreating && <ProjectSheet onClose={() => setCreating(false)} />}
+      {isCreating && <ProjectSheet onCreated={list.clearFilters} onClose={() => setCreating(false)} />}
     </Screen>
   );
 }

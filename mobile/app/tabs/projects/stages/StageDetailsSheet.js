@@ -10,8 +10,11 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Sheet } from '@/components/Sheet';
 import { useFormat } from '@/context/format';
 import { useSession } from '@/context/session';
-import { useStageActions } from '@/hooks/projects/useStageActions';
+import { useStageDeletion } from '@/hooks/projects/writes';
 import { BillingFacts } from '../invoices/BillingFacts';
+import { LogButton } from '../log/LogButton';
+import { FinalizeSheet } from './FinalizeSheet';
+import { ReopenSheet } from './ReopenSheet';
 import { StageSheet } from './StageSheet';
 
 const AMOUNTS = {
@@ -25,12 +28,18 @@ export function StageDetailsSheet({ stage, stages, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { can } = useSession();
-  const { finalize, reopen, remove, isBusy } = useStageActions(stage);
-  const [isEditing, setEditing] = useState(false);
+  const { remove, isDeleting } = useStageDeletion(stage);
+  const [task, setTask] = useState(null);
+  const sheet = { stage, onClose: () => setTask(null) };
   const isFinalized = stage.status === 'finalized';
 
   return (
-    <Sheet title={stage.name} onClose={onClose}>
+    <Sheet
+      title={stage.name}
+      actions={<LogButton recordId={stage.id} subtitle={stage.name} />}
+      layoutKey={stage.status}
+      onClose={onClose}
+    >
       {isFinalized && (
         <Notice
           kind="success"
@@ -55,22 +64,22 @@ export function StageDetailsSheet({ stage, stages, onClose }) {
       )}
       {!isFinalized && can('editProjects') && (
         <Stack gap="sm">
-          <Button label={t('stages.edit')} disabled={isBusy} onPress={() => setEditing(true)} />
-          <Button kind="outline" label={t('stages.finalize')} disabled={isBusy} onPress={finalize} />
-          <Button kind="danger" label={t('stages.delete')} disabled={isBusy} onPress={remove} />
+          <Button label={t('stages.edit')} disabled={isDeleting} onPress={() => setTask('edit')} />
+          <Button
+            kind="outline"
+            label={t('stages.finalize')}
+            disabled={isDeleting}
+            onPress={() => setTask('finalize')}
+          />
+          <Button kind="danger" label={t('stages.delete')} busy={isDeleting} onPress={remove} />
         </Stack>
       )}
       {isFinalized && can('reopenStages') && (
-        <Button kind="outline" label={t('stages.reopen')} busy={isBusy} onPress={reopen} />
+        <Button kind="outline" label={t('stages.reopen')} onPress={() => setTask('reopen')} />
       )}
-      {isEditing && (
-        <StageSheet
-          projectId={stage.projectId}
-          stage={stage}
-          stages={stages}
-          onClose={() => setEditing(false)}
-        />
-      )}
+      {task === 'edit' && <StageSheet projectId={stage.projectId} stages={stages} {...sheet} />}
+      {task === 'finalize' && <FinalizeSheet {...sheet} />}
+      {task === 'reopen' && <ReopenSheet {...sheet} />}
     </Sheet>
   );
 }

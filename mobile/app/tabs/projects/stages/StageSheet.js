@@ -5,10 +5,11 @@ import { TextField } from '@/components/fields/TextField';
 import { FormSheet } from '@/components/FormSheet';
 import { useStageForm } from '@/hooks/projects/useStageForm';
 import { ContractFields } from '../ContractFields';
+import { RestatedMonths } from './RestatedMonths';
 
-export function StageSheet({ projectId, stage, stages, onClose }) {
+export function StageSheet({ projectId, stage, stages, onClose, onSaved = onClose }) {
   const { t } = useTranslation();
-  const form = useStageForm({ projectId, stage, onSaved: onClose });
+  const form = useStageForm({ projectId, stage, onSaved });
   const others = stages.filter(({ id }) => id !== stage?.id);
   // A stage takes the order of the one now in its place, and the server moves the rest along.
   const places = [t('stages.first'), ...others.map(({ name }) => t('stages.after', { name }))].map(
@@ -22,6 +23,7 @@ export function StageSheet({ projectId, stage, stages, onClose }) {
         <PickerField label={t('stages.order')} options={places} {...form.field('order')} />
       )}
       <ContractFields contractValue={form.field('contractValue')} budget={form.field('budget')} />
+      {stage && <RestatedMonths stage={stage} contractValue={form.values.contractValue} />}
     </FormSheet>
   );
 }

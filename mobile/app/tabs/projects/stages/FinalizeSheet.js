@@ -1,0 +1,41 @@
+/** Finalizes a stage as of the day on which its work was done, after saying what that adds to the books. */
+import { useTranslation } from 'react-i18next';
+import { DateField } from '@/components/fields/DateField';
+import { FormSheet } from '@/components/FormSheet';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { centsOf, useFormat } from '@/context/format';
+import { useFinalizeForm } from '@/hooks/projects/useFinalizeForm';
+import { today } from '@/services/clock';
+
+export function FinalizeSheet({ stage, onClose }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const form = useFinalizeForm({ stage, onSaved: onClose });
+  const rest = centsOf(stage.contractValue) - centsOf(stage.productionValue);
+  return (
+    <FormSheet
+      title={t('stages.finalizeTitle', { name: stage.name })}
+      form={form}
+      submitLabel={t('stages.finalize')}
+      onClose={onClose}
+    >
+      <Text>{t('stages.finalizeMessage')}</Text>
+      {rest > 0 && (
+        <Notice
+          kind="warning"
+          text={t('stages.finalizeAdds', {
+            pct: format.percent(stage.progressPct),
+            amount: format.amount(rest),
+          })}
+        />
+      )}
+      <DateField
+        label={t('stages.finishedOn')}
+        hint={t('stages.finishedOnHint')}
+        max={today()}
+        {...form.field('date')}
+      />
+    </FormSheet>
+  );
+}
