@@ -11,12 +11,14 @@ const NAME = 'construction-site-tracking';
 const HELP = `Usage: ${NAME} [command] [options]
 
 Commands:
-  serve          Serve the API and the web app (the default)
-  demo           Serve a made-up firm from ./demo-data, and print a sign-in for each role
-  backup FILE    Write all records and uploads to FILE; the server may keep running
-  restore FILE   Load a backup into an empty data folder and database
-  reset-password EMAIL
-                 Print a new password for that account, and end its sign-ins
+  serve                   Serve the API and the web app (the default)
+  demo                    Serve a made-up firm from ./demo-data, and print a sign-in for each role
+  backup FILE             Write all records and uploads to FILE; the server may keep running
+  restore FILE            Load a backup in place of a missing, empty or damaged database, and end all sign-ins
+    --keep-sign-ins         For moving a server: nobody has to sign in again
+  restore-uploads [FILE]  Bring back lost uploads from the daily backups, and from FILE; the records stay
+    --forget-lost           Go on without those that no backup has
+  reset-password EMAIL    Print a new password for that account, and end its sign-ins
 
 Options:
   --data-dir DIR  The SQLite file and the uploads (DATA_DIR, ./data)
@@ -25,8 +27,8 @@ Options:
   -h, --help      Show this help
   -v, --version   Show the version
 
-These settings, and DATABASE_URL, SMTP_URL, MAIL_FROM, TRUST_PROXY, RATE_LIMIT_PER_MINUTE and LOG_LEVEL,
-are read from the environment and then from ./.env. The demo takes only the options, HOST and PORT.`;
+These settings, and DATABASE_URL, BACKUP_DIR, SMTP_URL and the others in .env.example, are read from the
+environment and then from ./.env. The demo takes only the options, HOST and PORT.`;
 
 const OPTIONS = {
   'data-dir': { type: 'string' },
@@ -41,15 +43,10 @@ function serverSettings(overrides) {
   return readSettings({ ...process.env, ...overrides });
 }
 
-/** An interrupted backup or restore must still run its exit hooks, which remove what is half done. */
-function exitOnInterrupt() {
-  process.on('SIGINT', () => process.exit(130));
-  process.on('SIGTERM', () => process.exit(143));
-}
+const FILE = 'the name of one file';
+const backupCommands = () => import('./backup/commands.js');
 
-const tally = ({ records, files }) => `${records} records and ${files} uploads`;
-
-// Each command loads its own code, so that --help is instant.
+// Each command loads its own code, so that --help is instant. `argument` describes the one that it takes, if any.
 const COMMANDS = {
   serve: {
     failure: 'The server could not start',
@@ -69,39 +66,38 @@ const COMMANDS = {
   },
   backup: {
     failure: 'No backup was made',
-    takes: 'the name of one file',
-    async run(overrides, file) {
-      const { backUp } = await import('./backup/backUp.js');
-      exitOnInterrupt();
-      const saved = await backUp(serverSettings(overrides), file);
-      for (const name of saved.lostFiles) console.error(`Left out, since it is gone from the disk: ${name}`);
-      console.log(`Saved ${tally(saved)} to ${file}`);
-    },
+    argument: FILE,
+    run: async (overrides, file) => (await backupCommands()).backupCommand(serverSettings(overrides), file),
   },
   restore: {
     failure: 'Nothing was restored',
-    takes: 'the name of one file',
-    async run(overrides, file) {
-      const { restore } = await import('./backup/restore.js');
-      exitOnInterrupt();
-      const restored = await restore(serverSettings(overrides), file);
-      console.log(`Restored ${tally(restored)}, as they were at ${restored.madeAt}`);
-    },
+    argument: FILE,
+    flag: 'keep-sign-ins',
+    run: async (overrides, file, keepSignIns) =>
+      (await backupCommands()).restoreCommand(serverSettings(overrides), file, { keepSignIns }),
+  },
+  'restore-uploads': {
+    failure: 'The uploads could not be restored',
+    argument: FILE,
+    isArgumentOptional: true,
+    flag: 'forget-lost',
+    run: async (overrides, file, forgetLost) =>
+      (await backupCommands()).restoreUploadsCommand(serverSettings(overrides), file, { forgetLost }),
   },
   'reset-password': {
     failure: 'No password was changed',
-    takes: 'one email address',
+    argument: 'one email address',
     async run(overrides, address) {
       const { resetPassword } = await import('./app/account/resetPassword.js');
-      const { withDatabase } = await import('./backup/tables.js');
-      const settings = serverSettings(overrides);
-      if (!settings.databaseUrl && !existsSync(settings.sqliteFile))
-        throw new Error(`There are no records in ${settings.dataDir}. Check DATA_DIR.`);
-      const { email, password } = await withDatabase(settings, (db) => resetPassword(db, address));
+      const { withCurrentRecords } = await import('./backup/tables.js');
+      const reset = (db) => resetPassword(db, address);
+      const { email, password } = await withCurrentRecords(serverSettings(overrides), reset);
       console.log(`${email} is signed out everywhere. Its new password: ${password}`);
     },
   },
 };
+
+const FLAGS = Object.values(COMMANDS).flatMap(({ flag }) => flag ?? []);
 
 function fail(message, status) {
   console.error(message);
@@ -110,25 +106,31 @@ function fail(message, status) {
 
 function readArguments() {
   try {
-    const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
+    const options = { ...OPTIONS, ...Object.fromEntries(FLAGS.map((flag) => [flag, { type: 'boolean' }])) };
+    const { values, positionals } = parseArgs({ options, allowPositionals: true });
     if (values.help || values.version) return { answer: values.help ? HELP : VERSION };
 
-    const [name = 'serve', ...files] = positionals;
+    const [name = 'serve', ...given] = positionals;
     if (!Object.hasOwn(COMMANDS, name)) throw new Error(`There is no command "${name}".`);
     const command = COMMANDS[name];
-    if (files.length !== (command.takes ? 1 : 0)) {
-      throw new Error(`"${name}" takes ${command.takes ?? 'only options'}.`);
+    const most = command.argument ? 1 : 0;
+    if (given.length > most || (given.length < most && !command.isArgumentOptional)) {
+      throw new Error(`"${name}" takes ${command.argument ?? 'only options'}.`);
     }
+    const stray = FLAGS.find((flag) => values[flag] && flag !== command.flag);
+    if (stray) throw new Error(`"${name}" does not take --${stray}.`);
+
     const settings = Object.entries({ DATA_DIR: values['data-dir'], HOST: values.host, PORT: values.port });
-    return { command, file: files[0], overrides: Object.fromEntries(settings.filter(([, value]) => value)) };
+    const overrides = Object.fromEntries(settings.filter(([, value]) => value));
+    return { command, overrides, argument: given[0], isFlagSet: Boolean(values[command.flag]) };
   } catch (error) {
     return fail(`${error.message}\nSee "${NAME} --help".`, 2);
   }
 }
 
-const { answer, command, overrides, file } = readArguments();
+const { answer, command, overrides, argument, isFlagSet } = readArguments();
 if (answer) console.log(answer);
 else
   await command
-    .run(overrides, file)
+    .run(overrides, argument, isFlagSet)
     .catch((error) => fail(`${command.failure}: ${error.message || error.code}`, 1));

@@ -28,6 +28,8 @@ test.each([
   [['serv'], 2, 'There is no command "serv".'],
   [['--prot', '80'], 2, "Unknown option '--prot'"],
   [['backup'], 2, '"backup" takes the name of one file.'],
+  [['backup', 'a.tar.gz', '--keep-sign-ins'], 2, '"backup" does not take --keep-sign-ins.'],
+  [['restore-uploads'], 1, 'There are no records in'],
   [['--port', 'eighty'], 1, 'PORT must be a whole number'],
   [['restore', 'missing.tar.gz'], 1, 'Nothing was restored: There is no file missing.tar.gz.'],
 ])('%j is refused with its cause', async (args, status, message) => {

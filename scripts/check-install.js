@@ -117,7 +117,7 @@ async function checkCommand(command, cwd) {
     return { token: owner.token, paths: [thumbUrl, `/invoices/${id}/pdf`, '/dashboard', '/costs.csv'] };
   });
 
-  run(cwd, command, 'restore', 'firm.tar.gz', '--data-dir', 'restored');
+  run(cwd, command, 'restore', 'firm.tar.gz', '--keep-sign-ins', '--data-dir', 'restored');
   await whileServing([command, '--data-dir', 'restored'], cwd, async ({ url }) => {
     for (const path of paths) await clientFor(url, token).get(path);
   });

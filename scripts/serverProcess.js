@@ -13,13 +13,14 @@ export function childEnv(settings) {
   const blank = {
     DATABASE_URL: '',
     DATA_DIR: '',
+    BACKUP_DIR: '',
     SMTP_URL: '',
     WEB_DIR: '',
     TRUST_PROXY: '',
     NEW_COMPANIES: '',
     PUBLIC_URL: '',
   };
-  return { ...process.env, ...blank, HOST: '127.0.0.1', PORT: '0', ...settings };
+  return { ...process.env, ...blank, HOST: '127.0.0.1', PORT: '0', DAILY_BACKUPS: 'off', ...settings };
 }
 
 /**

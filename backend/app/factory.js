@@ -8,18 +8,23 @@ import { startCleanup } from './cleanup/index.js';
 import { openDatabase } from './database/index.js';
 import { announceEpoch } from './epoch.js';
 import { readJsonBodies } from './http/bodies.js';
+import { DEADLINES, keepDeadlines } from './http/deadlines.js';
 import { answerError, answerNotFound, loggableError } from './http/errorAnswers.js';
 import { mountRoutes } from './http/mount.js';
 import { openLive } from './live.js';
 import { openMail } from './mail.js';
 import { openFileStore } from './media/fileStore.js';
 import { ROUTES } from './routes.js';
+import { watchStorage } from './storage/watch.js';
 import { serveWebApp } from './webApp.js';
 
 const IDLE_CONNECTION_MS = 120_000;
 
 /** The Fastify app, not yet listening. Routes are given its `services`. */
-export async function createApp(settings, { clock = () => new Date(), logStream } = {}) {
+export async function createApp(
+  settings,
+  { clock = () => new Date(), logStream, deadlines = DEADLINES } = {},
+) {
   const app = Fastify({
     bodyLimit: LIMITS.jsonBytes,
     connectionTimeout: IDLE_CONNECTION_MS,
@@ -28,13 +33,16 @@ export async function createApp(settings, { clock = () => new Date(), logStream 
     logger: { level: settings.logLevel, stream: logStream, serializers: { err: loggableError } },
   });
   const logError = (error) => app.log.error({ err: error });
+  keepDeadlines(app, deadlines);
 
-  const files = await openFileStore(settings.mediaDir);
+  const files = await openFileStore(settings);
   const { db, pool } = await openDatabase(settings, logError);
   app.addHook('onClose', () => db.destroy());
   const live = await openLive(app, { db, pool, logError });
   const rereadEpoch = await announceEpoch(app, db);
-  app.decorate('services', { settings, clock, db, mail: openMail(settings), files, live, rereadEpoch });
+  const storage = watchStorage(app, { db, settings });
+  const mail = openMail(settings);
+  app.decorate('services', { settings, clock, db, mail, files, live, storage, rereadEpoch });
 
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(answerNotFound);

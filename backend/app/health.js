@@ -1,14 +1,18 @@
 /** Tells a monitor that the server works, and the sign-in page whether email codes can reach anyone. */
+import { Refusal } from './http/answers.js';
 
 export const healthRoutes = [
   {
     route: 'GET /health',
-    summary: 'Check that the server and its database are ready, and whether it sends mail',
+    summary: 'Check that the server can store records, and whether it takes uploads and sends mail',
     permission: 'anyone',
     unlimited: true,
-    async handle({ db, mail }) {
-      await db.selectFrom('companies').select('id').limit(1).execute();
-      return { status: 'ok', sendsMail: mail.isSent };
+    async handle({ storage, files, mail, request }) {
+      await storage.checkWrites().catch((error) => {
+        request.log.error({ err: error });
+        throw new Refusal('storage_failing');
+      });
+      return { status: 'ok', sendsMail: mail.isSent, takesUploads: await files.hasRoom() };
     },
   },
 ];

@@ -15,11 +15,13 @@ import { progressRoutes } from './progress/index.js';
 import { projectRoutes } from './projects/index.js';
 import { reportRoutes } from './reports/index.js';
 import { stageRoutes } from './stages/index.js';
+import { storageRoutes } from './storage/index.js';
 import { teamRoutes } from './team/index.js';
 import { timesheetRoutes } from './timesheets/index.js';
 
 export const ROUTES = withDescription([
   ...healthRoutes,
+  ...storageRoutes,
   ...authRoutes,
   ...accountRoutes,
   ...companyRoutes,

@@ -14,6 +14,11 @@ function wholeNumber(env, name, { fallback, min, max = Number.MAX_SAFE_INTEGER }
   throw new Error(`${name} must be a whole number from ${min} to ${max}.`);
 }
 
+function isOn(env, name) {
+  if (env[name] && !['on', 'off'].includes(env[name])) throw new Error(`${name} must be on or off.`);
+  return env[name] !== 'off';
+}
+
 function address(env, name, schemes) {
   if (!env[name]) return null;
   if (schemes.some((scheme) => env[name].startsWith(`${scheme}://`))) return env[name];
@@ -62,6 +67,8 @@ export function readSettings(env) {
     sqliteFile: path.join(dataDir, 'records.sqlite'),
     mediaDir: path.join(dataDir, 'media'),
     mailDir: path.join(dataDir, 'mail'),
+    backupDir: path.resolve(env.BACKUP_DIR || path.join(dataDir, 'backups')),
+    dailyBackups: isOn(env, 'DAILY_BACKUPS'),
     webDir: path.resolve(env.WEB_DIR || BUILT_WEB_APP),
     databaseUrl: address(env, 'DATABASE_URL', ['postgres', 'postgresql']),
     publicUrl: publicUrl(env),

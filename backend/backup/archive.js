@@ -1,9 +1,10 @@
 /**
  * A backup is a gzipped tar of `manifest.json`, `records.sqlite` and `media/`. The records are a SQLite file
- * whichever database they came from, so the ordinary migrations bring an old backup up to date.
+ * whichever database they came from, so the ordinary migrations bring an old backup up to date. One that
+ * `sharesUploads` has them in a folder beside it instead.
  */
-import { createReadStream, createWriteStream, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
-import { readFile, writeFile } from 'node:fs/promises';
+import { createReadStream, createWriteStream, mkdirSync } from 'node:fs';
+import { readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
@@ -11,25 +12,16 @@ import { createGunzip, createGzip } from 'node:zlib';
 import * as tar from 'tar';
 
 import { readSettings } from '../app/settings.js';
+import { flushNames } from '../app/storage/flush.js';
+import { areOnSameDisk, RESERVES, whileRoomLasts } from '../app/storage/room.js';
+import { VERSION } from '../app/version.js';
+import { inScratchFolder } from './scratch.js';
+import { sharedUploadsIn } from './shelf.js';
 
 const PRODUCT = 'construction-site-tracking';
 const FORMAT = 1;
 const MANIFEST = 'manifest.json';
 const CONTENTS = /^(manifest\.json|records\.sqlite|media\/[\w-]+(\.thumb)?)$/;
-
-/** Runs `work(folder)` on a new folder inside `parent`, and removes that however the work or the process ends. */
-export async function inScratchFolder(parent, work) {
-  mkdirSync(parent, { recursive: true, mode: 0o700 });
-  const folder = mkdtempSync(path.join(parent, '.unfinished-'));
-  const remove = () => rmSync(folder, { recursive: true, force: true });
-  process.once('exit', remove);
-  try {
-    return await work(folder);
-  } finally {
-    process.off('exit', remove);
-    remove();
-  }
-}
 
 /** A backup's contents are laid out as a data folder is. */
 export function stagingIn(folder) {
@@ -38,16 +30,29 @@ export function stagingIn(folder) {
   return staging;
 }
 
-export async function packArchive(staging, manifest, file) {
-  const text = JSON.stringify({ product: PRODUCT, format: FORMAT, ...manifest });
+/** The file appears under its name only once it is whole. */
+export async function packArchive(staging, { madeAt, records, files, lostFiles, sharesUploads }, file) {
+  const about = { madeAt, records, files, lostCount: lostFiles.length, sharesUploads };
+  const text = JSON.stringify({ product: PRODUCT, format: FORMAT, version: VERSION, ...about });
   await writeFile(path.join(staging.dataDir, MANIFEST), text);
-  await pipeline(
-    tar.create({ cwd: staging.dataDir, portable: true, strict: true }, [MANIFEST, 'records.sqlite', 'media']),
-    // Photos do not shrink, so a higher level would only take longer.
-    createGzip({ level: 1 }),
-    // It holds the firm's books and password hashes.
-    createWriteStream(file, { mode: 0o600, flush: true }),
-  );
+
+  await inScratchFolder(path.dirname(file), async (beside) => {
+    const reserve = areOnSameDisk(beside, staging.dataDir) ? RESERVES.backups : RESERVES.none;
+    await pipeline(
+      tar.create({ cwd: staging.dataDir, portable: true, strict: true }, [
+        MANIFEST,
+        'records.sqlite',
+        'media',
+      ]),
+      // Photos do not shrink, so a higher level would only take longer.
+      createGzip({ level: 1 }),
+      (chunks) => whileRoomLasts(chunks, beside, reserve),
+      // It holds the firm's books and password hashes.
+      createWriteStream(path.join(beside, 'backup'), { mode: 0o600, flush: true }),
+    );
+    await rename(path.join(beside, 'backup'), file);
+  });
+  await flushNames(path.dirname(file));
 }
 
 async function extract(file, folder) {
@@ -62,7 +67,7 @@ async function extract(file, folder) {
   });
 }
 
-/** Unpacks a backup into `staging`, and gives its manifest. */
+/** Unpacks a backup into `staging`, and gives its manifest, with the folder of its `sharedUploads` if it has one. */
 export async function unpackArchive(file, staging) {
   await extract(file, staging.dataDir);
   const manifest = await readFile(path.join(staging.dataDir, MANIFEST), 'utf8')
@@ -72,5 +77,5 @@ export async function unpackArchive(file, staging) {
   if (manifest.format > FORMAT) {
     throw new Error(`${file} was made by release ${manifest.version}. Install that release or a later one.`);
   }
-  return manifest;
+  return { ...manifest, sharedUploads: manifest.sharesUploads ? sharedUploadsIn(path.dirname(file)) : null };
 }

@@ -1,19 +1,54 @@
-/** Copies every record between two databases with the same tables, a batch at a time. */
+/** Opens a database for one piece of work, and copies every record between two databases with the same tables, a batch at a time. */
 import { sql } from 'kysely';
 
-import { openDatabase } from '../app/database/index.js';
+import { isDamage } from '../app/database/damage.js';
+import { connectDatabase, openDatabase } from '../app/database/index.js';
+import { migrationsOf } from '../app/database/migrations.js';
 import { insertRows, isPostgres } from '../app/database/queries.js';
+import { recordsDamaged } from '../app/storage/advice.js';
+import { hasDatabase, holdsRecords } from '../app/storage/startChecks.js';
 
 const BATCH_ROWS = 1000;
 
-export async function withDatabase(settings, work) {
-  const { db } = await openDatabase(settings);
+async function closingAfter(opening, work) {
+  const { db } = await opening;
   try {
     return await work(db);
   } finally {
     await db.destroy();
   }
 }
+
+/** Brings the tables up to date first, so it is not for a database that an older server may be using. */
+export const withDatabase = (settings, work) => closingAfter(openDatabase(settings), work);
+
+export const withDatabaseAsItIs = (settings, work) => closingAfter(connectDatabase(settings), work);
+
+/** The firm's own database, as it is. Damage to it is reported with the way to mend it. */
+export const withLiveDatabase = (settings, work) =>
+  withDatabaseAsItIs(settings, work).catch((error) => {
+    throw isDamage(error) ? recordsDamaged(settings, error.message) : error;
+  });
+
+/** For a command that has nothing to do without records, and must not make an empty database by mistake. */
+export async function withRecords(settings, work) {
+  const source = settings.databaseUrl ? 'the PostgreSQL database' : settings.dataDir;
+  const empty = new Error(`There are no records in ${source}. Use the same settings as the server.`);
+  if (!hasDatabase(settings)) throw empty;
+  return withLiveDatabase(settings, async (db) => {
+    if (!(await holdsRecords(db))) throw empty;
+    return work(db);
+  });
+}
+
+/** For a command that needs this release's tables. Only the server updates them, since it backs them up first. */
+export const withCurrentRecords = (settings, work) =>
+  withRecords(settings, async (db) => {
+    if ((await migrationsOf(db)).pending.length === 0) return work(db);
+    throw new Error(
+      'These records are of an earlier release. Start this release’s server once, to update them.',
+    );
+  });
 
 /** The tables of a SQLite database, each after those that it refers to. */
 export async function tablesOf(sqlite) {

@@ -89,6 +89,8 @@ export const ERRORS = {
     'Too many wrong invite codes today. A code works only for the invited address.',
   ),
   too_many_requests: reason(429, 'Too many requests. Try again in a minute.'),
+  storage_failing: reason(503, 'The server cannot store records. Its log has the cause.'),
+  storage_full: reason(507, 'The server has no room for more files.'),
   server_error: reason(500, 'The server could not complete the request.'),
 };
 

@@ -12,9 +12,10 @@ import { insertRows } from '../database/queries.js';
 import { cleanUp } from './index.js';
 import { DAY_MS } from './sweeps.js';
 
-let server, firm;
+let server, firm, daysAhead;
 
 beforeEach(async () => {
+  daysAhead = 0;
   server = await startStandIn();
   firm = await buildFirm(server.url);
 });
@@ -23,9 +24,10 @@ afterEach(() => server.close());
 const storedNames = async () => (await readdir(server.app.services.files.folder)).sort();
 const statusOf = async ({ fullUrl }) => (await firm.owner.send('GET', fullUrl)).status;
 
+/** Only the clean-up's clock moves on, or the sign-ins would lapse. */
 async function cleanUpAfter(days, services = server.app.services) {
-  server.advanceClock(days * DAY_MS);
-  await cleanUp(services);
+  daysAhead += days;
+  await cleanUp({ ...services, clock: () => new Date(Date.now() + daysAhead * DAY_MS) });
 }
 
 test('files that records claim stay for good', async () => {

@@ -22,14 +22,26 @@ class CachingDatabase extends Database {
   }
 }
 
-export function openSqlite(file) {
+function openFile(file) {
   if (file !== ':memory:') mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
   const database = new CachingDatabase(file);
-  database.pragma('journal_mode = WAL');
-  database.pragma('synchronous = FULL');
-  // Commits are durable in the log. Folding it in every 40 MB, not 4, writes busy pages out far less often.
-  database.pragma('wal_autocheckpoint = 10000');
-  database.pragma('foreign_keys = ON');
+  try {
+    database.pragma('journal_mode = WAL');
+    database.pragma('synchronous = FULL');
+    // On macOS a plain fsync leaves the data in the drive's own cache.
+    database.pragma('fullfsync = ON');
+    // Under load the log is folded in every 40 MB, not 4, which writes busy pages out far less often.
+    database.pragma('wal_autocheckpoint = 10000');
+    database.pragma('foreign_keys = ON');
+    return database;
+  } catch (error) {
+    database.close();
+    throw error;
+  }
+}
+
+export function openSqlite(file) {
+  const database = openFile(file);
 
   class Driver extends SqliteDriver {
     // A write that began as a read could not wait its turn behind another process.

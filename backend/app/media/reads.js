@@ -1,6 +1,4 @@
 /** Files as they are answered and served. The API's headers keep any of them from running as a page. */
-import { open } from 'node:fs/promises';
-
 import { can, hasThumbnail } from '#rules';
 
 import { assignedProjects } from '../access/projects.js';
@@ -35,7 +33,7 @@ export async function sendFile(call, { thumbnail }) {
   if (!(await mayFetch(call, file))) throw new Refusal('forbidden');
   if (thumbnail && !hasThumbnail(file.contentType)) throw new Refusal('not_found');
 
-  const handle = await open(call.files.pathOf(file.storageKey, { thumbnail }));
+  const handle = await call.files.open(file, { thumbnail });
   const contentType = thumbnail ? 'image/jpeg' : file.contentType;
   call.reply.headers({
     'content-type': contentType,

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { fieldRules, hasThumbnail, LIMITS } from '#rules';
 
 import { findRepeat, newRecord } from '../access/records.js';
-import { insertRows } from '../database/queries.js';
+import { insertRows, updateRow } from '../database/queries.js';
 import { hintProject } from '../hints.js';
 import { created, Refusal } from '../http/answers.js';
 import { accepted, writeInCompany } from '../http/mount.js';
@@ -60,7 +60,7 @@ async function prepare(call, storageKey) {
   const { files } = call;
   const form = await receive(call, storageKey);
   const stored = form.id && (await findRepeat(call, 'media', form.id));
-  if (stored) return stored;
+  if (stored && (await files.has(stored))) return stored;
 
   const original = files.pathOf(storageKey);
   const contentType = await contentTypeOf(original);
@@ -71,9 +71,17 @@ async function prepare(call, storageKey) {
   return { ...form, contentType, storageKey };
 }
 
+/** A file that is sent again takes the place of one that the disk has lost. */
+async function mend(call, stored, { storageKey, contentType, bytes }) {
+  if (storageKey === stored.storageKey || (await call.files.has(stored))) return stored;
+  await updateRow(call.db, 'media', stored.id, { storageKey, contentType, bytes });
+  call.afterCommit(() => call.files.remove(stored.storageKey));
+  return { ...stored, storageKey, contentType, bytes };
+}
+
 async function register(call, upload) {
   const stored = upload.id && (await findRepeat(call, 'media', upload.id));
-  if (stored) return stored;
+  if (stored) return mend(call, stored, upload);
   const file = { ...upload, ...newRecord(call, upload.id) };
   await insertRows(call.db, 'media', [file]);
   const waiting = photosWithFiles(call.db).select('projectId').where('photos.id', '=', file.id);

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { insertRows } from '../../app/database/queries.js';
 import { inSnapshot } from '../../app/database/transactions.js';
-import { startEpoch } from '../../app/epoch.js';
+import { markRestored } from '../../backup/afterRestore.js';
 import { tablesOf, withDatabase } from '../../backup/tables.js';
 
 let knownTables;
@@ -32,8 +32,7 @@ export async function saveMoment({ db, files, clock, rereadEpoch }) {
     await db.transaction().execute(async (to) => {
       for (const table of knownTables.toReversed()) await to.deleteFrom(table).execute();
       for (const [table, saved] of rows) await insertRows(to, table, saved);
-      if (!keepSignIns) await to.deleteFrom('sessions').execute();
-      await startEpoch(to, { restoredAt: clock().toISOString(), wentBackTo });
+      await markRestored(to, { restoredAt: clock().toISOString(), wentBackTo, keepSignIns });
     });
     await rereadEpoch();
     for (const name of newer) await rm(path.join(files.folder, name), { force: true });

@@ -13,7 +13,7 @@ import { saveMoment } from './moments.js';
  * Gives `{ url, app, db, dataDir, setFault, advanceClock, saveMoment, close }`. `env` holds settings, as the server
  * reads them. With TEST_DATABASE_URL it runs on a PostgreSQL database of its own, which is then given as `database`.
  */
-export async function startStandIn({ env = {}, logStream } = {}) {
+export async function startStandIn({ env = {}, logStream, deadlines } = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'site-tracking-'));
   const database = CLUSTER_URL ? await createTestDatabase() : null;
   const own = { DATA_DIR: dataDir, DATABASE_URL: database?.url };
@@ -21,7 +21,7 @@ export async function startStandIn({ env = {}, logStream } = {}) {
 
   let aheadMs = 0;
   const clock = () => new Date(Date.now() + aheadMs);
-  const app = await createApp({ ...settings, sqliteFile: ':memory:' }, { clock, logStream });
+  const app = await createApp({ ...settings, sqliteFile: ':memory:' }, { clock, logStream, deadlines });
   const setFault = addFaultSwitch(app.server);
   const url = await app.listen({ host: '127.0.0.1', port: settings.port });
 

@@ -31,6 +31,8 @@ const crew = (site) => ({
 
 export const SAMPLES = {
   'GET /health': { who: 'anyone' },
+  'GET /storage': { who: 'owner' },
+  'DELETE /storage/restore-notice': { who: 'owner' },
   'GET /openapi.json': { who: 'anyone' },
   'POST /auth/signup': {
     who: 'anyone',

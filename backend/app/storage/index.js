@@ -1,0 +1,42 @@
+/** What the owner is told of the server's backups, its disk and a restore. */
+import { isBackupDue, listBackups, readNotes } from '../../backup/shelf.js';
+import { hintManagers } from '../hints.js';
+import { areOnSameDisk } from './room.js';
+
+async function readStorage({ db, member, settings, files, storage, clock }) {
+  const [last] = listBackups(settings.backupDir);
+  const notice = await db
+    .selectFrom('restoreNotices')
+    .select('wentBackTo')
+    .where('companyId', '=', member.companyId)
+    .executeTakeFirst();
+  return {
+    dailyBackups: settings.dailyBackups,
+    lastBackupAt: last?.madeAt ?? null,
+    isBackupFailing: storage.hasBackupFailed && isBackupDue(settings, clock()),
+    isOnSameDisk: areOnSameDisk(settings.backupDir, settings.dataDir),
+    hasLostUploads: readNotes(settings.backupDir).hasLostUploads,
+    takesUploads: await files.hasRoom(),
+    wentBackTo: notice?.wentBackTo ?? null,
+  };
+}
+
+async function dismissNotice(call) {
+  await call.db.deleteFrom('restoreNotices').where('companyId', '=', call.company.id).execute();
+  hintManagers(call);
+}
+
+export const storageRoutes = [
+  {
+    route: 'GET /storage',
+    summary: 'Read when the last backup was made, whether the disk has room, and what a restore went back to',
+    permission: 'editCompany',
+    handle: readStorage,
+  },
+  {
+    route: 'DELETE /storage/restore-notice',
+    summary: 'Take note of a restore, so that `wentBackTo` is null again',
+    permission: 'editCompany',
+    write: dismissNotice,
+  },
+];
