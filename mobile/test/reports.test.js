@@ -5,14 +5,14 @@ import { Directory, disk, Paths } from 'expo-file-system';
 import { picker } from 'expo-image-picker';
 import { gps } from 'expo-location';
 import { tasks } from 'expo-task-manager';
-import { cpSync, readdirSync } from 'node:fs';
+import { cpSync } from 'node:fs';
 import { join } from 'node:path';
 import { AppState, Linking, Platform, Share } from 'react-native';
 import { answerDialog, buildFirm, see, seeNo, tap, type } from './support';
+import { openReport, storedEdits, submit } from './support/reportForm';
 import { setUpReporting, sharp, snapshot } from './support/reports';
 
 const app = setUpReporting();
-const submit = () => tap('Submit report');
 
 test('two taps report progress, a second tap on Submit adds nothing, and a late fix follows', async () => {
   const { arrived } = await app.openForm();
@@ -180,13 +180,10 @@ test('an amount typed before the currency changed must be typed again', async ()
 
 test('the author edits a synced report with no signal, and then deletes it with an unfinished edit', async () => {
   const costs = [{ description: 'Sand', amount: '20.00' }];
-  const { arrived } = await app.openForm({
+  const { worker, arrived } = await app.openForm({
     prepare: ({ worker, report }) => worker.post('/reports', report({ notes: 'First', costs })),
   });
-  await tap('Projects', 'tab');
-  await tap(/Mill Lane/);
-  await tap('Reports', 'tab');
-  await tap(/First/);
+  await openReport(/First/);
   await app.setSignal(false);
   await tap('Edit report');
   await see('Save');
@@ -199,14 +196,13 @@ test('the author edits a synced report with no signal, and then deletes it with 
   await arrived([{ notes: 'First', costs: [{ amount: '25.50' }] }]);
   await tap('Edit report');
   await type('Notes', 'Never saved');
-  await tap('Back');
-  const drafts = () =>
-    readdirSync(Paths.document.path, { recursive: true }).filter((name) => /edit-.*json$/.test(name));
-  expect(drafts()).toHaveLength(1);
+  await app.restart(worker);
+  expect(storedEdits()).toHaveLength(1);
+  await openReport(/First/);
   await tap('Delete report');
   await answerDialog('Delete report');
   await arrived([]);
-  await waitFor(() => expect(drafts()).toEqual([]));
+  await waitFor(() => expect(storedEdits()).toEqual([]));
 });
 
 test('a stored outbox of format 1 opens: its work syncs, its refusal is shown, and its draft is back', async () => {

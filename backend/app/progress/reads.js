@@ -17,11 +17,12 @@ async function historyOf(db, stageId, day, share) {
       .limit(limit)
       .execute();
   const upToDay = await entries('<=', 'desc', share + 1);
-  const later = day ? await entries('>', 'asc', FEWEST_PER_STAGE) : [];
+  const later = day ? await entries('>', 'asc', FEWEST_PER_STAGE + 1) : [];
   return {
     stageId,
-    entries: [...upToDay.slice(0, share).reverse(), ...later],
+    entries: [...upToDay.slice(0, share).reverse(), ...later.slice(0, FEWEST_PER_STAGE)],
     hasEarlier: upToDay.length > share,
+    hasLater: later.length > FEWEST_PER_STAGE,
   };
 }
 

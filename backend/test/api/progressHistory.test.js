@@ -30,7 +30,7 @@ test('an assigned worker gets the open stages’ entries in their order, with no
     newPct: progress[0].newPct,
   });
   expect(await historyOf(worker, project)).toEqual([
-    { stageId: walls, entries: [earlier, later].map(entryOf), hasEarlier: false },
+    { stageId: walls, entries: [earlier, later].map(entryOf), hasEarlier: false, hasLater: false },
   ]);
   await expectRefusal(historyOf(worker, (await addSite(owner)).project), 403, 'not_assigned');
   await expectRefusal(worker.get('/progress'), 422, 'required');
@@ -44,10 +44,15 @@ test('a long history is cut to its newest entries and says so, and a date moves 
     const progress = stages.map(({ id }) => ({ stageId: id, newPct: day }));
     await owner.post('/reports', report({ date: addDays('2026-02-28', day), progress }));
   }
-  const summary = ([{ entries, hasEarlier }]) => [entries[0].newPct, entries.at(-1).newPct, hasEarlier];
+  const summary = ([{ entries, hasEarlier, hasLater }]) => [
+    entries[0].newPct,
+    entries.at(-1).newPct,
+    hasEarlier,
+    hasLater,
+  ];
 
   const recent = await historyOf(owner, project);
   expect(recent.flatMap(({ entries }) => entries)).toHaveLength(400);
-  expect(summary(recent)).toEqual([11, 30, true]);
-  expect(summary(await historyOf(owner, project, '2026-03-05'))).toEqual([1, 8, false]);
+  expect(summary(recent)).toEqual([11, 30, true, false]);
+  expect(summary(await historyOf(owner, project, '2026-03-05'))).toEqual([1, 8, false, true]);
 });

@@ -16,6 +16,8 @@ function CostLine({ form, line, number }) {
   const format = useFormat();
   const former = form.draft.formerAmounts[line.id];
   const typedAs = former && format.amount(former.amount, { currency: former.currency, withCode: true });
+  const stage = form.stages.items.find(({ id }) => id === line.stageId);
+  const isStageGone = Boolean(line.stageId && form.stages.data && !stage);
   const field = (name) => ({ size: 'glove', ...form.costField(line, name) });
   return (
     <Card fill="white" role="group" aria-label={t('report.costLine', { number })}>
@@ -39,21 +41,22 @@ function CostLine({ form, line, number }) {
           onPress={() => form.removeCost(line.id)}
         />
       </Row>
+      {stage?.status === 'finalized' && (
+        <Notice kind="warning" text={t('report.costStageFinalized', { name: stage.name })} />
+      )}
+      {isStageGone && <Notice kind="warning" text={t('report.costStageDeleted')} />}
     </Card>
   );
 }
 
 export function CostSection({ form }) {
   const { t } = useTranslation();
-  const { costs, base } = form.draft;
+  const { draft, locks } = form;
+  const { costs } = draft;
 
   function lockOf({ id }) {
-    if (form.convertedCostIds?.includes(id)) return t('report.costConverted');
-    const stageId = base?.revision && base.report.costs.find((line) => line.id === id)?.stageId;
-    return (
-      form.stages.items.find((stage) => stage.id === stageId)?.status === 'finalized' &&
-      t('report.costLocked')
-    );
+    if (locks?.convertedCostIds.includes(id)) return t('report.costConverted');
+    return locks?.costIds.includes(id) && t('report.costLocked');
   }
 
   return (

@@ -16,8 +16,8 @@ const MORE_SHOWN = 20;
 const SEARCH_FROM = 12;
 
 /** By where the stage stood before this report, so that no card moves under the thumb. */
-function rankOf(stage, startPct) {
-  if (stage.status === 'finalized') return 3;
+function rankOf({ status, startPct }) {
+  if (status === 'finalized') return 3;
   if (startPct === 100) return 2;
   return startPct === 0 ? 1 : 0;
 }
@@ -26,10 +26,21 @@ export function ProgressSection({ form }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [room, setRoom] = useState(FIRST_SHOWN);
-  const { stages, draft, startPctOf } = form;
+  const { stages, draft, progress } = form;
+  const errorOf = (stage) => form.errorOf(`progress.${stage.id}.newPct`);
+  // A figure that was typed before the stage was finalized.
+  const lostPctOf = ({ id, status }) => {
+    const { newPct } = draft.progress[id] ?? {};
+    return status === 'finalized' && Number.isFinite(newPct) && newPct !== progress[id]?.newPct
+      ? newPct
+      : null;
+  };
 
-  const rank = (stage) => rankOf(stage, startPctOf(stage.id));
-  const found = [...searchIn(stages.items, search, ({ name }) => name)].sort((a, b) => rank(a) - rank(b));
+  const matches = new Set(searchIn(stages.items, search, ({ name }) => name));
+  // No search may hide a box that is red.
+  const found = stages.items
+    .filter((stage) => matches.has(stage) || errorOf(stage))
+    .sort((a, b) => rankOf(a) - rankOf(b));
   const shown = found.filter((stage, index) => index < room || draft.progress[stage.id]);
   const hidden = found.length - shown.length;
 
@@ -42,11 +53,12 @@ export function ProgressSection({ form }) {
         key={stage.id}
         stage={stage}
         fill={pastelAt(index)}
-        startPct={startPctOf(stage.id)}
-        line={draft.progress[stage.id]}
-        hasError={form.errorOf(`progress.${stage.id}.newPct`)}
-        onStep={(by) => form.stepProgress(stage.id, by)}
-        onSet={(pct) => form.setProgress(stage.id, pct)}
+        line={progress[stage.id]}
+        lostPct={lostPctOf(stage)}
+        isLookingUp={stages.isLookingUp}
+        hasError={errorOf(stage)}
+        onStep={(by) => form.stepProgress(stage, by)}
+        onSet={(pct) => form.setProgress(stage, pct)}
       />
     ));
   }

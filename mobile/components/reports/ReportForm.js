@@ -1,12 +1,14 @@
 /** The daily report's fields over a bar that keeps the camera and Submit under the thumb. */
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { palette } from '@/constants/palette';
 import { radius, space, target, width } from '@/constants/sizes';
+import { useFormat } from '@/context/format';
 import { useReportWords, WEATHER_ICONS } from '@/context/reportWords';
 import { today } from '@/services/clock';
 import { Button, IconButton } from '../Button';
+import { Card, Fact } from '../Card';
 import { ChipsField } from '../fields/ChipsField';
 import { DateField } from '../fields/DateField';
 import { TextField } from '../fields/TextField';
@@ -20,7 +22,7 @@ import { CostSection } from './CostSection';
 import { LocationLine } from './LocationLine';
 import { PhotoSection } from './PhotoSection';
 import { ProgressSection } from './ProgressSection';
-import { SiteCard } from './SiteCard';
+import { SiteCard, SitePicker } from './SiteCard';
 
 /** The photo section may be out of view, so the newest photo and the count show here too. */
 function CameraButton({ photos: { files, isBusy, isFull, add } }) {
@@ -78,12 +80,56 @@ function ActionBar({ form, submitLabel, status, inset = 0 }) {
   );
 }
 
+function ReportDate({ form }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const date = form.field('date');
+  if (form.locks?.isPinned) {
+    return (
+      <Card>
+        <Fact label={t('terms.date')}>{format.day(date.value)}</Fact>
+        <Text variant="small" tone="secondary">
+          {t('report.pinned', { name: form.locks.stageNames[0] })}
+        </Text>
+      </Card>
+    );
+  }
+  const hasNoFix = form.losesFix || form.location?.isForToday === false;
+  return (
+    <DateField
+      size="glove"
+      label={t('terms.date')}
+      hint={hasNoFix && t('report.noFixOtherDay')}
+      max={today()}
+      {...date}
+    />
+  );
+}
+
+/** The site's name opens that site's own draft, so taking this one along has a button of its own. */
+function MoveDraft({ form }) {
+  const { t } = useTranslation();
+  const [isChoosing, setChoosing] = useState(false);
+  return (
+    <>
+      <Button kind="outline" size="glove" label={t('report.moveToSite')} onPress={() => setChoosing(true)} />
+      {isChoosing && (
+        <SitePicker
+          site={form.site}
+          sites={form.sites}
+          onChoose={form.moveDraft}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
 /** `form` comes from useNewReport or useReportEdit. `header` stands above the fields, `status` above Submit. */
 export function ReportForm({ form, header, ...bar }) {
   const { t } = useTranslation();
   const words = useReportWords();
   const { site, location } = form;
-  const date = form.field('date');
   const page = useRef(null);
   useEffect(() => {
     page.current.scrollTo({ y: 0, animated: false });
@@ -105,10 +151,12 @@ export function ReportForm({ form, header, ...bar }) {
               error={form.errorOf('projectId')}
               onChoose={form.chooseSite}
             >
-              {location && <LocationLine fix={location.fix} isFinding={location.state === 'finding'} />}
+              {location?.isForToday && (
+                <LocationLine fix={location.fix} isFinding={location.state === 'finding'} />
+              )}
             </SiteCard>
-            {location && date.value !== today() && (
-              <Notice kind="warning" text={words.notToday(date.value)} />
+            {location && !location.isForToday && (
+              <Notice kind="warning" text={words.notToday(form.field('date').value)} />
             )}
             {site && <ProgressSection key={`${site.id} ${form.draft.id}`} form={form} />}
           </Stack>
@@ -128,8 +176,9 @@ export function ReportForm({ form, header, ...bar }) {
               placeholder={t('report.notesHint')}
               {...form.field('notes')}
             />
-            <DateField size="glove" label={t('terms.date')} max={today()} {...date} />
+            <ReportDate form={form} />
             <CostSection form={form} />
+            {form.moveDraft && <MoveDraft form={form} />}
             {form.canDiscard && (
               <Button kind="danger" size="glove" label={t('report.discardDraft')} onPress={form.discard} />
             )}

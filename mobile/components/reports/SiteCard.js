@@ -4,16 +4,31 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/sizes';
 import { Card } from '../Card';
+import { useRedField } from '../FormScroller';
 import { Icon } from '../Icon';
 import { Row, Stack } from '../Layout';
 import { PickerSheet } from '../PickerSheet';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
+export function SitePicker({ site, sites, onChoose, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <PickerSheet
+      title={t('report.chooseSite')}
+      options={sites.map(({ id, name, siteAddress }) => ({ value: id, label: name, detail: siteAddress }))}
+      value={site?.id}
+      onChange={onChoose}
+      onClose={onClose}
+    />
+  );
+}
+
 /** With other `sites` to choose from, the name is a button. `children` stay outside it, for screen readers. */
 export function SiteCard({ site, sites, onChoose, error, children }) {
   const { t } = useTranslation();
   const [isChoosing, setChoosing] = useState(false);
+  const view = useRedField(Boolean(error));
   const name = site?.name ?? t('report.chooseSite');
   const canChoose = sites.some(({ id }) => id !== site?.id);
   const asButton = canChoose && {
@@ -24,7 +39,7 @@ export function SiteCard({ site, sites, onChoose, error, children }) {
   const Heading = canChoose ? Touchable : View;
   return (
     <>
-      <Card fill="aqua">
+      <Card ref={view} fill="aqua">
         <Heading {...asButton}>
           <Row>
             <Stack gap="none" grow>
@@ -48,17 +63,7 @@ export function SiteCard({ site, sites, onChoose, error, children }) {
         </Text>
       )}
       {isChoosing && (
-        <PickerSheet
-          title={t('report.chooseSite')}
-          options={sites.map(({ id, name: label, siteAddress }) => ({
-            value: id,
-            label,
-            detail: siteAddress,
-          }))}
-          value={site?.id}
-          onChange={onChoose}
-          onClose={() => setChoosing(false)}
-        />
+        <SitePicker site={site} sites={sites} onChoose={onChoose} onClose={() => setChoosing(false)} />
       )}
     </>
   );

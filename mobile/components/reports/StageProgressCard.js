@@ -10,6 +10,7 @@ import { useFormat } from '@/context/format';
 import { useReportWords } from '@/context/reportWords';
 import { Card } from '../Card';
 import { TextField } from '../fields/TextField';
+import { useRedField } from '../FormScroller';
 import { Row } from '../Layout';
 import { ProgressBar } from '../ProgressBar';
 import { Tag } from '../Tag';
@@ -17,6 +18,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 const STEP = 5;
+const BLANK = { typed: '' };
 
 function StepButton({ text, isMain, ...props }) {
   return (
@@ -53,30 +55,39 @@ function PctInput({ label, value, onChange }) {
   );
 }
 
-/** `line` is the report's line for this stage, if it has one. */
-export function StageProgressCard({ stage, startPct, line, hasError, fill, onStep, onSet }) {
+function FinalizedCard({ name, lostPct }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card fill={lostPct === null ? 'grey' : 'orange'}>
+      <Row spread>
+        <Text variant="strong" tone="secondary">
+          {name}
+        </Text>
+        <Tag icon="lock-closed" label={t('terms.finalized')} />
+      </Row>
+      {lostPct !== null && (
+        <Text variant="small" role="status">
+          {t('report.pctLost', { percent: format.percent(lostPct) })}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+/** `line` is the report's line for this stage, if it has one. With no figure to start from, one can only be typed. */
+export function StageProgressCard({ stage, line, lostPct, isLookingUp, hasError, fill, onStep, onSet }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useReportWords();
-  const { name, status, isQueued } = stage;
-
-  if (status === 'finalized') {
-    return (
-      <Card>
-        <Row spread>
-          <Text variant="strong" tone="secondary">
-            {name}
-          </Text>
-          <Tag icon="lock-closed" label={t('terms.finalized')} />
-        </Row>
-      </Card>
-    );
-  }
+  const { name, status, startPct, isQueued } = stage;
+  const view = useRedField(Boolean(hasError) && status === 'open');
+  if (status === 'finalized') return <FinalizedCard name={name} lostPct={lostPct} />;
 
   const isChanged = Number.isFinite(line?.newPct);
   const pct = isChanged ? line.newPct : startPct;
   return (
-    <Card fill={fill} style={[styles.card, isChanged && styles.changed]}>
+    <Card ref={view} fill={fill} style={[styles.card, isChanged && styles.changed]}>
       <Row spread align="flex-start">
         <Text variant="strong">{name}</Text>
         <Text
@@ -88,18 +99,18 @@ export function StageProgressCard({ stage, startPct, line, hasError, fill, onSte
           {words.change({ fromPct: isChanged ? startPct : null, newPct: pct })}
         </Text>
       </Row>
-      <ProgressBar percent={pct} label={name} tone={isChanged ? 'green' : 'active'} />
+      <ProgressBar percent={pct ?? 0} label={name} tone={isChanged ? 'green' : 'active'} />
       <Row style={styles.controls} wrap>
         <StepButton
           text={`−${STEP}`}
           label={t('report.less', { name })}
-          disabled={pct === 0}
+          disabled={!pct}
           onPress={() => onStep(-STEP)}
         />
         <View style={styles.typed}>
           <PctInput
             label={t('report.typedProgress', { name })}
-            value={line ? line.newPct : startPct}
+            value={line?.newPct ?? startPct ?? BLANK}
             onChange={onSet}
           />
         </View>
@@ -107,7 +118,7 @@ export function StageProgressCard({ stage, startPct, line, hasError, fill, onSte
           isMain
           text={`+${STEP}`}
           label={t('report.more', { name })}
-          disabled={pct === 100}
+          disabled={pct === null || pct === 100}
           onPress={() => onStep(STEP)}
         />
         <StepButton
@@ -122,7 +133,12 @@ export function StageProgressCard({ stage, startPct, line, hasError, fill, onSte
           {t('report.wholePercent')}
         </Text>
       )}
-      {isQueued && !line && (
+      {startPct === null && (
+        <Text variant="small" tone="secondary">
+          {isLookingUp ? t('common.loading') : t('report.startUnknown')}
+        </Text>
+      )}
+      {isQueued && !line && startPct !== null && (
         <Text variant="caption" tone="secondary">
           {t('report.includesQueued')}
         </Text>

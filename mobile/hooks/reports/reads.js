@@ -1,23 +1,58 @@
 /** Stages and reports as their reader should see them: the server's, with the outbox's unsent work on top. */
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { LIMITS } from '#rules';
 import { useOutbox, useOutboxIsOpen, useOutboxItem, useOutboxItems } from '@/context/outbox';
+import { useSession } from '@/context/session';
+import { oneQuery } from '@/services/cache/queries';
 import { recordError } from '@/services/crashLog';
 import { isStored, isUnsent } from '@/services/outbox/items';
-import { isAheadOf, reportOfItem, withQueuedProgress, withQueuedReports } from '@/services/outbox/views';
+import { stagesAt } from '@/services/outbox/progress';
+import { isAheadOf, reportOfItem, withQueuedReports } from '@/services/outbox/views';
 import { usePages, useProjects, useRead, useStages } from '../reads';
 
 export const reportListParams = (projectId) => ({ projectId, limit: 20 });
 
-/** Like `useStages`. A stage that the user's own unsent report moves has that `progressPct`, and `isQueued`. */
-export function useStagesWithQueued(projectId) {
+export const progressQuery = (api, projectId) => oneQuery(api, '/progress', { projectId });
+
+const useAnswer = ({ data, dataUpdatedAt }) =>
+  useMemo(() => ({ data, dataUpdatedAt }), [data, dataUpdatedAt]);
+
+/**
+ * Like `useStages`, with each stage as `stagesAt` gives it: at a report's place, or else as it stands in the end. A
+ * day that the recent history does not reach is asked of the server, and `isLookingUp` says so meanwhile.
+ */
+export function useStagesWithQueued(projectId, { date, createdAt, id } = {}) {
   const read = useStages(projectId);
   const queued = useOutboxItems();
-  const items = useMemo(
-    () => withQueuedProgress(read.items, queued, read.dataUpdatedAt),
-    [read.items, read.dataUpdatedAt, queued],
+  const stages = useAnswer(read);
+  const recentRead = useQuery({ ...progressQuery(useSession().api, projectId), enabled: Boolean(projectId) });
+  const recent = useAnswer(recentRead);
+  const settle = useCallback(
+    (...histories) => stages.data && stagesAt({ date, createdAt, id }, { stages, histories, items: queued }),
+    [date, createdAt, id, stages, queued],
   );
-  return { ...read, items, data: read.data && items };
+  const fromRecent = useMemo(() => settle(recent), [settle, recent]);
+
+  const isBeyond = Boolean(
+    recent.data && date >= LIMITS.firstDay && fromRecent?.some(({ startPct }) => startPct === null),
+  );
+  const aroundRead = useRead(
+    '/progress',
+    { projectId, date: date ?? null },
+    { enabled: isBeyond, transient: true },
+  );
+  const around = useAnswer(aroundRead);
+  const data = useMemo(
+    () => (isBeyond ? settle(recent, around) : fromRecent),
+    [isBeyond, settle, recent, around, fromRecent],
+  );
+  return {
+    ...read,
+    data,
+    items: data ?? read.items,
+    isLookingUp: recentRead.isFetching || aroundRead.isFetching,
+  };
 }
 
 export function useProjectReports(projectId) {
@@ -48,13 +83,16 @@ function listedReport(queryClient, reportId) {
 export function useReport(reportId) {
   const item = useOutboxItem(reportId);
   const isOpen = useOutboxIsOpen();
-  const id = item?.report.id ?? reportId;
+  const id = item?.record.id ?? reportId;
   const enabled = isOpen && (!item || isStored(item));
   const read = useRead(reportPath(id), {}, { enabled, ...listedReport(useQueryClient(), id) });
   const isOwnCopy =
     Boolean(item) &&
     (isUnsent(item) || (read.error?.kind !== 'refused' && isAheadOf(item, read.dataUpdatedAt)));
-  const data = useMemo(() => (isOwnCopy ? reportOfItem(item) : read.data), [isOwnCopy, item, read.data]);
+  const data = useMemo(
+    () => (isOwnCopy ? reportOfItem(item, read.data) : read.data),
+    [isOwnCopy, item, read.data],
+  );
   const project = useProjects().items.find((each) => each.id === data?.projectId);
   return {
     ...read,

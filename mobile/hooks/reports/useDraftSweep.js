@@ -4,6 +4,9 @@ import { useOutbox, useOutboxIsOpen, useOutboxItems } from '@/context/outbox';
 import { useSession } from '@/context/session';
 import { recordError } from '@/services/crashLog';
 import { isUnsent } from '@/services/outbox/items';
+import { readDrafts } from '@/services/outbox/storedDrafts';
+
+const noteFailure = (error) => recordError(error, 'draft');
 
 export function useDraftSweep() {
   const { api } = useSession();
@@ -12,7 +15,7 @@ export function useDraftSweep() {
   const items = useOutboxItems();
   const unsentIds = items
     .filter(isUnsent)
-    .map(({ report }) => report.id)
+    .map(({ record }) => record.id)
     .join();
 
   // At the start, and whenever an item is sent or leaves the outbox, as a deletion does.
@@ -24,12 +27,12 @@ export function useDraftSweep() {
       );
 
     async function sweep() {
-      for (const { id, base, ownPhotoIds } of await store.drafts.all()) {
-        if (!base || unsentIds.includes(base.report.id) || !(await isDeleted(base.report.id))) continue;
+      for (const { id, base, ownPhotoIds } of await readDrafts(store, noteFailure)) {
+        if (!base || unsentIds.includes(base.record.id) || !(await isDeleted(base.record.id))) continue;
         await store.photos.remove(ownPhotoIds);
         await store.drafts.update(id, () => null);
       }
     }
-    if (isOpen) sweep().catch((error) => recordError(error, 'draft'));
+    if (isOpen) sweep().catch(noteFailure);
   }, [api, store, isOpen, unsentIds, items.length]);
 }

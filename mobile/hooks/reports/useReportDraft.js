@@ -1,4 +1,5 @@
-/** The report form, for a new report and for an edit: what it shows, and what each control does. */
+/** The report form, new or edit: its draft, its errors, and what each control does. */
+import isEqual from 'lodash/isEqual.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '@/context/errorText';
@@ -7,11 +8,20 @@ import { useOutbox } from '@/context/outbox';
 import { useSession } from '@/context/session';
 import { today } from '@/services/clock';
 import { recordError } from '@/services/crashLog';
-import { confirm } from '@/services/device/confirm';
+import { showFirstError } from '@/services/firstError';
 import { newId } from '@/services/ids';
-import { hasContent, holdsProgress, inCurrency, readDraft } from '@/services/outbox/draft';
+import { hasContent, inCurrency, movedTo, readDraft } from '@/services/outbox/draft';
+import {
+  allLines,
+  holdsProgress,
+  progressByStage,
+  progressOf,
+  withPct,
+} from '@/services/outbox/draftProgress';
 import { useStagesWithQueued } from './reads';
 import { useDraftPhotos } from './useDraftPhotos';
+import { useReportQuestions } from './useReportQuestions';
+import { seenThrough } from './useStoredDrafts';
 
 const SECTION_KEYS = {
   projectId: 'report.chooseSite',
@@ -21,16 +31,27 @@ const SECTION_KEYS = {
   costs: 'report.costs',
 };
 
-/** `stored` comes from useStoredDraft. `save(report, labels)` queues it, or resolves to a refusal's text. */
-export function useReportDraft({ stored, site, fix, save }) {
+const dayOf = (draft) => draft.date ?? today();
+
+/**
+ * `stored` comes from useStoredDrafts. `fixOn(day)` gives the position for a report of that day, if it is to have one.
+ * `whenEmpty()` words the refusal of a report that says nothing, and `save(report, labels, base)` queues any other.
+ */
+export function useReportDraft({ stored: asStored, site, fixOn, whenEmpty, save }) {
   const { t } = useTranslation();
   const format = useFormat();
   const errorText = useErrorText();
+  const questions = useReportQuestions();
   const { user } = useSession();
   const { store } = useOutbox();
-  const draft = inCurrency(stored.draft, format.currency);
-  const current = () => inCurrency(stored.current(), format.currency);
-  const stages = useStagesWithQueued(site?.id);
+  const stored = seenThrough((each) => inCurrency(each, format.currency), asStored);
+  const { draft, current } = stored;
+  const before = draft.base?.record;
+  const stages = useStagesWithQueued(site?.id, {
+    date: dayOf(draft),
+    createdAt: before?.createdAt,
+    id: before?.id,
+  });
   const [errors, setErrors] = useState({});
   const [failure, setFailure] = useState(null);
   const [isSubmitting, setSubmitting] = useState(false);
@@ -39,10 +60,9 @@ export function useReportDraft({ stored, site, fix, save }) {
   // The first entry fixes the site and the day, so a draft taken up tomorrow is still today's, and here.
   function change(update) {
     setFailure(null);
-    return stored.change(() => {
-      const now = current();
-      const next = { ...now, projectId: site?.id ?? now.projectId, ...update(now) };
-      return { ...next, date: hasContent(next) || next.isDayPicked ? (next.date ?? today()) : null };
+    return stored.change((now) => {
+      const next = { ...now, ...(site && { projectId: site.id, siteName: site.name }), ...update(now) };
+      return { ...next, date: hasContent(next) || next.isDayPicked ? dayOf(next) : null };
     });
   }
   function edit(field, update) {
@@ -51,52 +71,26 @@ export function useReportDraft({ stored, site, fix, save }) {
   }
   const photos = useDraftPhotos({ ...stored, change });
 
-  const stageOf = (stageId) => stages.items.find(({ id }) => id === stageId);
-  const baseStages = draft.base?.labels.stages ?? {};
-  const startPctOf = (stageId) => baseStages[stageId]?.fromPct ?? stageOf(stageId)?.progressPct;
-
-  function changeProgress(stageId, pctAfter) {
-    const startPct = startPctOf(stageId);
-    edit(`progress.${stageId}.newPct`, ({ progress }) => {
-      const { [stageId]: line, ...others } = progress;
-      const newPct = pctAfter(Number.isFinite(line?.newPct) ? line.newPct : startPct);
-      const changed = { ...progress, [stageId]: { id: line?.id ?? newId(), projectId: site.id, newPct } };
-      return { progress: newPct === startPct ? others : changed };
-    });
-  }
-
-  /** A report for an earlier day may well hold a lower figure, so only a lowering of today's standing asks. */
-  function mayLower({ progress, date }) {
-    const lines = progress
-      .map((line) => ({ ...line, stage: stageOf(line.stageId) }))
-      .filter(({ stage, newPct }) => stage?.status === 'open' && newPct < stage.progressPct)
-      .filter((line) => date >= (line.stage.progressDate ?? date) && !holdsProgress(draft.base?.report, line))
-      .map(
-        ({ stage, newPct }) =>
-          `${stage.name}: ${format.percent(stage.progressPct)} → ${format.percent(newPct)}`,
-      );
-    return (
-      lines.length === 0 ||
-      confirm({
-        title: t('report.lowerTitle'),
-        message: lines.join('\n'),
-        confirmLabel: t('report.lowerConfirm'),
-      })
-    );
+  function clearMessages() {
+    setErrors({});
+    setFailure(null);
+    photos.clearOutcome();
   }
 
   function labelsOf({ progress, costs }) {
-    const stageLabel = (id) => ({
-      name: (stageOf(id) ?? baseStages[id])?.name ?? null,
-      fromPct: startPctOf(id) ?? null,
-    });
+    const known = draft.base?.labels.stages ?? {};
+    const stageLabel = (id) => {
+      const stage = stages.items.find((each) => each.id === id);
+      const fromPct = stage?.status === 'open' ? stage.startPct : null;
+      return { name: (stage ?? known[id])?.name ?? null, fromPct: fromPct ?? known[id]?.fromPct ?? null };
+    };
     const stageIds = [...progress, ...costs].map(({ stageId }) => stageId).filter(Boolean);
     return {
       authorId: user.id,
       authorName: user.displayName,
       ...draft.base?.labels,
       siteName: site.name,
-      stages: { ...baseStages, ...Object.fromEntries(stageIds.map((id) => [id, stageLabel(id)])) },
+      stages: { ...known, ...Object.fromEntries(stageIds.map((id) => [id, stageLabel(id)])) },
     };
   }
 
@@ -104,22 +98,33 @@ export function useReportDraft({ stored, site, fix, save }) {
     await photos.settled();
     const now = current();
     const { report, errors: found } = readDraft(now, {
-      id: now.base?.report.id ?? now.id,
+      id: before?.id ?? now.id,
       projectId: site?.id,
-      date: now.date ?? today(),
+      date: dayOf(now),
       today: today(),
       currency: format.currency,
-      ...fix,
+      progress: progressOf(now, stages.items),
+      ...fixOn(dayOf(now)),
     });
     setErrors(found ?? {});
-    // The field at fault may be far out of view.
-    if (found)
-      return t('report.checkSection', {
-        section: t(SECTION_KEYS[Object.keys(found)[0].split('.')[0]] ?? 'report.title'),
-      });
-    if (!(await mayLower(report))) return null;
+    if (found) {
+      showFirstError();
+      const section = SECTION_KEYS[Object.keys(found)[0].split('.')[0]] ?? 'report.title';
+      return t('report.checkSection', { section: t(section) });
+    }
+    // Other programs may have stored a report that was empty to begin with.
+    if (!hasContent(report) && (!before || hasContent(before))) return whenEmpty();
+    if (!(await questions.maySave(report, { before, site, stages: stages.items }))) return null;
+
     photos.clearOutcome();
-    return save(report, labelsOf(report));
+    // The draft takes the figures that were shown, so that none of its lines is left over as unsent.
+    if (
+      isEqual(current().progress, now.progress) &&
+      !allLines(now).every((line) => holdsProgress(report, line))
+    )
+      await change(() => ({ progress: progressByStage(report.progress) }));
+    await save(report, labelsOf(report), now.base);
+    return null;
   }
 
   async function submit() {
@@ -137,35 +142,53 @@ export function useReportDraft({ stored, site, fix, save }) {
 
   /** Asks, then throws the draft and its photos away for `next`. Resolves to whether it did. */
   async function discard(next) {
-    const question = { title: t('common.discardTitle'), confirmLabel: t('common.discard'), danger: true };
-    if (!(await confirm({ ...question, cancelLabel: t('common.keepEditing') }))) return false;
+    if (!(await questions.mayDiscard())) return false;
+    await photos.settled();
     const { ownPhotoIds } = current();
-    setErrors({});
-    setFailure(null);
+    clearMessages();
     await stored.replace(next);
     await store.photos.remove(ownPhotoIds);
     return true;
   }
 
+  /** Resolves to whether the report is now for `next`. */
+  async function moveTo(next) {
+    if (next.id === site?.id || !(await questions.mayMove(current(), next))) return false;
+    clearMessages();
+    await change((now) => movedTo(now, next));
+    return true;
+  }
+
+  const changeProgress = (stage, how) =>
+    edit(`progress.${stage.id}.newPct`, (now) => ({
+      progress: withPct(now, stage, { ...how, day: dayOf(now), newId }),
+    }));
   const changeCosts = (field, update) => edit(field, (now) => ({ costs: update(now.costs) }));
   const errorOf = (field) => errors[field] && errorText(errors[field]);
 
   return {
-    ...{ draft, site, stages, photos, failure, isSubmitting, startPctOf, errorOf, submit, discard },
+    draft,
+    site,
+    stages,
+    /** The lines that the report will hold, by stage. */
+    progress: progressByStage(progressOf(draft, stages.items)),
+    photos,
+    failure,
+    isSubmitting,
     isUnsaved: stored.isUnsaved,
+    errorOf,
+    clearMessages,
+    submit,
+    discard,
+    moveTo,
     field: (name) => ({
-      value: name === 'date' ? (draft.date ?? today()) : draft[name],
+      value: name === 'date' ? dayOf(draft) : draft[name],
       error: errorOf(name),
       onChange: (value) =>
         edit(name, () => ({ [name]: value, ...(name === 'date' && { isDayPicked: true }) })),
     }),
-    chooseSite: (projectId) =>
-      edit('projectId', (now) => ({
-        projectId,
-        costs: projectId === site?.id ? now.costs : now.costs.map((line) => ({ ...line, stageId: null })),
-      })),
-    setProgress: (stageId, pct) => changeProgress(stageId, () => pct),
-    stepProgress: (stageId, by) => changeProgress(stageId, (pct) => Math.min(Math.max(pct + by, 0), 100)),
+    setProgress: (stage, to) => changeProgress(stage, { to }),
+    stepProgress: (stage, by) => changeProgress(stage, { by }),
     addCost: () =>
       changeCosts('costs', (lines) => [
         ...lines,

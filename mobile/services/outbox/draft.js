@@ -1,14 +1,18 @@
 /**
- * A report while it is being written, as pure functions. Its figures are as their fields hand them over, so they
- * may be blank or unreadable. `progress` is `{ [stageId]: { id, projectId, newPct } }`, for changed stages only.
+ * A report while it is being written, as pure functions. It belongs to one site. Its figures are as their fields hand
+ * them over, so they may be blank or unreadable. draftProgress.js explains `progress`, and editDraft.js `base`.
  */
 import { reportSchema, validate } from '../../../rules/index.js';
-import { FORMAT } from './items.js';
+import { changedLines, holdsProgress, progressByStage } from './draftProgress.js';
+
+export const DRAFT_FORMAT = 2;
 
 export const blankDraft = (id) => ({
-  format: FORMAT,
+  format: DRAFT_FORMAT,
   id,
   projectId: null,
+  // The site may be gone by the time the draft is taken up again.
+  siteName: null,
   date: null,
   isDayPicked: false,
   notes: '',
@@ -25,19 +29,6 @@ export const blankDraft = (id) => ({
   isTouched: false,
 });
 
-export const editDraftId = (reportId) => `edit-${reportId}`;
-
-/** `base` is what `storedFormOf` gives. */
-export function draftOfEdit(base) {
-  const { id, projectId, date, currency, notes, weather, progress, costs, photos } = base.report;
-  return {
-    ...blankDraft(editDraftId(id)),
-    isDayPicked: true,
-    ...{ base, projectId, date, currency, notes, weather, costs, photos },
-    progress: Object.fromEntries(progress.map(({ stageId, ...line }) => [stageId, { ...line, projectId }])),
-  };
-}
-
 /** An amount is never relabelled: after a change of currency each must be typed again. */
 export function inCurrency(draft, currency) {
   if (draft.currency === currency) return draft;
@@ -52,30 +43,39 @@ export function inCurrency(draft, currency) {
   };
 }
 
-const isFilledIn = ({ description, amount }) => description.trim() !== '' || amount !== null;
+export const filledCosts = ({ costs }) =>
+  costs.filter(({ description, amount }) => description.trim() !== '' || amount !== null);
 
 /** Whether a draft, or a report, says anything. */
-export const hasContent = ({ notes, weather, progress, costs, photos }) =>
-  Boolean(notes.trim() || weather || photos.length || Object.keys(progress).length || costs.some(isFilledIn));
+export function hasContent(draft) {
+  const { notes, weather, photos } = draft;
+  return Boolean(
+    notes.trim() || weather || photos.length || changedLines(draft).length || filledCosts(draft).length,
+  );
+}
 
-export const holdsProgress = (report, { stageId, newPct }) =>
-  Boolean(report?.progress.some((line) => line.stageId === stageId && line.newPct === newPct));
+/** Stages belong to a site, so nothing that names one comes along. An edit that is moved back gets its own again. */
+export function movedTo(draft, site) {
+  const home = draft.base?.record.projectId === site.id ? draft.base.record : { progress: [], costs: [] };
+  const stageOf = (line) => home.costs.find(({ id }) => id === line.id)?.stageId ?? null;
+  return {
+    projectId: site.id,
+    siteName: site.name,
+    progress: progressByStage(home.progress),
+    costs: draft.costs.map((line) => ({ ...line, stageId: stageOf(line) })),
+  };
+}
 
 /** What is left of a draft once it is `submitted`: here, in another tab, or just before the app was killed. */
 export function leftAfter(draft, submitted, newId) {
   const sentIds = new Set([...submitted.costs, ...submitted.photos].map(({ id }) => id));
-  const unsentProgress = Object.entries(draft.progress).filter(
-    ([stageId, line]) =>
-      line.projectId === draft.projectId && !holdsProgress(submitted, { ...line, stageId }),
-  );
+  const unsentProgress = changedLines(draft).filter((line) => !holdsProgress(submitted, line));
   return {
     ...draft,
     id: newId(),
     notes: draft.notes.trim() === submitted.notes ? '' : draft.notes,
     weather: draft.weather === submitted.weather ? null : draft.weather,
-    progress: Object.fromEntries(
-      unsentProgress.map(([stageId, line]) => [stageId, { ...line, id: newId() }]),
-    ),
+    progress: progressByStage(unsentProgress.map((line) => ({ ...line, id: newId() }))),
     costs: draft.costs.filter(({ id }) => !sentIds.has(id)),
     photos: draft.photos.filter(({ id }) => !sentIds.has(id)),
     ownPhotoIds: draft.ownPhotoIds.filter((id) => !sentIds.has(id)),
@@ -83,25 +83,18 @@ export function leftAfter(draft, submitted, newId) {
 }
 
 /**
- * The draft as a report: `{ report }`, or `{ errors }` by field. A line's field is named by its stage or by its
- * own id, as `progress.<stageId>.newPct` and `costs.<id>.amount`, so that an error stays with its line.
+ * The draft as a report: `{ report }`, or `{ errors }` by field. `given` holds the fields that the draft alone can't
+ * tell, `progress` among them. A line's field is named by its stage or by its own id, as `progress.<stageId>.newPct`
+ * and `costs.<id>.amount`, so that an error stays with its line.
  */
-export function readDraft(draft, { today, ...heading }) {
+export function readDraft(draft, { today, ...given }) {
   const { notes, weather, photos } = draft;
-  const progress = Object.entries(draft.progress)
-    .filter(([, line]) => line.projectId === heading.projectId)
-    .map(([stageId, { id, newPct }]) => ({ id, stageId, newPct }));
-  const costs = draft.costs.filter(isFilledIn);
+  const costs = filledCosts(draft);
+  const { value, errors } = validate(reportSchema, { ...given, notes, weather, costs, photos }, { today });
+  if (!errors) return { report: value };
 
-  const body = { ...heading, notes, weather, progress, costs, photos };
-  const { value, errors } = validate(reportSchema, body, { today });
-  if (errors) {
-    const lineKeys = { progress: progress.map(({ stageId }) => stageId), costs: costs.map(({ id }) => id) };
-    const placeOf = (field) =>
-      field.replace(/^(progress|costs)\[(\d+)]/, (_, list, index) => `${list}.${lineKeys[list][index]}`);
-    return { errors: Object.fromEntries(errors.map((error) => [placeOf(error.field), error])) };
-  }
-  // The lines keep the order of their keys, because an edit is told from no edit by comparing text.
-  const tidyCosts = costs.map((line, index) => ({ ...line, ...value.costs[index] }));
-  return { report: { ...value, progress, photos, costs: tidyCosts } };
+  const keys = { progress: given.progress.map(({ stageId }) => stageId), costs: costs.map(({ id }) => id) };
+  const placeOf = (field) =>
+    field.replace(/^(progress|costs)\[(\d+)]/, (_, list, index) => `${list}.${keys[list][index]}`);
+  return { errors: Object.fromEntries(errors.map((error) => [placeOf(error.field), error])) };
 }

@@ -1,4 +1,4 @@
-/** The report form on a report that exists. Leaving keeps the changes as a draft, for the next visit. */
+/** The report form on a report that exists. Going back asks about unsaved changes. */
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { canChangeRecord } from '#rules';
@@ -29,9 +29,9 @@ function EditForm(props) {
   );
 }
 
-function WithDraft({ siteName, ...props }) {
-  const stored = useEditDraft(props.report, siteName);
-  return stored.draft ? <EditForm stored={stored} {...props} /> : <Loading />;
+function WithDraft(props) {
+  const stored = useEditDraft(props.report, props.siteName);
+  return stored ? <EditForm stored={stored} {...props} /> : <Loading />;
 }
 
 export function ReportEditScreen({ route, navigation }) {
@@ -43,7 +43,7 @@ export function ReportEditScreen({ route, navigation }) {
       <ReadState read={read}>
         {(report) =>
           canChangeRecord(session, report.authorId) ? (
-            <WithDraft report={report} item={read.item} siteName={read.siteName} onDone={navigation.goBack} />
+            <WithDraft report={report} item={read.item} siteName={read.siteName} />
           ) : (
             <EmptyState icon="lock-closed-outline" text={t('ledger.lockedByAuthor')} />
           )

@@ -6,7 +6,9 @@ import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
+import { Page } from '@/components/Page';
 import { LocationLine } from '@/components/reports/LocationLine';
+import { OtherDrafts } from '@/components/reports/OtherDrafts';
 import { ReportForm } from '@/components/reports/ReportForm';
 import { SYNC_LOOKS, SyncTag } from '@/components/reports/SyncTag';
 import { Screen } from '@/components/Screen';
@@ -16,22 +18,24 @@ import { useFormat } from '@/context/format';
 import { useSyncState, useTroubleCount, useUnsentCount } from '@/context/outbox';
 import { useSession } from '@/context/session';
 import { useProjects } from '@/hooks/reads';
-import { useNewDraft, useNewReport } from '@/hooks/reports/useNewReport';
+import { useNewDrafts, useNewReport } from '@/hooks/reports/useNewReport';
 import { today } from '@/services/clock';
 import { hasContent } from '@/services/outbox/draft';
 
 const STATUS_KEYS = { queued: 'report.savedHere', syncing: 'report.savedHere', synced: 'report.arrived' };
 
-function JustSubmitted({ item, onPress }) {
+/** Names its site once the form has left it, as it does a site that has just been completed. */
+function JustSubmitted({ item, site, onPress }) {
   const { t } = useTranslation();
   const state = useSyncState(item);
   return (
     <Card aria-live="polite" fill={SYNC_LOOKS[state].fill} onPress={onPress}>
+      {item.record.projectId !== site?.id && <Text variant="strong">{item.labels.siteName}</Text>}
       <Row spread wrap>
         <Text variant="label">{t(STATUS_KEYS[state] ?? 'report.heldUp')}</Text>
         <SyncTag state={state} />
       </Row>
-      {item.report.lat === null && <LocationLine fix={null} />}
+      {item.record.lat === null && <LocationLine fix={null} />}
     </Card>
   );
 }
@@ -70,54 +74,56 @@ function TodaysReport({ stored, projects, navigation, requestedSiteId }) {
   const form = useNewReport(stored, projects);
   const openOutbox = () => navigation.navigate('Outbox');
 
-  const goToSite = useEffectEvent(async (projectId) => {
+  const goToSite = useEffectEvent((projectId) => {
     navigation.setParams({ projectId: undefined });
-    await form.startOn(projectId);
+    form.openSite(projectId);
   });
   useEffect(() => {
     if (requestedSiteId) goToSite(requestedSiteId);
   }, [requestedSiteId]);
 
+  const status = form.lastItem && (
+    <JustSubmitted item={form.lastItem} site={form.site} onPress={openOutbox} />
+  );
+  const header = (
+    <>
+      <Trouble onPress={openOutbox} />
+      <OtherDrafts drafts={form.otherDrafts} />
+      <BrowserHint />
+    </>
+  );
   if (form.sites.length === 0 && !hasContent(form.draft)) {
     const isManager = can('editProjects');
     return (
-      <EmptyState
-        icon="construct-outline"
-        text={isManager ? t('report.noSitesManager') : t('report.noSitesWorker')}
-        actionLabel={isManager && t('tabs.projects')}
-        onAction={() => navigation.navigate('Projects')}
-      />
+      <Page narrow>
+        {status}
+        {header}
+        <EmptyState
+          icon="construct-outline"
+          text={isManager ? t('report.noSitesManager') : t('report.noSitesWorker')}
+          actionLabel={isManager && t('tabs.projects')}
+          onAction={() => navigation.navigate('Projects')}
+        />
+      </Page>
     );
   }
-  return (
-    <ReportForm
-      form={form}
-      submitLabel={t('report.submit')}
-      header={
-        <>
-          <Trouble onPress={openOutbox} />
-          <BrowserHint />
-        </>
-      }
-      status={form.lastItem && <JustSubmitted item={form.lastItem} onPress={openOutbox} />}
-    />
-  );
+  return <ReportForm form={form} submitLabel={t('report.submit')} header={header} status={status} />;
 }
 
 export function ReportScreen({ navigation, route }) {
   const { t } = useTranslation();
   const format = useFormat();
   const projects = useProjects();
-  const stored = useNewDraft();
+  const stored = useNewDrafts();
   return (
     <Screen
       title={t('report.title')}
-      subtitle={format.day(stored.draft?.date ?? today(), { style: 'long' })}
+      subtitle={format.day(stored?.draft.date ?? today(), { style: 'long' })}
       actions={<OutboxButton onPress={() => navigation.navigate('Outbox')} />}
     >
       <ReadState read={projects}>
         {(items) =>
-          stored.draft ? (
+          stored ? (
             <TodaysReport
               stored={stored}
               projects={items}

@@ -1,0 +1,21 @@
+/** Reports begun for other sites, so that none is forgotten while another is open. */
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/context/format';
+import { RecordCard } from '../Card';
+import { Icon } from '../Icon';
+
+export function OtherDrafts({ drafts }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return drafts.map(({ id, siteName, date, open }) => (
+    <RecordCard
+      key={id}
+      fill="orange"
+      leading={<Icon name="create-outline" tone="amber" />}
+      title={siteName ?? t('report.title')}
+      detail={t('report.unfinished', { day: format.day(date) })}
+      figure={<Icon name="chevron-forward" />}
+      onPress={open}
+    />
+  ));
+}
