@@ -1,2 +1,2 @@
-/** A form's scroll view. Android and browsers keep the field being typed in above the keyboard by themselves. */
+/** A form's scroll view. Android keeps the field being typed in above the keyboard by itself. */
 export { ScrollView as Scroller } from 'react-native';
