@@ -39,9 +39,9 @@ export function pixelsOfPng(png) {
   let kept = 8;
   for (let start = kept; start + 8 <= png.length;) {
     const end = start + 12 + png.readUInt32BE(start);
-    if (PNG_CHUNKS_WITH_PIXELS.includes(png.toString('latin1', start + 4, start + 8))) {
-      kept += png.copy(png, kept, start, end);
-    }
+    const name = png.toString('latin1', start + 4, start + 8);
+    if (PNG_CHUNKS_WITH_PIXELS.includes(name)) kept += png.copy(png, kept, start, end);
+    if (name === 'IEND') break;
     start = end;
   }
   return png.subarray(0, kept);

@@ -2,78 +2,60 @@
  * Makes a picture's thumbnail, and with that proves it whole. Pictures take turns, so that memory has a bound,
  * and in two queues, so that a photo from the site never waits for a scanned plan.
  */
-import { readFile } from 'node:fs/promises';
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 
 import { LIMITS } from '#rules';
 
 import { Refusal } from '../http/answers.js';
 import { oneAtATime } from '../turns.js';
 import { unsupported } from './content.js';
-import { decodingCost, pixelsOfPng } from './decoding.js';
+import { decodingCost } from './decoding.js';
+import { headerOf, readPicture, shrinkIfWhole } from './shrinking.js';
 
-const LIGHT = { bytes: 24 * 1024 * 1024, pixels: 13_000_000 };
-const JPEG_END = Buffer.from([0xff, 0xd9]);
+// A JPEG shrinks as it is read, which makes it several times quicker than the others.
+const LIGHT = { bytes: 12 * 1024 * 1024, pixels: { jpeg: 13_000_000, png: 3_000_000, webp: 3_000_000 } };
+const SHRINK_PROCESS = fileURLToPath(new URL('shrinkProcess.js', import.meta.url));
+const SHRINK_PATIENCE_MS = 60_000;
 
 const inLightTurn = oneAtATime();
 const inHeavyTurn = oneAtATime();
-const refuse = () => Promise.reject(unsupported());
-
-async function loadSharp() {
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
-  sharp.concurrency(1);
-  return sharp;
-}
-
-async function readPicture(file, contentType) {
-  const content = await readFile(file);
-  return contentType === 'image/png' ? pixelsOfPng(content) : content;
-}
 
 /** Refuses, from its header alone, a picture that the server could not afford. Gives whether it is a light one. */
 async function weigh(content) {
-  const sharp = await loadSharp();
-  const metadata = await sharp(content, { failOn: 'truncated', limitInputPixels: false })
-    .metadata()
-    .catch(refuse);
-  const { width, height } = metadata;
+  const header = await headerOf(content);
+  if (!header) throw unsupported();
+  const { format, width, height } = header;
   const max = LIMITS.picturePixels;
   if (width * height > max) throw new Refusal('picture_too_large', { field: 'file', details: { max } });
 
-  const { bytes, cause } = decodingCost(metadata, content);
+  const { bytes, cause } = decodingCost(header, content);
   if (bytes > LIMITS.decodingBytes || Math.max(width, height) > LIMITS.pictureEdgePx) {
     throw new Refusal('picture_too_heavy', { field: 'file', details: { cause, width, height } });
   }
-  return bytes <= LIGHT.bytes && width * height <= LIGHT.pixels;
+  return bytes <= LIGHT.bytes && width * height <= LIGHT.pixels[format];
 }
 
-async function shrink(content, failOn) {
-  const sharp = await loadSharp();
-  const edge = LIMITS.thumbnailEdgePx;
-  return sharp(content, { failOn, limitInputPixels: false })
-    .autoOrient()
-    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: LIMITS.photoQuality * 100 })
-    .toBuffer();
-}
-
-/**
- * Many cameras write harmless faults, so only a picture that is cut short is refused. Some leave out a JPEG's end
- * marker, which looks the same until one is added: a picture that lacks pixels then raises a warning.
- */
-function shrinkWhole(content, contentType) {
-  const withEnd = () => shrink(Buffer.concat([content, JPEG_END]), 'warning').catch(refuse);
-  return shrink(content, 'truncated').catch(contentType === 'image/jpeg' ? withEnd : refuse);
+/** Each of the decoder's threads keeps the memory that it has once used, and only a process's end gives it back. */
+async function shrinkApart(job) {
+  const options = { encoding: 'buffer', timeout: SHRINK_PATIENCE_MS };
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    [SHRINK_PROCESS, JSON.stringify(job)],
+    options,
+  );
+  return stdout;
 }
 
 /** A JPEG of the picture, upright. While it waits for a turn, none of it is in memory. */
 export async function thumbnailOf(file, contentType) {
+  const job = { file, contentType, edge: LIMITS.thumbnailEdgePx, quality: LIMITS.photoQuality * 100 };
   const ofLightPicture = await inLightTurn(async () => {
-    const content = await readPicture(file, contentType);
-    return (await weigh(content)) ? shrinkWhole(content, contentType) : null;
+    const content = await readPicture(job);
+    return (await weigh(content)) ? shrinkIfWhole(content, job) : null;
   });
-  return (
-    ofLightPicture ?? inHeavyTurn(async () => shrinkWhole(await readPicture(file, contentType), contentType))
-  );
+  const thumbnail = ofLightPicture ?? (await inHeavyTurn(() => shrinkApart(job)));
+  if (thumbnail.length === 0) throw unsupported();
+  return thumbnail;
 }

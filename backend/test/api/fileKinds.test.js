@@ -145,6 +145,7 @@ test.each([
         await sharp(sample('no-end-marker.jpg'), { failOn: 'none' }).jpeg({ progressive: true }).toBuffer()
       ).subarray(0, -100),
   ],
+  ['a large cut PNG', async () => (await plain(5000, 3000).png().toBuffer()).subarray(0, -2000)],
   ['a cut PNG', async () => (await picture({ format: 'png' })).subarray(0, -200)],
   ['a cut WebP', async () => (await picture({ format: 'webp' })).subarray(0, -100)],
   ['a cut HEIC', async () => sample('orange.heic').subarray(0, -5)],
