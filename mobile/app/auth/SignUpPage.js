@@ -1,11 +1,13 @@
-/** Creates an account. */
-import { useRef } from 'react';
+/** Creates an account. An invite's link opens here. */
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { EmailField, PasswordField } from '@/components/fields/CredentialFields';
 import { TextField } from '@/components/fields/TextField';
 import { SubmitButton } from '@/components/FormSheet';
 import { Stack } from '@/components/Layout';
+import { Notice } from '@/components/Notice';
+import { agreeToLinkedInvite, useLinkedCode } from '@/hooks/account/linkedInvite';
 import { useSignUpForm } from '@/hooks/account/signIn';
 import { AuthPage } from './AuthPage';
 
@@ -14,9 +16,15 @@ export function SignUpPage({ navigation }) {
   const form = useSignUpForm();
   const email = useRef(null);
   const password = useRef(null);
+  const code = useLinkedCode();
+
+  useEffect(() => {
+    if (form.isSubmitting) agreeToLinkedInvite();
+  }, [form.isSubmitting]);
 
   return (
-    <AuthPage title={t('auth.signUpTitle')} intro={t('auth.signUpIntro')}>
+    <AuthPage title={t('auth.signUpTitle')} intro={code ? t('auth.invitedIntro') : t('auth.signUpIntro')}>
+      {Boolean(code) && <Notice kind="success" icon="key" text={t('auth.invitedCode', { code })} />}
       <TextField
         label={t('auth.name')}
         autoComplete="name"

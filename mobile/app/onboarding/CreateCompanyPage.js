@@ -5,8 +5,9 @@ import { CurrencyField } from '@/components/fields/CurrencyField';
 import { PickerField } from '@/components/fields/PickerField';
 import { TextField } from '@/components/fields/TextField';
 import { SubmitButton } from '@/components/FormSheet';
+import { Notice } from '@/components/Notice';
 import { LANGUAGE_OPTIONS } from '@/constants/languages';
-import { useCompanyForm } from '@/hooks/account/onboarding';
+import { useCompanyForm, useMayFound } from '@/hooks/account/onboarding';
 import { useLanguage } from '@/hooks/account/useLanguage';
 import { YellowPage } from '../account/YellowPage';
 
@@ -14,6 +15,14 @@ export function CreateCompanyPage({ navigation }) {
   const { t } = useTranslation();
   const form = useCompanyForm();
   const { language, choose } = useLanguage();
+  // The founder's own company closes the server too, a moment before it shows.
+  if (useMayFound() === false && !form.isSubmitting) {
+    return (
+      <YellowPage title={t('onboarding.companyTitle')} onBack={navigation.goBack}>
+        <Notice text={t('errors.new_companies_closed')} />
+      </YellowPage>
+    );
+  }
   return (
     <YellowPage plain title={t('onboarding.companyTitle')} onBack={navigation.goBack}>
       <TextField label={t('onboarding.companyName')} autoComplete="organization" {...form.field('name')} />

@@ -4,12 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { SettingRow } from '@/components/account/SettingRow';
 import { Button } from '@/components/Button';
 import { Row, Stack } from '@/components/Layout';
+import { Text } from '@/components/Text';
 import { useUnsentCount } from '@/context/outbox';
 import { useSession } from '@/context/session';
+import { forgetLinkedInvite, useLinkedCode } from '@/hooks/account/linkedInvite';
+import { useMayFound } from '@/hooks/account/onboarding';
 import { useLeave } from '@/hooks/account/settings';
 import { DeleteAccountSheet } from '../account/DeleteAccountSheet';
 import { NameSheet, PasswordOffer } from '../account/ProfileSheets';
 import { YellowPage } from '../account/YellowPage';
+import { AcceptInvitePage } from './AcceptInvitePage';
 
 export function StartPage({ navigation }) {
   const { t } = useTranslation();
@@ -17,9 +21,21 @@ export function StartPage({ navigation }) {
   const unsentCount = useUnsentCount();
   const signOut = useLeave();
   const [OpenSheet, setOpenSheet] = useState(null);
+  const isClosed = useMayFound() === false;
+  // Held here, so that the invite's page stays up between using the code and seeing the company.
+  const [isLinked, setLinked] = useState(Boolean(useLinkedCode()));
+
+  function declineLink() {
+    forgetLinkedInvite();
+    setLinked(false);
+  }
+  if (isLinked) return <AcceptInvitePage onDeclineLink={declineLink} />;
 
   return (
-    <YellowPage title={t('onboarding.hello', { name: user.displayName })} intro={t('onboarding.intro')}>
+    <YellowPage
+      title={t('onboarding.hello', { name: user.displayName })}
+      intro={isClosed ? t('onboarding.inviteOnly') : t('onboarding.intro')}
+    >
       <Stack gap="sm">
         {unsentCount > 0 && (
           <SettingRow
@@ -30,13 +46,15 @@ export function StartPage({ navigation }) {
             onPress={() => navigation.navigate('Outbox')}
           />
         )}
-        <SettingRow
-          icon="business-outline"
-          fill="green"
-          title={t('onboarding.create')}
-          detail={t('onboarding.createDetail')}
-          onPress={() => navigation.navigate('CreateCompany')}
-        />
+        {!isClosed && (
+          <SettingRow
+            icon="business-outline"
+            fill="green"
+            title={t('onboarding.create')}
+            detail={t('onboarding.createDetail')}
+            onPress={() => navigation.navigate('CreateCompany')}
+          />
+        )}
         <SettingRow
           icon="key-outline"
           title={t('onboarding.join')}
@@ -50,6 +68,11 @@ export function StartPage({ navigation }) {
           detail={user.email}
           onPress={() => setOpenSheet(() => NameSheet)}
         />
+        {isClosed && (
+          <Text variant="small" tone="secondary">
+            {t('errors.new_companies_closed')}
+          </Text>
+        )}
         <Row spread wrap gap="none">
           <Button label={t('settings.signOut')} kind="plain" onPress={signOut} />
           <Button

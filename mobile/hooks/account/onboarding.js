@@ -1,10 +1,13 @@
 /** The two ways into a company: founding one, and joining one with an invite code. */
 import { useQueryClient } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { companySchema, currencyOfRegion, inviteAcceptSchema } from '#rules';
 import { useSession } from '@/context/session';
+import { useRead } from '../reads';
 import { useForm } from '../useForm';
+import { forgetLinkedInvite, takeAgreement, useLinkedCode } from './linkedInvite';
 
 let hasJustJoined = false;
 
@@ -23,6 +26,7 @@ function useJoin(path, { byInvite = false } = {}) {
     try {
       await api.post(path, body);
       hasJustJoined = byInvite;
+      forgetLinkedInvite();
       await queryClient.invalidateQueries();
     } catch (error) {
       queryClient.invalidateQueries();
@@ -30,6 +34,9 @@ function useJoin(path, { byInvite = false } = {}) {
     }
   };
 }
+
+/** False once the server has said that it takes no more companies, and undefined until it has answered. */
+export const useMayFound = () => useRead('/new-companies').data?.allowed;
 
 export function useCompanyForm() {
   const join = useJoin('/company');
@@ -44,5 +51,15 @@ export function useCompanyForm() {
 
 export function useInviteForm() {
   const join = useJoin('/invites/accept', { byInvite: true });
-  return useForm({ schema: inviteAcceptSchema, defaults: { code: '' }, submit: join });
+  const form = useForm({
+    schema: inviteAcceptSchema,
+    defaults: { code: useLinkedCode() ?? '' },
+    submit: join,
+  });
+  const joinIfAgreed = useEffectEvent(() => takeAgreement() && form.submit());
+
+  useEffect(() => {
+    joinIfAgreed();
+  }, []);
+  return form;
 }

@@ -1,16 +1,28 @@
-/** Copying an invite's code, and revoking it. */
+/** Passing an invite on, and revoking it. */
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
+import { inviteLink } from '#rules';
+import { useSession } from '@/context/session';
+import { shareText } from '@/services/device/shareText';
 import { showToast } from '@/services/toast';
 import { useConfirmedErrand } from '../useConfirmedErrand';
 
-export function useInviteActions({ id, email, code }) {
-  const { t } = useTranslation();
-  const { ask } = useConfirmedErrand();
+const ON_THIS_COMPUTER = /^https?:\/\/(localhost|127(\.\d+){3}|\[::1\])[:/]/;
 
-  async function copy() {
-    const isCopied = await setStringAsync(code);
-    showToast(isCopied ? { text: t('team.copied') } : { text: t('team.notCopied'), tone: 'error' });
+export function useInviteActions({ id, email, code, link: publicLink }) {
+  const { t } = useTranslation();
+  const { server, company } = useSession();
+  const { ask } = useConfirmedErrand();
+  const link = publicLink ?? inviteLink(server, code);
+
+  async function copy(text, copiedKey) {
+    const isCopied = await setStringAsync(text);
+    showToast(isCopied ? { text: t(copiedKey) } : { text: t('team.notCopied'), tone: 'error' });
+  }
+
+  async function share() {
+    const isCopied = await shareText(t('team.shareText', { company: company.name, link, code }));
+    if (isCopied) showToast({ text: t('team.inviteCopied') });
   }
 
   function revoke() {
@@ -22,5 +34,13 @@ export function useInviteActions({ id, email, code }) {
     };
     return ask(question, 'DELETE', `/invites/${id}`);
   }
-  return { copy, revoke };
+
+  return {
+    link,
+    isLinkLocal: ON_THIS_COMPUTER.test(link),
+    copyCode: () => copy(code, 'team.copied'),
+    copyLink: () => copy(link, 'team.linkCopied'),
+    share,
+    revoke,
+  };
 }

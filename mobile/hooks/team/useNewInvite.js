@@ -1,24 +1,40 @@
 /** The form that invites someone. Once it is saved, `invite` holds the code. */
 import { useState } from 'react';
-import { inviteSchema } from '#rules';
-import { newId } from '@/services/ids';
-import { useForm } from '../useForm';
-import { useSend } from '../writes';
+import { can, inviteSchema } from '#rules';
+import { useSession } from '@/context/session';
+import { useProjects } from '../reads';
+import { useRecordForm } from '../useRecordForm';
+import { useOpenInvites } from './reads';
 
 export function useNewInvite() {
-  const send = useSend();
-  const [invite, setInvite] = useState(null);
-  // An invite can't be edited, so only a second try with the same values may share the first one's id.
-  const [ids] = useState(() => new Map());
-  const form = useForm({
+  const { server } = useSession();
+  const openInvites = useOpenInvites().items;
+  const activeSites = useProjects().items.filter(({ status }) => status === 'active');
+  const sitesFor = (role) => (can(role, 'seeAllProjects') ? [] : activeSites);
+  const [saved, setSaved] = useState(null);
+
+  const form = useRecordForm({
+    path: '/invites',
     schema: inviteSchema,
-    defaults: { email: '', role: 'field' },
-    async submit({ email, role }) {
-      const values = `${email} ${role}`;
-      if (!ids.has(values)) ids.set(values, newId());
-      setInvite(await send('POST', '/invites', { id: ids.get(values), email, role }));
+    defaults: { email: '', role: 'field', projectIds: [] },
+    isFinal: true,
+    prepare(body) {
+      // A ticked site counts only while it is shown.
+      const shown = sitesFor(body.role).map(({ id }) => id);
+      return { ...body, projectIds: body.projectIds.filter((id) => shown.includes(id)), serverUrl: server };
+    },
+    onSaved(invite) {
+      setSaved(invite);
       form.reset();
     },
   });
-  return { form, invite };
+
+  const typed = form.values.email.trim().toLowerCase();
+  return {
+    form,
+    sites: sitesFor(form.values.role),
+    replacesOne: !form.isSubmitting && openInvites.some(({ email }) => email === typed),
+    // The list learns how a slow mail ended.
+    invite: saved && (openInvites.find(({ id }) => id === saved.id) ?? saved),
+  };
 }

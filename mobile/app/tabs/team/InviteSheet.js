@@ -1,40 +1,26 @@
-/** Takes an email address and a role, then shows the code to pass on. */
+/** Takes an email address, a role and a worker's sites, then shows the invite to pass on. */
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { TextField } from '@/components/fields/TextField';
 import { FormSheet } from '@/components/FormSheet';
-import { Text } from '@/components/Text';
-import { useFormat } from '@/context/format';
-import { useInviteActions } from '@/hooks/team/useInviteActions';
 import { useNewInvite } from '@/hooks/team/useNewInvite';
-import { InviteCode } from './InviteCard';
+import { InviteDetails, ShareButton } from './InviteDetails';
 import { RoleField } from './RoleField';
-
-function CopyButton({ invite }) {
-  const { t } = useTranslation();
-  const { copy } = useInviteActions(invite);
-  return <Button icon="copy-outline" label={t('team.copy')} onPress={copy} />;
-}
+import { SitesField } from './SitesField';
 
 export function InviteSheet({ onClose }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { form, invite } = useNewInvite();
+  const { form, invite, sites, replacesOne } = useNewInvite();
 
-  // The code takes the form's place in the same sheet: iOS can't show one sheet while another is closing.
+  // The invite takes the form's place in the same sheet: iOS can't show one sheet while another is closing.
   if (invite) {
     return (
       <FormSheet
         title={t('team.codeTitle')}
         form={form}
-        footer={<CopyButton invite={invite} />}
+        footer={<ShareButton invite={invite} />}
         onClose={onClose}
       >
-        <Card fill="aqua">
-          <InviteCode code={invite.code} variant="figure" align="center" />
-        </Card>
-        <Text>{t('team.passOn', { email: invite.email, time: format.instant(invite.expiresAt) })}</Text>
+        <InviteDetails invite={invite} />
       </FormSheet>
     );
   }
@@ -42,6 +28,7 @@ export function InviteSheet({ onClose }) {
     <FormSheet title={t('team.invite')} submitLabel={t('team.createCode')} form={form} onClose={onClose}>
       <TextField
         label={t('team.email')}
+        hint={replacesOne ? t('team.replacesInvite') : undefined}
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
@@ -49,6 +36,7 @@ export function InviteSheet({ onClose }) {
         {...form.field('email')}
       />
       <RoleField {...form.field('role')} />
+      {sites.length > 0 && <SitesField sites={sites} {...form.field('projectIds')} />}
     </FormSheet>
   );
 }

@@ -1,0 +1,16 @@
+/** The code of the invite whose link opened this tab, or null. It lasts through reloads and signing in. */
+import { codeInInviteLink } from '#rules';
+import { createStore } from '../store';
+
+const KEY = 'invite';
+const keep = (code) => (code ? sessionStorage.setItem(KEY, code) : sessionStorage.removeItem(KEY));
+
+const linked = codeInInviteLink(window.location.href);
+if (linked) {
+  keep(linked);
+  // Before the navigator reads the address. Someone who is signed in has no such page, and gets their first.
+  window.history.replaceState(null, '', '/app/sign-up');
+}
+
+export const openedInvite = createStore(sessionStorage.getItem(KEY));
+openedInvite.subscribe(keep);
