@@ -13,7 +13,7 @@ export { DESK, PHONE, TABLET } from './browser.js';
  * Call once in a test file. Gives `{ url, dataDir, open(person?, options?) }`, ready when the tests start.
  * A crash on any page fails its test.
  */
-export function setUpProduct() {
+export function setUpProduct(settings) {
   let server;
   let browser;
   const pages = [];
@@ -26,7 +26,7 @@ export function setUpProduct() {
   };
 
   beforeAll(async () => {
-    [server, browser] = await Promise.all([startServer(), launchBrowser()]);
+    [server, browser] = await Promise.all([startServer(settings), launchBrowser()]);
     Object.assign(product, { url: server.url, dataDir: server.dataDir });
   });
   afterEach(async () => {
