@@ -1,6 +1,5 @@
 /** Every route of the API, as its feature declares it. http/mount.js explains a declaration. */
 import { accountRoutes } from './account/index.js';
-import { auditRoutes } from './audit/index.js';
 import { authRoutes } from './auth/index.js';
 import { companyRoutes } from './company/index.js';
 import { costRoutes } from './costs/index.js';
@@ -8,6 +7,7 @@ import { dashboardRoutes } from './dashboard/index.js';
 import { expenseRoutes } from './expenses/index.js';
 import { healthRoutes } from './health.js';
 import { invoiceRoutes } from './invoices/index.js';
+import { logRoutes } from './log/index.js';
 import { mediaRoutes } from './media/index.js';
 import { notificationRoutes } from './notifications/index.js';
 import { withDescription } from './openapi/index.js';
@@ -37,5 +37,5 @@ export const ROUTES = withDescription([
   ...costRoutes,
   ...dashboardRoutes,
   ...notificationRoutes,
-  ...auditRoutes,
+  ...logRoutes,
 ]);

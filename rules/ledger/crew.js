@@ -1,4 +1,6 @@
 /** A crew: one day's timesheets for several workers, entered on one sheet. */
+import uniqBy from 'lodash/uniqBy.js';
+
 import {
   fromUnits,
   HOUR_DECIMALS,
@@ -8,7 +10,8 @@ import {
   toCents,
   toUnits,
 } from '../books/index.js';
-import { fieldRules, LIMITS, searchKey, timesheetSchema } from '../records/index.js';
+import { timesheetSchema } from '../kinds/index.js';
+import { fieldRules, searchKey } from '../records/index.js';
 
 const { checked, id, list, optional, record } = fieldRules;
 
@@ -20,7 +23,8 @@ const worker = timesheetSchema
   .shape({ stageId: optional(id()) });
 
 export const crewSchema = record({
-  ...timesheetSchema.pick(['projectId', 'stageId', 'date']).fields,
+  ...timesheetSchema.pick(['projectId', 'stageId', 'date', 'currency', 'askIfRepeated', 'reopenStage'])
+    .fields,
   workers: checked(
     list(worker, WORKERS_PER_CREW, (each) => each.id),
     (workers) => workers.length === 0 && { code: 'required' },
@@ -39,14 +43,17 @@ export function crewCost(workers, taxPct) {
   return { wage: total('wage'), tax: total('tax'), cost: total('cost') };
 }
 
-/** The names whose `{ workerName, hours }` of one day add up to more than a day has, with that sum. */
-export function longDays(timesheets) {
-  const byName = new Map();
-  for (const { workerName, hours } of timesheets) {
-    const day = byName.get(searchKey(workerName)) ?? { workerName, units: 0 };
-    byName.set(searchKey(workerName), { ...day, units: day.units + toUnits(hours, HOUR_DECIMALS) });
-  }
-  return [...byName.values()]
-    .map(({ workerName, units }) => ({ workerName, hours: fromUnits(units, HOUR_DECIMALS) }))
-    .filter(({ hours }) => hours > LIMITS.hoursPerEntry);
+/** For each name among `workers`: the hours that are `booked` under it already, and the `total` with the sheet's. */
+export function dayTotals(workers, booked) {
+  const hoursOf = (key, sheets) => {
+    const units = sumOf(sheets, (each) =>
+      searchKey(each.workerName) === key ? toUnits(each.hours, HOUR_DECIMALS) : 0,
+    );
+    return fromUnits(units, HOUR_DECIMALS);
+  };
+  return uniqBy(workers, ({ workerName }) => searchKey(workerName)).map(({ workerName }) => ({
+    workerName,
+    booked: hoursOf(searchKey(workerName), booked),
+    total: hoursOf(searchKey(workerName), [...booked, ...workers]),
+  }));
 }

@@ -1,6 +1,5 @@
 /** What the ledger can be narrowed by. */
-import { readDecimal } from '../books/index.js';
-import { COST_CATEGORIES, COST_KINDS, fieldRules, searchKey, validate } from '../records/index.js';
+import { COST_CATEGORIES, COST_KINDS, fieldRules, validate } from '../records/index.js';
 
 const { checked, choice, id, month, optional, text } = fieldRules;
 
@@ -20,13 +19,3 @@ export const ledgerFilters = {
   kind: optional(choice(COST_KINDS)),
   q: optional(text()),
 };
-
-/** The words of a search, each of which must match. A word that is a plain number also finds that amount. */
-export function searchTerms(search) {
-  const centsOf = (word) =>
-    /^\d{1,9}([.,]\d\d?)?$/.test(word) ? readDecimal(word.replace(',', '.'), 2).units : null;
-  return searchKey(search)
-    .split(' ')
-    .filter(Boolean)
-    .map((word) => ({ word, cents: centsOf(word) }));
-}

@@ -2,3 +2,4 @@
 export * from './crew.js';
 export * from './expenses.js';
 export * from './filters.js';
+export * from './search.js';

@@ -19,6 +19,7 @@ export const ERRORS = {
   amount_invalid: broken('An amount is a number or a decimal string such as "1234.50".'),
   amount_negative: broken('An amount cannot be negative.'),
   amount_too_large: broken('This amount is too large.', ['max']),
+  totals_too_large: broken('A total would become too large.', ['max']),
   hours_out_of_range: broken('Hours must be above 0 and at most 24.'),
   date_invalid: broken('A date is a real calendar day, written YYYY-MM-DD.'),
   date_out_of_range: broken('This date is out of range.'),
@@ -42,6 +43,7 @@ export const ERRORS = {
 
   forbidden: reason(403, 'Your role does not allow this.'),
   not_author: reason(403, 'Only its author or the owner can change this record.'),
+  others_records: reason(403, 'Only the owner can delete a project that holds others’ records.'),
   not_assigned: reason(403, 'You are not assigned to this project.'),
   no_company: reason(403, 'You are not a member of a company.'),
   new_companies_closed: reason(
@@ -51,6 +53,8 @@ export const ERRORS = {
   id_taken: reason(403, 'This id belongs to another record.'),
   not_found: reason(404, 'There is no such record.'),
   stale_edit: reason(409, 'The record has been changed since this edit was made.'),
+  invoice_repeated: reason(409, 'An expense has this supplier and invoice number.', ['amount']),
+  hours_repeated: reason(409, 'A worker already has hours on this day, or would pass 24.'),
   deleted: reason(410, 'This record has been deleted.'),
 
   already_member: broken('A user can belong to only one company.'),
@@ -64,7 +68,7 @@ export const ERRORS = {
   unknown_stage: broken('This project has no such stage.'),
   unknown_member: broken('The company has no such member.'),
   unknown_attachment: broken('No such file has been uploaded.'),
-  project_fixed: broken('A record cannot move to another project.'),
+  project_fixed: broken('This record cannot move to another project.'),
   too_many_stages: broken('The project has reached its limit of stages.'),
   stage_finalized: broken('The stage is finalized.'),
   stage_has_records: broken('A stage that has records cannot be deleted.'),
@@ -72,6 +76,7 @@ export const ERRORS = {
   invoice_over_contract: broken('The invoice would pass the stage’s contract value.', ['max']),
   invoice_over_unbilled: broken('The invoice is larger than the unbilled work.', ['max']),
   invoice_over_both: broken('The invoice passes the unbilled work and the contract.', ['max', 'contractMax']),
+  invoice_empty: broken('Only a draft can be for 0.00.'),
   invoice_number_taken: broken('Another invoice has this number.'),
 
   file_unsupported: broken('A file must be a whole JPEG, PNG, WebP, HEIC, PDF or XML document.'),

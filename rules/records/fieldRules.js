@@ -151,7 +151,7 @@ export function amount() {
 }
 
 /** A number or a decimal string, given back as a number. */
-const numeric = () =>
+export const numeric = () =>
   scalar('number').transform((raw) => {
     if (isBlank(raw)) return null;
     return typeof raw === 'string' && readDecimal(raw, 0) ? Number(raw) : raw;
@@ -196,7 +196,7 @@ const isLeftOut = (value, { type, spec }) =>
 
 /** Yup would take an unknown key such as "constructor" for one of the schema's fields, and throw. */
 function knownFieldsOnly(value, _raw, schema) {
-  if (!schema.isType(value)) return value;
+  if (!value || !schema.isType(value)) return value;
   const known = {};
   for (const [name, rule] of Object.entries(schema.fields)) {
     if (!isLeftOut(value[name], rule)) known[name] = value[name];

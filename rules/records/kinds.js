@@ -8,6 +8,7 @@ export const ROLES = ['owner', 'manager', 'field'];
 export const INVITABLE_ROLES = ['manager', 'field'];
 
 export const PROJECT_STATUSES = ['active', 'completed', 'archived'];
+export const STAGE_STATUSES = ['open', 'finalized'];
 export const INVOICE_STATUSES = ['draft', 'sent', 'paid'];
 
 export const EXPENSE_CATEGORIES = ['material', 'labour', 'supplier_invoice', 'other'];

@@ -4,6 +4,8 @@ const MIB = 1024 * 1024;
 
 export const LIMITS = {
   amountCents: 99_999_999_999,
+  // A forecast can be twenty times a total, and must still be exact.
+  totalCents: 99_999_999_999_999,
   hoursPerEntry: 24,
   employerTaxPct: 60,
 

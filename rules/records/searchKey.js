@@ -16,6 +16,11 @@ const asTheEyeReads = (text) =>
  */
 export const searchKey = (text) => asTheEyeReads(deburr(text.toLowerCase().normalize('NFD')));
 
+export const searchWords = (text) => searchKey(text).split(' ').filter(Boolean);
+
+/** An invoice number as it is compared: "FV 12/3" and "fv12/3" are one invoice. */
+export const invoiceKey = (invoiceNo) => searchKey(invoiceNo).replaceAll(' ', '');
+
 /** Whether what was typed to confirm a deletion is the name, as far as the eye can tell. */
 export function confirmsName(typed, name) {
   return asTheEyeReads((typed ?? '').normalize()) === asTheEyeReads(name.normalize());

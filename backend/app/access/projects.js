@@ -45,10 +45,15 @@ export async function findStageOf(call, { projectId, stageId }) {
   throw new Refusal('unknown_stage', { field: 'stageId' });
 }
 
+export function refuseIfFinalized(stage, field) {
+  if (stage?.status === 'finalized')
+    throw new Refusal('stage_finalized', { field, details: { stageId: stage.id, stageName: stage.name } });
+}
+
 /** Like `findStageOf`, for a record that a finalized stage does not take. */
 export async function findOpenStageOf(call, record) {
   const stage = await findStageOf(call, record);
-  if (stage.status === 'finalized') throw new Refusal('stage_finalized', { field: 'stageId' });
+  refuseIfFinalized(stage, 'stageId');
   return stage;
 }
 

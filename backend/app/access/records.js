@@ -58,10 +58,10 @@ export async function createOnce(call, { table, kind, create, repeat }) {
 }
 
 /** Remembers a deleted record's id, so that a create that is sent again cannot bring it back. */
-export async function keepDeleted(db, { id, createdBy, companyId }, { arrived = 1 } = {}) {
+export async function keepDeleted(db, { id, createdBy, companyId }, { arrived = 1, name = null } = {}) {
   await db
     .insertInto('deletions')
-    .values({ id, createdBy, companyId, arrived })
+    .values({ id, createdBy, companyId, arrived, name })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

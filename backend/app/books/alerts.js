@@ -3,6 +3,7 @@ import { budgetLevel } from '#rules';
 
 import { prepared, updateRow } from '../database/queries.js';
 import { notify } from '../notifications/notify.js';
+import { edits, placesOf } from './places.js';
 import { withTotals } from './totals.js';
 
 const selectSpending = (table) =>
@@ -27,12 +28,19 @@ async function settleAlert(call, project, stage) {
   }
 }
 
-/** Call after anything that moves the spending or the budget of a project or of these stages of it. */
-export async function settleAlerts(call, projectId, stageIds = []) {
-  const [project] = await selectProject(call.db, { id: projectId });
-  for (const id of stageIds) {
-    const [stage] = await selectStage(call.db, { id });
-    await settleAlert(call, project, stage);
+/** Judges each project and stage whose spending or budget has moved, once, on the outcome of all the changes. */
+export async function settleAlerts(call, tally, changes) {
+  const stagesByProject = new Map();
+  for (const change of changes) {
+    for (const { projectId, stageId } of placesOf(change)) {
+      if (!edits(change, 'budget') && !tally.allTimeOf(stageId ?? projectId).expenses) continue;
+      if (!stagesByProject.has(projectId)) stagesByProject.set(projectId, new Set());
+      if (stageId) stagesByProject.get(projectId).add(stageId);
+    }
   }
-  await settleAlert(call, project);
+  for (const [projectId, stageIds] of stagesByProject) {
+    const [project] = await selectProject(call.db, { id: projectId });
+    for (const id of stageIds) await settleAlert(call, project, ...(await selectStage(call.db, { id })));
+    await settleAlert(call, project);
+  }
 }

@@ -1,78 +1,55 @@
 /**
- * The one way to write progress. Each entry holds the production value that it adds to the one before, so a
- * change settles only the entries from its day on, and moves the totals by the difference.
+ * Each step of a stage's progress holds the production value that it adds to the one before, so a change settles
+ * only the steps from its day on, and moves the totals by the difference.
  */
-import { productionValue } from '#rules';
+import { productionValue, PROGRESS, STAGE } from '#rules';
 
+import { rowById } from '../access/records.js';
 import { prepared, updateRow } from '../database/queries.js';
-import { Tally } from './totals.js';
+import { edits, placesOf } from './places.js';
 
 const ORDER = ['date', 'createdAt', 'id'];
 const BEFORE_ANY_DAY = '';
-const AFTER_ANY_DAY = '9';
 
-const entriesOf = (db, stageId, direction) =>
+/** A stage's steps in their order, or with 'desc' the last first. */
+export const stepsOf = (db, stageId, direction = 'asc') =>
   ORDER.reduce(
     (query, column) => query.orderBy(column, direction),
     db.selectFrom('progress').selectAll().where('stageId', '=', stageId),
   );
-const selectFrom = prepared((db, $) => entriesOf(db, $.stageId, 'asc').where('date', '>=', $.day));
+const selectFrom = prepared((db, $) => stepsOf(db, $.stageId).where('date', '>=', $.day));
 const selectLastBefore = prepared((db, $) =>
-  entriesOf(db, $.stageId, 'desc').where('date', '<', $.day).limit(1),
+  stepsOf(db, $.stageId, 'desc').where('date', '<', $.day).limit(1),
 );
 
-const isEntry = (entry) => (where) =>
-  where.and(['stageId', ...ORDER].map((key) => where(key, '=', entry[key])));
-const placeOf = (stage, date) => ({
-  companyId: stage.companyId,
-  projectId: stage.projectId,
-  stageId: stage.id,
-  date,
-});
-
-export async function lastEntryOf(db, stageId) {
-  const [entry] = await selectLastBefore(db, { stageId, day: AFTER_ANY_DAY });
-  return entry;
-}
-
-async function settle(db, tally, stage, day) {
-  const worthAt = (progressPct) => productionValue({ contractValue: stage.contractValue, progressPct });
-  let [previous] = await selectLastBefore(db, { stageId: stage.id, day });
-  for (const entry of await selectFrom(db, { stageId: stage.id, day })) {
+async function settleStage(db, tally, stageId, day) {
+  const { projectId, contractValue } = await rowById(db, 'stages', stageId);
+  const worthAt = (progressPct) => productionValue({ contractValue, progressPct });
+  let [previous] = await selectLastBefore(db, { stageId, day });
+  for (const step of await selectFrom(db, { stageId, day })) {
     const fromPct = previous?.newPct ?? 0;
-    const production = worthAt(entry.newPct) - worthAt(fromPct);
-    if (fromPct !== entry.fromPct || production !== entry.production) {
-      await db.updateTable('progress').set({ fromPct, production }).where(isEntry(entry)).execute();
-      tally.add(placeOf(stage, entry.date), { production: production - entry.production });
+    const production = worthAt(step.newPct) - worthAt(fromPct);
+    if (fromPct !== step.fromPct || production !== step.production) {
+      const isStep = (where) => where.and(PROGRESS.key.map((column) => where(column, '=', step[column])));
+      await db.updateTable('progress').set({ fromPct, production }).where(isStep).execute();
+      tally.add({ projectId, stageId, date: step.date }, { production: production - step.production });
     }
-    previous = entry;
+    previous = step;
   }
-  await updateRow(db, 'stages', stage.id, {
+  await updateRow(db, 'stages', stageId, {
     progressPct: previous?.newPct ?? 0,
     progressDate: previous?.date ?? null,
   });
 }
 
-/**
- * Applies `{ stage, before, after }` changes, at most one for each stage. `before` is a stored entry to remove, and
- * `after` is `{ id, date, createdAt, newPct, reportId?, lineId? }` to add. With neither, the whole stage is
- * settled again, as a new contract value requires. Callers check the stages' locks.
- */
-export async function changeProgress({ db }, changes) {
-  const tally = new Tally();
-  for (const { stage, before, after } of changes) {
-    if (before) {
-      await db.deleteFrom('progress').where(isEntry(before)).execute();
-      tally.add(placeOf(stage, before.date), before, -1);
-    }
-    if (after) {
-      await db
-        .insertInto('progress')
-        .values({ ...after, stageId: stage.id, fromPct: 0, production: 0 })
-        .execute();
-    }
-    const [firstDay = BEFORE_ANY_DAY] = [before?.date, after?.date].filter(Boolean).sort();
-    await settle(db, tally, stage, firstDay);
+/** A corrected contract value restates all of its stage's steps. */
+export async function settleProgress(db, tally, changes) {
+  const firstDays = new Map();
+  for (const change of changes) {
+    const isRestated = change.kind === STAGE && edits(change, 'contractValue');
+    if (change.kind !== PROGRESS && !isRestated) continue;
+    for (const { stageId, date = BEFORE_ANY_DAY } of placesOf(change))
+      if (!firstDays.has(stageId) || date < firstDays.get(stageId)) firstDays.set(stageId, date);
   }
-  await tally.save(db);
+  for (const [stageId, day] of firstDays) await settleStage(db, tally, stageId, day);
 }

@@ -1,11 +1,11 @@
 /** The totals worked out afresh from the records, to check the running ones against. */
 import { sql } from 'kysely';
 
-import { budgetLevel, compareProgress, invoiceShare, productionValue, progressOn } from '#rules';
+import { budgetLevel, compareProgress, EXPENSE, INVOICE, productionValue, progressOn } from '#rules';
 
 import { groupedBy, rowsIn } from '../database/queries.js';
 import { inSnapshot } from '../database/transactions.js';
-import { costShare, Tally, withTotals } from './totals.js';
+import { Tally, withTotals } from './totals.js';
 
 const ofCompany = (db, table, companyId) => db.selectFrom(table).where('companyId', '=', companyId);
 
@@ -19,8 +19,8 @@ async function stagesWithEntries(db, companyId) {
 
 /** A `Tally` of one company's records. It reads nothing that a write derives, and `save` seeds empty totals. */
 export async function recomputeTotals(db, companyId) {
-  const tally = new Tally();
-  const place = ['companyId', 'projectId', 'stageId', 'date'];
+  const tally = new Tally(companyId);
+  const place = ['projectId', 'stageId', 'date'];
 
   const costs = ofCompany(db, 'costs', companyId)
     .where('expenseId', 'is', null)
@@ -31,16 +31,16 @@ export async function recomputeTotals(db, companyId) {
       sql`sum(case when "isRefund" = 1 then -amount else amount end)`.as('counted'),
     ])
     .groupBy([...place, 'kind', 'category']);
-  for (const group of await costs.execute()) tally.add(group, costShare(group));
+  for (const group of await costs.execute()) tally.add(group, EXPENSE.share(group));
 
   const invoices = ofCompany(db, 'invoices', companyId).select([...place, 'amount', 'status']);
-  for (const invoice of await invoices.execute()) tally.add(invoice, invoiceShare(invoice));
+  for (const invoice of await invoices.execute()) tally.add(invoice, INVOICE.share(invoice));
 
   for (const { id: stageId, projectId, contractValue, entries } of await stagesWithEntries(db, companyId)) {
     let worth = 0;
     for (const { date, newPct } of entries) {
       const production = productionValue({ contractValue, progressPct: newPct }) - worth;
-      tally.add({ companyId, projectId, stageId, date }, { production });
+      tally.add({ projectId, stageId, date }, { production });
       worth += production;
     }
   }

@@ -3,44 +3,53 @@
  * A company and a project have a row for all time, each month and each day; a stage for all time and each month.
  */
 import { sql } from 'kysely';
+import memoize from 'lodash/memoize.js';
 
-import { COST_CATEGORIES, monthOf } from '#rules';
+import { COST_CATEGORIES, fromCents, LIMITS, monthOf } from '#rules';
 
 import { batchesOf, prepared } from '../database/queries.js';
+import { Refusal } from '../http/answers.js';
 
 /**
- * `expenses` is the sum of the categories, and `timesheets` a part of `labour`. `unpaid` is the part of `billed`
- * that is sent and not paid.
+ * The columns of the totals, to which a kind's `share` adds. `expenses` is the sum of the categories, and
+ * `timesheets` a part of `labour`. `unpaid` is the part of `billed` that is sent and not paid.
  */
 const MEASURES = ['production', 'expenses', ...COST_CATEGORIES, 'timesheets', 'billed', 'unpaid'];
 const NO_TOTALS = Object.fromEntries(MEASURES.map((measure) => [measure, 0]));
-
 const KEY = ['scopeId', 'span', 'period'];
 const COLUMNS = [...KEY, ...MEASURES];
-const ROWS_PER_STATEMENT = 8;
 
-const addStatements = Array.from({ length: ROWS_PER_STATEMENT }, (_, last) =>
+/** One cost moves this many rows. */
+const ROWS_PER_STATEMENT = 8;
+const additionOf = memoize((rowCount) =>
   prepared((db, $) => {
     const rowAt = (at) =>
       Object.fromEntries(COLUMNS.map((column, index) => [column, $[at * COLUMNS.length + index]]));
-    const sums = MEASURES.map((name) => [
-      name,
-      sql`${sql.ref(`totals.${name}`)} + ${sql.ref(`excluded.${name}`)}`,
-    ]);
+    const sumOf = (name) => sql`${sql.ref(`totals.${name}`)} + ${sql.ref(`excluded.${name}`)}`;
+    const sums = Object.fromEntries(MEASURES.map((name) => [name, sumOf(name)]));
     return db
       .insertInto('totals')
-      .values(Array.from({ length: last + 1 }, (__, at) => rowAt(at)))
-      .onConflict((conflict) => conflict.columns(KEY).doUpdateSet(Object.fromEntries(sums)));
+      .values(Array.from({ length: rowCount }, (_, at) => rowAt(at)))
+      .onConflict((conflict) => conflict.columns(KEY).doUpdateSet(sums))
+      .returningAll();
   }),
 );
 
-/** Gathers changes to the totals, so that each row is written once. */
+const keyOf = (scopeId, period) => `${scopeId} ${period}`;
+
+/** Gathers changes to one company's totals, so that each row is written once. */
 export class Tally {
   #rows = new Map();
 
+  constructor(companyId) {
+    this.companyId = companyId;
+  }
+
   /** Adds `amounts`, by measure, to every total in which a record of this place and date counts. */
-  add({ companyId, projectId, stageId, date }, amounts, sign = 1) {
-    for (const scopeId of [companyId, projectId, stageId].filter(Boolean)) {
+  add({ projectId, stageId, date }, amounts, sign = 1) {
+    for (const measure in amounts)
+      if (!(measure in NO_TOTALS)) throw new Error(`${measure} is not a measure.`);
+    for (const scopeId of [this.companyId, projectId, stageId].filter(Boolean)) {
       this.addToRow({ scopeId, span: 'all', period: '' }, amounts, sign);
       this.addToRow({ scopeId, span: 'month', period: monthOf(date) }, amounts, sign);
       if (scopeId !== stageId) this.addToRow({ scopeId, span: 'day', period: date }, amounts, sign);
@@ -48,31 +57,37 @@ export class Tally {
   }
 
   addToRow({ scopeId, span, period }, amounts, sign = 1) {
-    const key = `${scopeId} ${period}`;
+    const key = keyOf(scopeId, period);
     if (!this.#rows.has(key)) this.#rows.set(key, { scopeId, span, period, ...NO_TOTALS });
     const row = this.#rows.get(key);
     for (const measure of MEASURES) if (amounts[measure]) row[measure] += sign * amounts[measure];
+  }
+
+  /** How far the all-time totals of a company, project or stage move. */
+  allTimeOf(scopeId) {
+    return this.#rows.get(keyOf(scopeId, '')) ?? NO_TOTALS;
   }
 
   get rows() {
     return [...this.#rows.values()].filter((row) => MEASURES.some((measure) => row[measure] !== 0));
   }
 
+  /** Far larger totals would no longer be exact. One that is past the limit already can still be brought back. */
+  #refuseIfTooLarge(total) {
+    const added = this.#rows.get(keyOf(total.scopeId, total.period));
+    const grows = (measure) =>
+      Math.abs(total[measure]) > LIMITS.totalCents && total[measure] * added[measure] > 0;
+    if (MEASURES.some(grows))
+      throw new Refusal('totals_too_large', { details: { max: fromCents(LIMITS.totalCents) } });
+  }
+
   async save(db) {
     for (const rows of batchesOf(this.rows, ROWS_PER_STATEMENT)) {
-      const values = [];
-      for (const row of rows) for (const column of COLUMNS) values.push(row[column]);
-      await addStatements[rows.length - 1](db, values);
+      const values = rows.flatMap((row) => COLUMNS.map((column) => row[column]));
+      for (const total of await additionOf(rows.length)(db, values)) this.#refuseIfTooLarge(total);
     }
   }
 }
-
-/** What a cost row adds to the totals. */
-export const costShare = ({ kind, category, counted }) => ({
-  expenses: counted,
-  [category]: counted,
-  timesheets: kind === 'timesheet' ? counted : 0,
-});
 
 /** Selects whole rows of projects or stages, each with its all-time `spent`, `billed` and `unpaid`. */
 export function withTotals(db, table) {
@@ -87,14 +102,4 @@ export function withTotals(db, table) {
     )
     .selectAll(table)
     .select([total('expenses', 'spent'), total('billed'), total('unpaid')]);
-}
-
-/** Takes a project out of its company's totals, and removes its own and its stages'. */
-export async function removeProjectTotals(db, project) {
-  const tally = new Tally();
-  const own = await db.deleteFrom('totals').where('scopeId', '=', project.id).returningAll().execute();
-  for (const row of own) tally.addToRow({ ...row, scopeId: project.companyId }, row, -1);
-  await tally.save(db);
-  const stageIds = db.selectFrom('stages').select('id').where('projectId', '=', project.id);
-  await db.deleteFrom('totals').where('scopeId', 'in', stageIds).execute();
 }

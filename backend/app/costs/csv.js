@@ -3,13 +3,12 @@ import { Readable } from 'node:stream';
 
 import { stringify } from 'csv-stringify/sync';
 
-import { fromCents, numberSigns } from '#rules';
+import { fromCents, numberSigns, TIMESHEET, toWire } from '#rules';
 
 import { rowById } from '../access/records.js';
 import { newestFirst, slicesOf, sortedBy } from '../http/paging.js';
-import { labourOf } from '../timesheets/reads.js';
 import { CSV_WORDS } from './csvWords.js';
-import { ledgerRows } from './reads.js';
+import { costRows } from './reads.js';
 import { ledgerScope } from './selection.js';
 
 const SLICE_ROWS = 500;
@@ -38,11 +37,11 @@ function formatFor(locale) {
 }
 
 function cellsOf(row, words, currency) {
-  const labour = row.kind === 'timesheet' ? labourOf(row) : null;
+  const labour = row.kind === 'timesheet' ? toWire(TIMESHEET, row, { role: 'owner' }) : null;
   return [
     ...[row.date, row.projectName, row.stageName, words.kinds[row.kind], words.categories[row.category]],
     ...[row.supplier ?? row.workerName, row.invoiceNo, row.description],
-    ...(labour ? [labour.hours, BigInt(labour.hourlyRate), labour.taxPct] : [null, null, null]),
+    ...(labour ? [labour.hours, BigInt(row.hourlyRate), labour.taxPct] : [null, null, null]),
     ...[BigInt(row.counted), currency, row.authorName],
   ];
 }
@@ -52,7 +51,7 @@ async function* csvText(db, { scope, candidates }, { locale, currency }) {
   const words = CSV_WORDS[new Intl.Locale(locale).language] ?? CSV_WORDS.en;
   const format = formatFor(locale);
   const order = newestFirst('costs');
-  const rows = sortedBy(ledgerRows(db).clearSelect().select(COLUMNS).where(scope), order);
+  const rows = sortedBy(costRows(db).clearSelect().select(COLUMNS).where(scope), order);
   // Without the byte order mark, Excel reads UTF-8 as a legacy code page.
   yield stringify([words.columns], { ...format, bom: true });
   for await (const slice of slicesOf(candidates, order, { size: SLICE_ROWS })) {

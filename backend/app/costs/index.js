@@ -1,5 +1,5 @@
 /** The ledger: expenses, timesheets and cost lines as one list. */
-import { fieldRules, ledgerFilters } from '#rules';
+import { COST_PAGE, fieldRules, ledgerFilters } from '#rules';
 
 import { listQuery } from '../http/paging.js';
 import { exportCosts } from './csv.js';
@@ -14,6 +14,7 @@ export const costRoutes = [
       'List expenses, timesheets and cost lines, newest first, with the `total` of all that match; `stageId=none` gives those with no stage, and a search (`q`) has its total on the first page only',
     permission: 'seeMoney',
     query: listQuery(ledgerFilters),
+    answer: COST_PAGE,
     handle: listCosts,
   },
   {

@@ -1,9 +1,9 @@
 /** The suppliers and workers on a company's costs. They are read from the records, so a mended typo is forgotten. */
 import { sql } from 'kysely';
 
-import { fieldRules, searchTerms } from '#rules';
+import { fieldRules, searchWords } from '#rules';
 
-import { holds } from './selection.js';
+import { containsWord } from './selection.js';
 
 const { optional, record, text } = fieldRules;
 
@@ -14,7 +14,7 @@ export const namesQuery = record({ q: optional(text()) });
 /** The latest cost row of each name that matches the query's `q`, the latest first. */
 export async function latestByName({ db, member, query }, kind) {
   const ofKind = sql`from costs where "companyId" = ${member.companyId} and kind = ${kind}`;
-  const matches = searchTerms(query.q ?? '').map(({ word }) => sql`and ${holds('names.name', word)}`);
+  const matches = searchWords(query.q ?? '').map((word) => sql`and ${containsWord('names.name', word)}`);
   // Hops through the index from each name to the next, so that the time follows the names and not the records.
   const { rows } = await sql`
     with recursive names (name) as (

@@ -1,44 +1,33 @@
-/** The ledger as it is answered. An item is its expense or timesheet, with a signed `amount` and a `title`. */
-import { firstDayOf, fromCents, monthOf } from '#rules';
+/** The costs as they are listed: expenses, timesheets and cost lines, each with a `title`. */
+import { firstDayOf, monthOf } from '#rules';
 
 import { findProject } from '../access/projects.js';
-import { stageRecordAnswer, withNames } from '../books/named.js';
+import { withNames } from '../books/names.js';
 import { inSnapshot } from '../database/transactions.js';
-import { expenseAnswers } from '../expenses/reads.js';
-import { onWire } from '../http/amounts.js';
+import { withFiles } from '../expenses/reads.js';
 import { newestFirst, pageOf } from '../http/paging.js';
-import { timesheetAnswer } from '../timesheets/reads.js';
+import { attachmentsOf } from '../media/attachments.js';
+import { withLabourCost } from '../timesheets/reads.js';
 import { searchLedger } from './search.js';
 import { ledgerScope, ledgerTotal } from './selection.js';
 
 /** Selects whole cost rows with the names of their project, stage and author. */
-export const ledgerRows = (db) =>
+export const costRows = (db) =>
   withNames(db, 'costs')
     .leftJoin('projects', 'projects.id', 'costs.projectId')
     .select('projects.name as projectName');
 
-export async function ledgerItems(db, rows) {
-  const expenses = await expenseAnswers(
-    db,
-    rows.filter((row) => row.kind === 'expense'),
-  );
-  const recordOf = {
-    expense: (row) => expenses.find(({ id }) => id === row.id),
-    timesheet: timesheetAnswer,
-    cost_line: (row) => ({ ...stageRecordAnswer(row), description: row.description, reportId: row.reportId }),
-  };
-  return rows.map((row) => ({
-    ...recordOf[row.kind](row),
-    kind: row.kind,
-    category: row.category,
-    projectName: row.projectName,
-    title: row.supplier ?? row.workerName ?? row.description,
-    amount: fromCents(row.counted),
-  }));
+export async function costItems(db, rows) {
+  const expenses = rows.filter((row) => row.kind === 'expense');
+  const filesOf = await attachmentsOf(db, expenses);
+  return rows.map((row) => {
+    row.title = row.supplier ?? row.workerName ?? row.description;
+    return row.kind === 'timesheet' ? withLabourCost(row) : withFiles(row, filesOf(row.id));
+  });
 }
 
 const ledgerPage = (db, condition, query) =>
-  pageOf(ledgerRows(db).where(condition), query, newestFirst('costs'), (rows) => ledgerItems(db, rows));
+  pageOf(costRows(db).where(condition), query, newestFirst('costs'), (rows) => costItems(db, rows));
 
 async function listFiltered(call) {
   const { scope } = await ledgerScope(call);
@@ -55,9 +44,8 @@ async function listFound(call) {
   return { ...page, total };
 }
 
-export async function listCosts(call) {
-  const list = call.query.q ? listFound(call) : inSnapshot(call.db, (db) => listFiltered({ ...call, db }));
-  return onWire(await list, 'total');
+export function listCosts(call) {
+  return call.query.q ? listFound(call) : inSnapshot(call.db, (db) => listFiltered({ ...call, db }));
 }
 
 /** Steps from each month to the one before through the date index, whatever lies between. */

@@ -4,13 +4,22 @@ import { sql } from 'kysely';
 import { firstDayOf, lastDayOf, NO_STAGE, searchTerms } from '#rules';
 
 import { listScope } from '../access/projects.js';
+import { rowById } from '../access/records.js';
 
 /** The one category in which each of these kinds counts. */
 const CATEGORY_OF_KIND = { timesheet: 'labour', cost_line: 'site' };
 
 /** Whether a column of search keys holds `word`, in which % and _ are ordinary characters. */
-export const holds = (column, word) =>
+export const containsWord = (column, word) =>
   sql`${sql.ref(column)} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+
+/** A negative amount is a refund's; any other is found with either sign. */
+function matches(where, { amounts, word, parts }) {
+  return where.or([
+    word ? containsWord('costs.searchText', word) : where.and(parts.map((part) => matches(where, part))),
+    ...amounts.map((cents) => where(cents < 0 ? 'costs.counted' : 'costs.amount', '=', cents)),
+  ]);
+}
 
 /**
  * Gives `scope`, the condition for the call's query, and `candidates`, a query for the rows that an index alone
@@ -23,6 +32,9 @@ export async function ledgerScope(call) {
     { ...call, query: { projectId, stageId: hasNoStage ? null : stageId } },
     'costs',
   );
+  const terms = q
+    ? searchTerms(q, (await rowById(call.db, 'companies', call.member.companyId)).currency)
+    : [];
   // A category that follows from the rest of the filter is spelt out, because it has an index.
   const categories = [category, CATEGORY_OF_KIND[kind], hasNoStage && CATEGORY_OF_KIND.cost_line];
 
@@ -37,11 +49,6 @@ export async function ledgerScope(call) {
     );
 
   const scope = (where) => {
-    const matches = ({ word, cents }) =>
-      where.or([
-        holds('costs.searchText', word),
-        ...(cents === null ? [] : [where('costs.amount', '=', cents)]),
-      ]);
     const conditions = [
       hasNoStage && !projectId ? inCompanyByNoIndex : inPlace(where),
       // A cost line that has become an expense is listed as that expense.
@@ -50,7 +57,7 @@ export async function ledgerScope(call) {
       kind && where('costs.kind', '=', kind),
       month && inMonth(where),
       ...categories.map((each) => each && where('costs.category', '=', each)),
-      ...searchTerms(q ?? '').map(matches),
+      ...terms.map((term) => matches(where, term)),
     ];
     return where.and(conditions.filter(Boolean));
   };

@@ -1,9 +1,9 @@
 /** The drill-down. Every level is read from the same totals, so it adds up to the one above to the cent. */
-import { firstDayOf, fromCents, lastDayOf, NO_STAGE } from '#rules';
+import { firstDayOf, lastDayOf, NO_STAGE } from '#rules';
 
 import { findProject, findStageOf } from '../access/projects.js';
 import { Refusal } from '../http/answers.js';
-import { beyond, figuresAnswer, figuresOf, hasFigures, placesIn, summedOver, totalsOf } from './figures.js';
+import { figuresOf, figuresWithNoStage, hasFigures, placesIn, summedOver, totalsOf } from './figures.js';
 
 const figuresInMonth = async (db, scopeId, month) =>
   figuresOf(await totalsOf(db, scopeId, 'month').where('period', '=', month).executeTakeFirst());
@@ -16,14 +16,14 @@ async function partsOf(call, { month, projectId }, totals) {
     .orderBy('place.id')
     .execute();
   const parts = rows.map((row) => ({ id: row.id, name: row.name, ...figuresOf(row) }));
-  return [...parts, { id: null, name: null, ...beyond(totals, parts) }]
+  return [...parts, { id: null, name: null, ...figuresWithNoStage(totals, parts) }]
     .filter(hasFigures)
     .sort((a, b) => a.netProfit - b.netProfit);
 }
 
 /** The steps in a stage's progress that fell in the month, latest first. */
-async function progressOf(db, { month, stageId }) {
-  const entries = await db
+function progressOf(db, { month, stageId }) {
+  return db
     .selectFrom('progress')
     .leftJoin('reports', 'reports.id', 'progress.reportId')
     .leftJoin('users', 'users.id', 'reports.createdBy')
@@ -37,7 +37,6 @@ async function progressOf(db, { month, stageId }) {
     .orderBy('progress.createdAt', 'desc')
     .orderBy('progress.id', 'desc')
     .execute();
-  return entries.map(({ production, ...entry }) => ({ ...entry, productionValue: fromCents(production) }));
 }
 
 /** A stage's costs are in `GET /costs`, under the same month, project and stage. */
@@ -49,20 +48,12 @@ export async function readBreakdown(call) {
 
   if (stageId && stageId !== NO_STAGE) {
     await findStageOf(call, query);
-    const totals = figuresAnswer(await figuresInMonth(db, stageId, month));
+    const totals = await figuresInMonth(db, stageId, month);
     return { month, totals, progress: await progressOf(db, query) };
   }
   const totals = await figuresInMonth(db, projectId ?? member.companyId, month);
   const parts = await partsOf(call, query, totals);
-  if (!stageId) return { month, totals: figuresAnswer(totals), parts: parts.map(figuresAnswer) };
-  return {
-    month,
-    totals: figuresAnswer(
-      beyond(
-        totals,
-        parts.filter((part) => part.id),
-      ),
-    ),
-    progress: [],
-  };
+  if (!stageId) return { month, totals, parts: parts };
+  const stages = parts.filter((part) => part.id);
+  return { month, totals: figuresWithNoStage(totals, stages), progress: [] };
 }

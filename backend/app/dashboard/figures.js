@@ -3,17 +3,13 @@ import { sql } from 'kysely';
 
 import { addUpFigures, profitFigures } from '#rules';
 
-import { onWire } from '../http/amounts.js';
-
 export const figuresOf = (row) =>
   profitFigures({ productionValue: row?.production ?? 0, expenses: row?.expenses ?? 0 });
-
-export const figuresAnswer = (figures) => onWire(figures, 'productionValue', 'expenses', 'netProfit');
 
 export const hasFigures = ({ productionValue, expenses }) => productionValue !== 0 || expenses !== 0;
 
 /** What a project's figures hold beyond its stages': the costs that have no stage. */
-export function beyond(whole, parts) {
+export function figuresWithNoStage(whole, parts) {
   const { productionValue, expenses } = addUpFigures(parts);
   return profitFigures({
     productionValue: whole.productionValue - productionValue,

@@ -1,5 +1,5 @@
 /** The company's figures, read from the running totals, so that they take as long with a million records as with few. */
-import { fieldRules, ledgerFilters } from '#rules';
+import { BREAKDOWN, DASHBOARD, fieldRules, ledgerFilters } from '#rules';
 
 import { readBreakdown } from './breakdown.js';
 import { readDashboard } from './reads.js';
@@ -13,6 +13,7 @@ export const dashboardRoutes = [
       'Read all that the dashboard shows, for the company or for one project; `today` is the reader’s day',
     permission: 'seeMoney',
     query: record({ projectId: optional(id()), today: optional(day()) }),
+    answer: DASHBOARD,
     read: readDashboard,
   },
   {
@@ -21,6 +22,7 @@ export const dashboardRoutes = [
       'Split a month into projects, a project’s month into stages, or a stage’s month into its progress',
     permission: 'seeMoney',
     query: record({ month: month(), projectId: optional(id()), stageId: ledgerFilters.stageId }),
+    answer: BREAKDOWN,
     read: readBreakdown,
   },
 ];

@@ -1,13 +1,10 @@
 /** The named periods: their figures, those of the like days before, and where their money went. */
-import { addUpFigures, COST_CATEGORIES, firstDayOf, fromCents, monthOf, periodSpans, sumOf } from '#rules';
+import { addUpFigures, COST_CATEGORIES, firstDayOf, monthOf, periodSpans, sumOf } from '#rules';
 
-import { figuresAnswer, figuresOf, placesIn, summedOver, totalsOf } from './figures.js';
+import { figuresOf, placesIn, summedOver, totalsOf } from './figures.js';
 
 const largestFirst = (shares) =>
-  shares
-    .filter(({ amount }) => amount !== 0)
-    .sort((a, b) => b.amount - a.amount)
-    .map((share) => ({ ...share, amount: fromCents(share.amount) }));
+  shares.filter(({ amount }) => amount !== 0).sort((a, b) => b.amount - a.amount);
 
 /** The rows of the days from the first of its month up to `day`. */
 export const daysUpTo = (db, scopeId, day) =>
@@ -20,7 +17,7 @@ export const daysUpTo = (db, scopeId, day) =>
 async function figuresBefore(db, scopeId, months, { from, to }) {
   const wholeMonths = months.filter(({ period }) => period >= monthOf(from) && period < monthOf(to));
   const rows = [...wholeMonths, ...(await daysUpTo(db, scopeId, to))];
-  return { from, to, ...figuresAnswer(addUpFigures(rows.map(figuresOf))) };
+  return { from, to, ...addUpFigures(rows.map(figuresOf)) };
 }
 
 /** `months` are the scope's monthly totals, and `places` its projects or stages as rows of `withTotals`. */
@@ -41,7 +38,9 @@ export async function readPeriods(call, { scopeId, projectId, today, months, pla
       amount: figures.expenses - sumOf(shares, ({ amount }) => amount),
     };
     return {
-      ...figuresAnswer({ firstMonth, lastMonth, ...figures }),
+      firstMonth,
+      lastMonth,
+      ...figures,
       categories: largestFirst(
         COST_CATEGORIES.map((category) => ({ category, amount: sumOf(rows, (row) => row[category]) })),
       ),

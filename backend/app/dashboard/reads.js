@@ -3,7 +3,7 @@ import { addDays, addUpFigures, COST_CATEGORIES, firstDayOf, monthOf, monthWindo
 
 import { findProject } from '../access/projects.js';
 import { withTotals } from '../books/totals.js';
-import { figuresAnswer, figuresOf, totalsOf } from './figures.js';
+import { figuresOf, totalsOf } from './figures.js';
 import { daysUpTo, readPeriods } from './periods.js';
 import { standingsAnswer } from './standings.js';
 
@@ -11,7 +11,7 @@ async function runningMonthByDay(db, scopeId, today) {
   const rows = await daysUpTo(db, scopeId, today);
   return Array.from({ length: Number(today.slice(8)) }, (_, index) => {
     const date = addDays(firstDayOf(monthOf(today)), index);
-    return figuresAnswer({ date, ...figuresOf(rows.find(({ period }) => period === date)) });
+    return { date, ...figuresOf(rows.find(({ period }) => period === date)) };
   });
 }
 
@@ -35,11 +35,11 @@ export async function readDashboard(call) {
 
   return {
     today,
-    totals: figuresAnswer(addUpFigures(history)),
-    earlier: figuresAnswer(earlier),
-    months: months.map(figuresAnswer),
-    later: figuresAnswer(later),
-    history: history.map(figuresAnswer),
+    totals: addUpFigures(history),
+    earlier,
+    months,
+    later,
+    history,
     days: await runningMonthByDay(db, scopeId, today),
     periods: await readPeriods(call, { scopeId, projectId, today, months: monthRows, places }),
     ...standingsAnswer({ projects, stages, isOneProject: Boolean(projectId) }),

@@ -2,31 +2,15 @@
 import { companyFigures, companyForecast, compareByTrouble, projectFigures, sumOf } from '#rules';
 
 import { groupedBy } from '../database/queries.js';
-import { onWire } from '../http/amounts.js';
 import { outlookOf } from '../projects/overview.js';
-import { figuresAnswer } from './figures.js';
 
 function standingOf(project, stages) {
-  const { id, name, client, status, contractValue, budget, spent, billed, lastReportDate } = project;
   return {
-    ...{ id, name, client, status, contractValue, lastReportDate },
-    ...projectFigures({ contractValue, budget, expenses: spent, billed, stages }),
-    headingOverBudget: status === 'active' && Boolean(outlookOf(project, stages)?.headingOverBudget),
+    ...project,
+    ...projectFigures({ ...project, expenses: project.spent, stages }),
+    headingOverBudget: project.status === 'active' && Boolean(outlookOf(project, stages)?.headingOverBudget),
   };
 }
-
-const projectAnswer = ({
-  contractValue,
-  billed,
-  unbilled,
-  overbilled,
-  unallocated,
-  forecast,
-  ...standing
-}) => ({
-  ...figuresAnswer(standing),
-  forecast: onWire(forecast, 'projectedCost', 'profit'),
-});
 
 function whyLeftOut({ status, contractValue }) {
   if (status !== 'active') return status;
@@ -37,8 +21,14 @@ function whyLeftOut({ status, contractValue }) {
 function alertOf(project, stage) {
   const { alertLevel: level, spent, budget, alertAt: since } = stage ?? project;
   return {
-    ...{ projectId: project.id, stageId: stage?.id ?? null, level, spent, budget, since },
-    ...{ projectName: project.name, stageName: stage?.name ?? null },
+    projectId: project.id,
+    projectName: project.name,
+    stageId: stage?.id ?? null,
+    stageName: stage?.name ?? null,
+    level,
+    spent,
+    budget,
+    since,
     isClosed: project.status !== 'active' || stage?.status === 'finalized',
   };
 }
@@ -63,15 +53,12 @@ export function standingsAnswer({ projects, stages, isOneProject }) {
       .map((stage) => alertOf(project, stage)),
   );
   return {
-    forecast: onWire(
-      isOneProject ? companyForecast([{ ...standings[0], status: 'active' }]) : forecast,
-      ...['contractValue', 'projectedCost', 'profit'],
-    ),
+    forecast: isOneProject ? companyForecast([{ ...standings[0], status: 'active' }]) : forecast,
     leftOut: standings
       .filter(({ id }) => leftOut.has(id))
       .map((each) => ({ id: each.id, name: each.name, reason: whyLeftOut(each) })),
-    billing: onWire({ billed, unbilled, overbilled, unpaid }, 'billed', 'unbilled', 'overbilled', 'unpaid'),
-    alerts: alerts.sort(compareAlerts).map((alert) => onWire(alert, 'spent', 'budget')),
-    projects: standings.map(projectAnswer),
+    billing: { billed, unbilled, overbilled, unpaid },
+    alerts: alerts.sort(compareAlerts),
+    projects: standings,
   };
 }

@@ -1,5 +1,14 @@
 /** Expenses: materials, supplier invoices and other costs, with their attachments. */
-import { expenseChangesSchema, fieldRules, newExpenseSchema, sameInvoiceQuery } from '#rules';
+import {
+  COST_ITEM,
+  EXPENSE,
+  expenseChangesSchema,
+  expenseSchema,
+  fieldRules,
+  pageShape,
+  sameInvoiceQuery,
+  SUPPLIER,
+} from '#rules';
 
 import { namesQuery } from '../costs/names.js';
 import { projectListQuery } from '../http/paging.js';
@@ -12,7 +21,8 @@ export const expenseRoutes = [
     route: 'POST /expenses',
     summary: 'Log an expense; with `costLineId` it counts in place of that cost line of a report',
     permission: 'logCosts',
-    body: newExpenseSchema,
+    body: expenseSchema,
+    answer: EXPENSE,
     write: createExpense,
   },
   {
@@ -20,19 +30,22 @@ export const expenseRoutes = [
     summary: 'List expenses, newest first',
     permission: 'seeMoney',
     query: projectListQuery({ stageId: fieldRules.id() }),
+    answer: pageShape(EXPENSE),
     read: listExpenses,
   },
   {
     route: 'GET /expenses/:id',
     summary: 'Read an expense',
     permission: 'seeMoney',
+    answer: EXPENSE,
     read: (call) => readExpense(call, call.params.id),
   },
   {
     route: 'PATCH /expenses/:id',
-    summary: 'Edit an expense',
+    summary: 'Edit an expense, or move it to another project',
     permission: 'logCosts',
     body: expenseChangesSchema,
+    answer: EXPENSE,
     write: changeExpense,
   },
   {
@@ -46,6 +59,7 @@ export const expenseRoutes = [
     summary: 'List the expenses that have this supplier and invoice number, on any project',
     permission: 'seeMoney',
     query: sameInvoiceQuery,
+    answer: pageShape(COST_ITEM),
     read: listSameInvoice,
   },
   {
@@ -53,6 +67,7 @@ export const expenseRoutes = [
     summary: 'Suggest suppliers from earlier expenses, the latest first',
     permission: 'seeMoney',
     query: namesQuery,
+    answer: pageShape(SUPPLIER),
     read: listSuppliers,
   },
 ];

@@ -1,44 +1,32 @@
 /** Expenses as they are answered. */
-import { fromCents } from '#rules';
+import { EXPENSE } from '#rules';
 
 import { listScope } from '../access/projects.js';
-import { findNamed, stageRecordAnswer, withNames } from '../books/named.js';
-import { groupedBy, rowsIn } from '../database/queries.js';
+import { findWithNames, withNames } from '../books/names.js';
 import { newestFirst, pageOf } from '../http/paging.js';
+import { attachmentsOf, hasArrived } from '../media/attachments.js';
 import { fileAnswer } from '../media/reads.js';
 
-export function expenseAnswer(row, files) {
-  const { category, supplier, invoiceNo, description } = row;
-  return {
-    ...stageRecordAnswer(row),
-    ...{ category, supplier, invoiceNo, description },
-    amount: fromCents(row.amount),
-    isRefund: Boolean(row.isRefund),
-    attachmentIds: files.map((file) => file.id),
-    attachments: files.map(fileAnswer),
-  };
-}
+/** A file that is still to be uploaded is among the `attachmentIds`, and not yet among the `attachments`. */
+export const withFiles = (row, files) => ({
+  ...row,
+  attachmentIds: files.map((file) => file.id),
+  attachments: files.filter(hasArrived).map(fileAnswer),
+});
 
-export async function expenseAnswers(db, rows) {
-  const attached = db
-    .selectFrom('attachments')
-    .innerJoin('media', 'media.id', 'attachments.mediaId')
-    .selectAll('media')
-    .select('expenseId')
-    .orderBy('position');
-  const ids = rows.map((row) => row.id);
-  const filesOf = groupedBy(await rowsIn(attached, 'expenseId', ids), 'expenseId');
-  return rows.map((row) => expenseAnswer(row, filesOf(row.id)));
+async function withTheirFiles(db, rows) {
+  const filesOf = await attachmentsOf(db, rows);
+  return rows.map((row) => withFiles(row, filesOf(row.id)));
 }
 
 export async function readExpense(call, id) {
-  const [answer] = await expenseAnswers(call.db, [await findNamed(call, 'costs', id, 'expense')]);
-  return answer;
+  const [expense] = await withTheirFiles(call.db, [await findWithNames(call, EXPENSE, id)]);
+  return expense;
 }
 
 export async function listExpenses(call) {
   const expenses = withNames(call.db, 'costs')
     .where(await listScope(call, 'costs'))
     .where('kind', '=', 'expense');
-  return pageOf(expenses, call.query, newestFirst('costs'), (rows) => expenseAnswers(call.db, rows));
+  return pageOf(expenses, call.query, newestFirst('costs'), (rows) => withTheirFiles(call.db, rows));
 }

@@ -7,11 +7,12 @@
  *   write(call)   runs in a transaction that holds the company's lock, with `call.company`;
  *   handle(call)  runs in no transaction, for streams and for callers with no company. It changes records
  *                 through `writeInCompany` or `writeInAccount`, which look at the caller again.
- * It gives the answer's body, an `Answer`, or nothing for a 204.
+ * It gives the answer's body, an `Answer`, or nothing for a 204. With an `answer`, one of the shared declarations,
+ * the body is given as it is stored, and the caller gets only the declared fields that they may see.
  */
 import rateLimit from '@fastify/rate-limit';
 
-import { can, fieldRules, LIMITS, PERMISSIONS, utcDay, validate } from '#rules';
+import { can, fieldRules, LIMITS, PERMISSIONS, toWire, utcDay, validate } from '#rules';
 
 import { networkAddressOf } from '../access/devices.js';
 import { findMember, memberOfSession, noteUse } from '../access/sessions.js';
@@ -71,7 +72,7 @@ async function writeThrough(transact, call, write) {
   const result = await transact(async (held) => {
     pending = [];
     const inside = stamp({ ...call, ...held, afterCommit: (task) => pending.push(task) });
-    if (call.member) inside.member = await callerNow(inside);
+    if (call.member) call.request.member = inside.member = await callerNow(inside);
     return write(inside);
   });
   for (const task of pending) {
@@ -140,7 +141,9 @@ function handler(declaration, services) {
 
     const result = await run(declaration, call);
     if (result === undefined) return reply.code(204).send();
-    return result instanceof Answer ? reply.code(result.status).send(result.body) : result;
+    const { status, body } = result instanceof Answer ? result : { status: reply.statusCode, body: result };
+    reply.code(status);
+    return declaration.answer ? toWire(declaration.answer, body, request.member) : body;
   };
 }
 

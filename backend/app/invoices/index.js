@@ -1,5 +1,5 @@
 /** Invoices to the client, each for one stage. */
-import { fieldRules, invoiceChangesSchema, invoiceSchema } from '#rules';
+import { fieldRules, INVOICE, invoiceChangesSchema, invoiceSchema, pageShape } from '#rules';
 
 import { projectListQuery } from '../http/paging.js';
 import { suggestNumber } from './numbers.js';
@@ -13,6 +13,7 @@ export const invoiceRoutes = [
     summary: 'Create an invoice, up to what is left of the stage’s contract value',
     permission: 'issueInvoices',
     body: invoiceSchema,
+    answer: INVOICE,
     write: createInvoice,
   },
   {
@@ -20,18 +21,21 @@ export const invoiceRoutes = [
     summary: 'List invoices, newest first',
     permission: 'seeMoney',
     query: projectListQuery({ stageId: fieldRules.id() }),
+    answer: pageShape(INVOICE),
     read: listInvoices,
   },
   {
     route: 'GET /invoices/next-number',
     summary: 'Suggest the next free invoice number',
     permission: 'issueInvoices',
-    read: async (call) => ({ number: await suggestNumber(call) }),
+    query: fieldRules.record({ date: fieldRules.optional(fieldRules.day()) }),
+    read: async (call) => ({ number: await suggestNumber(call, call.query.date ?? call.today) }),
   },
   {
     route: 'GET /invoices/:id',
     summary: 'Read an invoice',
     permission: 'seeMoney',
+    answer: INVOICE,
     read: (call) => readInvoice(call, call.params.id),
   },
   {
@@ -43,9 +47,10 @@ export const invoiceRoutes = [
   },
   {
     route: 'PATCH /invoices/:id',
-    summary: 'Edit an invoice; any manager may set its status',
+    summary: 'Edit an invoice; any manager may mark it sent or paid',
     permission: 'issueInvoices',
     body: invoiceChangesSchema,
+    answer: INVOICE,
     write: changeInvoice,
   },
   {

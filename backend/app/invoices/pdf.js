@@ -1,11 +1,11 @@
 /** An invoice as a file to send to the client. */
 import { rowById } from '../access/records.js';
-import { findNamed } from '../books/named.js';
 import { inSnapshot } from '../database/transactions.js';
+import { readInvoice } from './reads.js';
 
 async function factsOf(call) {
   const { db, member, params, query } = call;
-  const invoice = await findNamed(call, 'invoices', params.id);
+  const invoice = await readInvoice(call, params.id);
   return {
     invoice,
     project: await rowById(db, 'projects', invoice.projectId),

@@ -1,78 +1,64 @@
 /** Creating, editing and deleting invoices. A finalized stage can still be invoiced. */
-import { invoiceCapProblem, invoiceShare, searchKey } from '#rules';
+import { billsMore, INVOICE, invoiceCapProblem, invoiceChangesSchema, takesStatusBack } from '#rules';
 
 import { findStageOf } from '../access/projects.js';
-import { createOnce, findRecord, keepDeleted, newRecord, refuseProjectChange } from '../access/records.js';
-import { authorizeChange } from '../audit/log.js';
-import { lockCurrency } from '../books/currency.js';
-import { Tally, withTotals } from '../books/totals.js';
-import { changesFrom, insertRows, updateRow } from '../database/queries.js';
-import { hintManagers } from '../hints.js';
-import { inCents } from '../http/amounts.js';
+import { newRecord, refuseProjectChange } from '../access/records.js';
+import { changeBooks } from '../books/change.js';
+import { editOnce } from '../books/edits.js';
+import { createOfKind, findOfKind, refuseUnlessAuthor, valuesOf } from '../books/records.js';
+import { withTotals } from '../books/totals.js';
+import { changesFrom } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
-import { invoiceNumbered, suggestNumber } from './numbers.js';
+import { rememberIfIssued, suggestNumber, takeNumber } from './numbers.js';
 import { readInvoice } from './reads.js';
 
-/** Checks the stage, the cap and the number, and gives the row to store. `before` is the invoice being edited. */
-async function checkedRow(call, invoice, before) {
+async function refuseOverCap(call, invoice, before) {
   const { id } = await findStageOf(call, invoice);
   const stage = await withTotals(call.db, 'stages').where('id', '=', id).executeTakeFirstOrThrow();
-  const billed = stage.billed - (before?.stageId === id ? invoiceShare(before).billed : 0);
+  const billed = stage.billed - (before?.stageId === id ? INVOICE.share(before).billed : 0);
   const problem = invoiceCapProblem({ amount: invoice.amount, contractValue: stage.contractValue, billed });
   if (problem) throw new Refusal(problem.code, problem);
-
-  const holder = await invoiceNumbered(call, invoice.number);
-  if (holder && holder.id !== invoice.id) throw new Refusal('invoice_number_taken', { field: 'number' });
-  return { ...invoice, numberKey: searchKey(invoice.number) };
 }
 
-async function rebill(call, { before, after }) {
-  const tally = new Tally();
-  if (before) tally.add(before, invoiceShare(before), -1);
-  if (after) tally.add(after, invoiceShare(after));
-  await tally.save(call.db);
-  hintManagers(call, (after ?? before).projectId);
+const billsNothing = (invoice) => invoice?.amount === 0 && invoice.status !== 'draft';
+
+async function save(call, values, before) {
+  const invoice = { ...before, ...values };
+  if (billsMore(invoice, before)) await refuseOverCap(call, invoice, before);
+  if (billsNothing(invoice) && !billsNothing(before)) throw new Refusal('invoice_empty', { field: 'amount' });
+  const numbered = values.number && (await takeNumber(call, values.number, invoice.id));
+  const [saved] = await changeBooks(call, [{ kind: INVOICE, before, values: { ...values, ...numbered } }]);
+  await rememberIfIssued(call.db, saved);
 }
 
-export function createInvoice(call) {
-  return createOnce(call, {
-    table: 'invoices',
-    repeat: ({ id }) => readInvoice(call, id),
-    async create() {
-      const { id, ...fields } = inCents(call.body, 'amount');
-      const number = fields.number ?? (await suggestNumber(call));
-      const after = await checkedRow(call, { ...newRecord(call, id), ...fields, number });
-      await insertRows(call.db, 'invoices', [after]);
-      await rebill(call, { after });
-      await lockCurrency(call);
-      return readInvoice(call, after.id);
-    },
-  });
+async function create(call) {
+  const values = { ...newRecord(call, call.body.id), ...valuesOf(INVOICE, call.body) };
+  values.number ??= await suggestNumber(call, values.date);
+  await save(call, values);
+  return readInvoice(call, values.id);
 }
 
-export async function changeInvoice(call) {
-  const before = await findRecord(call, 'invoices', call.params.id);
-  const changes = changesFrom(before, {
-    ...inCents(call.body, 'amount'),
-    number: call.body.number ?? before.number,
-  });
-  const isEdit = Object.keys(changes).some((field) => field !== 'status');
-  if (isEdit) await authorizeChange(call, 'edited', 'invoice', before);
-  refuseProjectChange(before, changes);
+export const createInvoice = (call) => createOfKind(call, INVOICE, { create, read: readInvoice });
 
-  // A payment is recorded even if the contract value has been lowered since the invoice went out.
-  const leavesDraft = before.status === 'draft' && 'status' in changes;
-  const edited = { ...before, ...changes };
-  const after = isEdit || leavesDraft ? await checkedRow(call, edited, before) : edited;
-  await updateRow(call.db, 'invoices', before.id, after);
-  await rebill(call, { before, after });
-  return readInvoice(call, before.id);
+/** Any manager may mark it sent or paid. */
+async function change(call, fields) {
+  const before = await findOfKind(call, INVOICE, call.params.id);
+  const values = changesFrom(
+    before,
+    valuesOf(INVOICE, { ...fields, number: fields.number ?? before.number }),
+  );
+  const { status = before.status, ...edited } = values;
+  if (Object.keys(edited).length > 0 || takesStatusBack(before.status, status))
+    refuseUnlessAuthor(call, before);
+  refuseProjectChange(before, values);
+  await save(call, values, before);
 }
+
+export const changeInvoice = (call) =>
+  editOnce(call, INVOICE, { schema: invoiceChangesSchema, change, read: readInvoice });
 
 export async function deleteInvoice(call) {
-  const before = await findRecord(call, 'invoices', call.params.id);
-  await authorizeChange(call, 'deleted', 'invoice', before);
-  await call.db.deleteFrom('invoices').where('id', '=', before.id).execute();
-  await keepDeleted(call.db, before);
-  await rebill(call, { before });
+  const before = await findOfKind(call, INVOICE, call.params.id);
+  refuseUnlessAuthor(call, before);
+  await changeBooks(call, [{ kind: INVOICE, before }]);
 }

@@ -4,7 +4,7 @@ import { can, hasThumbnail } from '#rules';
 import { assignedProjects } from '../access/projects.js';
 import { findRecord } from '../access/records.js';
 import { Refusal } from '../http/answers.js';
-import { photosWithFiles } from './claims.js';
+import { attachmentsWithFiles } from './attachments.js';
 
 export function fileLinks({ id, contentType }) {
   return {
@@ -18,14 +18,16 @@ export function fileAnswer(file) {
   return { ...fileLinks(file), fileName: file.fileName, contentType: file.contentType, bytes: file.bytes };
 }
 
+/** What a user uploaded as a manager may hold amounts, so it is theirs only while they are one. */
 async function mayFetch(call, file) {
-  if (can(call.member.role, 'seeMoney') || file.createdBy === call.member.userId) return true;
-  const readablePhoto = photosWithFiles(call.db)
-    .select('photos.id')
-    .where('photos.id', '=', file.id)
+  const { role, userId } = call.member;
+  if (can(role, 'seeMoney') || (file.createdBy === userId && !file.isFromOffice)) return true;
+  const onOwnSite = attachmentsWithFiles(call.db)
+    .where('mediaId', '=', file.id)
     .where('media.id', '=', file.id)
-    .where('reports.projectId', 'in', assignedProjects(call));
-  return Boolean(await readablePhoto.executeTakeFirst());
+    .where('seenBy', '=', 'site')
+    .where('projectId', 'in', assignedProjects(call));
+  return Boolean(await onOwnSite.executeTakeFirst());
 }
 
 export async function sendFile(call, { thumbnail }) {

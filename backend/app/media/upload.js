@@ -1,14 +1,14 @@
 /** Takes an upload. It streams to disk and is flushed there before its row is written and it is acknowledged. */
 import { randomUUID } from 'node:crypto';
 
-import { fieldRules, hasThumbnail, LIMITS } from '#rules';
+import { can, fieldRules, hasThumbnail, LIMITS } from '#rules';
 
 import { findRepeat, newRecord } from '../access/records.js';
 import { insertRows, updateRow } from '../database/queries.js';
-import { hintProject } from '../hints.js';
+import { hintManagers, hintProject } from '../hints.js';
 import { created, Refusal } from '../http/answers.js';
 import { accepted, writeInCompany } from '../http/mount.js';
-import { photosWithFiles } from './claims.js';
+import { attachmentsWithFiles } from './attachments.js';
 import { contentTypeOf } from './content.js';
 import { fileAnswer } from './reads.js';
 import { thumbnailOf } from './thumbnail.js';
@@ -82,11 +82,12 @@ async function mend(call, stored, { storageKey, contentType, bytes }) {
 async function register(call, upload) {
   const stored = upload.id && (await findRepeat(call, 'media', upload.id));
   if (stored) return mend(call, stored, upload);
-  const file = { ...upload, ...newRecord(call, upload.id) };
+  const isFromOffice = Number(can(call.member.role, 'seeMoney'));
+  const file = { ...upload, ...newRecord(call, upload.id), isFromOffice };
   await insertRows(call.db, 'media', [file]);
-  const waiting = photosWithFiles(call.db).select('projectId').where('photos.id', '=', file.id);
-  for (const { projectId } of await waiting.where('media.id', '=', file.id).execute())
-    await hintProject(call, projectId);
+  const waiting = attachmentsWithFiles(call.db).where('mediaId', '=', file.id);
+  for (const { projectId, seenBy } of await waiting.where('media.id', '=', file.id).execute())
+    await (seenBy === 'site' ? hintProject : hintManagers)(call, projectId);
   return file;
 }
 

@@ -1,8 +1,8 @@
 /** The OpenAPI description, generated from the same declarations that mount and validate the routes. */
-import { ERRORS, PERMISSIONS } from '#rules';
+import { ERRORS, KINDS, PERMISSIONS } from '#rules';
 
 import { VERSION } from '../version.js';
-import { isRequired, jsonSchemaOf } from './schemas.js';
+import { answerSchemaOf, isRequired, jsonSchemaOf, recordSchemaOf } from './schemas.js';
 
 const UUID = { type: 'string', format: 'uuid' };
 const TEXT = { type: 'string' };
@@ -69,14 +69,15 @@ function requestBodyOf({ route, body }) {
   return body && { required: true, content: json(jsonSchemaOf(body.describe())) };
 }
 
-function successesOf(method, { route, body }) {
+function successesOf(method, { route, body, answer }) {
+  const content = answer && json(answerSchemaOf(answer));
   if (method === 'DELETE') return { 204: { description: 'Deleted.' } };
-  if (method !== 'POST') return { 200: { description: 'Done.' } };
+  if (method !== 'POST') return { 200: { description: 'Done.', content } };
   const takesId = route === 'POST /media' || body?.fields.id;
-  if (!takesId) return { '2XX': { description: 'Done.' } };
+  if (!takesId) return { '2XX': { description: 'Done.', content } };
   return {
-    200: { description: 'This id was sent before: the stored record.' },
-    201: { description: 'The new record.' },
+    200: { description: 'This id was sent before: the stored record.', content },
+    201: { description: 'The new record.', content },
   };
 }
 
@@ -103,6 +104,7 @@ export function describeApi(declarations) {
     components: {
       securitySchemes: { token: { type: 'http', scheme: 'bearer' } },
       responses: { Refusal: REFUSAL },
+      schemas: Object.fromEntries(KINDS.map((kind) => [kind.name, recordSchemaOf(kind)])),
     },
     'x-error-codes': ERRORS,
   };

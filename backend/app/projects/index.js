@@ -1,9 +1,17 @@
 /** Projects, and the Overview of one. */
-import { fieldRules, PROJECT_STATUSES, projectChangesSchema, projectSchema } from '#rules';
+import {
+  fieldRules,
+  OVERVIEW,
+  pageShape,
+  PROJECT,
+  PROJECT_STATUSES,
+  projectChangesSchema,
+  projectSchema,
+} from '#rules';
 
 import { listQuery } from '../http/paging.js';
 import { readOverview } from './overview.js';
-import { listProjects, readProject } from './reads.js';
+import { listProjects, readProjectToManage } from './reads.js';
 import { changeProject, createProject, deleteProject } from './writes.js';
 
 const { choice, optional, record, text } = fieldRules;
@@ -14,6 +22,7 @@ export const projectRoutes = [
     summary: 'Create a project',
     permission: 'editProjects',
     body: projectSchema,
+    answer: PROJECT,
     write: createProject,
   },
   {
@@ -21,24 +30,28 @@ export const projectRoutes = [
     summary: 'List projects, newest first; a field worker gets the assigned ones, without amounts',
     permission: 'readProjects',
     query: listQuery({ status: choice(PROJECT_STATUSES) }),
+    answer: pageShape(PROJECT),
     read: listProjects,
   },
   {
     route: 'GET /projects/:id',
     summary: 'Read a project',
     permission: 'readProjects',
-    read: (call) => readProject(call, call.params.id),
+    answer: PROJECT,
+    read: readProjectToManage,
   },
   {
     route: 'PATCH /projects/:id',
     summary: 'Edit a project, set its status or assign its workers',
     permission: 'editProjects',
     body: projectChangesSchema,
+    answer: PROJECT,
     write: changeProject,
   },
   {
     route: 'DELETE /projects/:id',
-    summary: 'Delete a project with its records and files, confirmed by its name',
+    summary:
+      'Delete a project with its records and files, confirmed by its name; with others’ records, only as the owner',
     permission: 'editProjects',
     query: record({ confirmName: optional(text()) }),
     write: deleteProject,
@@ -47,6 +60,7 @@ export const projectRoutes = [
     route: 'GET /projects/:id/overview',
     summary: 'Read a project’s figures, forecast and outlook',
     permission: 'seeMoney',
+    answer: OVERVIEW,
     read: readOverview,
   },
 ];

@@ -3,7 +3,6 @@ import { projectFigures, stageOutlook, sumOf } from '#rules';
 
 import { findProject } from '../access/projects.js';
 import { withTotals } from '../books/totals.js';
-import { onWire } from '../http/amounts.js';
 
 /** The outlook of a project, in cents. The project and its stages are rows of `withTotals`. */
 export function outlookOf({ contractValue, budget, spent }, stages) {
@@ -15,18 +14,16 @@ export function outlookOf({ contractValue, budget, spent }, stages) {
   });
 }
 
-function outlookAnswer(outlook, stages) {
-  if (!outlook) return null;
+function withStageNames(outlook, stages) {
   const names = new Map(stages.map((stage) => [stage.id, stage.name]));
-  const lineAnswer = (line) => ({
-    ...onWire(line, 'difference', 'amount'),
-    stageName: names.get(line.stageId) ?? null,
-  });
-  return {
-    ...onWire(outlook, 'projectedCost', 'low', 'high', 'budgetDifference'),
-    drivers: outlook.drivers.map(lineAnswer),
-    missingCosts: outlook.missingCosts.map(lineAnswer),
-  };
+  const withName = (line) => ({ ...line, stageName: names.get(line.stageId) ?? null });
+  return (
+    outlook && {
+      ...outlook,
+      drivers: outlook.drivers.map(withName),
+      missingCosts: outlook.missingCosts.map(withName),
+    }
+  );
 }
 
 async function lastCostDate(db, projectId) {
@@ -39,20 +36,12 @@ export async function readOverview(call) {
   const { id } = await findProject(call, call.params.id);
   const project = await withTotals(db, 'projects').where('id', '=', id).executeTakeFirstOrThrow();
   const stages = await withTotals(db, 'stages').where('projectId', '=', id).orderBy('order').execute();
-  const { contractValue, budget, spent, billed, unpaid, alertLevel, lastReportDate } = project;
-  const figures = projectFigures({ contractValue, budget, expenses: spent, billed, stages });
   const progressDates = stages.map((stage) => stage.progressDate).filter(Boolean);
 
   return {
-    ...onWire(
-      { ...figures, contractValue, budget, unpaid },
-      ...['contractValue', 'budget', 'productionValue', 'expenses', 'netProfit', 'unallocated'],
-      ...['billed', 'unbilled', 'overbilled', 'unpaid'],
-    ),
-    forecast: onWire(figures.forecast, 'projectedCost', 'profit'),
-    outlook: outlookAnswer(outlookOf(project, stages), stages),
-    alertLevel,
-    lastReportDate,
+    ...project,
+    ...projectFigures({ ...project, expenses: project.spent, stages }),
+    outlook: withStageNames(outlookOf(project, stages), stages),
     lastProgressDate: progressDates.sort().pop() ?? null,
     lastCostDate: await lastCostDate(db, id),
   };

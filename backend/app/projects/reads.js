@@ -1,11 +1,12 @@
-/** Projects as they are answered. Field workers get no amounts. */
-import { can, fromCents, projectProgressPct } from '#rules';
+/** Projects as they are answered. */
+import { can, projectProgressPct } from '#rules';
 
 import { assignedProjects, findProject } from '../access/projects.js';
+import { projectHasOthersRecords } from '../books/deleting.js';
 import { groupedBy, rowsIn } from '../database/queries.js';
 import { pageOf } from '../http/paging.js';
 
-async function projectAnswers({ db, member }, projects) {
+async function withStagesAndWorkers(db, projects) {
   const ids = projects.map((project) => project.id);
   const byProject = async (query) => groupedBy(await rowsIn(query, 'projectId', ids), 'projectId');
   const stagesOf = await byProject(
@@ -13,27 +14,26 @@ async function projectAnswers({ db, member }, projects) {
   );
   const assignmentsOf = await byProject(db.selectFrom('assignments').selectAll().orderBy('userId'));
 
-  return projects.map((project) => {
-    const { id, companyId, name, client, siteAddress, startDate, plannedEnd, status, contractValue } =
-      project;
-    return {
-      ...{ id, companyId, name, client, siteAddress, startDate, plannedEnd, status },
-      assignedUserIds: assignmentsOf(id).map((assignment) => assignment.userId),
-      progressPct: projectProgressPct({ contractValue, stages: stagesOf(id) }),
-      stageCount: stagesOf(id).length,
-      lastReportDate: project.lastReportDate,
-      createdAt: project.createdAt,
-      ...(can(member.role, 'seeMoney') && {
-        contractValue: fromCents(contractValue),
-        budget: fromCents(project.budget),
-      }),
-    };
-  });
+  return projects.map((project) => ({
+    ...project,
+    assignedUserIds: assignmentsOf(project.id).map((assignment) => assignment.userId),
+    progressPct: projectProgressPct({ ...project, stages: stagesOf(project.id) }),
+    stageCount: stagesOf(project.id).length,
+  }));
 }
 
 export async function readProject(call, id) {
-  const [answer] = await projectAnswers(call, [await findProject(call, id)]);
-  return answer;
+  const [project] = await withStagesAndWorkers(call.db, [await findProject(call, id)]);
+  return project;
+}
+
+/** Tells a manager beforehand whether deleting it is for the owner. */
+export async function readProjectToManage(call) {
+  const project = await readProject(call, call.params.id);
+  const isManager = can(call.member.role, 'editProjects') && !can(call.member.role, 'changeOthersRecords');
+  return isManager
+    ? { ...project, hasOthersRecords: await projectHasOthersRecords(call, project.id) }
+    : project;
 }
 
 export function listProjects(call) {
@@ -41,5 +41,5 @@ export function listProjects(call) {
   let projects = db.selectFrom('projects').selectAll().where('companyId', '=', member.companyId);
   if (!can(member.role, 'seeAllProjects')) projects = projects.where('id', 'in', assignedProjects(call));
   if (query.status) projects = projects.where('status', '=', query.status);
-  return pageOf(projects, query, { keys: ['createdAt', 'id'] }, (rows) => projectAnswers(call, rows));
+  return pageOf(projects, query, { keys: ['createdAt', 'id'] }, (rows) => withStagesAndWorkers(db, rows));
 }

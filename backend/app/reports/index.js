@@ -1,9 +1,8 @@
 /** Daily reports, with their progress, cost lines and photos. */
-import { reportChangesSchema, reportSchema } from '#rules';
+import { pageShape, REPORT, reportChangesSchema, reportSchema } from '#rules';
 
-import { findInProject } from '../access/projects.js';
 import { projectListQuery } from '../http/paging.js';
-import { listReports, reportAnswer } from './reads.js';
+import { listReports, readReport } from './reads.js';
 import { changeReport, createReport, deleteReport } from './writes.js';
 
 export const reportRoutes = [
@@ -12,6 +11,7 @@ export const reportRoutes = [
     summary: 'Submit a daily report; sending its id again returns the stored one',
     permission: 'submitReports',
     body: reportSchema,
+    answer: REPORT,
     write: createReport,
   },
   {
@@ -19,19 +19,22 @@ export const reportRoutes = [
     summary: 'List reports, newest first; a field worker gets colleagues’ without their cost lines',
     permission: 'readProjects',
     query: projectListQuery(),
+    answer: pageShape(REPORT),
     read: listReports,
   },
   {
     route: 'GET /reports/:id',
     summary: 'Read a report',
     permission: 'readProjects',
-    read: async (call) => reportAnswer(call, await findInProject(call, 'reports', call.params.id)),
+    answer: REPORT,
+    read: (call) => readReport(call, call.params.id),
   },
   {
     route: 'PATCH /reports/:id',
-    summary: 'Edit a report; a list that is sent replaces the stored one',
+    summary: 'Edit a report, or move it to another site',
     permission: 'submitReports',
     body: reportChangesSchema,
+    answer: REPORT,
     write: changeReport,
   },
   {

@@ -1,68 +1,69 @@
-/** Reports as they are answered. A field worker gets the cost lines of their own reports only. */
-import { can, fromCents } from '#rules';
+/** Reports as they are answered. */
+import { can } from '#rules';
 
-import { listScope } from '../access/projects.js';
+import { findInProject, listScope } from '../access/projects.js';
 import { rowById } from '../access/records.js';
-import { withNames } from '../books/named.js';
+import { withNames } from '../books/names.js';
 import { groupedBy, rowsIn } from '../database/queries.js';
 import { newestFirst, pageOf } from '../http/paging.js';
-import { photosWithFiles } from '../media/claims.js';
+import { attachmentsOf, hasArrived } from '../media/attachments.js';
 import { fileLinks } from '../media/reads.js';
 
 const selectProgress = (db) =>
   db
     .selectFrom('progress')
     .innerJoin('stages', 'stages.id', 'progress.stageId')
-    .select(['lineId as id', 'reportId', 'stageId', 'name as stageName', 'stages.status as stageStatus'])
+    .select(['lineId', 'reportId', 'stageId', 'name as stageName', 'stages.status as stageStatus'])
     .select(['fromPct', 'newPct'])
     .orderBy('order');
 
-function costLineAnswer({ id, reportId, stageId, stageName, stageStatus, description, amount, expenseId }) {
-  return { id, reportId, stageId, stageName, stageStatus, description, amount: fromCents(amount), expenseId };
-}
-
-function photoAnswer({ id, reportId, width, height, contentType }) {
-  const upload = contentType
-    ? { uploadState: 'done', ...fileLinks({ id, contentType }) }
+function photoOf(attachment) {
+  const { id, ownerId: reportId, width, height } = attachment;
+  const upload = hasArrived(attachment)
+    ? { uploadState: 'done', ...fileLinks(attachment) }
     : { uploadState: 'pending' };
   return { id, reportId, width, height, ...upload };
 }
 
-async function reportAnswers({ db, member }, reports) {
+/** A notice about a cost line is for those who see it, and one about an expense lasts as long as that does. */
+function noticesOf(report, costs, member) {
+  const seesCosts = can(member.role, 'seeMoney') || report.createdBy === member.userId;
+  const isCurrent = ({ lineId }) => !lineId || costs.some((line) => line.id === lineId && line.expenseId);
+  return JSON.parse(report.notices).filter(
+    (notice) => notice.code === 'progress_dropped' || (seesCosts && isCurrent(notice)),
+  );
+}
+
+export async function withLines({ db, member }, reports) {
   const valuesOf = (column) => reports.map((report) => report[column]);
   const linesOf = async (query) => groupedBy(await rowsIn(query, 'reportId', valuesOf('id')), 'reportId');
   const namesOf = async (table, name, column) => {
     const rows = await rowsIn(db.selectFrom(table).select(['id', name]), 'id', valuesOf(column));
     return new Map(rows.map((row) => [row.id, row[name]]));
   };
+
   const progressOf = await linesOf(selectProgress(db));
   const costsOf = await linesOf(withNames(db, 'costs').orderBy('position'));
-  const photosOf = await linesOf(
-    photosWithFiles(db).selectAll('photos').select('contentType').orderBy('position'),
-  );
+  const photosOf = await attachmentsOf(db, reports);
   const authorNames = await namesOf('users', 'displayName', 'createdBy');
   const projectNames = await namesOf('projects', 'name', 'projectId');
   const { currency } = await rowById(db, 'companies', member.companyId);
 
-  return reports.map(({ companyId, createdBy, notices, ...report }) => {
-    const seesCosts = can(member.role, 'seeMoney') || createdBy === member.userId;
-    return {
-      ...report,
-      projectName: projectNames.get(report.projectId),
-      authorId: createdBy,
-      authorName: authorNames.get(createdBy),
-      currency,
-      progress: progressOf(report.id),
-      ...(seesCosts && { costs: costsOf(report.id).map(costLineAnswer) }),
-      photos: photosOf(report.id).map(photoAnswer),
-      notices: JSON.parse(notices).filter((notice) => seesCosts || notice.code !== 'cost_moved_to_project'),
-    };
-  });
+  return reports.map((report) => ({
+    ...report,
+    projectName: projectNames.get(report.projectId),
+    authorName: authorNames.get(report.createdBy),
+    currency,
+    progress: progressOf(report.id),
+    costs: costsOf(report.id),
+    photos: photosOf(report.id).map(photoOf),
+    notices: noticesOf(report, costsOf(report.id), member),
+  }));
 }
 
-export async function reportAnswer(call, report) {
-  const [answer] = await reportAnswers(call, [report]);
-  return answer;
+export async function readReport(call, id) {
+  const [report] = await withLines(call, [await findInProject(call, 'reports', id)]);
+  return report;
 }
 
 export async function listReports(call) {
@@ -70,5 +71,5 @@ export async function listReports(call) {
     .selectFrom('reports')
     .selectAll()
     .where(await listScope(call, 'reports'));
-  return pageOf(reports, call.query, newestFirst('reports'), (rows) => reportAnswers(call, rows));
+  return pageOf(reports, call.query, newestFirst('reports'), (rows) => withLines(call, rows));
 }

@@ -1,100 +1,85 @@
 /** Submitting, editing and deleting a report, each in one transaction with all that follows from it. */
 import { randomUUID } from 'node:crypto';
 
+import { REPORT, reportChangesSchema, toRow } from '#rules';
+
 import { findInProject, findProject } from '../access/projects.js';
-import {
-  createOnce,
-  deletionsOf,
-  keepDeleted,
-  newRecord,
-  refuseProjectChange,
-  rowById,
-} from '../access/records.js';
-import { authorizeChange } from '../audit/log.js';
-import { insertRows, updateRow } from '../database/queries.js';
-import { hintProject } from '../hints.js';
+import { deletionsOf, keepDeleted, newRecord, rowById } from '../access/records.js';
+import { changeBooks } from '../books/change.js';
+import { editOnce } from '../books/edits.js';
+import { createOfKind, refuseUnlessAuthor, valuesOf } from '../books/records.js';
+import { updateRow } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
-import { filesOfReport, releaseFiles } from '../media/claims.js';
 import { notify } from '../notifications/notify.js';
-import { saveLines } from './lines.js';
-import { reportAnswer } from './reads.js';
-
-/** Amounts typed in another currency are refused, never relabelled. */
-function refuseOtherCurrency({ body: { currency, costs }, company }) {
-  if (currency && costs?.length > 0 && currency !== company.currency) {
-    throw new Refusal('currency_changed', { field: 'currency', details: { currency: company.currency } });
-  }
-}
-
-async function savePhotos(db, reportId, photos) {
-  await db.deleteFrom('photos').where('reportId', '=', reportId).execute();
-  const rows = photos.map((photo, position) => ({
-    ...photo,
-    id: photo.id ?? randomUUID(),
-    reportId,
-    position,
-  }));
-  await insertRows(db, 'photos', rows);
-}
+import { lineChanges } from './lines.js';
+import { readReport, withLines } from './reads.js';
 
 /** Earlier notices stay, but for those about a stage whose progress this edit has now set. */
-function mergedNotices(report, raised, progress = []) {
+function mergedNotices(stored, raised, progress = []) {
   const isMended = ({ code, stageId }) =>
     code === 'progress_dropped' && progress.some((line) => line.stageId === stageId);
-  const notices = [...JSON.parse(report.notices).filter((notice) => !isMended(notice)), ...raised];
-  return JSON.stringify([
-    ...new Map(notices.map((notice) => [notice.code + notice.stageId, notice])).values(),
-  ]);
+  const notices = [...JSON.parse(stored?.notices ?? '[]').filter((notice) => !isMended(notice)), ...raised];
+  const keyOf = ({ code, lineId, stageId }) => code + (lineId ?? stageId);
+  return JSON.stringify([...new Map(notices.map((notice) => [keyOf(notice), notice])).values()]);
 }
 
-async function finishChange(call, projectId) {
-  const reports = call.db.selectFrom('reports').select('date').where('projectId', '=', projectId);
-  await updateRow(call.db, 'projects', projectId, {
-    lastReportDate: reports.orderBy('date', 'desc').limit(1),
-  });
-  await hintProject(call, projectId);
+async function noteLastReport(db, projectId) {
+  const reports = db.selectFrom('reports').select('date').where('projectId', '=', projectId);
+  await updateRow(db, 'projects', projectId, { lastReportDate: reports.orderBy('date', 'desc').limit(1) });
 }
+
+/** Stores `values` and the lists among `fields`, over the `stored` report if there is one. */
+async function save(call, { stored, values, fields }) {
+  const report = { ...stored, ...values };
+  const { progress, costs, photos } = toRow(REPORT, fields);
+  const lines = await lineChanges(call, { stored, report, progress, costs });
+  const notices = mergedNotices(stored, lines.notices, progress);
+  const files = photos?.map((photo) => ({
+    ...photo,
+    id: photo.id ?? randomUUID(),
+    uploaderId: report.createdBy,
+  }));
+
+  await changeBooks(call, [
+    { kind: REPORT, before: stored, values: { ...values, notices }, files },
+    ...lines.changes,
+  ]);
+  await noteLastReport(call.db, report.projectId);
+  if (stored && stored.projectId !== report.projectId) await noteLastReport(call.db, stored.projectId);
+}
+
+/** A repeat is answered even if its author has left the site since. */
+const readOwn = async (call, id) => (await withLines(call, [await rowById(call.db, 'reports', id)]))[0];
 
 async function submit(call) {
-  const { id, createdAt, currency, progress, costs, photos, ...fields } = call.body;
-  const project = await findProject(call, fields.projectId);
-  refuseOtherCurrency(call);
+  const { id, createdAt, projectId, date } = call.body;
+  const project = await findProject(call, projectId);
+  const values = { ...newRecord(call, id), ...valuesOf(REPORT, call.body), revision: 1 };
+  if (createdAt && createdAt < call.now) values.createdAt = createdAt;
 
-  const report = { ...newRecord(call, id), ...fields, revision: 1, notices: '[]' };
-  if (createdAt && createdAt < call.now) report.createdAt = createdAt;
-  report.notices = mergedNotices(report, await saveLines(call, report, { progress, costs }));
-  await insertRows(call.db, 'reports', [report]);
-  await savePhotos(call.db, id, photos);
-  await notify(call, { type: 'report_submitted', targetId: id, project, facts: { date: report.date } });
-  await finishChange(call, project.id);
-  return reportAnswer(call, report);
+  await save(call, { values, fields: call.body });
+  await notify(call, { type: 'report_submitted', targetId: id, project, facts: { date } });
+  return readOwn(call, id);
 }
 
-export function createReport(call) {
-  return createOnce(call, {
-    table: 'reports',
-    create: () => submit(call),
-    repeat: (row) => reportAnswer(call, row),
+export const createReport = (call) => createOfKind(call, REPORT, { create: submit, read: readOwn });
+
+async function change(call, fields) {
+  const stored = await findInProject(call, 'reports', call.params.id);
+  refuseUnlessAuthor(call, stored);
+  // An edit that was held up on its way must not undo a later one.
+  if (fields.revision && fields.revision !== stored.revision)
+    throw new Refusal('stale_edit', { details: { revision: stored.revision } });
+  if (fields.projectId) await findProject(call, fields.projectId);
+  await save(call, {
+    stored,
+    values: { ...valuesOf(REPORT, fields), revision: stored.revision + 1 },
+    fields,
   });
 }
 
-export async function changeReport(call) {
-  const stored = await findInProject(call, 'reports', call.params.id);
-  const { revision, currency, progress, costs, photos, ...changes } = call.body;
-  await authorizeChange(call, 'edited', 'report', stored);
-  // An edit that was held up on its way must not undo a later one.
-  if (revision && revision !== stored.revision)
-    throw new Refusal('stale_edit', { details: { revision: stored.revision } });
-  refuseProjectChange(stored, changes);
-  refuseOtherCurrency(call);
-
-  const raised = await saveLines(call, { ...stored, ...changes }, { progress, costs });
-  Object.assign(changes, { notices: mergedNotices(stored, raised, progress), revision: stored.revision + 1 });
-  await updateRow(call.db, 'reports', stored.id, changes);
-  if (photos) await savePhotos(call.db, stored.id, photos);
-  await finishChange(call, stored.projectId);
-  return reportAnswer(call, { ...stored, ...changes });
-}
+export const changeReport = (call) =>
+  editOnce(call, REPORT, { schema: reportChangesSchema, change, read: readReport });
 
 /** The report may still be on its way, or this may be a repeat. Either way it must end up deleted. */
 async function deleteAbsent(call, id) {
@@ -106,13 +91,10 @@ async function deleteAbsent(call, id) {
 export async function deleteReport(call) {
   const { db, params } = call;
   if (!(await rowById(db, 'reports', params.id))) return deleteAbsent(call, params.id);
-  const report = await findInProject(call, 'reports', params.id);
-  await authorizeChange(call, 'deleted', 'report', report);
+  const stored = await findInProject(call, 'reports', params.id);
+  refuseUnlessAuthor(call, stored);
 
-  const mediaIds = await filesOfReport(db, report.id);
-  await saveLines(call, report, { progress: [], costs: [], isDeleted: true });
-  await db.deleteFrom('reports').where('id', '=', report.id).execute();
-  await keepDeleted(db, report);
-  await releaseFiles(call, mediaIds);
-  return finishChange(call, report.projectId);
+  const lines = await lineChanges(call, { stored, report: stored, progress: [], costs: [], isDeleted: true });
+  await changeBooks(call, [{ kind: REPORT, before: stored }, ...lines.changes]);
+  return noteLastReport(db, stored.projectId);
 }

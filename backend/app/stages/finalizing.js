@@ -1,49 +1,53 @@
 /** Finalizing and reopening a stage. Doing either twice changes nothing more. */
 import { randomUUID } from 'node:crypto';
 
-import { finalizingEntry } from '#rules';
+import takeWhile from 'lodash/takeWhile.js';
+
+import { finalizingEntry, PROGRESS, STAGE } from '#rules';
 
 import { findProject } from '../access/projects.js';
-import { findRecord } from '../access/records.js';
-import { logAction } from '../audit/log.js';
-import { changeProgress, lastEntryOf } from '../books/progress.js';
-import { updateRow } from '../database/queries.js';
-import { hintProject } from '../hints.js';
+import { changeBooks } from '../books/change.js';
+import { stepsOf } from '../books/progress.js';
+import { findOfKind } from '../books/records.js';
 import { notify } from '../notifications/notify.js';
 import { readStage } from './reads.js';
 
 export async function finalizeStage(call) {
   const { db, member, now } = call;
-  const stage = await findRecord(call, 'stages', call.params.id);
+  const stage = await findOfKind(call, STAGE, call.params.id);
   if (stage.status === 'open') {
-    const wanted = { date: call.body.date ?? call.today, createdAt: now };
-    const entry = finalizingEntry(wanted, await lastEntryOf(db, stage.id));
-    await changeProgress(call, [{ stage, after: { ...entry, id: randomUUID() } }]);
-    await updateRow(db, 'stages', stage.id, {
-      status: 'finalized',
-      finalizedAt: now,
-      finalizedBy: member.userId,
-    });
-
+    const last = await stepsOf(db, stage.id, 'desc').limit(1).executeTakeFirst();
+    const step = finalizingEntry({ date: call.body.date ?? call.today, createdAt: now }, last);
+    const changes = [
+      {
+        kind: STAGE,
+        before: stage,
+        values: { status: 'finalized', finalizedAt: now, finalizedBy: member.userId },
+      },
+      { kind: PROGRESS, stage, values: { ...step, id: randomUUID(), stageId: stage.id } },
+    ];
+    await changeBooks(call, changes, { action: 'finalized' });
     const project = await findProject(call, stage.projectId);
     await notify(call, { type: 'stage_finalized', targetId: stage.id, project, stage });
-    await hintProject(call, project.id);
   }
   return readStage(call, stage.id);
 }
 
-/** The entry of 100 stays, so the stage is at 100% until a later report says otherwise. */
+/** The steps to 100% that finalizing has added since the stage's last report. */
+async function finalizingSteps(db, stage) {
+  return takeWhile(await stepsOf(db, stage.id, 'desc').execute(), (step) => !step.reportId);
+}
+
+/** The stage stays at 100% until a later report, unless finalizing it was a mistake: then it is as last reported. */
 export async function reopenStage(call) {
-  const stage = await findRecord(call, 'stages', call.params.id);
-  if (stage.status === 'finalized') {
-    await updateRow(call.db, 'stages', stage.id, { status: 'open', finalizedAt: null, finalizedBy: null });
-    await logAction(call, {
-      action: 'reopened',
-      recordType: 'stage',
-      record: stage,
-      facts: { label: stage.name },
-    });
-    await hintProject(call, stage.projectId);
+  const stage = await findOfKind(call, STAGE, call.params.id);
+  const steps = call.body.mistake ? await finalizingSteps(call.db, stage) : [];
+  if (stage.status === 'finalized' || steps.length > 0) {
+    const changes = [
+      { kind: STAGE, before: stage, values: { status: 'open', finalizedAt: null, finalizedBy: null } },
+      ...steps.map((before) => ({ kind: PROGRESS, stage, before })),
+    ];
+    await changeBooks(call, changes, { action: call.body.mistake ? 'reopened_as_mistake' : 'reopened' });
   }
   return readStage(call, stage.id);
 }

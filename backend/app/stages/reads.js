@@ -1,9 +1,9 @@
-/** Stages as they are answered. Field workers get progress only. */
-import { can, stageFigures } from '#rules';
+/** Stages as they are answered. */
+import { monthOf, stageFigures } from '#rules';
 
 import { findInProject, listScope } from '../access/projects.js';
+import { stepsOf } from '../books/progress.js';
 import { withTotals } from '../books/totals.js';
-import { onWire } from '../http/amounts.js';
 import { pageOf } from '../http/paging.js';
 
 const ORDER = { keys: ['projectId', 'order', 'stages.createdAt', 'stages.id'], direction: 'asc' };
@@ -13,29 +13,22 @@ const selectStages = (db) =>
     .leftJoin('users', 'users.id', 'stages.finalizedBy')
     .select('displayName as finalizedByName');
 
-function stageAnswer(stage, role) {
-  const { id, projectId, name, order, progressPct, progressDate, status } = stage;
-  const { finalizedAt, finalizedBy, finalizedByName, contractValue, budget, alertLevel } = stage;
-  const answer = {
-    ...{ id, projectId, name, order, progressPct, progressDate, status },
-    ...{ finalizedAt, finalizedBy, finalizedByName },
-  };
-  if (!can(role, 'seeMoney')) return answer;
-  return onWire(
-    { ...answer, contractValue, budget, alertLevel, ...stageFigures(stage) },
-    ...['contractValue', 'budget', 'spent', 'productionValue', 'billed', 'unbilled', 'overbilled'],
-  );
-}
+const withFigures = (stage) => ({ ...stage, ...stageFigures(stage) });
 
 export async function readStage(call, id) {
   await findInProject(call, 'stages', id);
-  const stage = await selectStages(call.db).where('stages.id', '=', id).executeTakeFirstOrThrow();
-  return stageAnswer(stage, call.member.role);
+  return withFigures(await selectStages(call.db).where('stages.id', '=', id).executeTakeFirstOrThrow());
 }
 
 export async function listStages(call) {
   const stages = selectStages(call.db).where(await listScope(call, 'stages'));
-  return pageOf(stages, call.query, ORDER, (rows) =>
-    rows.map((stage) => stageAnswer(stage, call.member.role)),
-  );
+  return pageOf(stages, call.query, ORDER, (rows) => rows.map(withFigures));
+}
+
+export async function listStageMonths(call) {
+  const { id } = await findInProject(call, 'stages', call.params.id);
+  const steps = await stepsOf(call.db, id).execute();
+  const ends = [...new Map(steps.map(({ date, newPct }) => [monthOf(date), newPct]))];
+  const moved = ends.filter(([, pct], index) => pct !== (ends[index - 1]?.[1] ?? 0));
+  return { items: moved.map(([month, progressPct]) => ({ month, progressPct })), next: null };
 }

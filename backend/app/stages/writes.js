@@ -1,14 +1,13 @@
 /** Creating, editing, ordering and deleting stages. */
-import { LIMITS } from '#rules';
+import { LIMITS, STAGE, stageChangesSchema } from '#rules';
 
-import { findProject } from '../access/projects.js';
-import { createOnce, findRecord, keepDeleted, newRecord, refuseProjectChange } from '../access/records.js';
-import { settleAlerts } from '../books/alerts.js';
-import { lockCurrencyIfPriced } from '../books/currency.js';
-import { changeProgress } from '../books/progress.js';
-import { changesFrom, insertRows, updateRow } from '../database/queries.js';
-import { hintProject } from '../hints.js';
-import { inCents } from '../http/amounts.js';
+import { findProject, refuseIfFinalized } from '../access/projects.js';
+import { newRecord, refuseProjectChange } from '../access/records.js';
+import { changeBooks } from '../books/change.js';
+import { stageHasRecords } from '../books/deleting.js';
+import { editOnce } from '../books/edits.js';
+import { createOfKind, findOfKind, valuesOf } from '../books/records.js';
+import { changesFrom } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 import { readStage } from './reads.js';
 
@@ -34,56 +33,39 @@ async function makeRoom(db, projectId, move) {
   if ((await ordersIn(db, projectId)).includes(move.to)) await shiftBetween(db, projectId, move);
 }
 
-export function createStage(call) {
-  return createOnce(call, {
-    table: 'stages',
-    repeat: ({ id }) => readStage(call, id),
-    async create() {
-      const { id, order, ...fields } = inCents(call.body, ...FIGURES);
-      await findProject(call, fields.projectId);
-      const orders = await ordersIn(call.db, fields.projectId);
-      const max = LIMITS.stagesPerProject;
-      if (orders.length >= max) throw new Refusal('too_many_stages', { details: { max } });
+async function create(call) {
+  const values = { ...newRecord(call, call.body.id), ...valuesOf(STAGE, call.body) };
+  await findProject(call, values.projectId);
+  const orders = await ordersIn(call.db, values.projectId);
+  const max = LIMITS.stagesPerProject;
+  if (orders.length >= max) throw new Refusal('too_many_stages', { details: { max } });
 
-      const stage = { ...newRecord(call, id), ...fields, order: order ?? Math.max(0, ...orders) + 1 };
-      await makeRoom(call.db, stage.projectId, { to: stage.order });
-      await insertRows(call.db, 'stages', [{ ...stage, progressPct: 0, status: 'open', alertLevel: 0 }]);
-      await lockCurrencyIfPriced(call, stage);
-      await hintProject(call, stage.projectId);
-      return readStage(call, stage.id);
-    },
-  });
+  values.order ??= Math.max(0, ...orders) + 1;
+  await makeRoom(call.db, values.projectId, { to: values.order });
+  await changeBooks(call, [
+    { kind: STAGE, values: { ...values, progressPct: 0, status: 'open', alertLevel: 0 } },
+  ]);
+  return readStage(call, values.id);
 }
 
-export async function changeStage(call) {
-  const stage = await findRecord(call, 'stages', call.params.id);
-  refuseProjectChange(stage, call.body);
-  const changes = changesFrom(stage, {
-    ...inCents(call.body, ...FIGURES),
-    order: call.body.order ?? stage.order,
-  });
-  const field = FIGURES.find((figure) => figure in changes);
-  if (field && stage.status === 'finalized') throw new Refusal('stage_finalized', { field });
+export const createStage = (call) => createOfKind(call, STAGE, { create, read: readStage });
 
-  if ('order' in changes) await makeRoom(call.db, stage.projectId, { from: stage.order, to: changes.order });
-  await updateRow(call.db, 'stages', stage.id, changes);
-  if ('contractValue' in changes) await changeProgress(call, [{ stage: { ...stage, ...changes } }]);
-  if ('budget' in changes) await settleAlerts(call, stage.projectId, [stage.id]);
-  await lockCurrencyIfPriced(call, changes);
-  await hintProject(call, stage.projectId);
-  return readStage(call, stage.id);
+async function change(call, fields) {
+  const before = await findOfKind(call, STAGE, call.params.id);
+  refuseProjectChange(before, fields);
+  const values = changesFrom(before, valuesOf(STAGE, { ...fields, order: fields.order ?? before.order }));
+  const figure = FIGURES.find((name) => name in values);
+  if (figure) refuseIfFinalized(before, figure);
+  if ('order' in values) await makeRoom(call.db, before.projectId, { from: before.order, to: values.order });
+  await changeBooks(call, [{ kind: STAGE, before, values }]);
 }
+
+export const changeStage = (call) =>
+  editOnce(call, STAGE, { schema: stageChangesSchema, change, read: readStage });
 
 export async function deleteStage(call) {
-  const { db } = call;
-  const stage = await findRecord(call, 'stages', call.params.id);
-  for (const table of ['progress', 'costs', 'invoices']) {
-    const records = db.selectFrom(table).select('id').where('stageId', '=', stage.id);
-    if (await records.limit(1).executeTakeFirst()) throw new Refusal('stage_has_records');
-  }
-  await db.deleteFrom('stages').where('id', '=', stage.id).execute();
-  await db.deleteFrom('totals').where('scopeId', '=', stage.id).execute();
-  await shiftBetween(db, stage.projectId, { from: stage.order });
-  await keepDeleted(db, stage);
-  await hintProject(call, stage.projectId);
+  const before = await findOfKind(call, STAGE, call.params.id);
+  if (await stageHasRecords(call.db, before.id)) throw new Refusal('stage_has_records');
+  await changeBooks(call, [{ kind: STAGE, before }]);
+  await shiftBetween(call.db, before.projectId, { from: before.order });
 }

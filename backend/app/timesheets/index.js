@@ -1,11 +1,21 @@
 /** Timesheets: a worker's hours at a rate, costed with the employer tax. */
-import { crewSchema, fieldRules, timesheetChangesSchema, timesheetSchema } from '#rules';
+import {
+  crewSchema,
+  fieldRules,
+  LAST_CREW,
+  pageShape,
+  TIMESHEET,
+  timesheetChangesSchema,
+  timesheetSchema,
+  WORKER,
+} from '#rules';
 
 import { namesQuery } from '../costs/names.js';
 import { projectListQuery } from '../http/paging.js';
-import { createCrew, listLongDays, listWorkers, readLastCrew } from './crews.js';
+import { listLongDays } from './bookedHours.js';
+import { listWorkers, readLastCrew } from './crews.js';
 import { listTimesheets, readTimesheet } from './reads.js';
-import { changeTimesheet, createTimesheet, deleteTimesheet } from './writes.js';
+import { changeTimesheet, createCrew, createTimesheet, deleteTimesheet } from './writes.js';
 
 export const timesheetRoutes = [
   {
@@ -13,6 +23,7 @@ export const timesheetRoutes = [
     summary: 'Log hours; the server adds the employer tax and works out the cost',
     permission: 'logCosts',
     body: timesheetSchema,
+    answer: TIMESHEET,
     write: createTimesheet,
   },
   {
@@ -20,12 +31,14 @@ export const timesheetRoutes = [
     summary: 'List timesheets, newest first',
     permission: 'seeMoney',
     query: projectListQuery({ stageId: fieldRules.id() }),
+    answer: pageShape(TIMESHEET),
     read: listTimesheets,
   },
   {
     route: 'GET /timesheets/:id',
     summary: 'Read a timesheet',
     permission: 'seeMoney',
+    answer: TIMESHEET,
     read: (call) => readTimesheet(call, call.params.id),
   },
   {
@@ -33,6 +46,7 @@ export const timesheetRoutes = [
     summary: 'Edit a timesheet, which keeps its tax rate',
     permission: 'logCosts',
     body: timesheetChangesSchema,
+    answer: TIMESHEET,
     write: changeTimesheet,
   },
   {
@@ -46,6 +60,7 @@ export const timesheetRoutes = [
     summary: 'Log a day’s hours for several workers, all or nothing',
     permission: 'logCosts',
     body: crewSchema,
+    answer: pageShape(TIMESHEET),
     write: createCrew,
   },
   {
@@ -60,6 +75,7 @@ export const timesheetRoutes = [
     summary: 'Read a project’s last day of timesheets, to enter it again',
     permission: 'seeMoney',
     query: fieldRules.record({ projectId: fieldRules.id(), before: fieldRules.optional(fieldRules.day()) }),
+    answer: LAST_CREW,
     read: readLastCrew,
   },
   {
@@ -67,6 +83,7 @@ export const timesheetRoutes = [
     summary: 'Suggest workers from earlier timesheets with their last rate, the latest first',
     permission: 'seeMoney',
     query: namesQuery,
+    answer: pageShape(WORKER),
     read: listWorkers,
   },
 ];

@@ -1,34 +1,19 @@
 /** Timesheets as they are answered. */
-import { fromUnits, HOUR_DECIMALS, labourCost, TAX_DECIMALS } from '#rules';
+import { labourCostOf, TIMESHEET } from '#rules';
 
 import { listScope } from '../access/projects.js';
-import { findNamed, stageRecordAnswer, withNames } from '../books/named.js';
-import { onWire } from '../http/amounts.js';
+import { findWithNames, withNames } from '../books/names.js';
 import { newestFirst, pageOf } from '../http/paging.js';
 
-/** A timesheet row's `{ hours, hourlyRate, taxPct }`, as `labourCost` takes them. */
-export function labourOf({ hoursTenThousandths, hourlyRate, taxHundredths }) {
-  return {
-    hours: fromUnits(hoursTenThousandths, HOUR_DECIMALS),
-    hourlyRate,
-    taxPct: fromUnits(taxHundredths, TAX_DECIMALS),
-  };
-}
+export const withLabourCost = (row) => ({ ...row, ...labourCostOf(row) });
 
-export function timesheetAnswer(row) {
-  const labour = labourOf(row);
-  const figures = onWire({ ...labour, ...labourCost(labour) }, 'hourlyRate', 'wage', 'tax', 'cost');
-  return { ...stageRecordAnswer(row), workerName: row.workerName, ...figures };
-}
+export const readTimesheet = async (call, id) => withLabourCost(await findWithNames(call, TIMESHEET, id));
 
-export const readTimesheet = async (call, id) =>
-  timesheetAnswer(await findNamed(call, 'costs', id, 'timesheet'));
+/** Selects timesheets with their names. The category says nothing more than the kind does, but it has an index. */
+export const timesheetRows = (db) =>
+  withNames(db, 'costs').where('category', '=', 'labour').where('kind', '=', 'timesheet');
 
 export async function listTimesheets(call) {
-  const timesheets = withNames(call.db, 'costs')
-    .where(await listScope(call, 'costs'))
-    // The category says nothing more than the kind does, but it has an index.
-    .where('category', '=', 'labour')
-    .where('kind', '=', 'timesheet');
-  return pageOf(timesheets, call.query, newestFirst('costs'), (rows) => rows.map(timesheetAnswer));
+  const timesheets = timesheetRows(call.db).where(await listScope(call, 'costs'));
+  return pageOf(timesheets, call.query, newestFirst('costs'), (rows) => rows.map(withLabourCost));
 }

@@ -1,47 +1,71 @@
-/** Logging, editing and deleting timesheets. Each keeps the tax rate with which it was first saved. */
-import { HOUR_DECIMALS, labourCost, toUnits } from '#rules';
+/** Logging, editing and deleting timesheets, one at a time or a crew's day at once. */
+import { searchKey, TIMESHEET, timesheetChangesSchema, timesheetsOf, toWire } from '#rules';
 
-import { findOpenStageOf } from '../access/projects.js';
-import { createOnce, newRecord } from '../access/records.js';
-import { findChangeableCost } from '../books/changeable.js';
-import { changeCosts } from '../books/costs.js';
-import { named } from '../books/named.js';
-import { inCents } from '../http/amounts.js';
-import { labourOf, readTimesheet, timesheetAnswer } from './reads.js';
+import { findRepeat, newRecord } from '../access/records.js';
+import { changeBooks } from '../books/change.js';
+import { refuseOtherCurrency } from '../books/currency.js';
+import { editOnce } from '../books/edits.js';
+import { namesOfNew, withNames } from '../books/names.js';
+import { createOfKind, findChangeable, findStageToBook, valuesOf } from '../books/records.js';
+import { rowsIn } from '../database/queries.js';
+import { created } from '../http/answers.js';
+import { askIfHoursRepeat } from './bookedHours.js';
+import { readTimesheet, withLabourCost } from './reads.js';
 
-/** `base` with the fields of a request laid over it, and its cost worked out. */
-function costed(base, body) {
-  const { id, hours, ...fields } = inCents(body, 'hourlyRate');
-  const row = { ...base, ...fields };
-  if (hours !== undefined) row.hoursTenThousandths = toUnits(hours, HOUR_DECIMALS);
-  return { ...row, amount: labourCost(labourOf(row)).cost };
-}
-
-/** The cost row for a new timesheet, from a body that `timesheetSchema` has accepted. */
-export function newTimesheet(call, body) {
+/** Books timesheets of one day as they were sent, each with its `stage`. */
+async function book(call, sheets) {
+  await askIfHoursRepeat(call, call.body.date, sheets);
   const { taxHundredths } = call.company;
-  return costed({ ...newRecord(call, body.id), kind: 'timesheet', category: 'labour', taxHundredths }, body);
+  const changes = sheets.map((sheet) => ({
+    kind: TIMESHEET,
+    values: { ...newRecord(call, sheet.id), ...valuesOf(TIMESHEET, sheet), taxHundredths },
+  }));
+  const isLate = sheets.some(({ stage }) => stage.status === 'finalized');
+  return changeBooks(call, changes, { action: isLate ? 'booked_late' : undefined });
 }
 
-export function createTimesheet(call) {
-  return createOnce(call, {
-    table: 'costs',
-    kind: 'timesheet',
-    repeat: ({ id }) => readTimesheet(call, id),
-    async create() {
-      const stage = await findOpenStageOf(call, call.body);
-      const [timesheet] = await changeCosts(call, [{ after: newTimesheet(call, call.body) }]);
-      return timesheetAnswer(named(timesheet, call, stage));
-    },
-  });
+async function bookOne(call) {
+  const stage = await findStageToBook(call, call.body);
+  const [timesheet] = await book(call, [{ ...call.body, stage }]);
+  return withLabourCost({ ...timesheet, ...namesOfNew(call, stage) });
 }
 
-export async function changeTimesheet(call) {
-  const before = await findChangeableCost(call, 'timesheet', 'edited');
-  await changeCosts(call, [{ before, after: costed(before, call.body) }]);
-  return readTimesheet(call, before.id);
+export const createTimesheet = (call) =>
+  createOfKind(call, TIMESHEET, { create: bookOne, read: readTimesheet });
+
+/** Workers whose id is already stored are left as they are, so the sheet can be sent again. */
+export async function createCrew(call) {
+  const sheets = timesheetsOf(call.body).map((sheet) => ({ ...sheet, id: newRecord(call, sheet.id).id }));
+  const fresh = [];
+  for (const [index, sheet] of sheets.entries()) {
+    if (await findRepeat(call, 'costs', sheet.id, 'timesheet')) continue;
+    refuseOtherCurrency(call, TIMESHEET);
+    const stage = await findStageToBook(call, sheet).catch((refusal) => {
+      const isOwnStage = refusal.field === 'stageId' && call.body.workers[index].stageId;
+      throw isOwnStage ? Object.assign(refusal, { field: `workers[${index}].stageId` }) : refusal;
+    });
+    fresh.push({ ...sheet, stage });
+  }
+  await book(call, fresh);
+
+  const ids = sheets.map((sheet) => sheet.id);
+  const stored = await rowsIn(withNames(call.db, 'costs'), 'costs.id', ids);
+  const answer = { items: ids.map((id) => withLabourCost(stored.find((row) => row.id === id))), next: null };
+  return fresh.length > 0 ? created(answer) : answer;
 }
+
+async function change(call, fields) {
+  const values = valuesOf(TIMESHEET, fields);
+  const before = await findChangeable(call, TIMESHEET, values);
+  const after = toWire(TIMESHEET, { ...before, ...values }, call.member);
+  const alreadyThere = after.date === before.date && searchKey(after.workerName) === before.nameKey;
+  if (!alreadyThere || fields.hours) await askIfHoursRepeat(call, after.date, [after], { alreadyThere });
+  await changeBooks(call, [{ kind: TIMESHEET, before, values }]);
+}
+
+export const changeTimesheet = (call) =>
+  editOnce(call, TIMESHEET, { schema: timesheetChangesSchema, change, read: readTimesheet });
 
 export async function deleteTimesheet(call) {
-  await changeCosts(call, [{ before: await findChangeableCost(call, 'timesheet', 'deleted') }]);
+  await changeBooks(call, [{ kind: TIMESHEET, before: await findChangeable(call, TIMESHEET) }]);
 }

@@ -38,7 +38,7 @@ describe('the currency', () => {
     ['a stage’s contract value', ({ stages }) => ['patch', `/stages/${stages[0].id}`, { contractValue: 1 }]],
     ['an expense', ({ expense }) => ['post', '/expenses', expense()]],
     ['a timesheet', ({ timesheet }) => ['post', '/timesheets', timesheet()]],
-    ['an invoice', ({ invoice }) => ['post', '/invoices', invoice({ amount: 0 })]],
+    ['an invoice', ({ invoice }) => ['post', '/invoices', invoice({ amount: 0, status: 'draft' })]],
     [
       'a cost line',
       ({ report }) => ['post', '/reports', report({ costs: [{ description: 'Nails', amount: 3 }] })],

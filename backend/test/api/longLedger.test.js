@@ -1,9 +1,8 @@
 /** A search and an export read the ledger in slices, and lose or repeat nothing where two slices meet. */
 import { beforeAll, expect, test } from '@jest/globals';
 
-import { fromCents, sumOf } from '#rules';
+import { completeRow, EXPENSE, fromCents, sumOf } from '#rules';
 
-import { costRow } from '../../app/books/costs.js';
 import { recomputeTotals } from '../../app/books/recompute.js';
 import { SEARCH_SLICE_ROWS } from '../../app/costs/search.js';
 import { insertRows } from '../../app/database/queries.js';
@@ -21,15 +20,17 @@ beforeAll(async () => {
   owner = await foundCompany(server.url);
   const { project, stages } = await addSite(owner, { budget: 0, stages: [{}] });
   const rows = numbers.map((amount) =>
-    costRow({
+    completeRow(EXPENSE, {
       id: `00000000-0000-4000-8000-${String(COUNT - amount).padStart(12, '0')}`,
-      ...{
-        companyId: owner.company.id,
-        projectId: project.id,
-        stageId: stages[0].id,
-        createdBy: owner.user.id,
-      },
-      ...{ kind: 'expense', category: 'other', date: '2026-01-01', createdAt: project.createdAt, amount },
+      companyId: owner.company.id,
+      projectId: project.id,
+      stageId: stages[0].id,
+      createdBy: owner.user.id,
+      category: 'other',
+      date: '2026-01-01',
+      createdAt: project.createdAt,
+      amount,
+      isRefund: 0,
       supplier: nearEdges.includes(amount) ? 'Rare depot' : 'Usual depot',
     }),
   );

@@ -157,6 +157,7 @@ describe('a stage', () => {
     });
     expect(await manager.all('/audit-log')).toMatchObject([
       { action: 'reopened', label: 'Foundations', actorName: 'Olga Owner' },
+      { action: 'finalized', label: 'Foundations', effects: { productionValue: '4000.00' } },
     ]);
     await worker.post('/reports', report({ date: '2026-03-09', ...progress(stages[0], 50) }));
     expect(await owner.get(route)).toMatchObject({ progressPct: 100 });

@@ -77,7 +77,7 @@ export const SAMPLES = {
   'GET /projects': { who: 'members' },
   'GET /projects/:id': { who: 'members' },
   'PATCH /projects/:id': { body: ({ ids }) => ({ assignedUserIds: [ids.user] }) },
-  'DELETE /projects/:id': { query: ({ name }) => ({ confirmName: name }) },
+  'DELETE /projects/:id': { query: ({ name }) => ({ confirmName: name }), answer: { manager: 403 } },
 
   'POST /stages': { body: ({ ids }) => ({ ...priced, projectId: ids.project }) },
   'GET /stages': { who: 'members' },
@@ -85,7 +85,7 @@ export const SAMPLES = {
   'PATCH /stages/:id': { body: ({ ids }) => ({ projectId: ids.project, order: 2 }) },
   'DELETE /stages/:id': { id: 'emptyStage' },
   'POST /stages/:id/finalize': { body: () => ({}) },
-  'POST /stages/:id/reopen': { who: 'owner' },
+  'POST /stages/:id/reopen': { who: 'owner', body: () => ({ mistake: true }) },
 
   'POST /reports': { who: 'members', body: (site) => site.report(reportLines(site)) },
   'GET /reports': { who: 'members' },

@@ -79,7 +79,7 @@ export async function plantSite({ owner, manager, worker, spare, author = worker
     member: spare.memberId,
     user: worker.user.id,
   };
-  return { ...site, ids, name };
+  return { ...site, ids: { ...ids, record: ids.timesheet }, name };
 }
 
 export const plantStrangersSite = ({ stranger, strangersWorker: worker }) =>

@@ -1,0 +1,76 @@
+/** The one way to change the books. Totals, progress, files, alerts, the currency's lock and the log follow from it. */
+import memoize from 'lodash/memoize.js';
+
+import { completeRow } from '#rules';
+
+import { changesFrom, prepared } from '../database/queries.js';
+import { hintManagers, hintProject } from '../hints.js';
+import { saveAttachments } from '../media/attachments.js';
+import { settleAlerts } from './alerts.js';
+import { settleCurrency } from './currency.js';
+import { clearAway } from './deleting.js';
+import { logChanges } from './log.js';
+import { placesOf } from './places.js';
+import { settleProgress } from './progress.js';
+import { Tally } from './totals.js';
+
+const insertionOf = memoize(({ table, columns }) =>
+  prepared((db, $) =>
+    db.insertInto(table).values(Object.fromEntries(columns.map((name) => [name, $[name]]))),
+  ),
+);
+
+async function store(db, { kind, before, after }) {
+  if (!before) return insertionOf(kind)(db, after);
+  const isRow = (where) => where.and(kind.key.map((column) => where(column, '=', before[column])));
+  if (!after) return db.deleteFrom(kind.table).where(isRow).execute();
+  const changed = changesFrom(before, after);
+  return Object.keys(changed).length > 0 && db.updateTable(kind.table).set(changed).where(isRow).execute();
+}
+
+function countShares(tally, change) {
+  const { kind, before } = change;
+  if (!kind.share) return;
+  for (const place of placesOf(change))
+    tally.add(place, kind.share(place.row), place.row === before ? -1 : 1);
+}
+
+/** Workers hear only of kinds that they can see. It comes first, since a deleted project has no workers left. */
+async function hintProjects(call, changes) {
+  const isSeenOn = new Map();
+  for (const change of changes) {
+    for (const { projectId } of placesOf(change))
+      isSeenOn.set(projectId, isSeenOn.get(projectId) || change.kind.seenByWorkers.length > 0);
+  }
+  for (const [projectId, isSeen] of isSeenOn) await (isSeen ? hintProject : hintManagers)(call, projectId);
+}
+
+/**
+ * Applies changes of any kinds, on any of the company's projects, and gives the rows as they then stand.
+ *
+ * A change is `{ kind, values }` to add a row, `{ kind, before, values }` to edit one and `{ kind, before }` to
+ * delete one. `files` replaces its attachments, and a step of progress names its `stage`. The first change is what
+ * the log's entry is about; `action` names an entry that is no plain edit or deletion. Callers check who may.
+ */
+export async function changeBooks(call, wanted, { action } = {}) {
+  const changes = wanted.map((change) => ({
+    ...change,
+    after: change.values && completeRow(change.kind, change.values, change.before),
+  }));
+  if (changes.length === 0) return [];
+  const tally = new Tally(call.company.id);
+
+  await hintProjects(call, changes);
+  for (const change of changes) {
+    if (!change.after) await clearAway(call, tally, change);
+    await store(call.db, change);
+    if (change.kind.files) change.filesBefore = await saveAttachments(call, change);
+    countShares(tally, change);
+  }
+  await settleProgress(call.db, tally, changes);
+  await tally.save(call.db);
+  await settleCurrency(call, changes);
+  await settleAlerts(call, tally, changes);
+  await logChanges(call, tally, changes, action);
+  return changes.map(({ after }) => after);
+}

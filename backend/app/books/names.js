@@ -1,0 +1,25 @@
+/** Records of a stage, with the names of their author and of that stage. */
+import { findOfKind } from './records.js';
+
+/** Selects whole rows of `table`, each with `authorName`, `stageName` and `stageStatus`. */
+export function withNames(db, table) {
+  return db
+    .selectFrom(table)
+    .leftJoin('users', 'users.id', `${table}.createdBy`)
+    .leftJoin('stages', 'stages.id', `${table}.stageId`)
+    .selectAll(table)
+    .select(['users.displayName as authorName', 'stages.name as stageName', 'stages.status as stageStatus']);
+}
+
+/** The same names for a row that the caller has just created, which saves reading it again. */
+export const namesOfNew = ({ member }, stage) => ({
+  authorName: member.displayName,
+  stageName: stage.name,
+  stageStatus: stage.status,
+});
+
+/** One of the company's records, as a row of `withNames`. */
+export async function findWithNames(call, kind, id) {
+  await findOfKind(call, kind, id);
+  return withNames(call.db, kind.table).where(`${kind.table}.id`, '=', id).executeTakeFirstOrThrow();
+}

@@ -1,0 +1,16 @@
+/** Where in the books a change falls. */
+import { PROJECT, STAGE } from '#rules';
+
+/** `{ row, projectId, stageId, date }` for the row before the change and for the row after it, where there is one. */
+export function placesOf({ kind, stage, before, after }) {
+  return [before, after].filter(Boolean).map((row) => ({
+    row,
+    projectId: kind === PROJECT ? row.id : (stage ?? row).projectId,
+    stageId: kind === STAGE ? row.id : row.stageId,
+    date: row.date,
+  }));
+}
+
+/** Whether a change edits this column of a row that stays. */
+export const edits = ({ before, after }, column) =>
+  Boolean(before && after) && before[column] !== after[column];

@@ -1,0 +1,54 @@
+/** Finding a declared record, creating it once, and the checks that come before changing one. */
+import pick from 'lodash/pick.js';
+
+import { can, canChangeRecord, toRow } from '#rules';
+
+import { findOpenStageOf, findStageOf } from '../access/projects.js';
+import { createOnce, findRecord } from '../access/records.js';
+import { Refusal } from '../http/answers.js';
+import { refuseOtherCurrency } from './currency.js';
+
+/** For the lookups of `access/`: what tells a kind's rows from the others in its table. */
+const discriminatorOf = (kind) => (kind.sharesTable ? kind.name : undefined);
+
+export const findOfKind = (call, kind, id, field) =>
+  findRecord(call, kind.table, id, { kind: discriminatorOf(kind), field });
+
+/** The columns that a request's fields set. Its lists and options are left to the caller. */
+export function valuesOf(kind, body) {
+  const names = Object.keys(kind.sent).filter((name) => !kind.sent[name].item);
+  return toRow(kind, pick(body, names));
+}
+
+/** Answers 201 with what `create(call)` gives, or 200 with `read(call, id)` when the body's id was stored before. */
+export function createOfKind(call, kind, { create, read }) {
+  return createOnce(call, {
+    table: kind.table,
+    kind: discriminatorOf(kind),
+    repeat: ({ id }) => read(call, id),
+    create() {
+      refuseOtherCurrency(call, kind);
+      return create(call);
+    },
+  });
+}
+
+export function refuseUnlessAuthor(call, record) {
+  if (!canChangeRecord(call.member, record.createdBy)) throw new Refusal('not_author');
+}
+
+/** The stage on which a new cost is booked. With `reopenStage`, the owner may book on a finalized one. */
+export function findStageToBook(call, cost) {
+  if (!call.body.reopenStage) return findOpenStageOf(call, cost);
+  if (!can(call.member.role, 'reopenStages')) throw new Refusal('forbidden');
+  return findStageOf(call, cost);
+}
+
+/** The record that the route names, if the caller may change it and neither its stage nor its next is finalized. */
+export async function findChangeable(call, kind, values = {}) {
+  const record = await findOfKind(call, kind, call.params.id);
+  refuseUnlessAuthor(call, record);
+  await findOpenStageOf(call, record);
+  if (values.stageId || values.projectId) await findOpenStageOf(call, { ...record, ...values });
+  return record;
+}

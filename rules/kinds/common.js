@@ -1,0 +1,52 @@
+/** Fields and options that several kinds have. */
+import { shape } from '../records/declare.js';
+import * as rules from '../records/fieldRules.js';
+import { CURRENCIES, STAGE_STATUSES } from '../records/kinds.js';
+import { searchKey } from '../records/searchKey.js';
+import { choice, ID, INSTANT, listOf, NUMBER, optional, TEXT } from '../records/types.js';
+
+export const STAMP = { id: ID, createdBy: ID, createdAt: INSTANT };
+
+export const STAGE_NAME = { stageName: optional(TEXT), stageStatus: optional(choice(STAGE_STATUSES)) };
+
+/** In the answer to an edit: the colleagues' values that it overwrote, as the editor may see them. */
+export const REPLACED = { replaced: listOf({ type: 'object' }) };
+
+export const FILE = shape({
+  mediaId: ID,
+  thumbUrl: optional(TEXT),
+  fullUrl: TEXT,
+  fileName: TEXT,
+  contentType: TEXT,
+  bytes: NUMBER,
+});
+
+/** One page of a list, with `more` figures about all of it. */
+export const pageShape = (item, more) =>
+  shape({ items: listOf(item), next: optional(TEXT), ...more }, ['items', 'next']);
+
+/** The currency in which a request's amounts were typed. Any but the company's is refused, never relabelled. */
+export const TYPED_IN = { currency: rules.optional(rules.choice(CURRENCIES)) };
+
+export const yesOrNo = () => rules.optional(rules.flag());
+
+/** Expenses, timesheets and reports' cost lines share one table, so that the costs are one indexed list. */
+export const COST = {
+  table: 'costs',
+  sharesTable: true,
+  isMoney: true,
+  share: ({ kind, category, counted }) => ({
+    expenses: counted,
+    [category]: counted,
+    timesheets: kind === 'timesheet' ? counted : 0,
+  }),
+};
+
+/** `counted` is what a cost adds to the totals. */
+export const COST_COLUMNS = ['companyId', 'kind', 'counted', 'searchText'];
+
+/** A search looks in every text that was typed into the record. */
+export function searchTextOf({ sent }, row) {
+  const texts = Object.keys(sent).filter((name) => sent[name].type === 'text' && row[name]);
+  return searchKey(texts.map((name) => row[name]).join(' '));
+}

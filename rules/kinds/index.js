@@ -1,0 +1,23 @@
+/** One declaration for each kind of record. `records/declare.js` says how to read one. */
+import { EXPENSE } from './expense.js';
+import { INVOICE } from './invoice.js';
+import { PROJECT } from './project.js';
+import { REPORT } from './report.js';
+import { COST_LINE, PROGRESS } from './reportLines.js';
+import { STAGE } from './stage.js';
+import { TIMESHEET } from './timesheet.js';
+
+export { FILE, pageShape } from './common.js';
+export * from './costList.js';
+export * from './expense.js';
+export * from './invoice.js';
+export * from './logEntry.js';
+export * from './project.js';
+export * from './report.js';
+export * from './reportLines.js';
+export * from './stage.js';
+export * from './summaries.js';
+export * from './timesheet.js';
+
+/** The kinds that the books hold. */
+export const KINDS = [PROJECT, STAGE, REPORT, PROGRESS, COST_LINE, EXPENSE, TIMESHEET, INVOICE];

@@ -1,0 +1,36 @@
+/** An entry in the log of changes. */
+import { shape } from '../records/declare.js';
+import { CURRENCIES } from '../records/kinds.js';
+import { AMOUNT, choice, DAY, ID, INSTANT, listOf, optional, TEXT } from '../records/types.js';
+
+/** How far a change moved each total. A contract value or a budget is the record's own. */
+export const EFFECTS = shape({
+  productionValue: { ...AMOUNT, column: 'production' },
+  expenses: AMOUNT,
+  billed: AMOUNT,
+  unpaid: AMOUNT,
+  contractValue: AMOUNT,
+  budget: AMOUNT,
+});
+
+const AS_LOGGED = { type: 'any' };
+
+/** `amount` and `changes` are kept as they are answered, so that an old entry never depends on today's declarations. */
+export const LOG_ENTRY = shape({
+  id: ID,
+  createdAt: INSTANT,
+  actorId: optional(ID),
+  actorName: optional(TEXT),
+  action: TEXT,
+  recordType: TEXT,
+  recordId: ID,
+  projectId: ID,
+  projectName: optional(TEXT),
+  authorName: TEXT,
+  label: optional(TEXT),
+  date: optional(DAY),
+  amount: optional(TEXT),
+  currency: choice(CURRENCIES),
+  changes: listOf(shape({ field: TEXT, type: TEXT, line: TEXT, before: AS_LOGGED, after: AS_LOGGED })),
+  effects: EFFECTS,
+});

@@ -1,0 +1,104 @@
+/** A daily report from the site. */
+import { changesSchemaOf, declare, schemaOf, shape } from '../records/declare.js';
+import * as rules from '../records/fieldRules.js';
+import { CURRENCIES } from '../records/kinds.js';
+import { LIMITS } from '../records/limits.js';
+import {
+  choice,
+  freeText,
+  ID,
+  INSTANT,
+  listOf,
+  NUMBER,
+  optional,
+  PAST_DAY,
+  PROJECT_ID,
+  TEXT,
+  withDefault,
+} from '../records/types.js';
+import { REPLACED, TYPED_IN } from './common.js';
+import { COST_LINE, PHOTO, PROGRESS } from './reportLines.js';
+
+const idOf = (line) => line.id;
+const orNull = (field) => withDefault(optional(field), null);
+const numberBetween = (min, max) => orNull({ ...NUMBER, rule: rules.between(min, max) });
+
+/** The two coordinates are set together and cleared together. */
+function coordinate(max, other) {
+  const field = numberBetween(-max, max);
+  const isPaired = (value, { parent }) =>
+    value === undefined ? parent[other] === undefined : value !== null || typeof parent[other] !== 'number';
+  return { ...field, rule: field.rule.test('paired', 'required', isPaired) };
+}
+
+/** Something that was sent and not taken as it was. */
+const NOTICE = shape(
+  {
+    code: choice(['progress_dropped', 'cost_moved_to_project', 'cost_converted']),
+    stageId: optional(ID),
+    stageName: optional(TEXT),
+    lineId: ID,
+    description: TEXT,
+  },
+  ['code', 'stageId', 'stageName', 'lineId', 'description'],
+);
+
+export const REPORT = declare({
+  name: 'report',
+  table: 'reports',
+  isAuthored: true,
+  sent: {
+    projectId: PROJECT_ID,
+    date: PAST_DAY,
+    notes: freeText(LIMITS.notesLength),
+    weather: orNull(TEXT),
+    lat: coordinate(90, 'lng'),
+    lng: coordinate(180, 'lat'),
+    gpsAccuracyM: numberBetween(0, 40_000_000),
+    progress: listOf(PROGRESS, LIMITS.stagesPerProject, idOf, (line) => line.stageId),
+    costs: listOf(COST_LINE, LIMITS.costLinesPerReport, idOf),
+    photos: listOf(PHOTO, LIMITS.photosPerReport, idOf),
+  },
+  kept: { id: ID, createdAt: INSTANT, authorId: { ...ID, column: 'createdBy' }, revision: NUMBER },
+  shown: {
+    projectName: TEXT,
+    authorName: TEXT,
+    currency: choice(CURRENCIES),
+    notices: listOf(NOTICE),
+    ...REPLACED,
+  },
+  hidden: ['companyId', 'notices'],
+  seenByWorkers: [
+    'id',
+    'projectId',
+    'projectName',
+    'date',
+    'createdAt',
+    'authorId',
+    'authorName',
+    'revision',
+    'currency',
+    'notes',
+    'weather',
+    'lat',
+    'lng',
+    'gpsAccuracyM',
+    'progress',
+    'photos',
+    'notices',
+  ],
+  seenByAuthor: ['costs', 'replaced'],
+  files: { field: 'photos', seenBy: 'site' },
+});
+
+export const reportSchema = schemaOf(REPORT, {
+  ...TYPED_IN,
+  id: rules.id(),
+  createdAt: rules.optional(rules.instant()),
+});
+
+/** `revision` is that of the report on which the edit is based. */
+export const reportChangesSchema = changesSchemaOf(REPORT, {
+  ...TYPED_IN,
+  revision: rules.optional(rules.between(1, 2 ** 31, 0)),
+});

@@ -1,0 +1,72 @@
+/** A part of a project, with its own value, budget and progress. */
+import { changesSchemaOf, declare, schemaOf, shape } from '../records/declare.js';
+import * as rules from '../records/fieldRules.js';
+import { STAGE_STATUSES } from '../records/kinds.js';
+import {
+  AMOUNT,
+  choice,
+  DAY,
+  ID,
+  INSTANT,
+  MONTH,
+  NUMBER,
+  optional,
+  PERCENT,
+  PROGRESS_PCT,
+  PROJECT_ID,
+  TEXT,
+} from '../records/types.js';
+import { REPLACED, TYPED_IN, yesOrNo } from './common.js';
+
+export const STAGE = declare({
+  name: 'stage',
+  table: 'stages',
+  sent: {
+    projectId: PROJECT_ID,
+    name: TEXT,
+    order: optional({ ...NUMBER, rule: rules.between(0, 1_000_000, 0) }),
+    contractValue: AMOUNT,
+    budget: AMOUNT,
+  },
+  kept: {
+    id: ID,
+    progressPct: PROGRESS_PCT,
+    progressDate: optional(DAY),
+    status: choice(STAGE_STATUSES),
+    finalizedAt: optional(INSTANT),
+    finalizedBy: optional(ID),
+    alertLevel: NUMBER,
+  },
+  shown: {
+    finalizedByName: optional(TEXT),
+    spent: AMOUNT,
+    budgetUsedPct: optional(PERCENT),
+    productionValue: AMOUNT,
+    billed: AMOUNT,
+    unbilled: AMOUNT,
+    overbilled: AMOUNT,
+    ...REPLACED,
+  },
+  hidden: ['companyId', 'createdBy', 'createdAt', 'alertAt'],
+  seenByWorkers: [
+    'id',
+    'projectId',
+    'name',
+    'order',
+    'progressPct',
+    'progressDate',
+    'status',
+    'finalizedAt',
+    'finalizedBy',
+    'finalizedByName',
+  ],
+  label: (row) => row.name,
+});
+
+/** Where a stage stood at the end of a month in which it moved. */
+export const STAGE_MONTH = shape({ month: MONTH, progressPct: PROGRESS_PCT });
+
+export const stageSchema = schemaOf(STAGE, TYPED_IN);
+export const stageChangesSchema = changesSchemaOf(STAGE, TYPED_IN);
+export const stageFinalizeSchema = rules.record({ date: rules.optional(rules.pastDay()) });
+export const stageReopenSchema = rules.record({ mistake: yesOrNo() });

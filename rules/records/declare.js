@@ -1,0 +1,121 @@
+/**
+ * What follows from a declaration in `rules/kinds/`: its request schemas, its columns and its answers.
+ *
+ * Its fields, each with a type from `types.js`, stand in four groups:
+ *   sent      given by a client, stored and answered
+ *   kept      set by the server, stored and answered
+ *   shown     worked out for an answer, and not stored
+ *   hidden    the names of columns that are never answered
+ * A field worker gets only the fields in `seenByWorkers`, and of their own record those in `seenByAuthor`.
+ *
+ * A kind that is stored also has:
+ *   name, table   and `key`, if its rows are not known by `id`; `sharesTable` if they carry its name as `kind`
+ *   label(row)    what the log calls it
+ *   derive(row)   the columns that follow from the others
+ *   share(row)    what it adds to the totals, by measure
+ *   files         `{ field, seenBy }`: the list that names its files, and who may fetch them
+ *   isAuthored    it is changed only by its author and the owner
+ *   isMoney       it is an amount even when that is 0
+ *   isLine        it comes and goes with another record
+ */
+import * as rules from './fieldRules.js';
+import { can } from './permissions.js';
+
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([name, value]) => [name, change(value)]));
+
+export const columnOf = (name, field) => field.column ?? name;
+
+const rulesOf = (fields) => mapValues(fields, ({ rule }) => rule);
+
+/** The schema that creates a record. `options` are yup rules for what a request may say beside its fields. */
+export function schemaOf({ sent }, options) {
+  const defaults = Object.entries(mapValues(sent, (field) => field.default));
+  return rules.record(
+    { id: rules.optional(rules.id()), ...rulesOf(sent), ...options },
+    Object.fromEntries(defaults.filter(([, value]) => value !== undefined)),
+  );
+}
+
+/** The schema that edits a record: any of its fields, with `before` and `editId` as edits.js describes them. */
+export function changesSchemaOf({ sent }, options) {
+  const before = rules.optional(rules.changesTo(rulesOf(sent)).default(undefined));
+  return rules.changesTo({ ...rulesOf(sent), ...options, before, editId: rules.optional(rules.id()) });
+}
+
+/** A declaration is also a type, so one can be a field of another or the item of a list. */
+export function declare(declaration) {
+  const { sent, kept, shown, hidden = [], seenByWorkers = [], seenByAuthor = [] } = declaration;
+  const fields = { ...kept, ...sent, ...shown };
+  const stored = Object.entries({ ...kept, ...sent }).filter(([, field]) => !field.item);
+  const unknown = [...seenByWorkers, ...seenByAuthor].find((name) => !fields[name]);
+  if (unknown) throw new Error(`${unknown} is not a declared field.`);
+  return {
+    key: ['id'],
+    ...declaration,
+    type: 'record',
+    fields,
+    columns: [...stored.map(([name, field]) => columnOf(name, field)), ...hidden],
+    rule: sent && schemaOf(declaration),
+    seenByWorkers,
+    seenByAuthor,
+  };
+}
+
+/** An answer that is no record: figures, a page, a part of another. */
+export const shape = (shown, seenByWorkers) => declare({ shown, seenByWorkers });
+
+/** A value from the wire as it is stored and reckoned with: amounts in cents, fields under their columns' names. */
+export function toRow(type, value) {
+  if (value === null || value === undefined) return value;
+  if (type.item) return value.map((item) => toRow(type.item, item));
+  if (!type.fields) return type.toRow ? type.toRow(value) : value;
+  const row = {};
+  for (const [name, given] of Object.entries(value)) {
+    const field = type.fields[name] ?? {};
+    row[columnOf(name, field)] = toRow(field, given);
+  }
+  return row;
+}
+
+function fieldsSeen({ fields, seenByWorkers, seenByAuthor }, row, { role, userId }) {
+  if (can(role, 'seeMoney')) return Object.keys(fields);
+  return row.createdBy === userId ? [...seenByWorkers, ...seenByAuthor] : seenByWorkers;
+}
+
+/** The way back, with only the declared fields that `viewer`, a `{ role, userId }`, may see. */
+export function toWire(type, value, viewer) {
+  if (value === null) return null;
+  if (type.item) return value.map((item) => toWire(type.item, item, viewer));
+  if (type.variants) return toWire(type.variants[value.kind], value, viewer);
+  if (!type.fields) return type.toWire ? type.toWire(value) : value;
+  const answer = {};
+  for (const name of fieldsSeen(type, value, viewer)) {
+    const field = type.fields[name];
+    const stored = value[columnOf(name, field)];
+    if (stored !== undefined) answer[name] = toWire(field, stored, viewer);
+  }
+  return answer;
+}
+
+/** The whole row that `values` make of `before`, or of nothing. A value with no declared column is an error. */
+export function completeRow(kind, values, before) {
+  const row = {};
+  for (const column of kind.columns) row[column] = before?.[column] ?? null;
+  for (const [column, value] of Object.entries(values)) {
+    if (!(column in row)) throw new Error(`${column} is not a declared column of ${kind.name}.`);
+    if (value !== undefined) row[column] = value;
+  }
+  if (kind.sharesTable) row.kind = kind.name;
+  return Object.assign(row, kind.derive?.(row));
+}
+
+export const amountColumnsOf = ({ sent }) => Object.keys(sent).filter((name) => sent[name].type === 'amount');
+
+/** Whether a value from the wire has an amount in it, in a line of its own included. */
+export function hasAmounts(type, value) {
+  if (value === null || value === undefined) return false;
+  if (type.item) return value.some((item) => hasAmounts(type.item, item));
+  if (!type.sent) return type.type === 'amount';
+  return Object.entries(type.sent).some(([name, field]) => hasAmounts(field, value[name]));
+}
