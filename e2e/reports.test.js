@@ -236,6 +236,34 @@ test('a colleague’s report that was never opened can be read offline, until it
   await seeNo(page, 'Crane comes on Friday');
 });
 
+test('the browser’s Back asks about an unsaved edit, and Save scrolls to a box that is red', async () => {
+  const { page, reports } = await openForm();
+  await type(page, 'Notes', 'First');
+  await submit(page);
+  await tap(page, /The office has your report/);
+  await tap(page, /First/);
+  await tap(page, 'Edit report');
+  await see(page, 'Save');
+  const box = page.getByLabel('Foundations: progress in percent').last();
+  await box.fill('');
+  await tap(page, 'Add a cost');
+  await type(page, 'Description', 'Sand');
+  const isBoxInView = () => box.evaluate((input) => input.getBoundingClientRect().top > 0);
+  await page.getByRole('button', { name: 'Discard draft' }).last().scrollIntoViewIfNeeded();
+  expect(await isBoxInView()).toBe(false);
+  await tap(page, 'Save');
+  await eventually(async () => expect(await isBoxInView()).toBe(true));
+
+  await page.evaluate(() => history.back());
+  await tap(page, 'Keep editing');
+  await page.waitForURL(/\/edit$/);
+  await page.evaluate(() => history.back());
+  await tap(page, 'Discard');
+  await seeNo(page, 'Save');
+  await page.waitForURL(/reports\/[\w-]+$/);
+  expect(await reports()).toMatchObject([{ notes: 'First', costs: [], revision: 1 }]);
+});
+
 async function queueOffline(page) {
   await page.context().setOffline(true);
   await tap(page, 'Foundations: +5%');
@@ -256,6 +284,7 @@ test('a report for a project deleted meanwhile is refused, and can be sent to an
   await tap(page, 'Edit');
   await tap(page, 'Mill Lane, change site');
   await tap(page, 'Oak Villa', 'radio');
+  await tap(page, 'Move it');
   await tap(page, 'Save');
   await see(page, 'Synced');
   expect(await owner.all('/reports')).toMatchObject([
