@@ -5,7 +5,9 @@ import sharp from 'sharp';
 import { LIMITS } from '#rules';
 import {
   buildFirm,
+  eventually,
   pdf,
+  PHONE,
   pick,
   picture,
   see,
@@ -45,6 +47,13 @@ test('a receipt stays legible, a heavy photo is shrunk, and a PDF is offered as 
     { name: 'invoice.xml', mimeType: 'text/xml', buffer: INVOICE },
     { name: 'invoice.pdf', mimeType: 'application/pdf', buffer: pdf() },
   ]);
+
+  await tap(page, 'Open photo 1');
+  const receiptShown = () => page.getByRole('img', { name: '1 of 2' }).boundingBox();
+  await eventually(async () =>
+    expect((await receiptShown()).height).toBeCloseTo((PHONE.width * 12_000) / 1080, 0),
+  );
+  await tap(page, 'Close');
 
   await tap(page, 'invoice.pdf');
   await see(page, 'Download this PDF to read all its pages.');

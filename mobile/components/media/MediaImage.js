@@ -6,7 +6,7 @@ import { useSession } from '@/context/session';
 import { useImageSource } from '@/services/device/imageSource';
 import { Icon } from '../Icon';
 
-function Picture({ file, label, fit, fallback }) {
+function Picture({ file, label, fit, fallback, onSize }) {
   const { source, failed } = useImageSource(useSession(), file);
   const [broken, setBroken] = useState(null);
   if (failed || broken === source) return fallback;
@@ -18,16 +18,17 @@ function Picture({ file, label, fit, fallback }) {
       accessibilityLabel={label}
       contentFit={fit}
       style={StyleSheet.absoluteFill}
+      onLoad={onSize && (({ source: { width, height } }) => onSize({ width, height }))}
       onError={() => setBroken(source)}
     />
   );
 }
 
-/** `fallback` stands in when there is no `file`, or it can't be loaded. */
-export function MediaImage({ file, style, fit = 'cover', fallback = NO_PICTURE, label }) {
+/** `fallback` stands in when there is no `file`, or it can't be loaded. `onSize` is told the picture's own. */
+export function MediaImage({ file, style, fit = 'cover', fallback = NO_PICTURE, ...props }) {
   return (
     <View style={[styles.frame, style]}>
-      {file ? <Picture {...{ file, label, fit, fallback }} /> : fallback}
+      {file ? <Picture file={file} fit={fit} fallback={fallback} {...props} /> : fallback}
     </View>
   );
 }
