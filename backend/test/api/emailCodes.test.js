@@ -1,23 +1,30 @@
 /** Signing in with a code, mailed through a real SMTP server on this machine. */
-import { randomUUID } from 'node:crypto';
 import { text } from 'node:stream/consumers';
 
-import { afterAll, beforeAll, describe, expect, test } from '@jest/globals';
+import { afterAll, afterEach, beforeAll, describe, expect, test } from '@jest/globals';
 import { SMTPServer } from 'smtp-server';
 
-import { clientFor, codeIn, mailedCode, PASSWORD, signUp } from '../support/index.js';
+import {
+  clientFor,
+  codeIn,
+  foundCompany,
+  mailedCode,
+  PASSWORD,
+  signUp,
+  startStandIn,
+} from '../support/index.js';
 import { expectRefusal, MINUTE_MS, serverForTests } from '../support/suite.js';
-
-const newAddress = () => `${randomUUID()}@example.test`;
+import { newAddress } from '../support/visitors.js';
 
 describe('with a mail server', () => {
   const inbox = new Map();
+  let isDown = false;
   const smtp = new SMTPServer({
     allowInsecureAuth: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     onAuth: ({ username, password }, _session, done) =>
-      password === 'p@ss' ? done(null, { user: username }) : done(new Error('Wrong password')),
+      password === 'p@ss' && !isDown ? done(null, { user: username }) : done(new Error('Wrong password')),
     onRcptTo: ({ address }, _session, done) =>
       done(address.startsWith('bounce') ? new Error('No mailbox') : null),
     async onData(stream, { envelope }, done) {
@@ -31,6 +38,9 @@ describe('with a mail server', () => {
     env.SMTP_URL = `smtp://office:p%40ss@127.0.0.1:${smtp.server.address().port}`;
   });
   afterAll(() => new Promise((resolve) => smtp.close(resolve)));
+  afterEach(() => {
+    isDown = false;
+  });
   const server = serverForTests({ env });
 
   const anyone = () => clientFor(server.url);
@@ -111,6 +121,30 @@ describe('with a mail server', () => {
 
   test('mail that cannot be sent is not claimed to be', async () => {
     await expectRefusal(codeFor('bounce@example.test'), 500, 'server_error');
+  });
+
+  test('a new code that cannot be sent leaves the earlier one working', async () => {
+    const email = newAddress();
+    const code = await codeFor(email);
+    isDown = true;
+    await expectRefusal(codeFor(email), 500, 'server_error');
+    expect((await verify(email, code)).user.email).toBe(email);
+  });
+
+  test('where only members get codes, a mail server that is down fails a stranger’s request like theirs', async () => {
+    const closed = await startStandIn({ env: { ...env, NEW_COMPANIES: 'first' } });
+    try {
+      const { email } = await foundCompany(closed.url);
+      isDown = true;
+      for (const address of [email, newAddress()])
+        await expectRefusal(
+          clientFor(closed.url).post('/auth/code/request', { email: address }),
+          500,
+          'server_error',
+        );
+    } finally {
+      await closed.close();
+    }
   });
 });
 
