@@ -44,6 +44,8 @@ test('an email code signs in, and replaces a forgotten password', async () => {
   await tap(page, 'Send code');
   await see(page, /This server sends no email/);
   const code = await mailedCode(product.dataDir, email);
+  await page.reload();
+  await see(page, /The code for/);
 
   await page.keyboard.type(code.slice(0, 5) + ((Number(code[5]) + 1) % 10));
   await page.keyboard.press('Enter');
@@ -53,6 +55,8 @@ test('an email code signs in, and replaces a forgotten password', async () => {
   await page.keyboard.type(code.slice(4));
   await tap(page, 'Sign in');
 
+  await see(page, /its password has been cleared/);
+  await tap(page, 'Yes, it is mine');
   await type(page, 'New password', 'a new one to remember');
   await tap(page, 'Save');
   await sheetsClosed(page);

@@ -8,7 +8,9 @@ import { palette } from '@/constants/palette';
 import { OutboxProvider } from '@/context/outbox';
 import { useSession } from '@/context/session';
 import { useStanding } from '@/hooks/useStanding';
-import { authPages } from './auth/stack';
+import { claimPages } from './account/ClaimPage';
+import { ReturnToCode } from './auth/ReturnToCode';
+import { authPages, pagesAfterEndedSignIn } from './auth/stack';
 import { linkingFor } from './linking';
 import { onboardingPages } from './onboarding/stack';
 import { features, MainTabs } from './tabs/MainTabs';
@@ -35,8 +37,8 @@ function Pages({ pages, children }) {
             <Stack.Screen key={name} name={name} component={component} />
           ))}
         </Stack.Navigator>
+        {children}
       </OverlayHost>
-      {children}
     </NavigationContainer>
   );
 }
@@ -57,9 +59,15 @@ function CompanyApp() {
 }
 
 export function RootNavigator() {
-  const { token, meRead, user, company } = useSession();
+  const { token, signedOutUserId, meRead, user, company } = useSession();
   const standing = useStanding();
-  if (!token) return <Pages pages={authPages} />;
+  if (!token) {
+    return (
+      <Pages pages={signedOutUserId ? pagesAfterEndedSignIn : authPages}>
+        <ReturnToCode />
+      </Pages>
+    );
+  }
   if (!user) {
     return (
       <Screen>
@@ -67,6 +75,7 @@ export function RootNavigator() {
       </Screen>
     );
   }
+  if (user.needsClaim) return <Pages pages={claimPages} />;
   // The outbox stands outside the company: a removed member still has their unsent work.
   return (
     <OutboxProvider>

@@ -2,17 +2,19 @@
 import { QueryClientProvider, useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, use, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { can } from '#rules';
+import { sendUnsentLanguage } from '@/services/accountLanguage';
 import { openCache, wipeStoredCache } from '@/services/cache';
 import { oneQuery } from '@/services/cache/queries';
 import { setCrashUser } from '@/services/crashLog';
 import { followChanges } from '@/services/live';
 import { clientFor, sessionStore } from '@/services/session';
+import { keepTellingSignOuts } from '@/services/signOut';
 import { FormatProvider } from './format';
 
 const SessionContext = createContext(null);
 
 /**
- * Always `{ server, api }`. With a sign-in also `token`, `userId` and `meRead` (the query behind the rest),
+ * Always `api` and what `sessionStore` holds. With a sign-in also `meRead` (the query behind the rest),
  * and once that has answered `user`, `company`, `role` and `can(verb)`.
  */
 export const useSession = () => use(SessionContext);
@@ -22,6 +24,7 @@ export function SessionProvider({ children }) {
   const connection = useMemo(() => ({ ...stored, api: clientFor(stored) }), [stored]);
   const Provider = stored.token ? WithCache : SignedOut;
 
+  useEffect(() => keepTellingSignOuts(), []);
   useEffect(() => {
     setCrashUser(stored.userId);
   }, [stored.userId]);
@@ -65,9 +68,13 @@ function WithCache({ connection, children }) {
 
 function SignedIn({ connection, children }) {
   const queryClient = useQueryClient();
-  const { data: me, error, refetch } = useQuery(oneQuery(connection.api, '/me'));
+  const { data: me, dataUpdatedAt, error, refetch } = useQuery(oneQuery(connection.api, '/me'));
 
   useEffect(() => followChanges(connection, queryClient), [connection, queryClient]);
+  // The account is read again whenever the server comes back within reach.
+  useEffect(() => {
+    sendUnsentLanguage(connection);
+  }, [connection, dataUpdatedAt]);
 
   const session = useMemo(
     () => ({

@@ -159,6 +159,9 @@ test('an owner can delete their account only alone, and by the company’s name'
   await see('Export all costs first');
   await type('Company name', 'Test');
   await tap('Delete for good');
+  await see('Confirm that it is you first.');
+  await type('Current password', owner.password);
+  await tap('Delete for good');
   await see(/The name doesn’t match/);
   await type('Company name', 'Test Builders');
   const erase = jest.spyOn(outboxOf(storedSession()), 'erase');

@@ -23,7 +23,12 @@ export const codeVerifySchema = record(
 const identity = { currentPassword: optional(password(1)), code: optional(code()) };
 
 export const identitySchema = record(identity);
-export const claimSchema = record({ isMine: flag(), deviceName: entering.deviceName, ...identity });
+export const claimSchema = record({
+  isMine: flag(),
+  language: optional(choice(LANGUAGES)),
+  deviceName: entering.deviceName,
+  ...identity,
+});
 export const profileChangesSchema = changesTo({
   displayName: text(),
   language: choice(LANGUAGES),

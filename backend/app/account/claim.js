@@ -17,7 +17,7 @@ async function keepAccount({ db, user }) {
  * address to which no mail can go, under which `reset-password` can give it back to them.
  */
 async function startClean(call) {
-  const { db, user } = call;
+  const { db, user, body } = call;
   if (!user.claim) throw new Refusal('already_claimed');
   const email = `${user.id}@unclaimed.invalid`;
   await updateRow(db, 'users', user.id, {
@@ -32,7 +32,8 @@ async function startClean(call) {
   call.afterCommit(() =>
     call.request.log.warn(`The holder of an address has disowned its account, which is now ${email}.`),
   );
-  return enter(call, await addProvenUser(call, user), { byCode: true });
+  const clean = await addProvenUser(call, { email: user.email, language: body.language ?? user.language });
+  return enter(call, clean, { byCode: true });
 }
 
 export async function answerClaim(call) {

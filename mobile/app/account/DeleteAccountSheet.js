@@ -9,12 +9,14 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useSession } from '@/context/session';
 import { useAccountDeletion } from '@/hooks/account/settings';
+import { IdentityFields } from './IdentityFields';
 
 export function DeleteAccountSheet({ onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const company = useSession().company?.name;
-  const { form, isOwner, othersCount, unsentCount, exportCosts, isExporting } = useAccountDeletion();
+  const { form, identity, isOwner, othersCount, unsentCount, exportCosts, isExporting } =
+    useAccountDeletion();
   const title = t('deletion.title');
 
   function openTeam() {
@@ -59,6 +61,7 @@ export function DeleteAccountSheet({ onClose }) {
           />
         </>
       )}
+      <IdentityFields form={form} identity={identity} />
     </FormSheet>
   );
 }

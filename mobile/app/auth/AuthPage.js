@@ -1,5 +1,5 @@
 /** A sign-in page. It names the server, and asks for one first when the app has none. */
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -51,7 +51,10 @@ function FirstServerPage({ onBack }) {
 
 export function AuthPage(props) {
   const { t } = useTranslation();
-  const { goBack } = useNavigation();
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const isFirstPage = useNavigationState(({ routes }) => routes[0].key === key);
+  const goBack = isFirstPage ? undefined : navigation.goBack;
   const server = useUsableServer();
   const [isChanging, setChanging] = useState(false);
   if (!server) return <FirstServerPage onBack={goBack} />;

@@ -5,8 +5,17 @@ import { Button } from '@/components/Button';
 import { EmailField, PasswordField } from '@/components/fields/CredentialFields';
 import { SubmitButton } from '@/components/FormSheet';
 import { Row, Stack } from '@/components/Layout';
-import { handOverEmail, usePasswordSignIn } from '@/hooks/account/signIn';
+import { Notice } from '@/components/Notice';
+import { handOverEmail, useEndedSignIn, usePasswordSignIn } from '@/hooks/account/signIn';
 import { AuthPage } from './AuthPage';
+
+function EndedNotice() {
+  const { t } = useTranslation();
+  const ended = useEndedSignIn();
+  if (!ended) return null;
+  const count = ended.unsentCount;
+  return <Notice kind="warning" text={count > 0 ? t('auth.reportsWait', { count }) : t('auth.signedOut')} />;
+}
 
 export function SignInPage({ navigation }) {
   const { t } = useTranslation();
@@ -18,8 +27,13 @@ export function SignInPage({ navigation }) {
     navigation.navigate('EmailCode', params);
   }
 
+  // As the first page it must stay, or there would be nothing to go back to.
+  const openSignUp = () =>
+    navigation.canGoBack() ? navigation.replace('SignUp') : navigation.navigate('SignUp');
+
   return (
     <AuthPage title={t('auth.welcomeBack')} intro={t('auth.signInIntro')}>
+      <EndedNotice />
       <EmailField
         enterKeyHint="next"
         onSubmitEditing={() => password.current.focus()}
@@ -36,7 +50,7 @@ export function SignInPage({ navigation }) {
         <Button label={t('auth.useCode')} kind="outline" icon="mail-outline" onPress={() => askForCode()} />
         <Row spread wrap gap="none">
           <Button label={t('auth.forgot')} kind="plain" onPress={() => askForCode({ forgot: true })} />
-          <Button label={t('auth.signUp')} kind="plain" onPress={() => navigation.replace('SignUp')} />
+          <Button label={t('auth.signUp')} kind="plain" onPress={openSignUp} />
         </Row>
       </Stack>
     </AuthPage>

@@ -10,3 +10,8 @@ export const authPages = [
   { name: 'SignUp', path: 'sign-up', component: SignUpPage },
   { name: 'EmailCode', path: 'email-code', component: EmailCodePage },
 ];
+
+/** Someone whom the server has signed out has an account, so their first page is the one that signs in. */
+export const pagesAfterEndedSignIn = authPages
+  .filter(({ name }) => name !== 'Welcome')
+  .map((page) => (page.name === 'SignIn' ? { ...page, path: '' } : page));

@@ -1,33 +1,48 @@
 /** Changing one setting, signing out, and deleting the account. */
 import { useTranslation } from 'react-i18next';
-import { companyChangesSchema, fieldRules, profileChangesSchema } from '#rules';
+import { companyChangesSchema, fieldRules, identitySchema, profileChangesSchema } from '#rules';
 import { useFormat } from '@/context/format';
 import { useOutbox, useUnsentCount } from '@/context/outbox';
 import { useSession } from '@/context/session';
 import { confirm } from '@/services/device/confirm';
 import { shareServerFile } from '@/services/device/serverFiles';
-import { endSession } from '@/services/session';
+import { forgetSession } from '@/services/session';
+import { signOut } from '@/services/signOut';
 import { useAll } from '../reads';
 import { useForm } from '../useForm';
-import { useErrand, useSend } from '../writes';
+import { useErrand } from '../writes';
+import { useConfirmedForm } from './useConfirmedForm';
+import { useAccountWrites } from './writes';
 
-function useChangeForm(path, schema, defaults, onSaved) {
-  const send = useSend();
-  return useForm({ schema, defaults, submit: async (body) => onSaved(await send('PATCH', path, body)) });
+export function useCompanyChange(defaults, onSaved) {
+  const { changeCompany } = useAccountWrites();
+  return useForm({
+    schema: companyChangesSchema,
+    defaults,
+    submit: async (body) => onSaved(await changeCompany(body)),
+  });
 }
 
-export const useProfileChange = (defaults, onSaved) =>
-  useChangeForm('/me', profileChangesSchema, defaults, onSaved);
+function useProfileForm(defaults, onSaved) {
+  const { changeProfile } = useAccountWrites();
+  return {
+    schema: profileChangesSchema,
+    defaults,
+    submit: async (body) => onSaved(await changeProfile(body)),
+  };
+}
 
-export const useCompanyChange = (defaults, onSaved) =>
-  useChangeForm('/company', companyChangesSchema, defaults, onSaved);
+export const useProfileChange = (defaults, onSaved) => useForm(useProfileForm(defaults, onSaved));
+
+/** For what one signs in with: the address and the password. */
+export const useCredentialChange = (defaults, onSaved) => useConfirmedForm(useProfileForm(defaults, onSaved));
 
 export function useLeave() {
   const { t } = useTranslation();
-  const { api, token } = useSession();
+  const session = useSession();
   const count = useUnsentCount();
 
-  return async function signOut() {
+  return async function leave() {
     const warning = {
       title: t('settings.unsentTitle', { count }),
       message: t('settings.unsentKept'),
@@ -35,18 +50,16 @@ export function useLeave() {
       danger: true,
     };
     if (count > 0 && !(await confirm(warning))) return;
-    // The device forgets the token in any case, so signing out does not wait for a signal.
-    api.post('/auth/logout').catch(() => {});
-    await endSession(token);
+    await signOut(session);
   };
 }
 
-const OWNER_CONFIRMS = fieldRules.record({ confirmName: fieldRules.text() });
-const NOTHING_TO_TYPE = fieldRules.record({});
+const OWNER_CONFIRMS = identitySchema.shape({ confirmName: fieldRules.text() });
 
 /** An owner's account takes the company with it, so it needs an empty team and the company's name. */
 export function useAccountDeletion() {
-  const { api, token, server, company, role } = useSession();
+  const { token, server, company, role } = useSession();
+  const { deleteAccount } = useAccountWrites();
   const { locale, currency } = useFormat();
   const { t } = useTranslation();
   const outbox = useOutbox();
@@ -54,12 +67,12 @@ export function useAccountDeletion() {
   const members = useAll('/members', {}, { enabled: isOwner });
   const { run, isBusy } = useErrand();
 
-  const form = useForm({
-    schema: isOwner ? OWNER_CONFIRMS : NOTHING_TO_TYPE,
+  const { form, identity } = useConfirmedForm({
+    schema: isOwner ? OWNER_CONFIRMS : identitySchema,
     defaults: { confirmName: '' },
-    async submit(params) {
-      await api.delete('/me', { params });
-      await outbox.erase().finally(() => endSession(token));
+    async submit(body) {
+      await deleteAccount(body);
+      await outbox.erase().finally(() => forgetSession(token));
     },
   });
 
@@ -76,5 +89,13 @@ export function useAccountDeletion() {
     );
 
   const othersCount = isOwner ? Math.max(0, members.items.length - 1) : 0;
-  return { form, isOwner, othersCount, unsentCount: useUnsentCount(), exportCosts, isExporting: isBusy };
+  return {
+    form,
+    identity,
+    isOwner,
+    othersCount,
+    unsentCount: useUnsentCount(),
+    exportCosts,
+    isExporting: isBusy,
+  };
 }

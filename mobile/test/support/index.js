@@ -21,7 +21,7 @@ export * from '../../../backend/test/support/mail';
 
 const STAND_IN = join(__dirname, '../../../backend/test/support/standInProcess.js');
 
-/** Call once in a test file. Gives `{ url, dataDir, setFault, open(person?) }`, ready when the tests start. */
+/** Call once in a test file. Gives `{ url, dataDir, setFault, open(person?), reopen }`, ready when the tests start. */
 export function setUpApp() {
   let child;
   const app = {
@@ -33,6 +33,11 @@ export function setUpApp() {
         'session',
         JSON.stringify({ server: app.url, token: person?.token, userId: person?.user.id }),
       );
+      await renderAsync(<App />);
+    },
+    /** Starts it again on whatever it has stored. */
+    async reopen() {
+      await cleanupAsync();
       await renderAsync(<App />);
     },
   };

@@ -16,7 +16,8 @@ import { useSession } from '@/context/session';
 import { useLeave } from '@/hooks/account/settings';
 import { DeleteAccountSheet } from '../../account/DeleteAccountSheet';
 import { LanguageSheet } from '../../account/LanguageSheet';
-import { NameSheet, PasswordSheet } from '../../account/ProfileSheets';
+import { EmailSheet, NameSheet, PasswordSheet } from '../../account/ProfileSheets';
+import { SignInsSheet } from '../../account/SignInsSheet';
 import { CompanyLogRow } from '../projects/log/CompanyLogRow';
 import { CompanyNameSheet, TaxSheet } from './CompanySheets';
 import { ProfileFrame } from './ProfileFrame';
@@ -87,10 +88,22 @@ export function SettingsPage({ navigation }) {
             onPress={opens(NameSheet)}
           />
           <SettingRow
+            icon="mail-outline"
+            title={t('auth.email')}
+            detail={user.email}
+            onPress={opens(EmailSheet)}
+          />
+          <SettingRow
             icon="key-outline"
             title={t('auth.password')}
             detail={user.hasPassword ? t('settings.setPassword') : t('settings.noPassword')}
             onPress={opens(PasswordSheet)}
+          />
+          <SettingRow
+            icon="phone-portrait-outline"
+            title={t('signIns.title')}
+            detail={t('signIns.detail')}
+            onPress={opens(SignInsSheet)}
           />
         </Section>
       </Columns>
