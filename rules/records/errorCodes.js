@@ -34,12 +34,6 @@ export const ERRORS = {
   wrong_code: reason(401, 'The code is wrong or has expired.'),
   email_taken: broken('This email address already has an account.'),
   no_account: broken('No account has this email address.'),
-  confirmation_needed: reason(403, 'Give the current password, or a code from POST /me/code.'),
-  wrong_current_password: reason(403, 'The current password is wrong.'),
-  wrong_confirmation_code: reason(403, 'The code is wrong or has expired.'),
-  password_needed: broken('Set a password before changing the email address.'),
-  claim_needed: reason(403, 'First say whether this account is yours, with POST /me/claim.'),
-  already_claimed: broken('This account has already been claimed.'),
 
   forbidden: reason(403, 'Your role does not allow this.'),
   not_author: reason(403, 'Only its author or the owner can change this record.'),
@@ -56,6 +50,13 @@ export const ERRORS = {
   invoice_repeated: reason(409, 'An expense has this supplier and invoice number.', ['amount']),
   hours_repeated: reason(409, 'A worker already has hours on this day, or would pass 24.'),
   deleted: reason(410, 'This record has been deleted.'),
+
+  confirmation_needed: reason(403, 'Give the current password, or a code from POST /me/code.'),
+  wrong_current_password: reason(403, 'The current password is wrong.'),
+  wrong_confirmation_code: reason(403, 'The code is wrong or has expired.'),
+  password_needed: broken('Set a password before changing the email address.'),
+  claim_needed: reason(403, 'First say whether this account is yours, with POST /me/claim.'),
+  already_claimed: broken('This account has already been claimed.'),
 
   already_member: broken('A user can belong to only one company.'),
   invite_invalid: broken('The invite code is unknown, used or expired.'),

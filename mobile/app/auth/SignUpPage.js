@@ -48,7 +48,7 @@ export function SignUpPage({ navigation }) {
       />
       <Stack gap="sm">
         <SubmitButton form={form} label={t('auth.signUp')} kind="dark" />
-        <Button label={t('auth.haveAccount')} kind="plain" onPress={() => navigation.replace('SignIn')} />
+        <Button label={t('auth.haveAccount')} kind="plain" onPress={() => navigation.popTo('SignIn')} />
       </Stack>
     </AuthPage>
   );

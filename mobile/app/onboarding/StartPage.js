@@ -11,7 +11,7 @@ import { forgetLinkedInvite, useLinkedCode } from '@/hooks/account/linkedInvite'
 import { useMayFound } from '@/hooks/account/onboarding';
 import { useLeave } from '@/hooks/account/settings';
 import { DeleteAccountSheet } from '../account/DeleteAccountSheet';
-import { NameSheet, PasswordOffer } from '../account/ProfileSheets';
+import { EmailSheet, NameSheet, PasswordOffer } from '../account/ProfileSheets';
 import { YellowPage } from '../account/YellowPage';
 import { AcceptInvitePage } from './AcceptInvitePage';
 
@@ -65,8 +65,15 @@ export function StartPage({ navigation }) {
           icon="person-outline"
           fill="grey"
           title={t('onboarding.changeName')}
-          detail={user.email}
+          detail={user.displayName}
           onPress={() => setOpenSheet(() => NameSheet)}
+        />
+        <SettingRow
+          icon="mail-outline"
+          fill="grey"
+          title={t('settings.changeEmail')}
+          detail={user.email}
+          onPress={() => setOpenSheet(() => EmailSheet)}
         />
         {isClosed && (
           <Text variant="small" tone="secondary">
