@@ -78,6 +78,7 @@ test('an edit that outlived the app shows a colleague’s later corrections, and
   await app.open(worker);
   await openReport(/First/);
   await editReport();
+  await see('Changes that you had not saved are back in this form.');
   await startsAt('Walls', 8);
   await see('= €85.00 · Without recoverable VAT');
   await tap('Save');

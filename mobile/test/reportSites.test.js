@@ -87,29 +87,32 @@ test('a draft begun on the wrong site is moved, without its stages, and the othe
   await shows('Notes', 'Begun here');
 });
 
-test.each(['queued'])('a %s report is moved to another site, after saying what it loses', async (state) => {
-  const { owner, stages, arrived, atVilla } = await openTwoSites();
-  await chooseSite('Mill Lane', 'Oak Villa');
-  await see('Roof');
-  await chooseSite('Oak Villa', 'Mill Lane');
-  if (state === 'queued') await app.setSignal(false);
-  await tap('Walls: +5%');
-  await type('Notes', 'Wrong gate');
-  await addCost('Tiles', '70', 'Walls');
-  await submit();
-  await tap(state === 'queued' ? /Saved on this device/ : /The office has your report/);
-  await tap(/Wrong gate/);
-  await editReport();
+test.each(['queued', 'sent'])(
+  'a %s report is moved to another site, after saying what it loses',
+  async (state) => {
+    const { owner, stages, arrived, atVilla } = await openTwoSites();
+    await chooseSite('Mill Lane', 'Oak Villa');
+    await see('Roof');
+    await chooseSite('Oak Villa', 'Mill Lane');
+    if (state === 'queued') await app.setSignal(false);
+    await tap('Walls: +5%');
+    await type('Notes', 'Wrong gate');
+    await addCost('Tiles', '70', 'Walls');
+    await submit();
+    await tap(state === 'queued' ? /Saved on this device/ : /The office has your report/);
+    await tap(/Wrong gate/);
+    await editReport();
 
-  await chooseSite('Mill Lane', 'Oak Villa');
-  expect((await answerDialog('Move it')).message).toMatch(/progress is taken back.*\n.*lose their stage/);
-  await tap('Roof: +5%');
-  await tap('Save');
-  await app.setSignal(true);
-  await atVilla([{ notes: 'Wrong gate', progress: [{ stageName: 'Roof' }], costs: [{ stageId: null }] }]);
-  await arrived([]);
-  expect((await owner.get(`/stages/${stages[1].id}`)).progressPct).toBe(0);
-});
+    await chooseSite('Mill Lane', 'Oak Villa');
+    expect((await answerDialog('Move it')).message).toMatch(/progress is taken back.*\n.*lose their stage/);
+    await tap('Roof: +5%');
+    await tap('Save');
+    await app.setSignal(true);
+    await atVilla([{ notes: 'Wrong gate', progress: [{ stageName: 'Roof' }], costs: [{ stageId: null }] }]);
+    await arrived([]);
+    expect((await owner.get(`/stages/${stages[1].id}`)).progressPct).toBe(0);
+  },
+);
 
 test('stages finalized or deleted under an open form block nothing, and the form says what follows', async () => {
   const { owner, stages, arrived } = await app.openForm({
@@ -139,7 +142,7 @@ test('the last report on a site that has just been completed is confirmed', asyn
   await submit();
   await see('The office has your report');
   await see('Mill Lane');
-  await see(/^You are not on any site yet/);
+  await see(/^None of your sites is active now/);
 });
 
 test('an amount that could be read two ways is saved as it is shown once the language has changed', async () => {

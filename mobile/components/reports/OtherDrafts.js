@@ -12,8 +12,8 @@ export function OtherDrafts({ drafts }) {
       key={id}
       fill="orange"
       leading={<Icon name="create-outline" tone="amber" />}
-      title={siteName ?? t('report.title')}
-      detail={t('report.unfinished', { day: format.day(date) })}
+      title={t('report.unfinished')}
+      detail={[siteName, date && format.day(date)].filter(Boolean).join(' · ')}
       figure={<Icon name="chevron-forward" />}
       onPress={open}
     />

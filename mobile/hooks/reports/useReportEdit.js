@@ -1,5 +1,6 @@
 /** Changing a report, sent or not. The change goes through the outbox, so it needs no signal either. */
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { editBetween, localDay } from '#rules';
 import { useOutbox } from '@/context/outbox';
@@ -53,6 +54,7 @@ export function useReportEdit({ stored: asStored, report, siteName, item }) {
   const stored = seenThrough((draft) => caughtUp(draft, latest, locks), asStored);
   const { base, projectId, date } = stored.draft;
   const hasChanges = (draft) => draft.isTouched && isChanged(draft);
+  const [wasLeftUnsaved] = useState(hasChanges(stored.draft));
   const sites = projects.filter(({ id, status }) => status === 'active' || id === report.projectId);
 
   const form = useReportDraft({
@@ -70,7 +72,8 @@ export function useReportEdit({ stored: asStored, report, siteName, item }) {
   const discard = () => form.discard(draftOfEdit(latest));
 
   // This also holds iOS's swipe. Saving leaves before the next render, so the draft is looked at again.
-  usePreventRemove(hasChanges(stored.draft), async ({ data }) => {
+  usePreventRemove(hasChanges(stored.draft) || form.photos.isBusy, async ({ data }) => {
+    await form.photos.settled();
     if (!hasChanges(stored.current()) || (await discard())) navigation.dispatch(data.action);
   });
 
@@ -79,6 +82,7 @@ export function useReportEdit({ stored: asStored, report, siteName, item }) {
     sites: locks.isPinned ? [] : sites,
     chooseSite: (siteId) => form.moveTo(sites.find(({ id }) => id === siteId)),
     locks,
+    isRestored: wasLeftUnsaved && hasChanges(stored.draft),
     losesFix: base.record.lat !== null && !fixFor(base.record, date),
     // Only a file that the author uploads counts as the report's photo.
     cannotAddPhotos: report.authorId !== userId,

@@ -8,16 +8,18 @@ import { isAheadOf } from './views.js';
 
 const pctIn = (report, stage) => report?.progress.find(({ stageId }) => stageId === stage.id)?.newPct;
 
-const isBeyond = ({ entries, hasEarlier }, entry) =>
+const isBefore = ({ entries, hasEarlier }, entry) =>
   hasEarlier && !(entry && entries.length > 0 && compareProgress(entry, entries[0]) >= 0);
+
+const isAfter = ({ entries, hasLater }, entry) => hasLater && compareProgress(entry, entries.at(-1)) > 0;
 
 /** What its author did not touch stays as the server has it, since a colleague may have corrected it. */
 function entryAfter({ intent, record, original }, stage, history) {
   if (intent === 'delete' || record.projectId !== stage.projectId) return null;
   const stored = history.entries.find(({ id }) => id === record.id);
   const isTouched = pctIn(record, stage) !== pctIn(original, stage);
-  const newPct =
-    isTouched || (!stored && isBeyond(history, original)) ? pctIn(record, stage) : stored?.newPct;
+  const isOutside = !stored && original && (isBefore(history, original) || isAfter(history, original));
+  const newPct = isTouched || isOutside ? pctIn(record, stage) : stored?.newPct;
   const date = stored && record.date === original?.date ? stored.date : record.date;
   return newPct === undefined
     ? null
@@ -32,7 +34,7 @@ function standingAt(place, stage, history, items) {
   ];
   const { earlier, later } = entriesAround(entries, place);
   const last = earlier.at(-1);
-  return { startPct: isBeyond(history, last) ? null : (last?.newPct ?? 0), later };
+  return { startPct: isBefore(history, last) ? null : (last?.newPct ?? 0), later };
 }
 
 /** The stage itself knows its last entry, though not whose report that is: it may be the one being changed. */

@@ -19,10 +19,16 @@ function EditForm(props) {
   const refusal = item?.state === 'refused' && (
     <Notice kind="error" text={words.news({ item, notices: [] })[0]} />
   );
+  const header = (
+    <>
+      {refusal}
+      {form.isRestored && <Notice text={t('report.editRestored')} />}
+    </>
+  );
   return (
     <ReportForm
       form={form}
-      header={refusal}
+      header={header}
       submitLabel={t('common.save')}
       inset={useSafeAreaInsets().bottom}
     />

@@ -100,7 +100,11 @@ function TodaysReport({ stored, projects, navigation, requestedSiteId }) {
         {header}
         <EmptyState
           icon="construct-outline"
-          text={isManager ? t('report.noSitesManager') : t('report.noSitesWorker')}
+          text={
+            isManager
+              ? t('report.noSitesManager')
+              : t(projects.length > 0 ? 'report.noActiveSites' : 'report.noSitesWorker')
+          }
           actionLabel={isManager && t('tabs.projects')}
           onAction={() => navigation.navigate('Projects')}
         />
