@@ -19,6 +19,7 @@ import {
 
 const product = setUpProduct();
 const LONG_RECEIPT = readFileSync(new URL('../mobile/test/fixtures/long-receipt.png', import.meta.url));
+const HEIC = readFileSync(new URL('../backend/test/api/files/orange.heic', import.meta.url));
 const INVOICE = Buffer.from('<?xml version="1.0"?><Invoice/>');
 
 async function choose(page, button, files) {
@@ -45,6 +46,8 @@ test('a receipt stays legible, a heavy photo is shrunk, and a PDF is offered as 
       buffer: Buffer.concat([sideways, Buffer.alloc(LIMITS.fileBytes)]),
     },
     { name: 'invoice.xml', mimeType: 'text/xml', buffer: INVOICE },
+    // Chromium can't decode it, and Windows has no type for it.
+    { name: 'IMG_1.HEIC', mimeType: '', buffer: HEIC },
     { name: 'invoice.pdf', mimeType: 'application/pdf', buffer: pdf() },
   ]);
 
@@ -65,8 +68,10 @@ test('a receipt stays legible, a heavy photo is shrunk, and a PDF is offered as 
   await sheetsClosed(page);
 
   const [{ attachmentIds }] = await manager.all('/expenses');
-  const [receipt, heavy, xml] = await Promise.all(attachmentIds.map((id) => manager.get(`/media/${id}`)));
+  const [receipt, heavy, xml, heic] = await Promise.all(
+    attachmentIds.map((id) => manager.get(`/media/${id}`)),
+  );
   expect(await sharp(receipt).metadata()).toMatchObject({ width: 1080, height: 12_000 });
   expect(await sharp(heavy).metadata()).toMatchObject({ width: 1440, height: 1920 });
-  expect(xml).toEqual(INVOICE);
+  expect([xml, heic]).toEqual([INVOICE, HEIC]);
 });

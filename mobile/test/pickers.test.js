@@ -47,8 +47,8 @@ describe('the report form', () => {
     await arrived([{ notes: 'Slab poured', photos: [] }]);
   });
 
-  test('waits for a photo that is being shrunk', async () => {
-    const { arrived } = await app.openForm();
+  /** Taps Submit while the photo at `uri` is being shrunk. */
+  async function submitDuringShrinking(uri) {
     let finishShrinking;
     const shrinking = new Promise((resolve) => (finishShrinking = resolve));
     const { manipulate } = ImageManipulator;
@@ -56,14 +56,43 @@ describe('the report form', () => {
       const context = manipulate(source);
       return { ...context, renderAsync: () => shrinking.then(context.renderAsync) };
     });
-    picker.choose = async () => [await snapshot()];
+    picker.choose = async () => [uri];
     await type('Notes', 'Slab poured');
     await tap('Gallery');
     await waitFor(() => expect(slowed).toHaveBeenCalled());
+    slowed.mockRestore();
     await tap('Submit report');
     await act(async () => finishShrinking());
-    await see('Synced');
+  }
+
+  test('waits for a photo that is being shrunk', async () => {
+    const { arrived } = await app.openForm();
+    await submitDuringShrinking(await snapshot());
     await arrived([{ notes: 'Slab poured', photos: [{ uploadState: 'done' }] }]);
+  });
+
+  test('stops once if that photo cannot be read, and says so', async () => {
+    const { arrived, reports } = await app.openForm();
+    await submitDuringShrinking(inCache('broken.jpg', 'no picture'));
+    await see(/1 picture could not be read/);
+    expect(await reports()).toEqual([]);
+    await tap('Submit report');
+    await arrived([{ notes: 'Slab poured', photos: [] }]);
+  });
+
+  test('keeps a slow picker’s photos beside the next one’s, up to the limit', async () => {
+    await app.openForm();
+    const sixPhotos = () => Promise.all(Array.from({ length: 6 }, () => snapshot()));
+    const answers = [];
+    picker.choose = () => new Promise((answer) => answers.push(answer));
+    await tap('Gallery');
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 5000);
+    await tap('Gallery');
+    clock.mockRestore();
+    const choices = [await sixPhotos(), await sixPhotos()];
+    await act(async () => answers.forEach((answer, index) => answer(choices[index])));
+    await see(/no room for 2 more photos/);
+    await see('10 of 10');
   });
 });
 

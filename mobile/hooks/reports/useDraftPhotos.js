@@ -16,30 +16,45 @@ export function useDraftPhotos({ draft, current, change }) {
   const openedAt = useRef(0);
   const room = () => LIMITS.photosPerReport - current().photos.length;
 
-  async function keep(picked) {
-    try {
-      for (const photo of picked.photos) {
-        const { id, width, height } = photo;
-        await store.photos.keep(photo);
-        await change((now) => ({
-          photos: [...now.photos, { id, width, height }],
-          ownPhotoIds: [...now.ownPhotoIds, id],
-        }));
-      }
-      setOutcome(picked);
-    } catch (error) {
-      recordError(error, 'photos');
-      setOutcome({ notStored: true });
+  async function keepEach({ photos, overLimit, ...rest }) {
+    // A slow picker's photos may arrive after those of the next one.
+    const fitting = photos.slice(0, room());
+    for (const photo of fitting) {
+      const { id, width, height } = photo;
+      await store.photos.keep(photo);
+      await change((now) => ({
+        photos: [...now.photos, { id, width, height }],
+        ownPhotoIds: [...now.ownPhotoIds, id],
+      }));
     }
+    return { ...rest, overLimit: overLimit + photos.length - fitting.length };
+  }
+
+  /** Resolves to whether all that was chosen is in the draft. */
+  async function keep(picked) {
+    const kept = await keepEach(picked).catch((error) => {
+      recordError(error, 'photos');
+      return { notStored: true };
+    });
+    setOutcome(kept);
     if (current().isPickerOpen) await change(() => ({ isPickerOpen: false }));
+    return !(kept.notStored || kept.unreadable || kept.overLimit);
   }
 
   /** Nothing waits for a picker, which may never answer: only for the photos that were chosen in it. */
   function take(pick) {
-    const taking = pick({ limit: room(), onChosen }).then(keep);
-    function onChosen() {
+    let earlier;
+    const taking = pick({ limit: room(), onChosen }).then(async (picked) =>
+      [await earlier, await keep(picked)].every((isWhole) => isWhole !== false),
+    );
+    async function onChosen() {
+      earlier = adding.current;
+      adding.current = taking;
       setBusy(true);
-      adding.current = taking.finally(() => setBusy(false));
+      await taking;
+      if (adding.current !== taking) return;
+      adding.current = null;
+      setBusy(false);
     }
   }
 
@@ -76,7 +91,7 @@ export function useDraftPhotos({ draft, current, change }) {
     clearOutcome: () => setOutcome(null),
     add,
     remove,
-    /** Resolves once a photo that is being shrunk is in the draft. */
-    settled: () => adding.current,
+    /** Waits for photos that are being shrunk. Resolves to false if one of those did not get into the draft. */
+    settled: async () => (await adding.current) ?? true,
   };
 }

@@ -95,7 +95,8 @@ export function useReportDraft({ stored: asStored, site, fixOn, whenEmpty, save 
   }
 
   async function checkAndSave() {
-    await photos.settled();
+    // The form says which photo was left out, and the next tap sends the report without it.
+    if (!(await photos.settled())) return null;
     const now = current();
     const { report, errors: found } = readDraft(now, {
       id: before?.id ?? now.id,
