@@ -14,6 +14,8 @@ import { unsupported } from './content.js';
 import { decodingCost } from './decoding.js';
 import { headerOf, readPicture, shrinkIfWhole } from './shrinking.js';
 
+// With this much for one picture, the server and its decoder stay under 512 MB together.
+const MAX_DECODING_BYTES = 150 * 1024 * 1024;
 // A JPEG shrinks as it is read, which makes it several times quicker than the others.
 const LIGHT = { bytes: 12 * 1024 * 1024, pixels: { jpeg: 13_000_000, png: 3_000_000, webp: 3_000_000 } };
 const SHRINK_PROCESS = fileURLToPath(new URL('shrinkProcess.js', import.meta.url));
@@ -31,7 +33,7 @@ async function weigh(content) {
   if (width * height > max) throw new Refusal('picture_too_large', { field: 'file', details: { max } });
 
   const { bytes, cause } = decodingCost(header, content);
-  if (bytes > LIMITS.decodingBytes || Math.max(width, height) > LIMITS.pictureEdgePx) {
+  if (bytes > MAX_DECODING_BYTES || Math.max(width, height) > LIMITS.pictureEdgePx) {
     throw new Refusal('picture_too_heavy', { field: 'file', details: { cause, width, height } });
   }
   return bytes <= LIGHT.bytes && width * height <= LIGHT.pixels[format];
