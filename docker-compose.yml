@@ -8,9 +8,13 @@ services:
       # The password goes apart from the address, so it needs no escaping.
       DATABASE_URL: postgres://sites@database/sites
       PGPASSWORD: ${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}
+      BACKUP_DIR: /backups
       SMTP_URL: ${SMTP_URL:-}
       MAIL_FROM: ${MAIL_FROM:-}
       TRUST_PROXY: ${TRUST_PROXY:-}
+      NEW_COMPANIES: ${NEW_COMPANIES:-}
+      PUBLIC_URL: ${PUBLIC_URL:-}
+      DAILY_BACKUPS: ${DAILY_BACKUPS:-}
       RATE_LIMIT_PER_MINUTE: ${RATE_LIMIT_PER_MINUTE:-}
       LOG_LEVEL: ${LOG_LEVEL:-}
     ports:
@@ -18,7 +22,8 @@ services:
       - '127.0.0.1:${PORT:-4000}:4000'
     volumes:
       - uploads:/data
-      - backups:/backups
+      # A folder of this machine if BACKUP_DIR names one, or else a volume.
+      - ${BACKUP_DIR:-backups}:/backups
     depends_on:
       database:
         condition: service_healthy

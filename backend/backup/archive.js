@@ -30,8 +30,22 @@ export function stagingIn(folder) {
   return staging;
 }
 
+async function* counted(chunks, report) {
+  let bytes = 0;
+  for await (const chunk of chunks) {
+    bytes += chunk.length;
+    report?.(`Backing up: ${Math.round(bytes / 1e6)} MB written`);
+    yield chunk;
+  }
+}
+
 /** The file appears under its name only once it is whole. */
-export async function packArchive(staging, { madeAt, records, files, lostFiles, sharesUploads }, file) {
+export async function packArchive(
+  staging,
+  { madeAt, records, files, lostFiles, sharesUploads },
+  file,
+  report,
+) {
   const about = { madeAt, records, files, lostCount: lostFiles.length, sharesUploads };
   const text = JSON.stringify({ product: PRODUCT, format: FORMAT, version: VERSION, ...about });
   await writeFile(path.join(staging.dataDir, MANIFEST), text);
@@ -46,6 +60,7 @@ export async function packArchive(staging, { madeAt, records, files, lostFiles, 
       ]),
       // Photos do not shrink, so a higher level would only take longer.
       createGzip({ level: 1 }),
+      (chunks) => counted(chunks, report),
       (chunks) => whileRoomLasts(chunks, beside, reserve),
       // It holds the firm's books and password hashes.
       createWriteStream(path.join(beside, 'backup'), { mode: 0o600, flush: true }),

@@ -1,7 +1,7 @@
 /** The backups that the server makes itself: when, how many stay, and that each one restores. */
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { copyFileSync, existsSync, mkdirSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { copyFileSync, existsSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { afterEach, expect, test } from '@jest/globals';
@@ -34,7 +34,8 @@ test('a server makes one at start, the owner sees it, and it restores on another
   await site.server.stop();
 
   const owner = clientFor((await site.start(DAILY)).url, site.firm.owner.token);
-  const { file, madeAt } = await until(() => listBackups(site.settings.backupDir)[0]);
+  await until(async () => (await owner.get('/storage')).lastBackupAt);
+  const [{ file, madeAt }] = listBackups(site.settings.backupDir);
   expect(await owner.get('/storage')).toMatchObject({
     lastBackupAt: madeAt,
     isOnSameDisk: true,
@@ -58,8 +59,7 @@ test('a server makes one at start, the owner sees it, and it restores on another
 
 test('one that fails is logged and shown to the owner, and the server carries on', async () => {
   const site = await installationWithFirm();
-  mkdirSync(site.settings.backupDir);
-  writeFileSync(sharedUploadsIn(site.settings.backupDir), 'A file where the folder should be');
+  writeFileSync(site.settings.backupDir, 'A file where the folder should be');
   await site.server.stop();
   const server = await site.start(DAILY);
   await until(() => server.output.some((line) => line.includes('The daily backup into')));
@@ -107,13 +107,20 @@ test('an upload is stored once, and stays for as long as a backup names it', asy
   expect(sharedOf(settings)).toHaveLength(1);
 });
 
-test('an upload that the disk loses is reported, and its copy is kept', async () => {
-  const { settings, firm } = await installationWithFirm();
-  await backUpIfDue(settings, () => onDay(0));
+test('an upload that the disk loses is logged and shown to the owner, and its copy is kept', async () => {
+  const { settings, firm, server: first, start } = await installationWithFirm();
+  await backUpIfDue(settings, () => new Date(Date.now() - DAY_MS));
   const copies = sharedOf(settings);
+  await first.stop();
   rmSync(uploadsOf(settings)[0]);
-  expect((await backUpIfDue(settings, () => onDay(1))).lostFiles).toEqual([copies[0]]);
-  expect(await firm.owner.get('/storage')).toMatchObject({ hasLostUploads: true });
+
+  const server = await start(DAILY);
+  await until(() => server.output.some((line) => line.includes('restore-uploads')));
+  expect(await clientFor(server.url, firm.owner.token).get('/storage')).toMatchObject({
+    hasLostUploads: true,
+    isBackupFailing: false,
+  });
+  expect(listBackups(settings.backupDir)).toHaveLength(2);
   expect(sharedOf(settings)).toEqual(copies);
 });
 

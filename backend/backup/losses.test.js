@@ -17,6 +17,8 @@ import { readEveryRecord } from '../test/support/everyRecord.js';
 import { clientFor } from '../test/support/index.js';
 import { removeInstallations } from '../test/support/installation.js';
 import { backUpIfDue } from './daily.js';
+import { withUpkeepLock } from './lock.js';
+import { listBackups } from './shelf.js';
 import { withDatabaseAsItIs } from './tables.js';
 import { prepareRecords } from './upgrade.js';
 
@@ -101,6 +103,20 @@ describe('a running server takes no more writes', () => {
       status: 1,
       stderr: expect.stringContaining('Stop the server first'),
     });
+  });
+
+  test('once the daily backup has found damage that no request has met', async () => {
+    const { settings, server, firm, start } = await installationWithFirm(SQLITE);
+    await server.stop();
+    // The lock holds the backup up until the server has checked the file and started.
+    const { url, output } = await withUpkeepLock(settings, async () => {
+      const started = await start({ env: { DAILY_BACKUPS: '' } });
+      await zeroPageOf('sqlite_autoindex_invoices_1', settings);
+      return started;
+    });
+    await until(() => output.some((line) => line.includes('The daily backup into')));
+    expect(await statusOf(clientFor(url, firm.worker.token), 'POST', '/reports', firm.report())).toBe(500);
+    expect(listBackups(settings.backupDir)).toEqual([]);
   });
 
   test('once its database file has been deleted', async () => {

@@ -25,11 +25,9 @@ function isAbandoned(folder) {
   return Date.now() - statSync(folder, { throwIfNoEntry: false })?.mtimeMs > LONGEST_WORK_MS;
 }
 
-export function removeAbandonedScratch(...parents) {
-  for (const parent of parents.filter(existsSync)) {
-    const names = readdirSync(parent).filter((name) => name.startsWith(PREFIX));
-    for (const name of names) if (isAbandoned(path.join(parent, name))) remove(path.join(parent, name));
-  }
+export function removeAbandonedScratch(parent) {
+  const names = existsSync(parent) ? readdirSync(parent).filter((name) => name.startsWith(PREFIX)) : [];
+  for (const name of names) if (isAbandoned(path.join(parent, name))) remove(path.join(parent, name));
 }
 
 /** Runs `work(folder)` on a new folder inside `parent`, and removes that when the work or the process ends. */

@@ -2,10 +2,8 @@
  * The folder of the backups that the server makes itself. Each is an archive of the records, named after its moment.
  * They share `media/`, which has one copy of every upload that any of them names.
  */
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-
-import { utcDay } from '#rules';
 
 const NAME = /^backup-(\d{4}-\d\d-\d\d)T(\d\d)(\d\d)(\d\d)Z(?:-before-([\w-]+))?\.tar\.gz$/;
 const NO_NOTES = { hasLostUploads: false, namedUpTo: {} };
@@ -18,10 +16,19 @@ export function fileFor(folder, { madeAt, before }) {
   return path.join(folder, `backup-${moment}${before ? `-before-${before}` : ''}.tar.gz`);
 }
 
+/** A backup disk that has failed must not stop the server. The next backup reports it. */
+function namesIn(folder) {
+  try {
+    return readdirSync(folder);
+  } catch {
+    return [];
+  }
+}
+
 /** `{ file, madeAt, before }` for each, the newest first. Files of other names are someone else's. */
 export function listBackups(folder) {
-  const names = existsSync(folder) ? readdirSync(folder).filter((name) => NAME.test(name)) : [];
-  return names
+  return namesIn(folder)
+    .filter((name) => NAME.test(name))
     .sort()
     .reverse()
     .map((name) => {
@@ -29,10 +36,6 @@ export function listBackups(folder) {
       return { file: path.join(folder, name), madeAt: `${day}T${hours}:${minutes}:${seconds}.000Z`, before };
     });
 }
-
-/** One a calendar day, so that the hour does not drift, and a backup dated by a wrong clock puts off no other. */
-export const isBackupDue = ({ backupDir }, now) =>
-  !listBackups(backupDir).some(({ madeAt }) => madeAt.startsWith(utcDay(now)));
 
 /** What the last backup found. Without the notes nothing is lost: unneeded uploads are only kept for longer. */
 export function readNotes(folder) {

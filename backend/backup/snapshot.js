@@ -4,6 +4,7 @@ import { rm } from 'node:fs/promises';
 import { sql } from 'kysely';
 
 import { rowById } from '../app/access/records.js';
+import { checkPages } from '../app/database/damage.js';
 import { migrate, migrationsOf } from '../app/database/migrations.js';
 import { isPostgres } from '../app/database/queries.js';
 import { inSnapshot } from '../app/database/transactions.js';
@@ -24,8 +25,11 @@ async function copyRecords(db, staging) {
   const { done } = await migrationsOf(db);
   await rm(staging.sqliteFile, { force: true });
   await needRoom(staging.dataDir, RESERVES.backups, await sizeOf(db));
-  // This reads every page, so it fails on a damaged file rather than passing the damage on.
-  if (!isPostgres(db)) return sql`vacuum into ${staging.sqliteFile}`.execute(db);
+  if (!isPostgres(db)) {
+    // The copying itself passes over some damage, in indexes for one.
+    await checkPages(db);
+    return sql`vacuum into ${staging.sqliteFile}`.execute(db);
+  }
   return withDatabaseAsItIs(staging, async (sqlite) => {
     await migrate(sqlite, { last: done.at(-1) });
     const tables = await tablesOf(sqlite);

@@ -21,7 +21,7 @@ async function backUpAndMigrate(db, settings) {
 }
 
 export async function prepareRecords(settings) {
-  removeAbandonedScratch(settings.dataDir, settings.backupDir);
+  removeAbandonedScratch(settings.dataDir);
   if (!hasDatabase(settings)) return checkNothingIsLeft(settings);
   return withLiveDatabase(settings, async (db) => {
     const { pending } = await migrationsOf(db);

@@ -7,23 +7,24 @@ import { LIMITS } from '#rules';
 import { Refusal } from '../http/answers.js';
 import { uploadsLost } from '../storage/advice.js';
 import { flushNames } from '../storage/flush.js';
-import { hasRoom, isOutOfRoom, RESERVES, whileRoomLasts } from '../storage/room.js';
+import { hasRoom, isOutOfRoom, uploadsReserve, whileRoomLasts } from '../storage/room.js';
 import { isWholeIn, lostPartsOf, partsOf, storedName } from './storedFiles.js';
 
 export async function openFileStore(settings) {
   const folder = settings.mediaDir;
+  const reserve = uploadsReserve(settings);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const pathOf = (storageKey, options) => path.join(folder, storedName(storageKey, options));
 
   return {
     folder,
     pathOf,
-    hasRoom: () => hasRoom(folder, RESERVES.uploads, LIMITS.fileBytes),
+    hasRoom: () => hasRoom(folder, reserve, LIMITS.fileBytes),
     flushNames: () => flushNames(folder),
 
     /** Writes a buffer or a stream through to the disk, unless that would take the room that records need. */
     async write(storageKey, content, options) {
-      const chunks = whileRoomLasts(content.pipe ? content : [content], folder, RESERVES.uploads);
+      const chunks = whileRoomLasts(content.pipe ? content : [content], folder, reserve);
       await writeFile(pathOf(storageKey, options), chunks, { flush: true }).catch((error) => {
         throw isOutOfRoom(error) ? new Refusal('storage_full') : error;
       });

@@ -1,10 +1,7 @@
 /** What the owner is told of the server's backups, its disk and a restore. */
-import { isBackupDue, listBackups, readNotes } from '../../backup/shelf.js';
 import { hintManagers } from '../hints.js';
-import { areOnSameDisk } from './room.js';
 
-async function readStorage({ db, member, settings, files, storage, clock }) {
-  const [last] = listBackups(settings.backupDir);
+async function readStorage({ db, member, settings, files, storage }) {
   const notice = await db
     .selectFrom('restoreNotices')
     .select('wentBackTo')
@@ -12,10 +9,7 @@ async function readStorage({ db, member, settings, files, storage, clock }) {
     .executeTakeFirst();
   return {
     dailyBackups: settings.dailyBackups,
-    lastBackupAt: last?.madeAt ?? null,
-    isBackupFailing: storage.hasBackupFailed && isBackupDue(settings, clock()),
-    isOnSameDisk: areOnSameDisk(settings.backupDir, settings.dataDir),
-    hasLostUploads: readNotes(settings.backupDir).hasLostUploads,
+    ...storage.backups,
     takesUploads: await files.hasRoom(),
     wentBackTo: notice?.wentBackTo ?? null,
   };

@@ -6,14 +6,19 @@ import path from 'node:path';
 const GIB = 2 ** 30;
 const CHECK_EVERY_BYTES = 256 * 1024;
 
-/** How much of a disk each kind of writing leaves free. On a small disk it is a share. */
+/** A reserve gives, for a disk's size, how much of it some writing leaves free. On a small disk it is a share. */
 export const RESERVES = {
-  uploads: (diskBytes) => Math.min(GIB, diskBytes / 4),
   backups: (diskBytes) => Math.min(GIB / 4, diskBytes / 16),
   none: () => 0,
 };
 
-export const isOutOfRoom = (error) => ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'].includes(error.code);
+/** Uploads also leave what the next backup needs: a copy of the records, and its archive. */
+export const uploadsReserve =
+  ({ sqliteFile }) =>
+  (diskBytes) =>
+    Math.min(GIB, diskBytes / 4) + 1.5 * (statSync(sqliteFile, { throwIfNoEntry: false })?.size ?? 0);
+
+export const isOutOfRoom = (error) => ['ENOSPC', 'EDQUOT'].includes(error.code);
 
 export async function hasRoom(folder, reserve, bytes = 0) {
   const { bavail, blocks, bsize } = await statfs(folder);

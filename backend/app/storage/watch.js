@@ -35,7 +35,7 @@ function watchSqliteFile(app, { db, settings: { sqliteFile }, noteDamage }) {
 
 /**
  * Gives `checkWrites()`, which fails if a write would, `noteDamage(cause)`, which ends all writing, and
- * `hasBackupFailed`, for the daily backup to set.
+ * `backups`, which the daily backup keeps up to date.
  */
 export function watchStorage(app, { db, settings }) {
   let isDamaged = false;
@@ -65,5 +65,6 @@ export function watchStorage(app, { db, settings }) {
   if (!settings.databaseUrl && settings.sqliteFile !== ':memory:') {
     watchSqliteFile(app, { db, settings, noteDamage });
   }
-  return { checkWrites, noteDamage, hasBackupFailed: false };
+  const backups = { lastBackupAt: null, isOnSameDisk: null, isBackupFailing: false, hasLostUploads: false };
+  return { checkWrites, noteDamage, backups };
 }

@@ -15,6 +15,7 @@ import { useSession } from '@/context/session';
 import { useDashboard } from '@/hooks/dashboard/reads';
 import { Answers } from './Answers';
 import { Filters } from './Filters';
+import { RestoreNotice } from './RestoreNotice';
 
 const GREETING_WIDTH = 180;
 
@@ -50,6 +51,7 @@ export function DashboardScreen({ navigation }) {
             <AlertCount alerts={read.data.alerts} onOpen={({ projectId }) => openProject(projectId)} />
           )}
         </Row>
+        <RestoreNotice />
         {!isWide && filters}
         <StaleNotice read={read} />
         <ReadState read={read}>

@@ -17,14 +17,13 @@ function Backups({ storage }) {
       {storage.isBackupFailing && <Notice kind="error" text={t('storage.failing')} />}
       {storage.hasLostUploads && <Notice kind="error" text={t('storage.lostUploads')} />}
       {!storage.takesUploads && <Notice kind="warning" text={t('storage.full')} />}
-      {!dailyBackups && lastBackupAt && <Notice kind="warning" text={t('storage.off')} />}
       <SettingRow
         fill="grey"
         icon="time-outline"
         title={t('storage.last')}
         detail={lastBackupAt ? format.instant(lastBackupAt) : noneYet}
       />
-      {dailyBackups && isOnSameDisk && (
+      {isOnSameDisk && (
         <SettingRow
           fill="orange"
           icon="warning-outline"
@@ -32,7 +31,7 @@ function Backups({ storage }) {
           detail={t('storage.sameDiskRisk')}
         />
       )}
-      {dailyBackups && !isOnSameDisk && (
+      {isOnSameDisk === false && (
         <SettingRow fill="grey" icon="shield-checkmark-outline" title={t('storage.otherDisk')} />
       )}
     </>
