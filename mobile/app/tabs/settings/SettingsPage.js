@@ -19,6 +19,7 @@ import { LanguageSheet } from '../../account/LanguageSheet';
 import { EmailSheet, NameSheet, PasswordSheet } from '../../account/ProfileSheets';
 import { SignInsSheet } from '../../account/SignInsSheet';
 import { CompanyLogRow } from '../projects/log/CompanyLogRow';
+import { BackupsSection } from './BackupsSection';
 import { CompanyNameSheet, TaxSheet } from './CompanySheets';
 import { ProfileFrame } from './ProfileFrame';
 
@@ -107,6 +108,7 @@ export function SettingsPage({ navigation }) {
           />
         </Section>
       </Columns>
+      {can('editCompany') && <BackupsSection />}
       <Stack gap="sm" style={{ width: '100%', maxWidth: width.form, alignSelf: 'center' }}>
         <BrowserAdvice />
         <Button label={t('settings.signOut')} kind="outline" icon="log-out-outline" onPress={signOut} />
