@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette } from '@/constants/palette';
 import { lifted, radius, space, target, width } from '@/constants/sizes';
 import { createStore } from '@/services/store';
-import { toastStore } from '@/services/toast';
+import { dismissToast, toastStore } from '@/services/toast';
 import { IconButton } from './Button';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -14,7 +14,6 @@ import { Touchable } from './Touchable';
 
 const SHOWN_MS = 6000;
 const hosts = createStore([]);
-const dismiss = () => toastStore.set(null);
 
 export function ToastHost() {
   const id = useId();
@@ -31,7 +30,7 @@ export function ToastHost() {
   useEffect(() => {
     if (!toast || !isPage) return undefined;
     AccessibilityInfo.announceForAccessibility([toast.title, toast.text].filter(Boolean).join('. '));
-    const timer = toast.stays ? undefined : setTimeout(dismiss, SHOWN_MS);
+    const timer = toast.stays ? undefined : setTimeout(dismissToast, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast, isPage]);
 
@@ -43,7 +42,7 @@ function Toast({ toast }) {
   const { top } = useSafeAreaInsets();
 
   function open() {
-    dismiss();
+    dismissToast();
     toast.onPress?.();
   }
 
@@ -60,7 +59,7 @@ function Toast({ toast }) {
             {toast.text}
           </Text>
         </Touchable>
-        <IconButton icon="close" tone="onDark" label={t('common.dismiss')} onPress={dismiss} />
+        <IconButton icon="close" tone="onDark" label={t('common.dismiss')} onPress={dismissToast} />
       </Row>
     </View>
   );

@@ -4,8 +4,15 @@ import { createStore } from './store';
 
 export const toastStore = createStore(null);
 
-// It may hold a figure that the user is no longer to see.
-onCacheWiped(() => toastStore.get()?.stays && toastStore.set(null));
+const stayingOf = (toast) => (toast?.stays ? toast : toast?.covers);
 
-/** `toast` is `{ text, title?, tone?: 'error', onPress?, stays? }`. One that `stays` waits to be dismissed. */
-export const showToast = (toast) => toastStore.set({ ...toast });
+// It may hold a figure that the user is no longer to see.
+onCacheWiped(() => stayingOf(toastStore.get()) && toastStore.set(null));
+
+/**
+ * `toast` is `{ text, title?, tone?: 'error', onPress?, stays? }`. One that `stays` waits to be dismissed, and comes
+ * back from under a later one.
+ */
+export const showToast = (toast) => toastStore.set({ ...toast, covers: stayingOf(toastStore.get()) });
+
+export const dismissToast = () => toastStore.set(toastStore.get()?.covers ?? null);

@@ -30,9 +30,11 @@ test('a toast goes on time and is read out once, however many sheets open and cl
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledTimes(1);
 });
 
-test('one that stays outlasts the time, but not the sign-in', async () => {
+test('one that stays outlasts the time and a later toast, but not the sign-in', async () => {
   render(hosts(false));
   act(() => showToast({ text: 'Budget: €700.00', stays: true }));
+  act(() => showToast({ text: 'Copied' }));
+  pass(6000);
   pass(60_000);
   expect(screen.getByText('Budget: €700.00')).toBeOnTheScreen();
   await act(wipeStoredCache);
