@@ -7,7 +7,7 @@ import { ReadState } from '@/components/States';
 import { palette } from '@/constants/palette';
 import { OutboxProvider } from '@/context/outbox';
 import { useSession } from '@/context/session';
-import { useStanding } from '@/hooks/useStanding';
+import { useHeldWhileTyping, useOfferOfLostTyping } from '@/hooks/typing';
 import { claimPages } from './account/ClaimPage';
 import { ReturnToCode } from './auth/ReturnToCode';
 import { authPages, pagesAfterEndedSignIn } from './auth/stack';
@@ -59,8 +59,10 @@ function CompanyApp() {
 }
 
 export function RootNavigator() {
-  const { token, signedOutUserId, meRead, user, company } = useSession();
-  const standing = useStanding();
+  const { token, signedOutUserId, meRead, user, company, role } = useSession();
+  // A new role starts the screens afresh. What it may not see goes at once, whether or not that has to wait.
+  const drawnRole = useHeldWhileTyping(role);
+  useOfferOfLostTyping();
   if (!token) {
     return (
       <Pages pages={signedOutUserId ? pagesAfterEndedSignIn : authPages}>
@@ -79,7 +81,7 @@ export function RootNavigator() {
   // The outbox stands outside the company: a removed member still has their unsent work.
   return (
     <OutboxProvider>
-      {company ? <CompanyApp key={standing} /> : <Pages pages={onboardingPages} />}
+      {company ? <CompanyApp key={`${company.id} ${drawnRole}`} /> : <Pages pages={onboardingPages} />}
     </OutboxProvider>
   );
 }

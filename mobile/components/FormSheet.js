@@ -4,7 +4,7 @@ import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTypedText } from '@/context/fieldWords';
 import { confirm } from '@/services/device/confirm';
-import { listTypedForm } from '@/services/typedForms';
+import { countTypedForm, lostTyping } from '@/services/typedForms';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Sheet } from './Sheet';
@@ -39,32 +39,40 @@ function useQuestionOnLeaving(hasTyping, mayDiscard) {
   }, [navigation, hasTyping]);
 }
 
-/** Makes the typing known to a change of role, which may have to take the form away. */
-function useListing(hasTyping, title, form) {
+/** Reports typing that goes unsaved with its screen. Returns the call that says that the user has discarded it. */
+function useWatchOverTyping(form, title) {
   const typedText = useTypedText();
-  const asText = useRef(null);
+  const isDiscarded = useRef(false);
+  const reportLoss = useRef(null);
+
+  useEffect(() => (form.isDirty ? countTypedForm() : undefined), [form.isDirty]);
   useEffect(() => {
-    asText.current = () => [title, typedText(form.typedFields())].join('\n');
+    reportLoss.current = () => {
+      const text =
+        form.isDirty && !form.isSubmitting && !isDiscarded.current && typedText(form.typedFields());
+      if (text) lostTyping.set({ title, text });
+    };
   });
-  useEffect(
-    () => (hasTyping ? listTypedForm({ title, asText: () => asText.current() }) : undefined),
-    [hasTyping, title],
-  );
+  useEffect(() => () => reportLoss.current(), []);
+  return () => (isDiscarded.current = true);
 }
 
 /** `summary` stands above the button, for a live total. */
 export function FormSheet({ form, submitLabel, submitKind, summary, onClose, ...props }) {
   const { t } = useTranslation();
+  const noteDiscarded = useWatchOverTyping(form, props.title);
 
-  const mayDiscard = () =>
-    confirm({
+  async function mayDiscard() {
+    const isSure = await confirm({
       title: t('common.discardTitle'),
       confirmLabel: t('common.discard'),
       cancelLabel: t('common.keepEditing'),
       danger: true,
     });
+    if (isSure) noteDiscarded();
+    return isSure;
+  }
   useQuestionOnLeaving(form.isDirty && !form.isSubmitting, mayDiscard);
-  useListing(form.isDirty, props.title, form);
 
   async function close() {
     if (!form.isSubmitting && (!form.isDirty || (await mayDiscard()))) onClose();

@@ -50,9 +50,13 @@ export function useFieldWords() {
   return (field) => t('forms.fieldValue', { label: t(FIELD_LABELS[field.name]), value: wordValue(field) });
 }
 
-/** Returns `typedText(fields)`: a line for each that was typed rather than picked by id. A password has no label here. */
+/**
+ * Returns `typedText(fields)`, a line for each, fit for someone who may no longer see the firm's money. An hourly
+ * rate is left out, since it is mostly filled in from earlier timesheets. A password has no label here.
+ */
 export function useTypedText() {
   const wordField = useFieldWords();
-  const isText = ({ name, rule, value }) => FIELD_LABELS[name] && value && rule.meta()?.format !== 'uuid';
+  const isText = ({ name, rule, value }) =>
+    value && FIELD_LABELS[name] && name !== 'hourlyRate' && rule.meta()?.format !== 'uuid';
   return (fields) => fields.filter(isText).map(wordField).join('\n');
 }

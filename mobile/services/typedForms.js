@@ -1,10 +1,13 @@
-/** The open forms that hold typing, each as `{ title, asText() }`, for whatever is about to take one away. */
+/** The open forms that hold typing, for whatever could take one away. */
 import { createStore } from './store';
 
-export const typedForms = createStore([]);
+export const typedFormCount = createStore(0);
 
-/** Lists `form` until the returned function is called. */
-export function listTypedForm(form) {
-  typedForms.set([...typedForms.get(), form]);
-  return () => typedForms.set(typedForms.get().filter((other) => other !== form));
+/** The latest `{ title, text }` of a form that went without being saved or discarded. */
+export const lostTyping = createStore(null);
+
+/** Counts one more, until the returned function is called. */
+export function countTypedForm() {
+  typedFormCount.set(typedFormCount.get() + 1);
+  return () => typedFormCount.set(typedFormCount.get() - 1);
 }

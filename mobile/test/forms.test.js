@@ -62,6 +62,7 @@ test('closing a sheet asks before it throws typing away', async () => {
   await tap('Close');
   await answerDialog('Discard');
   await sheetCloses();
+  expect(Alert.alert).not.toHaveBeenCalled();
 });
 
 async function editWalls() {
@@ -72,6 +73,19 @@ async function editWalls() {
   const path = `/stages/${firm.stages[1].id}`;
   return { change: (body) => firm.owner.patch(path, body), stored: () => firm.owner.get(path) };
 }
+
+test('an edit keeps a colleague’s other changes and tells what it replaced, also after a lost answer', async () => {
+  const { change, stored } = await editWalls();
+  await change({ name: 'Outer walls', budget: '700.00' });
+  await type('Budget', '800');
+  await app.setFault({ dropAnswer: true, only: 'PATCH /stages', times: 1 });
+  await tap('Save');
+  await see(/This needs a connection/);
+  await tap('Save');
+  await see('Budget: €700.00');
+  expect(await stored()).toMatchObject({ name: 'Outer walls', budget: '800.00' });
+  await tap('Dismiss');
+});
 
 test('an edit whose answer is lost is undone by typing the old value back', async () => {
   const { change, stored } = await editWalls();
@@ -110,6 +124,12 @@ test('amounts typed before a change of currency are not saved in the new one', a
   expect(await owner.all('/projects')).toMatchObject([{ contractValue: '50000.00' }]);
 });
 
+test('a form whose project is deleted under it offers what was typed', async () => {
+  const { firm } = await fillNewStage();
+  await firm.owner.delete(`/projects/${firm.project.id}?confirmName=Mill Lane`);
+  expect((await answerDialog('Discard')).title).toBe('“New stage” can no longer be saved');
+});
+
 describe('a manager who is made a field worker', () => {
   const demote = (firm) => firm.owner.patch(`/members/${firm.manager.memberId}`, { role: 'field' });
 
@@ -119,7 +139,7 @@ describe('a manager who is made a field worker', () => {
     await demote(firm);
     await waitFor(() => expect(Alert.alert).toHaveBeenCalled());
     expect(screen.queryAllByText(/€/)).toEqual([]);
-    expect((await answerDialog('Share as text')).message).toMatch(/“New stage”/);
+    expect((await answerDialog('Share as text')).title).toMatch(/“New stage”/);
     expect(share).toHaveBeenCalledWith({
       message: 'New stage\nName: Roof\nContract value: €1,250.50\nBudget: €900.00',
     });
