@@ -3,8 +3,11 @@ import { readFile } from 'node:fs/promises';
 import { expect, test } from '@jest/globals';
 import { parse } from 'csv-parse/sync';
 import { addDays, LIMITS } from '#rules';
+import { banner, openListening } from './support/alerts.js';
 import {
+  addSite,
   buildFirm,
+  eventually,
   pdf,
   pick,
   picture,
@@ -127,6 +130,25 @@ test('an expense keeps its photo and PDF, and names the files that it refuses', 
   expect(await downloadBy(page, 'Share')).toEqual({ name: 'invoice.pdf', bytes: pdf() });
 });
 
+test('Save, tapped right after three large photos are picked, waits for them', async () => {
+  const firm = await buildFirm(product.url);
+  const page = await openTab(firm, 'expenses');
+  await tap(page, 'Add expense');
+  await type(page, 'Amount', '85');
+  await pick(page, 'Stage', 'Walls');
+  // The uploads go on only once the button has been seen waiting.
+  const waiting = see(page, 'Waiting for the attachments…');
+  await page.route('**/media', (route) => waiting.then(() => route.continue()));
+
+  const buffer = await picture({ width: 4000, height: 3000 });
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Gallery')]);
+  await chooser.setFiles([1, 2, 3].map((n) => ({ name: `${n}.jpg`, mimeType: 'image/jpeg', buffer })));
+  await tap(page, 'Save');
+  await waiting;
+  await sheetsClosed(page);
+  expect((await firm.manager.all('/expenses'))[0].attachments).toHaveLength(3);
+});
+
 test('the filtered ledger exports as CSV in the user’s locale', async () => {
   const firm = await buildFirm(product.url);
   await firm.manager.post('/expenses', firm.expense({ supplier: '=Holz', amount: '1234.50' }));
@@ -168,4 +190,28 @@ test('a form outlasts a double tap and the back button, takes the space bar, and
   await page.evaluate(() => history.back());
   await tap(page, 'Discard');
   await page.waitForURL(/app\/projects$/);
+});
+
+test('a form goes to its first red field, and outlasts a banner about another project', async () => {
+  const firm = await buildFirm(product.url);
+  const other = await addSite(firm.owner, { name: 'Quay' });
+  const page = await openListening(product, firm.manager, `projects/${firm.project.id}/expenses`);
+  await tap(page, 'Add expense');
+  await type(page, 'Description', 'Half typed');
+  await page.getByRole('button', { name: 'Gallery' }).scrollIntoViewIfNeeded();
+  const amount = page.getByLabel('Amount', { exact: true });
+  const isInView = () =>
+    amount.evaluate((input) => {
+      const { x, y } = input.getBoundingClientRect();
+      return document.elementFromPoint(x + 1, y + 1) === input;
+    });
+  expect(await isInView()).toBe(false);
+  await tap(page, 'Save');
+  await eventually(async () => expect(await isInView()).toBe(true));
+
+  await firm.owner.post(`/stages/${other.stages[0].id}/finalize`, {});
+  await banner(page, /Quay/).click();
+  await page.waitForURL(new RegExp(other.project.id));
+  await page.evaluate(() => history.back());
+  expect(await page.getByLabel('Description').inputValue()).toBe('Half typed');
 });

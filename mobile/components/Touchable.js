@@ -15,7 +15,7 @@ export function Touchable({ label, role = 'button', style, ...props }) {
       role={role}
       aria-label={label}
       onKeyDown={pressOnSpace}
-      style={(state) => [style, { opacity: props.disabled ? 0.45 : opacityOf(state) }]}
+      style={(state) => [style, { opacity: props.disabled && !props['aria-busy'] ? 0.45 : opacityOf(state) }]}
       {...props}
     />
   );

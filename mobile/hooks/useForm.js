@@ -35,9 +35,10 @@ function useCurrencyGuard(schema, getValues, change) {
 
 /**
  * `submit(body)` gets the tidied values. `check(body)` may add a `{ field, code, details }` of the form's own.
+ * `ready()` makes a valid form wait, as for uploads, and resolves to whether it may then be sent.
  * Spread `form.field('costs.0.amount')` on a field, and give `form` to FormSheet or SubmitButton.
  */
-export function useForm({ schema, defaults, check, submit }) {
+export function useForm({ schema, defaults, check, ready, submit }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const [shownFields] = useState(() => new Set());
@@ -63,12 +64,15 @@ export function useForm({ schema, defaults, check, submit }) {
   }
   useCurrencyGuard(schema, getValues, change);
 
+  // The user may go on typing during the wait, so the values are read again after it.
+  const submitOnceReady = async () => (await ready()) && handleSubmit(submit, showFirstError)();
+
   async function send() {
     // A second tap can land before the button has turned busy.
     if (isSending.current) return;
     isSending.current = true;
     try {
-      await handleSubmit(submit, showFirstError)();
+      await handleSubmit(ready ? submitOnceReady : submit, showFirstError)();
     } catch (error) {
       noteUnexpected(error);
       setError(placeOf(error), errorOf(error));

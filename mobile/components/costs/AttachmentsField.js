@@ -2,13 +2,16 @@
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../Chip';
 import { Field } from '../fields/Field';
-import { Row } from '../Layout';
+import { useRedField } from '../FormScroller';
+import { Row, Stack } from '../Layout';
 import { PickOutcome } from '../media/PickOutcome';
 import { Notice } from '../Notice';
 import { Attachments } from './Attachments';
 
 export function AttachmentsField({ files, error, refusals, outcome, isBusy, isFull, add, remove }) {
   const { t } = useTranslation();
+  const isShort = refusals.length > 0 || outcome?.unreadable > 0 || outcome?.overLimit > 0;
+  const shortfall = useRedField(isShort);
   const source = (from, icon, label) => (
     <Chip role="button" icon={icon} label={label} disabled={isBusy || isFull} onPress={() => add(from)} />
   );
@@ -24,8 +27,10 @@ export function AttachmentsField({ files, error, refusals, outcome, isBusy, isFu
         {source('gallery', 'images-outline', t('photos.gallery'))}
         {source('files', 'document-outline', t('attachments.file'))}
       </Row>
-      <PickOutcome outcome={outcome} onGallery={() => add('gallery')} />
-      {refusals.length > 0 && <Notice kind="error" text={refusals.join('\n')} />}
+      <Stack ref={shortfall} gap="xs">
+        <PickOutcome outcome={outcome} onGallery={() => add('gallery')} />
+        {refusals.length > 0 && <Notice kind="error" text={refusals.join('\n')} />}
+      </Stack>
     </Field>
   );
 }

@@ -1,4 +1,4 @@
-/** Everything about one cost of `/costs`, read-only. `actions` go at the foot. */
+/** Everything about one cost of `/costs`, read-only. Other props are the Sheet's. */
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/context/format';
 import { Amount } from '../Amount';
@@ -9,7 +9,7 @@ import { Text } from '../Text';
 import { Attachments } from './Attachments';
 import { LabourFacts } from './LabourFacts';
 
-export function CostRecordSheet({ cost, onClose, onBack, actions }) {
+export function CostRecordSheet({ cost, ...props }) {
   const { t } = useTranslation();
   const format = useFormat();
   if (!cost) return null;
@@ -28,12 +28,7 @@ export function CostRecordSheet({ cost, onClose, onBack, actions }) {
   ].filter(([, value]) => value);
 
   return (
-    <Sheet
-      title={cost.title ?? category}
-      subtitle={cost.projectName}
-      footer={actions}
-      {...{ onClose, onBack }}
-    >
+    <Sheet title={cost.title ?? category} subtitle={cost.projectName} {...props}>
       <Card fill="blue">
         <Text variant="label" tone="secondary">
           {cost.isRefund ? t('expense.refund') : t(`ledger.kinds.${cost.kind}`)}

@@ -15,15 +15,19 @@ const FILLS = {
   other: 'grey',
 };
 
+/** How a timesheet's cost comes about. */
+function labourSum(t, format, { hours, hourlyRate, taxPct }) {
+  const wage = t('timesheet.hoursAtRate', { hours: format.number(hours), rate: format.amount(hourlyRate) });
+  if (taxPct === 0) return wage;
+  return t('timesheet.plusTax', { wage, pct: format.percent(taxPct, { maxDecimals: 2 }) });
+}
+
 export function CostRow({ cost, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
   const category = t(`categories.${cost.category}`);
   const title = cost.title ?? category;
-  const what =
-    cost.kind === 'timesheet'
-      ? t('timesheet.hoursAtRate', { hours: format.number(cost.hours), rate: format.amount(cost.hourlyRate) })
-      : cost.title && category;
+  const what = cost.kind === 'timesheet' ? labourSum(t, format, cost) : cost.title && category;
   const detail = [cost.isRefund && t('expense.refund'), what, cost.stageName ?? t('terms.noStage')]
     .filter(Boolean)
     .join(' · ');

@@ -6,6 +6,7 @@ import { useErrorText } from '@/context/errorText';
 import { useSession } from '@/context/session';
 import { pickAttachments } from '@/services/device/attachments';
 import { uploadFile } from '@/services/device/upload';
+import { showFirstError } from '@/services/firstError';
 import { newId } from '@/services/ids';
 import { noteUnexpected } from '../writes';
 
@@ -15,9 +16,10 @@ export function useAttachments(stored) {
   const errorText = useErrorText();
   const [opened] = useState(stored);
   const [files, setFiles] = useState(stored);
-  const [{ refusals, outcome, isBusy }, setStatus] = useState({ refusals: [] });
+  const [{ refusals, outcome }, setStatus] = useState({ refusals: [] });
+  const [isBusy, setBusy] = useState(false);
   const latest = useRef(stored);
-  const adding = useRef(null);
+  const [underWay] = useState(() => new Set());
   const room = () => LIMITS.attachmentsPerExpense - latest.current.length;
 
   function keep(next) {
@@ -38,13 +40,35 @@ export function useAttachments(stored) {
     }
   }
 
-  async function attachAll(picked, pickOutcome) {
-    setStatus({ refusals: [], isBusy: true });
+  /** Resolves to whether all that was chosen is attached. */
+  async function attachAll({ files: picked, ...pickOutcome }) {
     const reasons = [];
     for (const each of picked) reasons.push(await attach(each));
     const refused = reasons.filter(Boolean);
-    setStatus({ refusals: refused, outcome: pickOutcome });
-    return refused.length === 0;
+    setStatus((now) => ({ refusals: [...now.refusals, ...refused], outcome: pickOutcome }));
+    const isWhole = refused.length + pickOutcome.unreadable + pickOutcome.overLimit === 0;
+    if (!isWhole) showFirstError();
+    return isWhole;
+  }
+
+  /** A pick is under way only once something is chosen, because a picker may never answer. */
+  function add(from) {
+    const adding = pickAttachments(from, { limit: room(), onChosen }).then(attachAll);
+
+    async function onChosen() {
+      underWay.add(adding);
+      setStatus({ refusals: [] });
+      setBusy(true);
+      await adding;
+      underWay.delete(adding);
+      setBusy(underWay.size > 0);
+    }
+  }
+
+  /** Waits for what is being prepared or uploaded, and resolves to whether all of that got attached. */
+  async function settled() {
+    while (underWay.size > 0) if ((await Promise.all(underWay)).includes(false)) return false;
+    return true;
   }
 
   return {
@@ -54,13 +78,9 @@ export function useAttachments(stored) {
     isBusy,
     isChanged: isBusy || files !== opened,
     isFull: files.length >= LIMITS.attachmentsPerExpense,
-    async add(from) {
-      const { files: picked, ...pickOutcome } = await pickAttachments(from, { limit: room() });
-      adding.current = attachAll(picked, pickOutcome).finally(() => (adding.current = null));
-    },
+    add,
     remove: ({ mediaId }) => keep(latest.current.filter((file) => file.mediaId !== mediaId)),
-    /** Waits for uploads under way. Resolves to all the ids, or to null if one of those failed meanwhile. */
-    settledIds: async () =>
-      (await adding.current) === false ? null : latest.current.map(({ mediaId }) => mediaId),
+    settled,
+    ids: () => latest.current.map(({ mediaId }) => mediaId),
   };
 }

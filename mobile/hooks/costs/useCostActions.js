@@ -26,9 +26,11 @@ export function useCostActions(cost, onDeleted) {
   }
 
   const mayChange = cost.kind === 'cost_line' || canChangeRecord(session, cost.createdBy);
+  // The invoice for a cost line may come after its stage was finalized.
+  const mayBookLate = cost.kind === 'cost_line' && session.can('reopenStages');
+  const isStageLocked = cost.stageStatus === 'finalized' && !mayBookLate;
   return {
-    whyLocked:
-      cost.stageStatus === 'finalized' ? t('ledger.lockedByStage') : !mayChange && t('ledger.lockedByAuthor'),
+    whyLocked: isStageLocked ? t('ledger.lockedByStage') : !mayChange && t('ledger.lockedByAuthor'),
     remove,
     isDeleting: deleting.isBusy,
   };

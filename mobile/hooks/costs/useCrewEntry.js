@@ -1,15 +1,13 @@
 /** The timesheet form: a day's crew, saved all or nothing, or an edit of the one timesheet in `cost`. */
-import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { crewCost, crewSchema, timesheetsOf } from '#rules';
-import { useFormat } from '@/context/format';
+import { useState } from 'react';
+import { crewCost, crewSchema, timesheetSchema, timesheetsOf } from '#rules';
 import { useSession } from '@/context/session';
 import { today } from '@/services/clock';
-import { confirm } from '@/services/device/confirm';
 import { newId } from '@/services/ids';
-import { useRead } from '../reads';
+import { useRead, useStages } from '../reads';
 import { useForm } from '../useForm';
-import { useSend } from '../writes';
+import { useRecordSaver } from '../useRecordSaver';
+import { useCostSaving } from './useCostSaving';
 
 const rowOf = ({ id = newId(), workerName = '', hours = null, hourlyRate = null, stageId = null }) => ({
   id,
@@ -19,16 +17,14 @@ const rowOf = ({ id = newId(), workerName = '', hours = null, hourlyRate = null,
   stageId,
 });
 
-function unlessNeverStored(failure) {
-  if (failure.kind !== 'refused') throw failure;
-}
-
+/** `onSaved` gets the stored timesheets. */
 export function useCrewEntry({ projectId, stageId, cost, onSaved }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { api, company } = useSession();
-  const send = useSend();
-  const sentIds = useRef(new Set());
+  const { company } = useSession();
+  const stages = useStages(projectId).items;
+  const { mayBookLate, ...saving } = useCostSaving({ projectId, isNew: !cost });
+  const saver = useRecordSaver({ path: '/timesheets', schema: timesheetSchema, ...saving });
+  // By worker, the rate that the form filled in by itself, which a remembered name may replace.
+  const [suggestedRates] = useState(() => new Map());
   const [defaults] = useState(() => ({
     projectId,
     stageId: cost?.stageId ?? stageId,
@@ -36,42 +32,13 @@ export function useCrewEntry({ projectId, stageId, cost, onSaved }) {
     workers: [rowOf({ ...cost, stageId: null })],
   }));
 
-  async function isWantedDespiteLongDay(crew) {
-    const { items } = await api.post('/timesheets/long-days', crew);
-    if (items.length === 0) return true;
-    const day = format.day(crew.date);
-    const lineOf = ({ workerName, hours }) =>
-      t('timesheet.longDay', { workerName, hours: format.number(hours), day });
-    return confirm({
-      title: t('timesheet.longDayTitle'),
-      message: items.map(lineOf).join('\n'),
-      confirmLabel: t('ledger.saveAnyway'),
-    });
-  }
-
   async function save(crew) {
     const sheets = timesheetsOf(crew);
-    if (cost) return send('patch', `/timesheets/${cost.id}`, sheets[0]);
-    const triedIds = [...sentIds.current];
-    for (const { id } of sheets) sentIds.current.add(id);
-    await send('post', '/timesheets/crew', crew);
-    // If only the answer to an earlier try was lost, the server has kept what was typed then.
-    for (const id of triedIds) {
-      const sheet = sheets.find((each) => each.id === id);
-      if (sheet) await send('patch', `/timesheets/${id}`, sheet);
-      else await send('delete', `/timesheets/${id}`).catch(unlessNeverStored);
-    }
+    if (cost) return [(await saver.edit(cost, sheets[0])) ?? cost];
+    return saver.createAll(sheets, '/timesheets/crew', crew);
   }
 
-  const form = useForm({
-    schema: crewSchema,
-    defaults,
-    async submit(crew) {
-      if (!(await isWantedDespiteLongDay(crew))) return;
-      await save(crew);
-      onSaved();
-    },
-  });
+  const form = useForm({ schema: crewSchema, defaults, submit: async (crew) => onSaved(await save(crew)) });
   const { workers, date } = form.values;
   const setWorkers = (change) => form.set('workers', change(form.getValues().workers));
   const lastCrew = useRead(
@@ -82,14 +49,35 @@ export function useCrewEntry({ projectId, stageId, cost, onSaved }) {
   const isBlank = workers.length === 1 && !workers[0].workerName;
   const taxPct = cost?.taxPct ?? company.employerTaxPct;
 
+  /** A stage that is already chosen stands for the whole crew. Otherwise each goes where they were, if it is open. */
+  function repeatLastCrew() {
+    const chosenId = form.getValues().stageId;
+    const isOpen = (id) => stages.some((stage) => stage.id === id && stage.status === 'open');
+    const rows = lastCrew.workers.map((worker) =>
+      rowOf({ ...worker, stageId: !chosenId && isOpen(worker.stageId) ? worker.stageId : null }),
+    );
+    for (const { id, hourlyRate } of rows) suggestedRates.set(id, hourlyRate);
+    form.set('stageId', chosenId ?? lastCrew.stageId);
+    setWorkers(() => rows);
+  }
+
   return {
     form,
+    mayBookLate,
     taxPct,
     costs: crewCost(workers, taxPct),
     lastCrew: !cost && isBlank && lastCrew?.workers.length > 0 ? lastCrew : null,
-    repeatLastCrew() {
-      form.set('stageId', lastCrew.stageId);
-      setWorkers(() => lastCrew.workers.map(rowOf));
+    repeatLastCrew,
+    chooseStage(id) {
+      if (id === form.getValues().stageId) return;
+      form.set('stageId', id);
+      setWorkers((now) => now.map((worker) => ({ ...worker, stageId: null })));
+    },
+    suggestRate(index, rate) {
+      const { id, hourlyRate } = form.getValues().workers[index];
+      if (hourlyRate !== null && hourlyRate !== suggestedRates.get(id)) return;
+      suggestedRates.set(id, rate);
+      form.set(`workers.${index}.hourlyRate`, rate);
     },
     addWorker: () => setWorkers((now) => [...now, rowOf({ hours: now.at(-1).hours })]),
     removeWorker: (id) => setWorkers((now) => now.filter((worker) => worker.id !== id)),

@@ -1,12 +1,9 @@
 /** The expense form: a new expense, an edit of `cost`, or a report's cost line being turned into one. */
-import { useTranslation } from 'react-i18next';
 import { newExpenseSchema } from '#rules';
-import { useFormat } from '@/context/format';
-import { useSession } from '@/context/session';
 import { today } from '@/services/clock';
-import { confirm } from '@/services/device/confirm';
 import { useRecordForm } from '../useRecordForm';
 import { useAttachments } from './useAttachments';
+import { useCostSaving } from './useCostSaving';
 
 function startOf({ projectId, stageId, cost }) {
   const defaults = {
@@ -29,41 +26,22 @@ function startOf({ projectId, stageId, cost }) {
   return { defaults: { ...defaults, ...fromLine, category: 'supplier_invoice' } };
 }
 
+/** `onSaved` gets the stored expense, in a list. */
 export function useExpenseEntry({ onSaved, ...start }) {
-  const { cost } = start;
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { api } = useSession();
+  const { projectId, cost } = start;
   const attachments = useAttachments(cost?.attachments ?? []);
-
-  async function isWantedDespiteTwin({ supplier, invoiceNo }) {
-    const isAsBefore = supplier === cost?.supplier && invoiceNo === cost?.invoiceNo;
-    if (!supplier || !invoiceNo || isAsBefore) return true;
-    const { items } = await api.get('/expenses/same-invoice', { params: { supplier, invoiceNo } });
-    const twin = items.find(({ id }) => id !== cost?.id);
-    if (!twin) return true;
-    const facts = {
-      day: format.day(twin.date),
-      amount: format.amount(twin.amount),
-      project: twin.projectName,
-    };
-    return confirm({
-      title: t('expense.twinTitle'),
-      message: t('expense.twin', { supplier: twin.supplier, invoiceNo: twin.invoiceNo, ...facts }),
-      confirmLabel: t('ledger.saveAnyway'),
-    });
-  }
+  const { mayBookLate, ...saving } = useCostSaving({ projectId, isNew: cost?.kind !== 'expense' });
 
   const form = useRecordForm({
     path: '/expenses',
     schema: newExpenseSchema,
     ...startOf(start),
-    onSaved,
-    async prepare(body) {
-      const attachmentIds = await attachments.settledIds();
-      return attachmentIds && (await isWantedDespiteTwin(body)) && { ...body, attachmentIds };
-    },
+    ...saving,
+    ready: attachments.settled,
+    prepare: (body) => ({ ...body, attachmentIds: attachments.ids() }),
+    onSaved: (expense) => onSaved([expense]),
   });
   // Not a copy: the form's `failure` is worked out when it is read.
-  return { form: Object.assign(form, { isDirty: form.isDirty || attachments.isChanged }), attachments };
+  Object.assign(form, { isDirty: form.isDirty || attachments.isChanged });
+  return { form, attachments, mayBookLate };
 }

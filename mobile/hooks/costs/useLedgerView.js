@@ -6,7 +6,8 @@ import { useFormat } from '@/context/format';
 import { useSession } from '@/context/session';
 import { today } from '@/services/clock';
 import { shareServerFile } from '@/services/device/serverFiles';
-import { useRead } from '../reads';
+import { showToast } from '@/services/toast';
+import { useProjects, useRead } from '../reads';
 import { useDebounced } from '../useDebounced';
 import { useErrand } from '../writes';
 import { givenFilters, useCostLedger } from './useCostLedger';
@@ -23,6 +24,20 @@ export function useLedgerView(project, kind) {
   const { search, ...picked } = chosen;
   const q = useDebounced(search.trim().slice(0, LIMITS.nameLength));
   const filter = { projectId: project.id, kind, q, ...picked };
+  const read = useCostLedger(filter);
+  const projects = useProjects().items;
+  const isFiltered = Object.values(chosen).some(Boolean);
+  const clear = () => setChosen(UNFILTERED);
+
+  /** A cost that is saved and then not in the list would be entered again. */
+  async function tellIfOutOfSight(saved) {
+    const movedTo = projects.find(({ id }) => id === saved[0].projectId && id !== project.id);
+    if (movedTo) return showToast({ text: t('ledger.moved', { project: movedTo.name }) });
+    if (!isFiltered) return;
+    const listed = (await read.refetch()).data?.pages.flatMap((page) => page.items) ?? [];
+    if (saved.some(({ id }) => !listed.some((cost) => cost.id === id)))
+      showToast({ text: t('ledger.savedOutOfSight'), onPress: clear });
+  }
 
   function exportCsv() {
     const query = new URLSearchParams({ ...givenFilters(filter), locale });
@@ -33,12 +48,13 @@ export function useLedgerView(project, kind) {
   }
 
   return {
-    read: useCostLedger(filter),
+    read,
     months: useRead('/costs/months', { projectId: project.id }).data?.items ?? [],
     chosen,
-    isFiltered: Object.values(chosen).some(Boolean),
+    isFiltered,
     choose: (change) => setChosen((now) => ({ ...now, ...change })),
-    clear: () => setChosen(UNFILTERED),
+    clear,
+    tellIfOutOfSight,
     exportCsv,
     isExporting: exporting.isBusy,
   };

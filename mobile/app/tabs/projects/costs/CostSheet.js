@@ -5,6 +5,7 @@ import { CostRecordSheet } from '@/components/costs/CostRecordSheet';
 import { Columns } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { useCostActions } from '@/hooks/costs/useCostActions';
+import { LogButton } from '../log/LogButton';
 
 export function CostSheet({ cost, onEdit, onOpenReport, onClose }) {
   const { t } = useTranslation();
@@ -19,11 +20,13 @@ export function CostSheet({ cost, onEdit, onOpenReport, onClose }) {
       <Button label={t('common.edit')} onPress={onEdit} />
     </Columns>
   );
-  const actions = (
+  const footer = (
     <>
       {whyLocked ? <Notice icon="lock-closed" text={whyLocked} /> : changes}
       {isLine && <Button kind="outline" label={t('ledger.openReport')} onPress={onOpenReport} />}
     </>
   );
-  return <CostRecordSheet {...{ cost, actions, onClose }} />;
+  // A cost line is changed in its report, and logged there.
+  const history = <LogButton recordId={isLine ? cost.reportId : cost.id} subtitle={cost.title} />;
+  return <CostRecordSheet cost={cost} actions={history} footer={footer} onClose={onClose} />;
 }

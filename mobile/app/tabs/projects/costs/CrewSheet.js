@@ -18,6 +18,7 @@ import { useFormat } from '@/context/format';
 import { useCrewEntry } from '@/hooks/costs/useCrewEntry';
 import { today } from '@/services/clock';
 import { NameField } from './NameField';
+import { PlaceFields } from './PlaceFields';
 
 function workerCard({ t, crew, stages }, worker, index) {
   const { workers } = crew.form.values;
@@ -37,7 +38,7 @@ function workerCard({ t, crew, stages }, worker, index) {
         path="/workers"
         label={t('timesheet.worker')}
         taken={workers.filter((other) => other !== worker).map((other) => other.workerName)}
-        onPick={({ hourlyRate }) => field('hourlyRate').onChange(hourlyRate)}
+        onPick={({ hourlyRate }) => crew.suggestRate(index, hourlyRate)}
         trailing={remove}
         {...field('workerName')}
       />
@@ -45,7 +46,9 @@ function workerCard({ t, crew, stages }, worker, index) {
         <HoursField label={t('timesheet.hours')} {...field('hours')} />
         <AmountField label={t('timesheet.hourlyRate')} {...field('hourlyRate')} />
       </Columns>
-      {Boolean(worker.stageId) && <StageField stages={stages} {...field('stageId')} />}
+      {Boolean(worker.stageId) && (
+        <StageField stages={stages} allowFinalized={crew.mayBookLate} {...field('stageId')} />
+      )}
     </Card>
   );
 }
@@ -53,7 +56,7 @@ function workerCard({ t, crew, stages }, worker, index) {
 export function CrewSheet({ stages, onClose, ...start }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const crew = useCrewEntry({ ...start, onSaved: onClose });
+  const crew = useCrewEntry(start);
   const { form, lastCrew, costs } = crew;
   const { workers } = form.values;
   // Pinned above Save, a total in large text would leave no room for the fields.
@@ -88,10 +91,11 @@ export function CrewSheet({ stages, onClose, ...start }) {
           onPress={crew.repeatLastCrew}
         />
       )}
-      <StageField
-        stages={stages}
-        hint={stages.length === 0 && t('ledger.needsStage')}
-        {...form.field('stageId')}
+      <PlaceFields
+        projectId={form.values.projectId}
+        project={start.cost && form.field('projectId')}
+        stage={{ ...form.field('stageId'), onChange: crew.chooseStage }}
+        mayBookLate={crew.mayBookLate}
       />
       <DateField label={t('terms.date')} max={today()} {...form.field('date')} />
       {workers.map((worker, index) => workerCard({ t, crew, stages }, worker, index))}

@@ -6,29 +6,36 @@ import { AmountField } from '@/components/fields/AmountField';
 import { CheckField } from '@/components/fields/CheckField';
 import { ChipsField } from '@/components/fields/ChipsField';
 import { DateField } from '@/components/fields/DateField';
-import { StageField } from '@/components/fields/StageField';
 import { TextField } from '@/components/fields/TextField';
 import { FormSheet } from '@/components/FormSheet';
 import { Notice } from '@/components/Notice';
 import { useExpenseEntry } from '@/hooks/costs/useExpenseEntry';
 import { today } from '@/services/clock';
 import { NameField } from './NameField';
+import { PlaceFields } from './PlaceFields';
 
-export function ExpenseSheet({ stages, onClose, ...start }) {
+export function ExpenseSheet({ onClose, ...start }) {
   const { t } = useTranslation();
-  const { form, attachments } = useExpenseEntry({ ...start, onSaved: onClose });
+  const { form, attachments, mayBookLate } = useExpenseEntry(start);
   const isLine = start.cost?.kind === 'cost_line';
   const title = isLine ? t('expense.convert') : start.cost ? t('expense.edit') : t('expense.add');
+  const isWaiting = form.isSubmitting && attachments.isBusy;
   const categories = EXPENSE_CATEGORIES.map((value) => ({ value, label: t(`categories.${value}`) }));
 
   return (
-    <FormSheet title={title} form={form} onClose={onClose}>
+    <FormSheet
+      title={title}
+      form={form}
+      submitLabel={isWaiting ? t('attachments.waiting') : undefined}
+      onClose={onClose}
+    >
       {isLine && <Notice text={t('expense.convertHint')} />}
       <AmountField label={t('terms.amount')} hint={t('terms.withoutVat')} {...form.field('amount')} />
-      <StageField
-        stages={stages}
-        hint={stages.length === 0 && t('ledger.needsStage')}
-        {...form.field('stageId')}
+      <PlaceFields
+        projectId={form.values.projectId}
+        project={start.cost?.kind === 'expense' && form.field('projectId')}
+        stage={form.field('stageId')}
+        mayBookLate={mayBookLate}
       />
       <ChipsField label={t('expense.category')} options={categories} {...form.field('category')} />
       <NameField path="/suppliers" label={t('expense.supplier')} {...form.field('supplier')} />

@@ -43,6 +43,11 @@ export function Ledger({ project, navigation, kind, addLabel, emptyText }) {
       };
   const isBare = !view.isFiltered && view.read.items.length === 0;
 
+  function closeSaved(costs) {
+    close();
+    view.tellIfOutOfSight(costs);
+  }
+
   function openReport() {
     close();
     navigation.navigate('ReportDetail', { reportId: cost.reportId });
@@ -61,7 +66,9 @@ export function Ledger({ project, navigation, kind, addLabel, emptyText }) {
         <EntrySheet
           projectId={project.id}
           stageId={likelyStageId(stages, view.chosen.stageId)}
-          {...{ stages, cost }}
+          stages={stages}
+          cost={cost}
+          onSaved={closeSaved}
           onClose={close}
         />
       ) : (
