@@ -1,7 +1,7 @@
 /** One table of attachments, edits that are applied once, a log that follows each record, and issued invoice numbers. */
 import { sql } from 'kysely';
 
-import { addColumns, addIndexes, createTable } from '../app/database/schema.js';
+import { addColumns, addIndexes, createTable, OWNED } from '../app/database/schema.js';
 
 const ATTACHMENTS = {
   columns: {
@@ -45,7 +45,8 @@ async function joinAttachments(db) {
 export async function up(db) {
   await joinAttachments(db);
   await createTable(db, 'edits', {
-    columns: { id: 'key', createdBy: 'key', companyId: 'key', createdAt: 'key', replaced: 'text' },
+    columns: { ...OWNED, recordId: 'key', touched: 'text', replaced: 'text' },
+    indexes: [['recordId']],
     key: ['id', 'createdBy'],
     parents: { companyId: 'companies' },
   });

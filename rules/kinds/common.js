@@ -9,8 +9,8 @@ export const STAMP = { id: ID, createdBy: ID, createdAt: INSTANT };
 
 export const STAGE_NAME = { stageName: optional(TEXT), stageStatus: optional(choice(STAGE_STATUSES)) };
 
-/** In the answer to an edit: the colleagues' values that it overwrote, as the editor may see them. */
-export const REPLACED = { replaced: listOf({ type: 'object' }) };
+/** In the answer to an edit: when it was first applied, and the colleagues' values that it overwrote. */
+export const REPLACED = { replaced: listOf({ type: 'object' }), editedAt: INSTANT };
 
 export const FILE = shape({
   mediaId: ID,

@@ -1,6 +1,6 @@
 /** Material, a supplier's invoice or another cost of a stage. */
 import { signedAmount } from '../books/labour.js';
-import { changesSchemaOf, declare, schemaOf } from '../records/declare.js';
+import { changesSchemaOf, declare, schemaOf, SUPERSEDES } from '../records/declare.js';
 import * as rules from '../records/fieldRules.js';
 import { EXPENSE_CATEGORIES } from '../records/kinds.js';
 import { LIMITS } from '../records/limits.js';
@@ -65,6 +65,7 @@ const options = { ...TYPED_IN, askIfRepeated: yesOrNo(), filesFollow: yesOrNo() 
 /** With `costLineId`, the expense counts in place of that line of a report. */
 export const expenseSchema = schemaOf(EXPENSE, {
   ...options,
+  ...SUPERSEDES,
   costLineId: rules.optional(rules.id()),
   reopenStage: yesOrNo(),
 });

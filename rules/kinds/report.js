@@ -1,5 +1,5 @@
 /** A daily report from the site. */
-import { changesSchemaOf, declare, schemaOf, shape } from '../records/declare.js';
+import { changesSchemaOf, declare, RESENT_FROM, schemaOf, shape, SUPERSEDES } from '../records/declare.js';
 import * as rules from '../records/fieldRules.js';
 import { CURRENCIES } from '../records/kinds.js';
 import { LIMITS } from '../records/limits.js';
@@ -87,12 +87,13 @@ export const REPORT = declare({
     'photos',
     'notices',
   ],
-  seenByAuthor: ['costs', 'replaced'],
+  seenByAuthor: ['costs', 'replaced', 'editedAt'],
   files: { field: 'photos', seenBy: 'site' },
 });
 
 export const reportSchema = schemaOf(REPORT, {
   ...TYPED_IN,
+  ...SUPERSEDES,
   id: rules.id(),
   createdAt: rules.optional(rules.instant()),
 });
@@ -102,3 +103,6 @@ export const reportChangesSchema = changesSchemaOf(REPORT, {
   ...TYPED_IN,
   revision: rules.optional(rules.between(1, 2 ** 31, 0)),
 });
+
+/** `author` is the id of the user whose report it is, for one that has not arrived. */
+export const reportDeletionSchema = rules.record({ author: rules.optional(rules.id()), ...RESENT_FROM });

@@ -1,6 +1,6 @@
 /** A worker's hours on a stage. It keeps the employer tax with which it was first saved. */
 import { labourCost } from '../books/labour.js';
-import { changesSchemaOf, declare, schemaOf } from '../records/declare.js';
+import { changesSchemaOf, declare, schemaOf, SUPERSEDES } from '../records/declare.js';
 import { searchKey } from '../records/searchKey.js';
 import { AMOUNT, HOURS, PAST_DAY, PROJECT_ID, STAGE_ID, TAX_PCT, TEXT } from '../records/types.js';
 import {
@@ -49,5 +49,5 @@ export const TIMESHEET = declare({
 
 const options = { ...TYPED_IN, askIfRepeated: yesOrNo() };
 
-export const timesheetSchema = schemaOf(TIMESHEET, { ...options, reopenStage: yesOrNo() });
+export const timesheetSchema = schemaOf(TIMESHEET, { ...options, ...SUPERSEDES, reopenStage: yesOrNo() });
 export const timesheetChangesSchema = changesSchemaOf(TIMESHEET, options);

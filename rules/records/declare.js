@@ -19,6 +19,7 @@
  *   isLine        it comes and goes with another record
  */
 import * as rules from './fieldRules.js';
+import { LIMITS } from './limits.js';
 import { can } from './permissions.js';
 
 const mapValues = (object, change) =>
@@ -27,6 +28,12 @@ const mapValues = (object, change) =>
 export const columnOf = (name, field) => field.column ?? name;
 
 const rulesOf = (fields) => mapValues(fields, ({ rule }) => rule);
+
+/** The ids of edits that a request includes or withdraws. Once it is stored, a late copy of one changes nothing. */
+export const SUPERSEDES = { supersedes: rules.list(rules.id(), LIMITS.supersededEdits).optional() };
+
+/** For an edit or a deletion that is sent again after a restore: when it was first made. It yields to later edits. */
+export const RESENT_FROM = { resentFrom: rules.optional(rules.instant()) };
 
 /** The schema that creates a record. `options` are yup rules for what a request may say beside its fields. */
 export function schemaOf({ sent }, options) {
@@ -40,7 +47,14 @@ export function schemaOf({ sent }, options) {
 /** The schema that edits a record: any of its fields, with `before` and `editId` as edits.js describes them. */
 export function changesSchemaOf({ sent }, options) {
   const before = rules.optional(rules.changesTo(rulesOf(sent)).default(undefined));
-  return rules.changesTo({ ...rulesOf(sent), ...options, before, editId: rules.optional(rules.id()) });
+  return rules.changesTo({
+    ...rulesOf(sent),
+    ...options,
+    before,
+    editId: rules.optional(rules.id()),
+    ...SUPERSEDES,
+    ...RESENT_FROM,
+  });
 }
 
 /** A declaration is also a type, so one can be a field of another or the item of a list. */

@@ -3,6 +3,7 @@
  * Of a list it holds only the lines that were touched. Records are as on the wire.
  */
 import isEqual from 'lodash/isEqual.js';
+import pick from 'lodash/pick.js';
 
 /** A report has one line of progress for a stage, whoever added it. Other lines are known by their id, if they have one. */
 function keyOf(list, line) {
@@ -90,4 +91,43 @@ export function mergeEdit(stored, { before, editId, ...edit }) {
     }
   }
   return { changes, replaced };
+}
+
+/** The values that an edit touches: `notes`, `costs/<line>/amount`, or `costs/<line>` for a line that comes or goes. */
+export function valuesTouchedBy({ before, ...edit }) {
+  return Object.keys(before).flatMap((field) => {
+    if (!Array.isArray(edit[field])) return differs(before[field], edit[field]) ? [field] : [];
+    const [was, is] = [byKey(field, before[field]), byKey(field, edit[field])];
+    return [...new Set([...was.keys(), ...is.keys()])].flatMap((key) =>
+      was.has(key) && is.has(key)
+        ? differingFields(is.get(key), was.get(key)).map((name) => `${field}/${key}/${name}`)
+        : [`${field}/${key}`],
+    );
+  });
+}
+
+function linesSparing(list, { before, after }, spared) {
+  const [was, is] = [byKey(list, before), byKey(list, after)];
+  for (const key of new Set([...was.keys(), ...is.keys()])) {
+    const line = `${list}/${key}`;
+    const fields = spared.filter((value) => value.startsWith(`${line}/`)).map((value) => value.split('/')[2]);
+    const isChanged = was.has(key) && is.has(key);
+    if (spared.includes(line) || (fields.length > 0 && !isChanged)) {
+      was.delete(key);
+      is.delete(key);
+    } else if (fields.length > 0) {
+      is.set(key, { ...is.get(key), ...pick(was.get(key), fields) });
+    }
+  }
+  return [[...was.values()], [...is.values()]];
+}
+
+/** The edit without its changes to the `spared` values, which are named as `valuesTouchedBy` names them. */
+export function editSparing({ before, ...edit }, spared) {
+  const unspared = (side) =>
+    Object.fromEntries(Object.entries(side).filter(([field]) => !spared.includes(field)));
+  const rest = { ...unspared(edit), before: unspared(before) };
+  for (const list of Object.keys(before).filter((field) => Array.isArray(edit[field])))
+    [rest.before[list], rest[list]] = linesSparing(list, { before: before[list], after: edit[list] }, spared);
+  return rest;
 }

@@ -26,6 +26,7 @@ export const LIMITS = {
   costLinesPerReport: 100,
   photosPerReport: 10,
   attachmentsPerExpense: 10,
+  supersededEdits: 100,
 
   jsonBytes: MIB,
   accountJsonBytes: 8192,

@@ -24,8 +24,8 @@ async function canReachProject({ db, member }, projectId) {
   return can(member.role, 'seeAllProjects') || (await assignedUserIds(db, projectId)).includes(member.userId);
 }
 
-export async function findProject(call, projectId) {
-  const project = await findRecord(call, 'projects', projectId);
+export async function findProject(call, projectId, field) {
+  const project = await findRecord(call, 'projects', projectId, { field });
   if (!(await canReachProject(call, projectId))) throw new Refusal('not_assigned');
   return project;
 }

@@ -7,6 +7,7 @@ import { findOpenStageOf, findStageOf } from '../access/projects.js';
 import { createOnce, findRecord } from '../access/records.js';
 import { Refusal } from '../http/answers.js';
 import { refuseOtherCurrency } from './currency.js';
+import { rememberEdits } from './edits.js';
 
 /** For the lookups of `access/`: what tells a kind's rows from the others in its table. */
 const discriminatorOf = (kind) => (kind.sharesTable ? kind.name : undefined);
@@ -26,9 +27,11 @@ export function createOfKind(call, kind, { create, read }) {
     table: kind.table,
     kind: discriminatorOf(kind),
     repeat: ({ id }) => read(call, id),
-    create() {
+    async create() {
       refuseOtherCurrency(call, kind);
-      return create(call);
+      const record = await create(call);
+      await rememberEdits(call, record.id);
+      return record;
     },
   });
 }

@@ -1,5 +1,5 @@
 /** Daily reports, with their progress, cost lines and photos. */
-import { pageShape, REPORT, reportChangesSchema, reportSchema } from '#rules';
+import { pageShape, REPORT, reportChangesSchema, reportDeletionSchema, reportSchema } from '#rules';
 
 import { projectListQuery } from '../http/paging.js';
 import { listReports, readReport } from './reads.js';
@@ -41,6 +41,7 @@ export const reportRoutes = [
     route: 'DELETE /reports/:id',
     summary: 'Delete a report, even one that has not arrived yet',
     permission: 'submitReports',
+    query: reportDeletionSchema,
     write: deleteReport,
   },
 ];

@@ -1,12 +1,12 @@
 /** Submitting, editing and deleting a report, each in one transaction with all that follows from it. */
 import { randomUUID } from 'node:crypto';
 
-import { REPORT, reportChangesSchema, toRow } from '#rules';
+import { canChangeRecord, REPORT, reportChangesSchema, toRow } from '#rules';
 
 import { findInProject, findProject } from '../access/projects.js';
 import { deletionsOf, keepDeleted, newRecord, rowById } from '../access/records.js';
 import { changeBooks } from '../books/change.js';
-import { editOnce } from '../books/edits.js';
+import { editOnce, touchedSince } from '../books/edits.js';
 import { createOfKind, refuseUnlessAuthor, valuesOf } from '../books/records.js';
 import { updateRow } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
@@ -70,7 +70,7 @@ async function change(call, fields) {
   // An edit that was held up on its way must not undo a later one.
   if (fields.revision && fields.revision !== stored.revision)
     throw new Refusal('stale_edit', { details: { revision: stored.revision } });
-  if (fields.projectId) await findProject(call, fields.projectId);
+  if (fields.projectId) await findProject(call, fields.projectId, 'projectId');
   await save(call, {
     stored,
     values: { ...valuesOf(REPORT, fields), revision: stored.revision + 1 },
@@ -84,7 +84,10 @@ export const changeReport = (call) =>
 /** The report may still be on its way, or this may be a repeat. Either way it must end up deleted. */
 async function deleteAbsent(call, id) {
   const earlier = (await deletionsOf(call.db, id)).find((deletion) => deletion.arrived);
-  if (!earlier) await keepDeleted(call.db, newRecord(call, id), { arrived: 0 });
+  const { author: authorId } = call.query;
+  // Only a deletion in its author's name keeps the report out.
+  const author = authorId && canChangeRecord(call.member, authorId) && { createdBy: authorId };
+  if (!earlier) await keepDeleted(call.db, { ...newRecord(call, id), ...author }, { arrived: 0 });
   else if (earlier.companyId !== call.company.id) throw new Refusal('not_found');
 }
 
@@ -93,6 +96,9 @@ export async function deleteReport(call) {
   if (!(await rowById(db, 'reports', params.id))) return deleteAbsent(call, params.id);
   const stored = await findInProject(call, 'reports', params.id);
   refuseUnlessAuthor(call, stored);
+  const { resentFrom } = call.query;
+  if (resentFrom && (await touchedSince(call, resentFrom)).length > 0)
+    throw new Refusal('stale_edit', { details: { revision: stored.revision } });
 
   const lines = await lineChanges(call, { stored, report: stored, progress: [], costs: [], isDeleted: true });
   await changeBooks(call, [{ kind: REPORT, before: stored }, ...lines.changes]);
