@@ -1,12 +1,14 @@
 /** The signed-in user's outbox, for the screens. */
 import { useQueryClient } from '@tanstack/react-query';
 import { useSelector } from '@xstate/react';
-import { createContext, use, useEffect, useMemo } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { scheduleBackgroundSync } from '@/services/device/backgroundSync';
 import { outboxOf } from '@/services/outbox/device';
-import { isUnsent, needsAuthor } from '@/services/outbox/items';
+import { isOnlyResending, isUnsent, needsAuthor } from '@/services/outbox/items';
 import { syncingIdOf } from '@/services/outbox/machine';
+import { showToast } from '@/services/toast';
 import { useSession } from './session';
 
 const REFRESH_PAUSE_MS = 300;
@@ -26,12 +28,22 @@ function refreshAfterSending(outbox, queryClient) {
   };
 }
 
+function useRestoreToast(outbox) {
+  const { t } = useTranslation();
+  const isResending = useSelector(outbox.actor, ({ context }) => context.items.some(isOnlyResending));
+  const tell = useEffectEvent(() => showToast({ text: t('outbox.restored') }));
+  useEffect(() => {
+    if (isResending) tell();
+  }, [isResending]);
+}
+
 /** Goes inside SessionProvider, once there is a sign-in. A user who has lost their company keeps their outbox. */
 export function OutboxProvider({ children }) {
   const { server, token, userId } = useSession();
   const queryClient = useQueryClient();
   const outbox = useMemo(() => outboxOf({ server, token, userId }), [server, token, userId]);
 
+  useRestoreToast(outbox);
   useEffect(() => refreshAfterSending(outbox, queryClient), [outbox, queryClient]);
   useEffect(() => {
     scheduleBackgroundSync();
@@ -48,20 +60,20 @@ const useOutboxValue = (select) => useSelector(useOutbox().actor, select);
 
 export const useOutboxItems = () => useOutboxValue(({ context }) => context.items);
 
-/** The item that holds a report's unsent or lately synced work. A report that was started over has two ids. */
-export const useOutboxItem = (reportId) =>
-  useOutboxValue(({ context }) => context.items.find(({ id, report }) => [id, report.id].includes(reportId)));
+/** The item that holds a record's unsent or lately synced work. A record that was started over has two ids. */
+export const useOutboxItem = (recordId) =>
+  useOutboxValue(({ context }) => context.items.find(({ id, record }) => [id, record.id].includes(recordId)));
 
 /** Whether the stored items have been read yet. */
 export const useOutboxIsOpen = () => useOutboxValue((snapshot) => !snapshot.matches('opening'));
 
 export const useUnsentCount = () => useOutboxValue(({ context }) => context.items.filter(isUnsent).length);
 
-/** How many items wait for their author: the failed, the refused, and those that synced with something left out. */
+/** How many items wait for their author: those that are stuck, and those that synced with news. */
 export const useTroubleCount = () =>
   useOutboxValue(({ context }) => context.items.filter(needsAuthor).length);
 
-/** An item's state as its author sees it: `queued`, `syncing`, `synced`, `failed` or `refused`. */
+/** An item's state as its author sees it: its `state`, or `syncing` while a request is on its way. */
 export const useSyncState = (item) =>
   useOutboxValue((snapshot) =>
     item?.state === 'queued' && syncingIdOf(snapshot) === item.id ? 'syncing' : item?.state,

@@ -13,26 +13,93 @@ export const WEATHER_ICONS = {
   storm: 'thunderstorm-outline',
 };
 
+const NOTICE_KEYS = {
+  progress_dropped: 'report.progressDropped',
+  cost_moved_to_project: 'report.costMoved',
+  cost_converted: 'report.costEditNotTaken',
+  edit_dropped: 'report.editDropped',
+  moved_meanwhile: 'outbox.movedMeanwhile',
+};
+const HOLD_UP_KEYS = { record_awaited: 'outbox.awaited', server_outdated: 'outbox.serverOutdated' };
+const FIELD_KEYS = {
+  projectId: 'terms.project',
+  date: 'terms.date',
+  notes: 'report.notes',
+  weather: 'report.weather',
+};
+
 export function useReportWords() {
   const { t } = useTranslation();
   const format = useFormat();
   const errorText = useErrorText();
   const stage = ({ stageName }) => stageName ?? t('report.removedStage');
-  const notice = (each) =>
-    t(each.code === 'progress_dropped' ? 'report.progressDropped' : 'report.costMoved', {
-      stage: stage(each),
-    });
+  // Other programs may send any text as the weather.
+  const weather = (kind) => (Object.hasOwn(WEATHER_ICONS, kind) ? t(`weather.${kind}`) : kind);
+  const stageKnownTo = (item, { stageId, stageName }) =>
+    stage({ stageName: stageName ?? item?.labels.stages[stageId]?.name });
 
-  function holdUp({ state, reason, attempts }) {
+  function holdUp(item) {
+    const { state, reason, attempts } = item;
+    if (Object.hasOwn(HOLD_UP_KEYS, reason.code)) return t(HOLD_UP_KEYS[reason.code]);
     if (state === 'queued') return t('outbox.tryingAgain', { number: attempts, total: MAX_ATTEMPTS });
     if (reason.code === 'device') return t('outbox.deviceError');
-    return [404, 410].includes(reason.status) ? t('outbox.gone') : errorText(reason);
+    if (reason.code === 'stage_finalized')
+      return t('outbox.notMoved', { stage: stageKnownTo(item, reason.details) });
+    if (![404, 410].includes(reason.status)) return errorText(reason);
+    return t(item.isResent && reason.status === 404 ? 'outbox.siteLost' : 'outbox.gone');
+  }
+
+  function whyNotDeleted(item, reason) {
+    if (reason.code === 'stage_finalized')
+      return t('outbox.notDeletedFinalized', { stage: stageKnownTo(item, reason.details) });
+    if (reason.code === 'stale_edit') return t('outbox.notDeletedChanged');
+    return t('outbox.notDeleted', { reason: errorText(reason) });
+  }
+
+  function replaced(item, { field, line, value }) {
+    const [name, part] = field.split('.');
+    const what = line
+      ? (line.description ?? stageKnownTo(item, line))
+      : t(FIELD_KEYS[name] ?? 'location.title');
+    if (line && !part && value === null) return t('outbox.broughtBack', { what });
+    const amount = () => format.amount(line.amount, { currency: item.record.currency });
+    const percent = () => format.percent(line.newPct);
+    const show = {
+      date: () => format.day(value),
+      notes: () => value,
+      weather: () => weather(value),
+      progress: percent,
+      'progress.newPct': percent,
+      costs: amount,
+      'costs.amount': amount,
+      'costs.description': () => value,
+      'costs.stageId': () => stageKnownTo(item, line),
+    }[field];
+    return show && value !== null && value !== ''
+      ? t('outbox.replacedValue', { what, value: show() })
+      : t('outbox.replaced', { what });
+  }
+
+  function tell(item, each) {
+    if (each.code === 'replaced') return replaced(item, each);
+    if (each.code === 'not_deleted') return whyNotDeleted(item, each.reason);
+    const key = NOTICE_KEYS[each.code];
+    return key && t(key, { stage: stageKnownTo(item, each), description: each.description });
+  }
+
+  function photoNews({ news, refusedFiles }) {
+    const lost = news.filter(({ code }) => code === 'file_lost').length;
+    const count = refusedFiles.length;
+    const why = ({ reason }) => (reason.status === 413 ? t('outbox.tooLarge') : errorText(reason));
+    return [
+      count > 0 && `${t('outbox.photosRefused', { count })} ${why(refusedFiles[0])}`,
+      lost > 0 && t('outbox.photosLost', { count: lost }),
+    ];
   }
 
   return {
     stage,
-    // Other programs may send any text as the weather.
-    weather: (kind) => (Object.hasOwn(WEATHER_ICONS, kind) ? t(`weather.${kind}`) : kind),
+    weather,
     change: ({ fromPct, newPct }) =>
       [fromPct, newPct]
         .filter(Number.isFinite)
@@ -41,15 +108,11 @@ export function useReportWords() {
     // With points in every language, as maps read them.
     coordinates: ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
     notToday: (day) => t('report.notToday', { day: format.day(day, { style: 'long' }) }),
-    /** What the reader must be told, in sentences: why its outbox `item` is held up, and what did not arrive. */
-    news: ({ item, notices }) =>
-      [
-        item?.reason && holdUp(item),
-        ...notices.map(notice),
-        ...(item?.lockedStageIds ?? []).map((id) =>
-          t('report.editDropped', { stage: stage({ stageName: item.labels.stages[id]?.name }) }),
-        ),
-        item?.lostPhotoCount > 0 && t('outbox.photosLost', { count: item.lostPhotoCount }),
-      ].filter(Boolean),
+    /** What the reader must be told, in sentences: why its outbox `item` is held up, and what did not go as meant. */
+    news({ item, notices }) {
+      const told = [...notices, ...(item?.news ?? [])].map((each) => tell(item, each));
+      const lines = item ? [item.reason && holdUp(item), ...photoNews(item), ...told] : told;
+      return [...new Set(lines.filter(Boolean))];
+    },
   };
 }

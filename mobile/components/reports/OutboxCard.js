@@ -5,7 +5,7 @@ import { space, target } from '@/constants/sizes';
 import { useFormat } from '@/context/format';
 import { useSyncState } from '@/context/outbox';
 import { useReportWords } from '@/context/reportWords';
-import { hasNews } from '@/services/outbox/items';
+import { hasNews, isOnlyResending } from '@/services/outbox/items';
 import { reportOfItem } from '@/services/outbox/views';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -18,19 +18,20 @@ import { SYNC_LOOKS, SyncTag } from './SyncTag';
 const INTENT_KEYS = { edit: 'outbox.isEdit', delete: 'outbox.isDeletion' };
 
 /** `onOpen` and `onEdit` are left out for a user who has no company, and so no report pages. */
-export function OutboxCard({ item, onOpen, onEdit, onRetry, onShare, onDiscard }) {
+export function OutboxCard({ item, onOpen, onEdit, onRetry, onShare, onLeaveOutPhotos, onDiscard }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useReportWords();
   const state = useSyncState(item);
-  const { report, labels, intent, unsentPhotoIds } = item;
+  const { record: report, labels, intent, unsentFileIds, refusedFiles } = item;
 
   const total = intent === 'delete' ? 0 : report.photos.length;
-  const sent = total - unsentPhotoIds.length;
+  const sent = total - unsentFileIds.length - refusedFiles.length;
   const isPartlySent = sent > 0 && sent < total;
   const details = [
     format.day(report.date),
     INTENT_KEYS[intent] && t(INTENT_KEYS[intent]),
+    item.isResent && t('outbox.isResent'),
     isPartlySent
       ? t('outbox.photosSent', { number: sent, total })
       : total > 0 && t('photos.count', { count: total }),
@@ -38,7 +39,8 @@ export function OutboxCard({ item, onOpen, onEdit, onRetry, onShare, onDiscard }
 
   const isSynced = state === 'synced';
   const isStuck = state === 'failed' || state === 'refused';
-  const isChangeable = !isSynced && intent !== 'delete';
+  const isChangeable = !isSynced && intent !== 'delete' && !isOnlyResending(item);
+  const isIncomplete = state === 'incomplete';
   const actions = [
     !isSynced && {
       label: t('outbox.retry'),
@@ -47,11 +49,12 @@ export function OutboxCard({ item, onOpen, onEdit, onRetry, onShare, onDiscard }
     },
     isChangeable && onEdit && { label: t('common.edit'), onPress: onEdit },
     isChangeable && isStuck && { label: t('outbox.share'), onPress: onShare },
-    isChangeable && { label: t('common.discard'), onPress: onDiscard, kind: 'danger' },
-    (hasNews(item) || (intent === 'delete' && state === 'refused')) && {
-      label: t('common.dismiss'),
-      onPress: onDiscard,
+    isIncomplete && {
+      label: t('outbox.leaveOut', { count: refusedFiles.length }),
+      onPress: onLeaveOutPhotos,
     },
+    isChangeable && !isIncomplete && { label: t('common.discard'), onPress: onDiscard, kind: 'danger' },
+    hasNews(item) && { label: t('common.dismiss'), onPress: onDiscard },
   ].filter(Boolean);
 
   const Heading = onOpen && intent !== 'delete' ? Touchable : Stack;

@@ -6,7 +6,7 @@ import { useOutbox, useOutboxIsOpen, useOutboxItem, useOutboxItems } from '@/con
 import { useSession } from '@/context/session';
 import { oneQuery } from '@/services/cache/queries';
 import { recordError } from '@/services/crashLog';
-import { isStored, isUnsent } from '@/services/outbox/items';
+import { holdsFile, isStored, isUnsent } from '@/services/outbox/items';
 import { stagesAt } from '@/services/outbox/progress';
 import { isAheadOf, reportOfItem, withQueuedReports } from '@/services/outbox/views';
 import { usePages, useProjects, useRead, useStages } from '../reads';
@@ -108,8 +108,8 @@ export function usePhotoFiles(photos) {
   const { store } = useOutbox();
   const [local, setLocal] = useState({});
   const ids = photos.filter(({ uploadState }) => !uploadState).map(({ id }) => id);
-  // The files go once their report has synced, and must then be looked for again.
-  const isQueued = useOutboxItems().some((item) => item.localPhotoIds.some((id) => ids.includes(id)));
+  // The files may go once their report has synced, and must then be looked for again.
+  const isQueued = useOutboxItems().some((item) => ids.some((id) => holdsFile(item, id)));
   const idList = ids.join();
 
   useEffect(() => {

@@ -7,7 +7,7 @@ import { recordError } from '@/services/crashLog';
 import { confirm } from '@/services/device/confirm';
 import { shareText } from '@/services/device/shareText';
 import { isUnsent } from '@/services/outbox/items';
-import { reportOfItem, storedFormOf } from '@/services/outbox/views';
+import { finalizedStagesOf, reportOfItem, storedFormOf } from '@/services/outbox/views';
 import { showToast } from '@/services/toast';
 
 export function useOutboxActions() {
@@ -54,7 +54,8 @@ export function useOutboxActions() {
 
     async discard(item) {
       const question = {
-        title: t('outbox.discardEditTitle'),
+        title: t('outbox.discardChanges'),
+        message: t('outbox.discardEditMessage'),
         confirmLabel: t('common.discard'),
         danger: true,
       };
@@ -62,8 +63,14 @@ export function useOutboxActions() {
       if (!ask || (await ask())) await store(outbox.discard(item.id));
     },
 
-    remove: async (report, siteName) =>
-      (await confirmDeleting()) && store(outbox.remove(storedFormOf(report, siteName))),
+    leaveOutPhotos: (item) => store(outbox.leaveOutRefusedFiles(item.id)),
+
+    /** Resolves to whether the deletion is queued. `stages` are those of the report's site. */
+    async remove(report, { siteName, stages }) {
+      const [stage] = finalizedStagesOf(report, stages);
+      if (stage) showToast({ text: t('report.cannotDelete', { stage }), tone: 'error' });
+      return !stage && (await confirmDeleting()) && store(outbox.remove(storedFormOf(report, siteName)));
+    },
 
     async share(item) {
       if (await shareText(asText(item))) showToast({ text: t('outbox.copied') });

@@ -3,8 +3,10 @@ import { recordError } from '../crashLog';
 import { watchConnection } from '../device/network';
 import { openOutboxStore } from '../device/outboxStore';
 import { uploadFile } from '../device/upload';
+import { epochStore } from '../http';
 import { newId } from '../ids';
 import { endSession, sessionStore } from '../session';
+import { isUnsent } from './items';
 import { startOutbox } from './outbox';
 import { createTransport } from './transport';
 
@@ -33,4 +35,11 @@ export function outboxOf({ server, token, userId }) {
   return outbox;
 }
 
+/** How much waits for a user who is signed out, and so has no outbox running. */
+export async function countUnsent({ server, userId }) {
+  const items = await openOutboxStore(ownerOf({ server, userId })).items.all();
+  return items.filter(isUnsent).length;
+}
+
+epochStore.subscribe((epoch) => open?.outbox.hear(epoch));
 sessionStore.subscribe((session) => session?.token !== open?.token && closeOutbox());

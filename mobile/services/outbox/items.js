@@ -1,200 +1,190 @@
 /**
- * An outbox item is all the unsent work on one report. These are its changes, as pure functions.
+ * An outbox item is all the unsent work on one record. These are its author's changes to it, as pure functions.
  *
- * - `intent`: `create` a report, `edit` one that had synced, or `delete` one
- * - `version` counts the author's changes, and `sentVersion` is the last one that the server confirmed
- * - `changedFields`: what differs from the report as first submitted or as last read from the server
- * - `revision`: the server's count of the report's edits; null until the server is known to hold it
- * - `original`: for an edit, the report before it
- * - `dropIfRefused`: it only tidies up after a discard, so a refusal is of no interest to its author
- * - `labels`: the names of the site and stages, which may be gone by the time the item is read
+ * - `intent`: `create` a record, `edit` one that had synced, or `delete` one
+ * - `state`: `queued`, `synced`, `failed`, `refused`, `asking` (a question waits) or `incomplete` (a file was refused)
+ * - `record`: as it will stand once all is sent; `original`: as it stood before, if it had synced
+ * - `labels`: the names of its site and stages, which may be gone by the time the item is read
+ * - `requests`: what the server has yet to answer, each `{ id, type, body }`. Any may have arrived with its answer
+ *   lost, so a later change is a further request, and never alters an earlier one
+ * - `answered`: those that it has answered, until they are put with the sent work
+ * - `withdrawnIds`: edits that were given up. The next one names them, so that a late copy cannot undo it
+ * - `version` counts the changes to `requests` that no answer caused
+ * - `fileIds`: its files on this device; `isUnconfirmed`: one went up since the server last showed the record
+ * - `notices` are the server's and `news` is the outbox's own, on what did not go as the author meant
  */
-export const FORMAT = 1;
+import { editsAmong, withEdits, withoutEdits } from './edits.js';
+import { fileIdsOf, kindOf } from './kinds/index.js';
+
+export const FORMAT = 2;
 export const MAX_ATTEMPTS = 5;
+export const FRESH_START = { state: 'queued', attempts: 0, reason: null };
 
-const EDITABLE_FIELDS = [
-  ...['projectId', 'date', 'notes', 'weather', 'currency', 'progress', 'costs', 'photos'],
-  ...['lat', 'lng', 'gpsAccuracyM'],
-];
 const GONE = 410;
-const FRESH_START = { state: 'queued', attempts: 0, reason: null };
 
-const photoIdsOf = (report) => (report.photos ?? []).map(({ id }) => id);
+export const union = (...lists) => [...new Set(lists.flat())];
+export const idsOf = (list) => list.map(({ id }) => id);
 
-function blankItem({ intent, report, labels, order, revision = null }) {
+export const createRequest = (body) => ({ id: 'create', type: 'create', body });
+export const DELETE_REQUEST = { id: 'delete', type: 'delete' };
+
+/** The starting point for changing a record that is on the server and has no unsent work. */
+export function itemOfStored({ kind, record, revision = null, labels, order }) {
   return {
     format: FORMAT,
-    id: report.id,
+    kind,
+    id: record.id,
     order,
-    intent,
-    report,
+    intent: 'edit',
+    record,
+    original: record,
     labels,
+    isStored: true,
     revision,
     version: 1,
-    sentVersion: 0,
-    changedFields: [],
-    original: intent === 'edit' ? report : null,
-    dropIfRefused: false,
-    unsentPhotoIds: [],
-    localPhotoIds: [],
-    lostPhotoCount: 0,
-    lockedStageIds: [],
+    requests: [],
+    answered: [],
+    withdrawnIds: [],
+    fileIds: [],
+    unsentFileIds: [],
+    refusedFiles: [],
+    isUnconfirmed: false,
+    isInsisted: false,
+    isResent: false,
     notices: [],
+    news: [],
     syncedAt: null,
     ...FRESH_START,
   };
 }
 
-export function newItem({ report, labels, order }) {
-  const photoIds = photoIdsOf(report);
+export function newItem(given) {
+  const fileIds = fileIdsOf(given);
   return {
-    ...blankItem({ intent: 'create', report, labels, order }),
-    unsentPhotoIds: photoIds,
-    localPhotoIds: photoIds,
-  };
-}
-
-/** The starting point for changing a report that is on the server and has no unsent work. */
-export function itemOfStored({ report, revision, labels, order }) {
-  return { ...blankItem({ intent: 'edit', report, labels, order, revision }), sentVersion: 1 };
-}
-
-/** The editable fields of `report` that differ from those of `before`. */
-export function changesFrom(before, report) {
-  const differs = (field) => JSON.stringify(report[field]) !== JSON.stringify(before[field]);
-  return Object.fromEntries(EDITABLE_FIELDS.filter(differs).map((field) => [field, report[field]]));
-}
-
-export function edited(item, changes, labels = item.labels) {
-  const report = { ...item.report, ...changes };
-  const differing = Object.keys(changesFrom(item.report, report));
-  const kept = photoIdsOf(report);
-  const added = kept.filter((id) => !photoIdsOf(item.report).includes(id));
-  return {
-    ...item,
-    ...FRESH_START,
-    report,
-    labels,
-    dropIfRefused: false,
-    version: item.version + 1,
-    changedFields: [...new Set([...item.changedFields, ...differing])],
-    unsentPhotoIds: [...item.unsentPhotoIds.filter((id) => kept.includes(id)), ...added],
-    localPhotoIds: [...item.localPhotoIds, ...added],
-  };
-}
-
-/** The server will never take this report's id again: it, or its project, was deleted there. */
-export const isGone = (item) =>
-  item.state === 'refused' && (item.reason.status === GONE || (item.reason.status === 404 && isStored(item)));
-
-export const isStored = (item) => item.revision !== null;
-
-/** Starts a report that is gone from the server over again, under a new id. */
-export function reborn(item, reportId) {
-  return {
-    ...item,
+    ...itemOfStored(given),
     intent: 'create',
-    report: { ...item.report, id: reportId },
+    original: null,
+    isStored: false,
     revision: null,
-    changedFields: [],
-    unsentPhotoIds: photoIdsOf(item.report),
+    requests: [createRequest(given.record)],
+    fileIds,
+    unsentFileIds: fileIds,
   };
 }
 
-/** Even a report with no answer yet may have arrived, so the server always hears of the deletion. */
-export function deleted(item) {
+/** Sets `record`. A file that it no longer lists need not be sent. */
+export function withRecord(item, record) {
+  const listed = fileIdsOf(item, record);
   return {
     ...item,
-    ...FRESH_START,
-    intent: 'delete',
-    version: item.version + 1,
-    unsentPhotoIds: [],
-    dropIfRefused: item.state === 'refused' && !isStored(item),
+    record,
+    unsentFileIds: item.unsentFileIds.filter((id) => listed.includes(id)),
+    refusedFiles: item.refusedFiles.filter(({ id }) => listed.includes(id)),
   };
 }
 
-/** The item once its author gives up its unsent work, or null if the server need not hear of that. */
-export function discarded(item) {
-  if (!isUnsent(item) || isGone(item) || item.intent === 'delete') return null;
-  if (item.intent === 'create') return deleted(item);
-  if (item.state === 'refused' && nextStep(item) === 'update') return null;
-  // The edit may have arrived with its answer lost, so it is undone by another.
-  return { ...edited(item, item.original), dropIfRefused: true };
+export const changed = (item, changes) => ({
+  ...item,
+  ...FRESH_START,
+  version: item.version + 1,
+  ...changes,
+});
+
+/** `seen` is the record as the author saw it before making `changes`, so that only those are sent. */
+export function edited(item, { seen, changes, labels, editId }) {
+  const body = kindOf(item).editOf(seen, changes);
+  const added = body ? [{ id: editId, type: 'edit', body }] : [];
+  const next = withRecord(item, withEdits(item.record, added));
+  const knownFileIds = union(fileIdsOf(item), fileIdsOf(item, seen));
+  const newFileIds = fileIdsOf(next).filter((id) => !knownFileIds.includes(id));
+  // What was refused when it was sent again is now the author's own correction.
+  const earlier = item.state === 'refused' ? item.requests.map(asFresh) : item.requests;
+  return changed(next, {
+    labels: { ...item.labels, ...labels },
+    requests: [...earlier, ...added],
+    isInsisted: false,
+    fileIds: union(item.fileIds, newFileIds),
+    unsentFileIds: union(next.unsentFileIds, newFileIds),
+  });
 }
 
-export function withPhotoSent(item, photoId) {
-  return { ...item, attempts: 0, unsentPhotoIds: item.unsentPhotoIds.filter((id) => id !== photoId) };
+export const asFresh = ({ isResent: _, ...request }) => request;
+
+export function withoutFiles(item, fileIds, editId) {
+  const changes = kindOf(item).withoutFiles(item.record, fileIds);
+  return edited(item, { seen: item.record, changes, editId });
 }
 
-export function withPhotoLost(item, photoId) {
-  if (!item.unsentPhotoIds.includes(photoId)) return item;
-  const photos = item.report.photos.filter(({ id }) => id !== photoId);
-  return { ...edited(item, { photos }), lostPhotoCount: item.lostPhotoCount + 1 };
+/** The server will never take a deleted record's id again, so the record starts over under a new one. */
+export function underNewId(item, recordId) {
+  const { id, version, fileIds } = item;
+  const fresh = newItem({ ...item, record: { ...item.record, id: recordId } });
+  return { ...fresh, id, version, fileIds: union(fileIds, fresh.fileIds) };
 }
 
 /**
- * An edit that crossed a stage's finalizing gives up its changes to that stage, so that the rest can go. If it
- * has none, its date was the trouble. `stored` is the server's copy. Gives null when there is nothing to give up.
+ * Even a record with no answer yet may have arrived, so the server always hears of the deletion. The other requests
+ * stay behind it, for the case that it is not made.
  */
-export function withStageAsStored(item, stored, stageId) {
-  const { progress, costs } = item.report;
-  const onStage = (line) => line.stageId === stageId;
-  const lockedCosts = stored.costs.filter(onStage);
-  const isLocked = (line) => lockedCosts.some(({ id }) => id === line.id);
-  const lines = {
-    progress: [...progress.filter((line) => !onStage(line)), ...stored.progress.filter(onStage)],
-    costs: [...costs.filter((line) => !isLocked(line)), ...lockedCosts],
-  };
-  const isFirstTry = !item.lockedStageIds.includes(stageId);
-  if (!isFirstTry && item.report.date === stored.date) return null;
-  return {
-    ...edited(item, isFirstTry ? lines : { date: stored.date }),
-    lockedStageIds: [...new Set([...item.lockedStageIds, stageId])],
-  };
+export function deleted(item) {
+  if (item.intent === 'delete') return item;
+  const isTidying = item.state === 'refused' && !item.isStored;
+  return changed(item, { intent: 'delete', requests: [{ ...DELETE_REQUEST, isTidying }, ...item.requests] });
 }
 
-/** Takes in the server's copy of the report, which holds the author's changes up to `sentVersion`. */
-export function withAnswer(item, stored, sentVersion) {
-  const arrived = stored.photos.filter(({ uploadState }) => uploadState === 'done').map(({ id }) => id);
-  return {
-    ...item,
-    attempts: 0,
-    revision: stored.revision,
-    sentVersion: Math.max(item.sentVersion, sentVersion),
-    notices: stored.notices,
-    unsentPhotoIds: item.unsentPhotoIds.filter((id) => !arrived.includes(id)),
-  };
+/** The item without its author's unsent edits. A file that an edit which did arrive still owes is taken off again. */
+export function withEditsDiscarded(item, editId) {
+  const edits = editsAmong(item.requests).filter(({ isResent }) => !isResent);
+  const rest = changed(withRecord(item, withoutEdits(item.record, edits)), {
+    requests: item.requests.filter((request) => !edits.includes(request)),
+    withdrawnIds: union(item.withdrawnIds, idsOf(edits)),
+  });
+  const owed = item.isResent ? [] : [...rest.unsentFileIds, ...idsOf(rest.refusedFiles)];
+  return owed.length > 0 ? withoutFiles(rest, owed, editId) : rest;
 }
 
-export function withFailure(item, { kind, status, code, field, details }) {
-  const reason = { status, code, field, details };
-  if (kind === 'refused') return { ...item, state: 'refused', reason };
-  const attempts = item.attempts + 1;
-  return { ...item, attempts, reason, state: attempts < MAX_ATTEMPTS ? 'queued' : 'failed' };
+export function retried(item) {
+  if (!isUnsent(item)) return item;
+  const unsentFileIds = union(item.unsentFileIds, idsOf(item.refusedFiles));
+  return { ...item, ...FRESH_START, unsentFileIds, refusedFiles: [] };
 }
 
-export const retried = (item) => (item.state === 'synced' ? item : { ...item, ...FRESH_START });
+/** The author has answered the server's question: it is to be saved all the same. */
+export const insisted = (item) => changed(item, { isInsisted: true });
 
-export const synced = (item, syncedAt) => ({
-  ...item,
-  ...FRESH_START,
-  state: 'synced',
-  syncedAt,
-  localPhotoIds: [],
-});
-
-/** What a queued item needs next: `delete`, `create`, `update`, `photo` or `finish`. */
+/** What a queued item needs next: `delete`, `create`, `edit`, `file`, `confirm` or `finish`. */
 export function nextStep(item) {
-  if (item.intent === 'delete') return 'delete';
-  if (!isStored(item)) return 'create';
-  if (item.sentVersion < item.version) return 'update';
-  return item.unsentPhotoIds.length > 0 ? 'photo' : 'finish';
+  const [request] = item.requests;
+  const hasFiles = item.unsentFileIds.length > 0;
+  if (request?.type === 'delete') return 'delete';
+  if (hasFiles && (!request || kindOf(item).filesGoFirst)) return 'file';
+  return request?.type ?? (item.isUnconfirmed ? 'confirm' : 'finish');
 }
+
+export const isStored = (item) => item.isStored;
 
 export const isUnsent = (item) => item.state !== 'synced';
 
-/** It synced, but not whole, and its author has yet to read why. */
-export const hasNews = (item) =>
-  !isUnsent(item) && item.notices.length + item.lockedStageIds.length + item.lostPhotoCount > 0;
+export const holdsFile = (item, fileId) => item.fileIds.includes(fileId);
 
-export const needsAuthor = (item) => hasNews(item) || item.state === 'failed' || item.state === 'refused';
+/** A 404 that names a field is about what the record points to, such as the site that it is moving to. */
+export const saysGone = (item, { status, field }) =>
+  status === GONE || (status === 404 && !field && item.isStored);
+
+/** The record, or its project, was deleted on the server. */
+export const isGone = (item) => item.state === 'refused' && saysGone(item, item.reason);
+
+/** A restore took its record, which another device has yet to send again. */
+export const awaitsRecord = (item) => item.reason?.code === 'record_awaited';
+
+/** It only sends again what had synced before a restore, and needs nothing from its author. */
+export const isOnlyResending = (item) =>
+  item.isResent &&
+  item.state === 'queued' &&
+  !awaitsRecord(item) &&
+  item.requests.every((each) => each.isResent);
+
+/** It synced, but not as its author meant, and they have yet to read why. */
+export const hasNews = (item) => !isUnsent(item) && item.notices.length + item.news.length > 0;
+
+export const needsAuthor = (item) => hasNews(item) || !['queued', 'synced'].includes(item.state);

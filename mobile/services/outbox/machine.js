@@ -7,16 +7,20 @@ import { nextStep } from './items.js';
 
 const FIRST_WAIT_MS = 2_000;
 const LONGEST_WAIT_MS = 30_000;
+const AWAITED_WAIT_MS = 60_000;
 const MISSES_WHEN_DISCONNECTED = 5;
 
 const backoff = (failures) => Math.min(FIRST_WAIT_MS * 2 ** Math.max(failures - 1, 0), LONGEST_WAIT_MS);
 
-/** Every report's text goes before any photo: on a thin signal the office gets the figures first. */
+/** Every record's text goes before any file: on a thin signal the office gets the figures first. */
 function nextItem({ items, restingIds, stalledId }) {
   const ready = items.filter(({ id, state }) => state === 'queued' && !restingIds.includes(id));
   const afterStalled = ready.findIndex(({ id }) => id === stalledId) + 1;
-  return ready.find((item) => nextStep(item) !== 'photo') ?? ready[afterStalled % ready.length];
+  return ready.find((item) => nextStep(item) !== 'file') ?? ready[afterStalled % ready.length];
 }
+
+/** A look for a restore comes after the items, whose answers would show it too, and is not worth a try while there seems to be no signal. */
+const hasWork = (context) => nextItem(context) !== undefined || (context.isCheckDue && context.misses === 0);
 
 const outcomeIs = (outcome) => ({ type: 'outcomeIs', params: outcome });
 
@@ -26,12 +30,15 @@ export const outboxMachine = setup({
     advance: fromPromise(({ input, signal }) => input.advance(input.currentId, signal)),
   },
   guards: {
-    hasWork: ({ context }) => nextItem(context) !== undefined,
+    hasWork: ({ context }) => hasWork(context),
     hasSignal: ({ context }) => context.misses === 0,
     outcomeIs: ({ event }, outcome) => event.output.outcome === outcome,
   },
   actions: {
-    pick: assign({ currentId: ({ context }) => nextItem(context)?.id ?? null }),
+    pick: assign(({ context }) => {
+      const item = nextItem(context);
+      return item ? { currentId: item.id } : { currentId: null, isCheckDue: false };
+    }),
     gotAnswer: enqueueActions(({ enqueue }) => {
       enqueue.assign({ misses: 0 });
       enqueue.emit({ type: 'answered' });
@@ -39,9 +46,13 @@ export const outboxMachine = setup({
     missed: assign(({ context }) => ({ misses: context.misses + 1, stalledId: context.currentId })),
     rest: enqueueActions(({ context: { currentId: id, restingIds }, event, enqueue }) => {
       enqueue.assign({ restingIds: [...restingIds, id] });
-      enqueue.raise({ type: 'rested', id }, { delay: backoff(event.output.attempts ?? 0) });
+      const { outcome, attempts = 0 } = event.output;
+      enqueue.raise(
+        { type: 'rested', id },
+        { delay: outcome === 'awaited' ? AWAITED_WAIT_MS : backoff(attempts) },
+      );
     }),
-    startAfresh: assign({ misses: 0, restingIds: [], stalledId: null }),
+    startAfresh: assign({ misses: 0, restingIds: [], stalledId: null, isCheckDue: true }),
     reportError: ({ context, event }) => context.onError(event.error),
   },
   delays: { hold: ({ context }) => backoff(context.misses), reopen: FIRST_WAIT_MS },
@@ -50,8 +61,10 @@ export const outboxMachine = setup({
   context: ({ input }) => ({
     ...input,
     items: [],
+    // The item on its way, or null during a look for a restore.
     currentId: null,
-    // Items that wait out a server error, the item whose request last went unanswered, and how many did in a row.
+    isCheckDue: true,
+    // Items that wait out an error, the item whose request last went unanswered, and how many did in a row.
     restingIds: [],
     stalledId: null,
     misses: 0,
@@ -84,7 +97,7 @@ export const outboxMachine = setup({
     holding: {
       tags: 'settled',
       always: [
-        { guard: ({ context }) => nextItem(context) === undefined, target: 'idle' },
+        { guard: ({ context }) => !hasWork(context), target: 'idle' },
         { guard: 'hasSignal', target: 'sending' },
       ],
       after: { hold: 'sending' },
@@ -96,6 +109,8 @@ export const outboxMachine = setup({
         input: ({ context }) => context,
         onDone: [
           { guard: outcomeIs('signedOut'), target: 'signedOut' },
+          { guard: outcomeIs('checked'), target: 'idle' },
+          { guard: outcomeIs('awaited'), target: 'idle', actions: 'rest' },
           { guard: outcomeIs('offline'), target: 'idle', actions: 'missed' },
           { guard: outcomeIs('busy'), target: 'idle', actions: ['gotAnswer', 'rest'] },
           { target: 'idle', actions: 'gotAnswer' },

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from '@jest/globals';
 import { wires } from './test/phone.js';
-import { firm, HOUR, phone, setUpScene, site, submitUnanswered, syncAll } from './test/scene.js';
+import { firm, HOUR, phone, sent, setUpScene, site, submitUnanswered, syncAll } from './test/scene.js';
 
 setUpScene();
 
@@ -104,7 +104,10 @@ describe('what changed in the office meanwhile', () => {
     await site.edit(phone, id, { ...changes, date: '2026-03-01', notes: 'More' });
     await syncAll();
 
-    expect(phone.item(id)).toMatchObject({ state: 'synced', lockedStageIds: [site.stageIds[0]] });
+    expect(phone.item(id)).toMatchObject({
+      state: 'synced',
+      news: [{ code: 'edit_dropped', stageId: site.stageIds[0] }],
+    });
     expect(await site.reports()).toMatchObject([{ notes: 'More', date, progress, costs }]);
   });
 
@@ -114,7 +117,7 @@ describe('what changed in the office meanwhile', () => {
     const { id } = await queueThen(() => firm.dismiss(leaver), leaver);
     await phone.start().run(HOUR);
     expect(phone.item(id)).toMatchObject({ state: 'refused', reason: { code: 'no_company' } });
-    expect([phone.requests.length, phone.disk.photos.size]).toEqual([1, 1]);
+    expect([sent('POST', '/').length, phone.disk.photos.size]).toEqual([1, 1]);
 
     await phone.outbox.discard(id);
     await phone.run();

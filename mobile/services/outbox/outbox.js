@@ -4,9 +4,12 @@
  */
 import { createActor, waitFor } from 'xstate';
 import * as Item from './items.js';
+import { kindOf } from './kinds/index.js';
 import { outboxMachine } from './machine.js';
 import { createQueue } from './queue.js';
-import { createSteps } from './steps.js';
+import { createRestores } from './restores.js';
+import { createSender } from './sender.js';
+import { createSentWork } from './sentWork.js';
 
 export const systemClock = {
   now: () => Date.now(),
@@ -15,8 +18,12 @@ export const systemClock = {
 };
 
 export function startOutbox({ store, transport, watchConnection, clock = systemClock, newId, onError }) {
-  const queue = createQueue(store.items, (items) => actor.send({ type: 'changed', items }));
-  const steps = createSteps({ queue, photos: store.photos, transport, clock, onError });
+  const files = store.photos;
+  const onChange = (items) => actor.send({ type: 'changed', items });
+  const queue = createQueue({ records: store.items, newId, onChange });
+  const sentWork = createSentWork({ records: store.sent, files, clock });
+  const restores = createRestores({ queue, sentWork, records: store.sent, transport });
+  const sender = createSender({ queue, sentWork, restores, files, transport, clock, newId, onError });
 
   async function retryWhere(matches) {
     for (const { id } of queue.list().filter(matches)) await queue.note(id, Item.retried);
@@ -27,7 +34,8 @@ export function startOutbox({ store, transport, watchConnection, clock = systemC
     clock,
     input: {
       open: () => queue.load().then(retryFailed),
-      advance: (id, signal) => store.exclusively(() => steps.advance(id, signal)),
+      advance: (id, signal) =>
+        store.exclusively(() => (id ? sender.advance(id, signal) : sender.check(signal))),
       onError,
     },
   }).start();
@@ -47,61 +55,84 @@ export function startOutbox({ store, transport, watchConnection, clock = systemC
     actor.stop();
   }
 
-  const itemIdOf = (reportId) => queue.list().find(({ report }) => report.id === reportId)?.id ?? reportId;
-
-  /** Changes a report's unsent work, starting from `stored`, the server's copy, when there is none. */
-  async function amend(given, change) {
-    const stored = { revision: 1, ...given, report: given.record ?? given.report };
+  /** Changes a record's unsent work, starting from `seen`, the server's copy, when there is none. */
+  async function amend(seen, change) {
     await opened();
-    const id = itemIdOf(stored.report.id);
+    const id = queue.find(seen.record.id)?.id ?? seen.record.id;
     return queue.save(id, (item) => {
       if (item && Item.isUnsent(item)) return change(item);
-      // The version goes on counting, so that an answer meant for the earlier work can't pass for this.
-      const versions = item && { version: item.version, sentVersion: item.version };
-      return change({ ...Item.itemOfStored({ ...stored, order: queue.nextOrder() }), ...versions, id });
+      // The version goes on counting, so that a verdict on the earlier work can't pass for one on this.
+      const { version = 1, answered = [], withdrawnIds = [] } = item ?? {};
+      const fresh = Item.itemOfStored({ ...seen, order: queue.nextOrder() });
+      const next = change({ ...fresh, id, version, answered, withdrawnIds });
+      return next.requests.length > 0 ? next : item;
     });
   }
+
+  const change = (id, update) =>
+    queue.save(id, (item) => (item && Item.isUnsent(item) ? update(item) : item));
 
   return {
     actor,
     store,
 
-    /** Queues a new report, whose photos are already in the store. The same report twice is queued once. */
-    async submit(given, givenLabels) {
-      const { record: report, labels } = given.record ? given : { record: given, labels: givenLabels };
+    /** Queues a new record, whose files are already in the store. The same record twice is queued once. */
+    async submit({ kind, record, labels }) {
       await opened();
-      // A clock that was set back must not make a later report lose to an earlier one.
-      const previous = queue.list().findLast((item) => item.intent === 'create' && Item.isUnsent(item));
-      const earliest = previous ? Date.parse(previous.report.createdAt) + 1 : 0;
-      const createdAt = new Date(Math.max(clock.now(), earliest)).toISOString();
+      const waiting = queue
+        .list()
+        .filter((item) => item.kind === kind && item.intent === 'create' && Item.isUnsent(item))
+        .map((item) => item.record);
+      const stamped = kindOf({ kind }).stamp(record, { now: clock.now(), waiting });
       const order = queue.nextOrder();
-      return queue.save(
-        report.id,
-        (item) => item ?? Item.newItem({ report: { ...report, createdAt }, labels, order }),
-      );
+      return queue.save(record.id, (item) => item ?? Item.newItem({ kind, record: stamped, labels, order }));
     },
 
-    /** `stored` is `{ report, revision, labels }` as the author saw them before making `changes`. */
-    edit: (stored, changes, labels) =>
-      amend(stored, (item) => {
-        if (item.intent === 'delete') return item;
-        return Item.edited(Item.isGone(item) ? Item.reborn(item, newId()) : item, changes, labels);
-      }),
+    /** `seen` is `{ kind, record, labels }` as the author saw them. `changes` holds whole fields and whole lists. */
+    async edit(seen, changes, labels) {
+      const edit = { seen: seen.record, changes, labels, editId: newId() };
+      const item = await amend(seen, (now) => {
+        if (now.intent === 'delete') return now;
+        return Item.isGone(now) ? Item.underNewId(Item.edited(now, edit), newId()) : Item.edited(now, edit);
+      });
+      if (item && item.record.id !== seen.record.id) await sentWork.disown(seen.record.id).catch(onError);
+      return item;
+    },
 
-    remove: (stored) => amend(stored, Item.deleted),
+    remove: (seen) => amend(seen, Item.deleted),
 
-    /** Gives up an item's unsent work: a new report is deleted, and one that had synced stays as it is. */
+    /** Gives up an item's unsent work: a new record is deleted, and of an edit nothing more is sent. */
     async discard(id) {
       const item = await queue.reread(id);
-      if (item && !Item.discarded(item)) await steps.forget(item);
-      else await queue.save(id, (now) => now && Item.discarded(now));
+      if (!item || (item.intent === 'delete' && Item.isUnsent(item))) return;
+      if (!Item.isUnsent(item)) return sender.release(item);
+      if (Item.isGone(item) || Item.awaitsRecord(item)) return sender.forget(item);
+      if (item.intent === 'create') return change(id, Item.deleted);
+      if (item.state === 'refused' && item.requests[0]?.isResent) return sender.forget(item);
+      const editId = newId();
+      const rest = Item.withEditsDiscarded(item, editId);
+      if (rest.requests.length + rest.unsentFileIds.length === 0)
+        return sender.release({ ...rest, version: item.version });
+      return change(id, (now) => Item.withEditsDiscarded(now, editId));
     },
+
+    /** Takes the files that the server refused off their record. */
+    leaveOutRefusedFiles: (id) =>
+      change(id, (item) => Item.withoutFiles(item, Item.idsOf(item.refusedFiles), newId())),
+
+    /** Answers the server's question about an item: it is to be saved all the same. */
+    insist: (id) => change(id, Item.insisted),
 
     /** Tries one item again, or all that wait, now, whatever the device says of its connection. */
     async retry(id) {
       await opened();
       await (id ? retryWhere((item) => item.id === id) : retryFailed());
       wake();
+    },
+
+    /** Takes the epoch that another of the app's requests has heard, which may tell of a restore. */
+    hear(epoch) {
+      if (restores.doubts(epoch)) wake();
     },
 
     /** Resolves when there is nothing more to do for the moment. */

@@ -12,7 +12,7 @@ describe('photos', () => {
       (isBroken && sent('POST', '/media').length > 1 ? wires.serverError : wires.working)(request, deliver);
     const { id, photos } = await site.submit(phone, { photos: 2 });
     await phone.run(5);
-    expect(phone.item(id)).toMatchObject({ state: 'queued', unsentPhotoIds: [photos[1].id] });
+    expect(phone.item(id)).toMatchObject({ state: 'queued', unsentFileIds: [photos[1].id] });
 
     isBroken = false;
     await phone.start().run();
@@ -27,7 +27,7 @@ describe('photos', () => {
     phone.say(true);
     await phone.run();
 
-    expect(phone.item(id)).toMatchObject({ state: 'synced', lostPhotoCount: 1 });
+    expect(phone.item(id)).toMatchObject({ state: 'synced', news: [{ code: 'file_lost' }] });
     expect(await site.reports()).toMatchObject([{ photos: [{ id: photos[1].id, uploadState: 'done' }] }]);
   });
 
@@ -38,7 +38,7 @@ describe('photos', () => {
     phone.disk.photos.clear();
     await phone.run(60);
 
-    expect(phone.item(id)).toMatchObject({ state: 'synced', lostPhotoCount: 0 });
+    expect(phone.item(id)).toMatchObject({ state: 'synced', news: [] });
     expect(await site.reports()).toMatchObject([{ photos: [{ uploadState: 'done' }] }]);
   });
 
@@ -55,7 +55,7 @@ describe('photos', () => {
       second.id,
     ]);
     expect(phone.items()).toMatchObject([
-      { state: 'queued', unsentPhotoIds: [first.photos[0].id] },
+      { state: 'queued', unsentFileIds: [first.photos[0].id] },
       { state: 'synced' },
     ]);
   });
@@ -79,7 +79,7 @@ describe('a full disk', () => {
 
     phone.isFull = false;
     await phone.start().run();
-    expect(phone.item(id)).toMatchObject({ state: 'synced', lostPhotoCount: 0 });
+    expect(phone.item(id)).toMatchObject({ state: 'synced', news: [] });
     expect(await site.reports()).toMatchObject([
       { photos: [{ uploadState: 'done' }, { uploadState: 'done' }] },
     ]);
@@ -93,7 +93,7 @@ describe('a connection that is not what it seems', () => {
       phone.wire = wires[wire];
       const { id } = await site.submit(phone, { photos: 1 });
       await phone.run(HOUR);
-      expect(phone.item(id)).toMatchObject({ state: 'queued', attempts: 0, revision: null });
+      expect(phone.item(id)).toMatchObject({ state: 'queued', attempts: 0, isStored: false });
       expect(phone.requests.length).toBeLessThan(130);
 
       await syncAll();
@@ -105,7 +105,7 @@ describe('a connection that is not what it seems', () => {
     phone.wire = failing(Infinity, wires[wire], ({ url }) => url !== '/reports');
     const { id } = await site.submit(phone, { photos: 1 });
     await phone.run(60);
-    expect(phone.item(id).unsentPhotoIds).toHaveLength(1);
+    expect(phone.item(id).unsentFileIds).toHaveLength(1);
     await phone.outbox.discard(id);
     await phone.run(60);
     expect(phone.item(id)).toMatchObject({ state: 'queued', intent: 'delete' });
@@ -136,7 +136,7 @@ describe('server errors', () => {
     const bad = await site.submit(phone);
     const later = await site.submit(phone);
     const triedAt = [];
-    const isBad = ({ payload }) => payload.includes(bad.id) && triedAt.push(phone.clock.elapsed);
+    const isBad = ({ payload }) => payload?.includes(bad.id) && triedAt.push(phone.clock.elapsed);
     phone.wire = failing(Infinity, wires.serverError, isBad);
     phone.say(true);
     await phone.run(HOUR);
@@ -170,7 +170,7 @@ test('only the last five synced reports stay on the phone', async () => {
 });
 
 test('an item of a later format is neither sent nor removed', async () => {
-  phone.disk.items.set('later', JSON.stringify({ format: 2, id: 'later' }));
+  phone.disk.items.set('later', JSON.stringify({ format: 3, id: 'later' }));
   await phone.start().run(HOUR);
   expect([phone.items(), phone.requests, phone.disk.items.size]).toEqual([[], [], 1]);
 });

@@ -1,122 +1,110 @@
-/** Takes one item one request further, and records the answer. Every step is safe to repeat. */
+/** The requests that take an item further, each with what its answer changes. Every one is safe to repeat. */
+import { LIMITS } from '../../../rules/index.js';
 import { RequestFailure } from '../http.js';
-import {
-  hasNews,
-  isUnsent,
-  nextStep,
-  synced,
-  withAnswer,
-  withFailure,
-  withPhotoLost,
-  withPhotoSent,
-  withStageAsStored,
-} from './items.js';
-import { storedFormOf } from './views.js';
+import { editsAmong } from './edits.js';
+import { idsOf, union } from './items.js';
+import { kindOf } from './kinds/index.js';
+import * as Outcome from './outcomes.js';
 
-/** Synced items stay a while, so that their author sees them arrive. */
-const SYNCED_KEPT = 5;
-const ALREADY_GONE = [404, 410];
+/** These refuse the file itself. Any other refusal is of its sender, and so of the whole item. */
+const FILE_REFUSALS = [413, 422];
 
-export function createSteps({ queue, photos, transport, clock, onError }) {
-  async function forget(item) {
-    const left = await queue.note(item.id, (now) => (now.version === item.version ? null : now));
-    if (!left) await photos.remove(item.localPhotoIds);
-  }
+const superseding = (ids) => ids.length > 0 && { supersedes: ids.slice(-LIMITS.supersededEdits) };
+const resentFrom = ({ isResent, editedAt }) => isResent && { resentFrom: editedAt };
 
-  async function giveWayToStage(item, refusal, signal) {
-    const stored = storedFormOf(await transport.read(item.report.id, signal)).report;
-    const giveWay = (now) => withStageAsStored(now, stored, refusal.details.stageId);
-    if (!giveWay(item)) throw refusal;
-    await queue.note(item.id, (now) => (now.version === item.version ? giveWay(now) : now));
-  }
+/** What was saved once is not asked about again. */
+const asking = (item, request) =>
+  kindOf(item).questions.length > 0 && !item.isInsisted && !request.isResent && { askIfRepeated: true };
 
-  const steps = {
+export function createSteps({ queue, sentWork, files, transport, newId }) {
+  return {
+    /** A new record goes with its edits worked in, so that the office never sees what its author has corrected. */
     async create(item, signal) {
-      const stored = await transport.create(item.report, signal);
-      // The answer to a repeat is the report as it first arrived, so an edited one still needs its update.
-      const sentVersion = item.changedFields.length === 0 ? item.version : 0;
-      await queue.note(item.id, (now) => withAnswer(now, stored, sentVersion));
+      const [request] = item.requests;
+      const editIds = union(request.body.supersedes ?? [], idsOf(editsAmong(item.requests)));
+      const sent = request.isResent ? request.body : { ...item.record, ...superseding(editIds) };
+      const answer = await transport.create(item, { ...sent, ...asking(item, request) }, signal);
+      await queue.note(item.id, (now) => Outcome.withCreated(now, { request, sent, answer }));
     },
 
-    async update(item, signal) {
-      const { report, revision, changedFields } = item;
-      const fields = changedFields.includes('costs') ? [...changedFields, 'currency'] : changedFields;
-      const changes = Object.fromEntries(fields.map((field) => [field, report[field]]));
-      try {
-        const stored = await transport.update(report.id, { ...changes, revision }, signal);
-        await queue.note(item.id, (now) => withAnswer(now, stored, item.version));
-      } catch (failure) {
-        if (failure.code === 'stage_finalized') return giveWayToStage(item, failure, signal);
-        if (failure.code !== 'stale_edit') throw failure;
-        // Only a live sender can take up the new revision; an old request that lingered on the way cannot.
-        await queue.note(item.id, (now) => ({ ...now, revision: failure.details.revision }));
-      }
-    },
-
-    async photo(item, signal) {
-      const [photoId] = item.unsentPhotoIds;
-      const file = await photos.open(photoId);
-      if (!file) {
-        // It may have arrived before it went missing here.
-        const stored = await transport.read(item.report.id, signal);
-        await queue.note(item.id, (now) => withPhotoLost(withAnswer(now, stored, 0), photoId));
+    async edit(item, signal) {
+      // A server of release 1.0.0 would take the touched lines for the whole list.
+      if (!transport.lastAnswer().epoch) {
+        await transport.greet(signal);
+        if (!transport.lastAnswer().epoch) throw new RequestFailure('busy', { code: 'server_outdated' });
         return;
       }
+      const [request] = item.requests;
+      const withdrawnIds = union(await sentWork.withdrawnIdsOf(item.record.id), item.withdrawnIds);
+      const body = {
+        ...request.body,
+        editId: request.id,
+        ...superseding(withdrawnIds),
+        ...resentFrom(request),
+        ...asking(item, request),
+      };
       try {
-        await transport.upload(photoId, file, signal);
+        const answer = await transport.edit(item, body, signal);
+        await queue.note(item.id, (now) => Outcome.withEdited(now, { request, answer }));
       } catch (failure) {
-        // To the back, so that one bad photo cannot keep the others from going.
-        await queue.note(item.id, (now) => ({
-          ...now,
-          unsentPhotoIds: [...now.unsentPhotoIds].sort((a, b) => (a === photoId) - (b === photoId)),
-        }));
-        throw failure;
-      }
-      await queue.note(item.id, (now) => withPhotoSent(now, photoId));
-    },
-
-    async finish(item) {
-      await photos.remove(item.localPhotoIds);
-      await queue.note(item.id, (now) => (now.version === item.version ? synced(now, clock.now()) : now));
-      const seen = queue.list().filter((other) => !isUnsent(other) && !hasNews(other));
-      for (const { id } of seen.filter((other) => other.id !== item.id).slice(0, 1 - SYNCED_KEPT)) {
-        await queue.note(id, (now) => (isUnsent(now) ? now : null));
+        const { givesWayTo, recordOf } = kindOf(item);
+        const giveWay = givesWayTo[failure.code];
+        const smaller = giveWay?.(
+          request.body,
+          failure.details,
+          recordOf(await transport.read(item, signal)),
+        );
+        if (!smaller) throw failure;
+        await queue.note(item.id, (now) =>
+          now.requests[0]?.id === request.id ? Outcome.withSmallerEdit(now, smaller) : now,
+        );
       }
     },
 
     async delete(item, signal) {
-      try {
-        await transport.remove(item.report.id, signal);
-      } catch (failure) {
-        if (!ALREADY_GONE.includes(failure.status)) throw failure;
+      const [request] = item.requests;
+      const params = { author: item.labels.authorId, ...resentFrom(request) };
+      const answer = await transport.remove(item, params, signal);
+      await queue.note(item.id, (now) => Outcome.withDeleted(now, { request, answer }));
+    },
+
+    async file(item, signal) {
+      const [fileId] = item.unsentFileIds;
+      const described = kindOf(item)
+        .filesOf(item.record)
+        .find(({ id }) => id === fileId);
+      if (!described || (item.isResent && (await transport.servesFile(fileId, signal))))
+        return queue.note(item.id, (now) => Outcome.withFileSent(now, fileId));
+      const file = await files.open(fileId);
+      if (!file) {
+        // It may have arrived before it went missing here.
+        const stored = item.isStored && (await transport.read(item, signal));
+        const editId = newId();
+        return queue.note(item.id, (now) =>
+          Outcome.withFileLost(stored ? Outcome.withCopy(now, stored) : now, fileId, editId),
+        );
       }
-      await forget(item);
+      try {
+        await transport.upload(described, file, signal);
+      } catch (failure) {
+        if (FILE_REFUSALS.includes(failure.status) && !kindOf(item).filesGoFirst)
+          return queue.note(item.id, (now) =>
+            Outcome.withFileRefused(now, fileId, Outcome.reasonOf(failure)),
+          );
+        await queue.note(item.id, (now) => Outcome.withFileLast(now, fileId));
+        throw failure;
+      }
+      return queue.note(item.id, (now) => Outcome.withFileSent(now, fileId));
+    },
+
+    /** The server takes a file whatever has become of its record, so only a look shows that it is still there. */
+    async confirm(item, signal) {
+      const stored = await transport.read(item, signal).catch((failure) => {
+        if (failure.status !== 403) throw failure;
+      });
+      await queue.note(item.id, (now) =>
+        stored ? Outcome.withCopy(now, stored) : { ...now, isUnconfirmed: false },
+      );
     },
   };
-
-  /** Resolves to `{ outcome, attempts }`. The outcome is `moved`, or the kind of the request's failure. */
-  async function advance(id, signal) {
-    const item = await queue.reread(id);
-    if (item?.state !== 'queued' || signal.aborted) return { outcome: 'moved' };
-    try {
-      await steps[nextStep(item)](item, signal);
-      return { outcome: 'moved' };
-    } catch (error) {
-      const failure =
-        error instanceof RequestFailure ? error : new RequestFailure('busy', { code: 'device' });
-      if (failure.kind === 'offline' || failure.kind === 'signedOut') return { outcome: failure.kind };
-      if (failure.kind === 'refused' && item.dropIfRefused) {
-        await forget(item);
-        return { outcome: 'moved' };
-      }
-      // A verdict on a version that the author has since changed says nothing about the new one.
-      const after = await queue.note(id, (now) =>
-        now.version === item.version ? withFailure(now, failure) : now,
-      );
-      if (after && after.state !== 'queued') onError(error);
-      return { outcome: failure.kind, attempts: after?.attempts };
-    }
-  }
-
-  return { advance, forget };
 }

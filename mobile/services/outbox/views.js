@@ -1,83 +1,75 @@
 /** Unsent work in the shape of the server's answers, so that a screen shows a report the same before and after. */
 import { compareProgress } from '../../../rules/index.js';
-import { isUnsent } from './items.js';
+import { withEdits } from './edits.js';
+import { holdsFile, isUnsent } from './items.js';
+import { report as reportKind } from './kinds/report.js';
 
 const NO_STAGE = { name: null, fromPct: null };
 
-/** An item's report as the server would answer it. */
-export function reportOfItem({ report, revision, labels, notices }) {
-  const stageOf = (line) => labels.stages[line.stageId] ?? NO_STAGE;
+/** Whether the server's copy holds all that it has answered this item, so that only the unsent edits are missing. */
+const isCaughtUp = (stored, item) =>
+  item.isStored && isUnsent(item) && stored?.id === item.record.id && stored.revision >= item.revision;
+
+/**
+ * An item's report as the server would answer it. Given the server's copy, `stored`, it is that with the unsent edits
+ * laid over it, so a colleague's corrections show.
+ */
+export function reportOfItem(item, stored) {
+  const { record, revision, labels, notices } = item;
+  const own = { ...record, revision, notices, authorId: labels.authorId, authorName: labels.authorName };
+  const report = isCaughtUp(stored, item) ? withEdits(stored, item.requests) : own;
+
+  const storedLines = [...(stored?.progress ?? []), ...(stored?.costs ?? [])];
+  function withStage(line) {
+    const label = labels.stages[line.stageId] ?? NO_STAGE;
+    const { stageName = label.name, stageStatus } =
+      storedLines.find(({ stageId }) => stageId === line.stageId) ?? {};
+    return { ...line, stageName, stageStatus };
+  }
   return {
     ...report,
-    revision,
-    authorId: labels.authorId,
-    authorName: labels.authorName,
-    notices,
     progress: report.progress.map((line) => ({
-      ...line,
-      stageName: stageOf(line).name,
-      fromPct: stageOf(line).fromPct,
+      fromPct: labels.stages[line.stageId]?.fromPct ?? null,
+      ...withStage(line),
     })),
-    costs: report.costs.map((line) => ({ ...line, stageName: stageOf(line).name })),
+    costs: (report.costs ?? []).map(withStage),
+    // A photo with no state is looked for on this device.
+    photos: report.photos.map(({ uploadState, ...photo }) =>
+      uploadState && !holdsFile(item, photo.id) ? { ...photo, uploadState } : photo,
+    ),
   };
 }
 
 /** The reverse: a report, from the server or from `reportOfItem`, as the outbox takes it for a change. */
-export function storedFormOf(shown, siteName) {
-  const { id, projectId, date, createdAt, currency, notes, weather, lat, lng, gpsAccuracyM } = shown;
-  const costs = shown.costs ?? [];
-  const named = [...costs, ...shown.progress].filter(({ stageId }) => stageId);
-  const form = {
-    kind: 'report',
-    revision: shown.revision ?? null,
-    report: {
-      ...{ id, projectId, date, createdAt, currency, notes, weather, lat, lng, gpsAccuracyM },
-      progress: shown.progress.map((line) => ({ id: line.id, stageId: line.stageId, newPct: line.newPct })),
-      costs: costs.map(({ id, stageId, description, amount }) => ({ id, stageId, description, amount })),
-      photos: shown.photos.map((photo) => ({ id: photo.id, width: photo.width, height: photo.height })),
-    },
-    labels: {
-      siteName,
-      authorId: shown.authorId,
-      authorName: shown.authorName,
-      stages: Object.fromEntries(
-        named.map((line) => [line.stageId, { name: line.stageName, fromPct: line.fromPct ?? null }]),
-      ),
-    },
-  };
-  return { ...form, record: form.report };
+export const storedFormOf = (shown, siteName) => ({
+  kind: 'report',
+  record: reportKind.recordOf(shown),
+  revision: shown.revision ?? null,
+  labels: reportKind.labelsOf(shown, { siteName }),
+});
+
+/**
+ * The names of the finalized stages that a sent report has lines on, which keep it from being deleted. The
+ * site's `stages`, where they are at hand, are read more often than the report.
+ */
+export function finalizedStagesOf({ revision, progress, costs = [] }, stages = []) {
+  const statusOf = (line) => stages.find(({ id }) => id === line.stageId)?.status ?? line.stageStatus;
+  const locked = revision ? [...progress, ...costs].filter((line) => statusOf(line) === 'finalized') : [];
+  return [...new Set(locked.map(({ stageName }) => stageName))];
 }
 
 /** Whether a read made at `readAt` may still lack this item's work. */
 export const isAheadOf = (item, readAt) => isUnsent(item) || item.syncedAt > readAt;
 
-const isOnItsWay = (item, readAt) =>
-  isAheadOf(item, readAt) && item.state !== 'refused' && item.intent !== 'delete';
-
-/** Stages as they will stand once the outbox is empty. Those that it moves get `isQueued`. */
-export function withQueuedProgress(stages, items, readAt) {
-  const latest = new Map();
-  for (const item of items.filter((each) => isOnItsWay(each, readAt))) {
-    const { id, date, createdAt, progress } = item.report;
-    for (const { stageId, newPct } of progress) {
-      const entry = { id, date, createdAt, newPct, isQueued: isUnsent(item) };
-      if (!latest.has(stageId) || compareProgress(entry, latest.get(stageId)) > 0) latest.set(stageId, entry);
-    }
-  }
-  return stages.map((stage) => {
-    const entry = latest.get(stage.id);
-    if (!entry || stage.status === 'finalized') return stage;
-    if (stage.progressDate && entry.date < stage.progressDate) return stage;
-    return { ...stage, progressPct: entry.newPct, progressDate: entry.date, isQueued: entry.isQueued };
-  });
-}
-
-/** A project's reports, newest first, with the outbox's new, edited and deleted ones worked in. */
+/** A project's reports, newest first, with the outbox's new, edited, moved and deleted ones worked in. */
 export function withQueuedReports(reports, items, { projectId, readAt }) {
-  const ahead = items.filter((item) => item.report.projectId === projectId && isAheadOf(item, readAt));
-  const replaced = new Set(ahead.map(({ report }) => report.id));
-  const own = ahead
-    .filter(({ intent, state }) => intent !== 'delete' || state === 'refused')
-    .map(reportOfItem);
-  return [...own, ...reports.filter(({ id }) => !replaced.has(id))].sort((a, b) => compareProgress(b, a));
+  const ahead = items.filter((item) => item.kind === 'report' && isAheadOf(item, readAt));
+  const listed = new Map(reports.map((report) => [report.id, report]));
+  for (const item of ahead) {
+    const { id } = item.record;
+    const report = item.intent !== 'delete' && reportOfItem(item, listed.get(id));
+    if (report && report.projectId === projectId) listed.set(id, report);
+    else listed.delete(id);
+  }
+  return [...listed.values()].sort((a, b) => compareProgress(b, a));
 }

@@ -15,9 +15,11 @@ export function OutboxScreen({ navigation }) {
   const { t } = useTranslation();
   const { company } = useSession();
   const actions = useOutboxActions();
-  const items = [...useOutboxItems()].sort((a, b) => rankOf(a) - rankOf(b) || b.order - a.order);
+  const items = useOutboxItems()
+    .filter((item) => item.intent !== 'delete' || isUnsent(item))
+    .sort((a, b) => rankOf(a) - rankOf(b) || b.order - a.order);
   const read = { items, data: useOutboxIsOpen() ? items : undefined, refetch: () => actions.retry() };
-  const opener = (page, item) => company && (() => navigation.navigate(page, { reportId: item.report.id }));
+  const opener = (page, item) => company && (() => navigation.navigate(page, { reportId: item.record.id }));
   return (
     <Screen title={t('outbox.title')} onBack={navigation.goBack}>
       <List
@@ -31,6 +33,7 @@ export function OutboxScreen({ navigation }) {
             onEdit={opener('ReportEdit', item)}
             onRetry={() => actions.retry(item)}
             onShare={() => actions.share(item)}
+            onLeaveOutPhotos={() => actions.leaveOutPhotos(item)}
             onDiscard={() => actions.discard(item)}
           />
         )}

@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { ReadState, StaleNotice } from '@/components/States';
 import { useSyncState } from '@/context/outbox';
 import { useSession } from '@/context/session';
+import { useStages } from '@/hooks/reads';
 import { usePhotoFiles, useReport } from '@/hooks/reports/reads';
 import { useOutboxActions } from '@/hooks/reports/useOutboxActions';
 import { LogButton } from '../projects/log/LogButton';
@@ -33,10 +34,11 @@ export function ReportDetailScreen({ route, navigation }) {
   const actions = useOutboxActions();
   const read = useReport(route.params.reportId);
   const { data: report, item, siteName } = read;
+  const stages = useStages(report?.projectId).items;
   const canChange = report && item?.intent !== 'delete' && canChangeRecord(session, report.authorId);
 
   const edit = () => navigation.navigate('ReportEdit', { reportId: report.id });
-  const remove = async () => (await actions.remove(report, siteName)) && navigation.goBack();
+  const remove = async () => (await actions.remove(report, { siteName, stages })) && navigation.goBack();
   const buttons = (
     <>
       {report && <LogButton size="glove" recordId={report.id} subtitle={siteName} />}

@@ -22,7 +22,12 @@ import { useNewDrafts, useNewReport } from '@/hooks/reports/useNewReport';
 import { today } from '@/services/clock';
 import { hasContent } from '@/services/outbox/draft';
 
-const STATUS_KEYS = { queued: 'report.savedHere', syncing: 'report.savedHere', synced: 'report.arrived' };
+const STATUS_KEYS = {
+  queued: 'report.savedHere',
+  syncing: 'report.savedHere',
+  synced: 'report.arrived',
+  incomplete: 'report.arrived',
+};
 
 /** Names its site once the form has left it, as it does a site that has just been completed. */
 function JustSubmitted({ item, site, onPress }) {

@@ -1,6 +1,8 @@
 /** A phone for tests: the real outbox and transport, on a disk, a clock and a connection that a test controls. */
+import axios from 'axios';
 import { randomUUID } from 'node:crypto';
 import { uploadFile } from '../../device/upload.web.js';
+import { isUnsent } from '../items.js';
 import { startOutbox } from '../outbox.js';
 import { createTransport } from '../transport.js';
 
@@ -29,20 +31,24 @@ function createClock() {
 }
 
 /** `access(kind, work)` runs each read and write, so that it can fail them, or kill the app around them. */
-function storeOn({ items, photos }, access) {
-  const read = (id) => JSON.parse(items.get(id) ?? null);
-  return {
-    items: {
+function storeOn({ items, sent, photos }, access) {
+  function recordsIn(texts) {
+    const read = (id) => JSON.parse(texts.get(id) ?? null);
+    return {
       get: (id) => access('read', () => read(id)),
-      all: () => access('read', () => [...items.keys()].map(read)),
+      all: () => access('read', () => [...texts.keys()].map(read)),
       update: (id, change) =>
         access('write', () => {
-          const item = change(read(id));
-          if (item) items.set(id, JSON.stringify(item));
-          else items.delete(id);
-          return item;
+          const record = change(read(id));
+          if (record) texts.set(id, JSON.stringify(record));
+          else texts.delete(id);
+          return record;
         }),
-    },
+    };
+  }
+  return {
+    items: recordsIn(items),
+    sent: recordsIn(sent),
     photos: {
       open: (id) => access('read', () => (photos.has(id) ? { blob: new Blob([photos.get(id)]) } : null)),
       remove: (ids) => access('remove', () => ids.forEach((id) => photos.delete(id))),
@@ -62,7 +68,7 @@ export function createPhone(send) {
   let app = null;
 
   function diskOf({ id }) {
-    if (!disks.has(id)) disks.set(id, { items: new Map(), photos: new Map() });
+    if (!disks.has(id)) disks.set(id, { items: new Map(), sent: new Map(), photos: new Map() });
     return disks.get(id);
   }
 
@@ -87,11 +93,11 @@ export function createPhone(send) {
       });
 
     async function adapter(config) {
-      const { method, url, data, headers } = config;
+      const { method, data, headers } = config;
       const form = data instanceof FormData && new Response(data);
       const request = {
         method: method.toUpperCase(),
-        url,
+        url: axios.getUri({ url: config.url, params: config.params }),
         headers: { ...headers, ...(form && { 'Content-Type': form.headers.get('content-type') }) },
         payload: form ? Buffer.from(await form.arrayBuffer()) : data,
         photoId: form && data.get('id'),
@@ -148,6 +154,7 @@ export function createPhone(send) {
     },
     items: () => app.outbox.actor.getSnapshot().context.items,
     item: (id) => phone.items().find((item) => item.id === id),
+    unsent: () => phone.items().filter(isUnsent),
 
     /** Starts the app, signed in as `user`, which is `{ id, token }`. */
     start(user = phone.user) {

@@ -38,6 +38,21 @@ export async function submitUnanswered(fields) {
   return report;
 }
 
+/** Submits a report, and gives it once it has synced. */
+export async function submitSynced(fields) {
+  const report = await site.submit(phone, fields);
+  await phone.run();
+  expect(phone.item(report.id).state).toBe('synced');
+  return report;
+}
+
+/** Holds the next request back on its way. Gives the function that lets it arrive. */
+export function holdBack() {
+  const held = [];
+  phone.wire = failing(1, (request, deliver) => wires.noRoute(held.push(() => deliver(request))));
+  return () => held[0]();
+}
+
 export async function syncAll() {
   phone.wire = wires.working;
   await phone.run(60);

@@ -8,6 +8,7 @@ import {
   startStandIn,
   today,
 } from '../../../../backend/test/support/index.js';
+import { storedFormOf } from '../views.js';
 import { createPhone } from './phone.js';
 
 const labels = { siteName: 'Mill Lane', stages: {} };
@@ -25,17 +26,33 @@ async function newSite({ server, owner, workers, jpeg }) {
 
   /** A report on the first stage, with progress of `pct`, a line for each amount in `costs`, and so many `photos`. */
   const draft = (phone, { pct, costs = [], photos = 0, ...fields } = {}) => ({
-    ...{ id: randomUUID(), projectId, date: today(), currency: 'EUR', notes: 'A day’s work', ...fields },
+    id: randomUUID(),
+    projectId,
+    date: today(),
+    currency: 'EUR',
+    notes: 'A day’s work',
+    weather: null,
+    lat: null,
+    lng: null,
+    gpsAccuracyM: null,
     progress: pct === undefined ? [] : [{ id: randomUUID(), stageId: stageIds[0], newPct: pct }],
     costs: costs.map((amount) => ({ id: randomUUID(), stageId: stageIds[0], description: 'Cement', amount })),
     photos: Array.from({ length: photos }, () => takePhoto(phone)),
+    ...fields,
   });
 
   return {
-    ...{ id: projectId, stageIds, labels, takePhoto, draft },
+    id: projectId,
+    stageIds,
+    labels,
+    takePhoto,
+    draft,
     phoneOf: (worker) => createPhone((request) => server.app.inject(request)).start(worker),
-    submit: async (phone, fields) => (await phone.outbox.submit(draft(phone, fields), labels)).report,
+    submit: async (phone, fields) =>
+      (await phone.outbox.submit({ kind: 'report', record: draft(phone, fields), labels })).record,
     edit: (phone, id, changes) => phone.outbox.edit(phone.item(id), changes),
+    /** The server's copy of a report, as a screen hands it to the outbox. */
+    seen: async (id) => storedFormOf(await owner.get(`/reports/${id}`), labels.siteName),
     reports: () => owner.all(`/reports?projectId=${projectId}`),
     expenses: async () => (await owner.get(`/projects/${projectId}/overview`)).expenses,
     progress: async () => (await owner.get(`/stages/${stageIds[0]}`)).progressPct,
@@ -47,12 +64,16 @@ async function newSite({ server, owner, workers, jpeg }) {
 
 export async function openFirm() {
   const server = await startStandIn();
-  const owner = await foundCompany(server.url);
+  const founder = await foundCompany(server.url);
+  const owner = { ...founder, id: founder.user.id };
   const jpeg = await picture({ width: 8, height: 6 });
   const hireWorker = () => hire(owner, 'field').then((worker) => ({ ...worker, id: worker.user.id }));
   const [ana, bo] = [await hireWorker(), await hireWorker()];
   return {
-    ...{ server, owner, ana, bo },
+    server,
+    owner,
+    ana,
+    bo,
     hire: hireWorker,
     dismiss: ({ memberId }) => owner.delete(`/members/${memberId}`),
     newSite: () => newSite({ server, owner, workers: [ana, bo], jpeg }),

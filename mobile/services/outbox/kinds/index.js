@@ -1,0 +1,42 @@
+/**
+ * The kinds of record that the outbox carries. All that it knows of one is in its adapter:
+ *
+ * - `path`: where it is created; `<path>/<id>` reads, edits and deletes it
+ * - `recordOf(answer)`: the server's copy as the outbox holds it
+ * - `filesOf(record)`: its files, as `{ id, mimeType, name? }`
+ * - `withoutFiles(record, ids)`: the changes that take those files off it
+ *
+ * And where the default does not fit:
+ *
+ * - `filesGoFirst`: the server refuses a record that names a file which it does not hold
+ * - `arrivedFileIds(answer)`: the files that need no upload
+ * - `questions`: the codes of the 409s that `askIfRepeated` brings, which wait for the author's answer
+ * - `partsOf(record)`: for a sheet whose one POST makes several records, their addresses. Its edits go only with it
+ * - `stamp(record, { now, waiting })`: what a record gains when it is queued behind those that are `waiting`
+ * - `editOf(before, changes)`: the edit that makes these changes, or null
+ * - `labelsOf(answer, labels)`: the item's labels, with the names that the server's copy brings
+ * - `givesWayTo`: by a refusal's code, `(edit, details, record)` gives `{ edit, news }`, a smaller edit that the
+ *   server's `record` may take, or null
+ */
+import { editBetween } from '../../../../rules/index.js';
+import { report } from './report.js';
+
+const DEFAULTS = {
+  filesOf: () => [],
+  filesGoFirst: false,
+  arrivedFileIds: () => [],
+  questions: [],
+  stamp: (record) => record,
+  editOf: editBetween,
+  labelsOf: (_answer, labels) => labels,
+  givesWayTo: {},
+};
+
+export const KINDS = { report };
+
+export const kindOf = ({ kind }) => ({ ...DEFAULTS, ...KINDS[kind] });
+
+export const fileIdsOf = (item, record = item.record) =>
+  kindOf(item)
+    .filesOf(record)
+    .map(({ id }) => id);

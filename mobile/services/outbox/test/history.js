@@ -1,0 +1,52 @@
+/**
+ * What people wrote in a schedule, and in which order the server first showed it. No value is written twice, so a
+ * report's answer tells whose write it holds, whatever the requests were.
+ */
+
+/** A report's values by key: `notes`, `costs/<line>/amount`, and `costs/<line>` for a line's being there. */
+export function valuesOf({ projectId, date, notes, weather, progress, costs, photos }) {
+  return new Map([
+    ...Object.entries({ projectId, date, notes, weather }),
+    ...progress.map(({ stageId, newPct }) => [`progress/${stageId}/newPct`, newPct]),
+    ...costs.flatMap(({ id, amount, description }) => [
+      [`costs/${id}`, true],
+      [`costs/${id}/amount`, amount],
+      [`costs/${id}/description`, description],
+    ]),
+    ...photos.map(({ id }) => [`photos/${id}`, true]),
+  ]);
+}
+
+export function createHistory() {
+  const writes = [];
+  let arrivals = 0;
+
+  return {
+    writes,
+
+    /** Notes each value that differs between two states of a report. One that is taken away is `undefined`. */
+    wrote(phone, { before, after, editId }) {
+      const [was, is] = [before ? valuesOf(before) : new Map(), valuesOf(after)];
+      for (const key of new Set([...was.keys(), ...is.keys()])) {
+        if (was.get(key) !== is.get(key))
+          writes.push({ phone, reportId: after.id, key, value: is.get(key), editId });
+      }
+    },
+
+    saw(report) {
+      const values = valuesOf(report);
+      for (const write of writes) {
+        if (write.reportId === report.id && values.get(write.key) === write.value)
+          write.arrival ??= ++arrivals;
+      }
+    },
+
+    /** A restore may take a write that its phone has no answer to. It is then gone, or arrives anew. */
+    restored(unansweredIds) {
+      for (const write of writes) {
+        if (write.arrival && (write.isDiscarded || unansweredIds.includes(write.editId)))
+          write.isInDoubt = true;
+      }
+    },
+  };
+}
