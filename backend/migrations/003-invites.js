@@ -1,4 +1,4 @@
-/** An invite names its sites, who used it and how its mail went. Spare invites are closed. */
+/** An invite names its sites, who used it and how its mail went. Spare ones are closed, and deleted accounts' addresses go. */
 import { addColumns, addIndexes, createTable } from '../app/database/schema.js';
 
 /** An open invite is spare beside a later open one to its address, or once that address has used one. */
@@ -19,6 +19,23 @@ function isSpare({ exists, selectFrom }) {
     .or(exists(member));
 }
 
+/** Nothing says which invites were those of deleted accounts, so it is all used ones whose address has no account. */
+function eraseDeletedAddresses(db) {
+  const users = db.selectFrom('users');
+  return db
+    .updateTable('invites')
+    .set({ email: '' })
+    .where('status', '!=', 'open')
+    .where(
+      'email',
+      'in',
+      db.selectFrom('invites as used').select('used.email').where('used.status', '=', 'used'),
+    )
+    .where('email', 'not in', users.select('users.email').where('users.email', 'is not', null))
+    .where(({ exists }) => exists(users.select('users.id').where('users.email', 'is', null)))
+    .execute();
+}
+
 export async function up(db) {
   await addColumns(db, 'invites', { usedBy: 'key?', mailStatus: 'text?' });
   await addIndexes(db, 'invites', { indexes: [['email', 'companyId'], ['usedBy']] });
@@ -34,4 +51,5 @@ export async function up(db) {
     .where('status', '=', 'open')
     .where(isSpare)
     .execute();
+  await eraseDeletedAddresses(db);
 }

@@ -34,6 +34,9 @@ test('reset-password prints a password that works at once, and ends the accountâ
 test('reset-password in the wrong folder says so, and makes no database there', async () => {
   const installation = await newInstallation({ postgres: false });
   const { status, stderr } = await installation.run('reset-password', 'owner@example.test');
-  expect([status, stderr]).toEqual([1, expect.stringContaining('DATA_DIR')]);
+  expect([status, stderr]).toEqual([
+    1,
+    expect.stringContaining(`no records in ${installation.settings.dataDir}`),
+  ]);
   expect(existsSync(installation.settings.sqliteFile)).toBe(false);
 });

@@ -117,7 +117,7 @@ export async function guessPassword(call, email, find) {
   const counters = await countersFor(call, 'password', email);
   await refuseIfUsedUp(call, counters);
   const found = await find();
-  // Guesses sent all at once pass the first look together, so a right one is looked at again.
+  // Guesses sent to several processes at once pass the first look together, so a right one is looked at again.
   await (found ? refuseIfUsedUp(call, counters) : count(call, counters));
   return found;
 }

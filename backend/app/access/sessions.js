@@ -5,7 +5,7 @@ import { LIMITS } from '#rules';
 
 import { prepared } from '../database/queries.js';
 import { rooms } from '../rooms.js';
-import { rememberDevice } from './devices.js';
+import { deviceNameOf, rememberDevice } from './devices.js';
 import { hashOf } from './secrets.js';
 
 const LAPSE_MS = LIMITS.signInIdleDays * 86_400_000;
@@ -33,16 +33,22 @@ export async function memberOfSession({ db, now }, sessionId) {
 export const findMember = async (call, token) =>
   typeof token === 'string' ? memberOfSession(call, hashOf(token)) : undefined;
 
-/** Keeps a sign-in from lapsing, with one write an hour at most. */
+/** Keeps a sign-in from lapsing, and its device known and named, with one write an hour at most. */
 export async function noteUse(call, { sessionId, userId, lastUsedAt }) {
   if (Date.parse(call.now) - Date.parse(lastUsedAt) < USE_NOTED_EVERY_MS) return;
   await call.db.transaction().execute(async (db) => {
-    if (await updateLastUse(db, sessionId, call.now)) await rememberDevice({ ...call, db }, userId);
+    const stillThere = await db
+      .updateTable('sessions')
+      .set(({ fn, val }) => ({
+        lastUsedAt: call.now,
+        deviceName: fn.coalesce('deviceName', val(deviceNameOf(call))),
+      }))
+      .where('id', '=', sessionId)
+      .returning('id')
+      .executeTakeFirst();
+    if (stillThere) await rememberDevice({ ...call, db }, userId);
   });
 }
-
-const updateLastUse = (db, id, lastUsedAt) =>
-  db.updateTable('sessions').set({ lastUsedAt }).where('id', '=', id).returning('id').executeTakeFirst();
 
 /** Gives the new session's token. */
 export async function startSession({ db, now }, userId, { deviceName = null, byCode = false } = {}) {

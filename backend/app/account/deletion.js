@@ -18,7 +18,12 @@ async function eraseFromInvites({ db, user, member, now }) {
     .where('status', '=', 'open')
     .set({ status: 'revoked' })
     .execute();
-  await toAddress.where('status', '!=', 'open').set({ email: '' }).execute();
+  await db
+    .updateTable('invites')
+    .set({ email: '' })
+    .where('status', '!=', 'open')
+    .where((where) => where('email', '=', user.email).or('usedBy', '=', user.id))
+    .execute();
   // They may have been invited at another address than their account's.
   await db.updateTable('invites').where('usedBy', '=', user.id).set({ email: '' }).execute();
 }

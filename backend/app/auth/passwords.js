@@ -25,17 +25,20 @@ export async function signUp(call) {
   });
 }
 
-/** The account that has this address and this password. Finding none counts as a wrong guess. */
-export function userWithPassword(call, { email, password }) {
-  return guessPassword(call, email, async () => {
-    const user = await userByEmail(call.db, email);
-    if (user?.passwordHash)
-      return (await inTurn(() => verify(user.passwordHash, composed(password)))) && user;
-    // Takes as long as a real check, so that the time does not tell who has an account.
-    await hashPassword(password);
-    return false;
-  });
+async function findByPassword(db, { email, password }) {
+  const user = await userByEmail(db, email);
+  if (user?.passwordHash) return (await verify(user.passwordHash, composed(password))) && user;
+  // Takes as long as a real check, so that the time does not tell who has an account.
+  await hash(composed(password));
+  return false;
 }
+
+/**
+ * The account that has this address and this password. Finding none counts as a wrong guess. The count is looked at
+ * within the turn, so that a flood of guesses is refused unhashed and keeps nobody waiting.
+ */
+export const userWithPassword = (call, typed) =>
+  inTurn(() => guessPassword(call, typed.email, () => findByPassword(call.db, typed)));
 
 export async function signIn(call) {
   const checked = await userWithPassword(call, call.body);

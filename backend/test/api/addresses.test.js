@@ -130,6 +130,16 @@ describe('a deleted account’s address', () => {
       );
   });
 
+  test('is gone too when it was invited under another', async () => {
+    const [owner, worker] = [await foundCompany(server.url), await signUp(server.url)];
+    await worker.post(
+      '/invites/accept',
+      await owner.post('/invites', { email: newAddress(), role: 'field' }),
+    );
+    await worker.delete('/me', confirmed);
+    expect(await owner.all('/invites')).toMatchObject([{ email: '', status: 'used' }]);
+  });
+
   test('that was never proven leaves its real holder’s invite open', async () => {
     const [owner, stranger] = [await foundCompany(server.url), await signUp(server.url)];
     await owner.post('/invites', { email: stranger.email, role: 'field' });

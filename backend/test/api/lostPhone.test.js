@@ -7,6 +7,7 @@ import { newAddress, visitorOf } from '../support/visitors.js';
 
 const DAY_MS = 1440 * MINUTE_MS;
 const NEW_PASSWORD = 'a-new-password';
+const FIREFOX = { 'user-agent': 'Mozilla/5.0 (Windows NT 10.0; rv:140.0) Gecko/20100101 Firefox/140.0' };
 
 const server = serverForTests();
 const anotherDevice = () => visitorOf(server);
@@ -84,7 +85,7 @@ test('a user sees their sign-ins by device, and ends one', async () => {
   server.advanceClock(1000);
   const phone = clientFor(server.url, (await signIn({ deviceName: 'Pixel 8' })).token);
   server.advanceClock(1000);
-  await signIn({}, { 'user-agent': 'Mozilla/5.0 (Windows NT 10.0; rv:140.0) Gecko/20100101 Firefox/140.0' });
+  await signIn({}, FIREFOX);
 
   const signIns = await person.all('/me/sessions');
   const dated = { id: expect.any(String), createdAt: expect.any(String), lastUsedAt: expect.any(String) };
@@ -142,6 +143,13 @@ describe('a sign-in', () => {
     server.advanceClock(MINUTE_MS);
     await person.get('/me');
     expect(Date.parse(await lastUseOf(person)) - Date.parse(first)).toBeGreaterThanOrEqual(60 * MINUTE_MS);
+  });
+
+  test('that has no name takes that of the browser which uses it', async () => {
+    const person = await signUp(server.url);
+    server.advanceClock(60 * MINUTE_MS);
+    const { items } = await person.get('/me/sessions', undefined, FIREFOX);
+    expect(items).toMatchObject([{ deviceName: 'Firefox, Windows' }]);
   });
 
   test('lapses after 180 days without use, and not while it is used', async () => {

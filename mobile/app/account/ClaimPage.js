@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { useFormat } from '@/context/format';
 import { useSession } from '@/context/session';
 import { useKeepAccount, useStartClean } from '@/hooks/account/claim';
+import { signOut } from '@/services/signOut';
 import { IdentityFields } from './IdentityFields';
 import { YellowPage } from './YellowPage';
 
@@ -30,13 +31,14 @@ function StartCleanSheet({ onClose }) {
 
 function ClaimPage() {
   const { t } = useTranslation();
-  const { user, company } = useSession();
+  const session = useSession();
+  const { user, company } = session;
   const format = useFormat();
   const { keep, isKeeping } = useKeepAccount();
   const [isDisowning, setDisowning] = useState(false);
 
   return (
-    <YellowPage title={t('claim.title')} intro={t('claim.intro', { email: user.email })} plain>
+    <YellowPage title={t('claim.title')} intro={t('claim.intro', { email: user.email })}>
       <Card>
         <Fact label={t('claim.name')}>{user.displayName}</Fact>
         {company && <Fact label={t('settings.company')}>{company.name}</Fact>}
@@ -53,6 +55,7 @@ function ClaimPage() {
           disabled={isKeeping}
           onPress={() => setDisowning(true)}
         />
+        <Button label={t('settings.signOut')} kind="plain" onPress={() => signOut(session)} />
       </Stack>
       {isDisowning && <StartCleanSheet onClose={() => setDisowning(false)} />}
     </YellowPage>

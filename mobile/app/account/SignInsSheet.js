@@ -15,9 +15,9 @@ function SignInCard({ signIn: { id, deviceName, lastUsedAt, current } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { endOwn, isEnding } = useSignInEnding();
-  const name = deviceName ?? t('signIns.unnamed');
-  if (current) return <RecordCard fill="green" title={name} detail={t('signIns.thisDevice')} />;
+  if (current) return <RecordCard fill="green" title={t('signIns.thisDevice')} detail={deviceName} />;
 
+  const name = deviceName ?? t('signIns.unnamed');
   const end = (
     <IconButton
       icon="log-out-outline"
