@@ -1,6 +1,8 @@
 /** Every route of the API, as its feature declares it. http/mount.js explains a declaration. */
 import { accountRoutes } from './account/index.js';
 import { authRoutes } from './auth/index.js';
+import { changeOrderRoutes } from './changeOrders/index.js';
+import { commitmentRoutes } from './commitments/index.js';
 import { companyRoutes } from './company/index.js';
 import { costRoutes } from './costs/index.js';
 import { dashboardRoutes } from './dashboard/index.js';
@@ -33,6 +35,8 @@ export const ROUTES = withDescription([
   ...mediaRoutes,
   ...expenseRoutes,
   ...timesheetRoutes,
+  ...commitmentRoutes,
+  ...changeOrderRoutes,
   ...invoiceRoutes,
   ...costRoutes,
   ...dashboardRoutes,

@@ -2,6 +2,7 @@
 import { shape } from '../records/declare.js';
 import * as rules from '../records/fieldRules.js';
 import { CURRENCIES, STAGE_STATUSES } from '../records/kinds.js';
+import { LIMITS } from '../records/limits.js';
 import { searchKey } from '../records/searchKey.js';
 import { choice, ID, INSTANT, listOf, NUMBER, optional, TEXT } from '../records/types.js';
 
@@ -21,6 +22,10 @@ export const FILE = shape({
   bytes: NUMBER,
 });
 
+export const ATTACHMENT_IDS = listOf(ID, LIMITS.attachmentsPerExpense, (id) => id);
+export const ATTACHMENTS = listOf(FILE);
+export const OFFICE_FILES = { field: 'attachmentIds', seenBy: 'managers' };
+
 /** One page of a list, with `more` figures about all of it. */
 export const pageShape = (item, more) =>
   shape({ items: listOf(item), next: optional(TEXT), ...more }, ['items', 'next']);
@@ -29,6 +34,9 @@ export const pageShape = (item, more) =>
 export const TYPED_IN = { currency: rules.optional(rules.choice(CURRENCIES)) };
 
 export const yesOrNo = () => rules.optional(rules.flag());
+
+/** With it, an attachment may be uploaded after its record. */
+export const FILES_MAY_FOLLOW = { filesFollow: yesOrNo() };
 
 /** Expenses, timesheets and reports' cost lines share one table, so that the costs are one indexed list. */
 export const COST = {

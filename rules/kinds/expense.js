@@ -3,14 +3,12 @@ import { signedAmount } from '../books/labour.js';
 import { changesSchemaOf, declare, schemaOf, SUPERSEDES } from '../records/declare.js';
 import * as rules from '../records/fieldRules.js';
 import { EXPENSE_CATEGORIES } from '../records/kinds.js';
-import { LIMITS } from '../records/limits.js';
 import { invoiceKey, searchKey } from '../records/searchKey.js';
 import {
   AMOUNT,
   choice,
+  COMMITMENT_ID,
   FLAG,
-  ID,
-  listOf,
   optional,
   PAST_DAY,
   PROJECT_ID,
@@ -19,9 +17,12 @@ import {
   withDefault,
 } from '../records/types.js';
 import {
+  ATTACHMENT_IDS,
+  ATTACHMENTS,
   COST,
   COST_COLUMNS,
-  FILE,
+  FILES_MAY_FOLLOW,
+  OFFICE_FILES,
   REPLACED,
   searchTextOf,
   STAGE_NAME,
@@ -44,12 +45,13 @@ export const EXPENSE = declare({
     date: PAST_DAY,
     amount: AMOUNT,
     isRefund: withDefault(FLAG, false),
-    attachmentIds: listOf(ID, LIMITS.attachmentsPerExpense, (id) => id),
+    commitmentId: optional(COMMITMENT_ID),
+    attachmentIds: ATTACHMENT_IDS,
   },
   kept: STAMP,
-  shown: { ...STAGE_NAME, authorName: TEXT, attachments: listOf(FILE), ...REPLACED },
+  shown: { ...STAGE_NAME, authorName: TEXT, attachments: ATTACHMENTS, ...REPLACED },
   hidden: [...COST_COLUMNS, 'nameKey', 'invoiceKey'],
-  files: { field: 'attachmentIds', seenBy: 'managers' },
+  files: OFFICE_FILES,
   label: (row) => row.supplier ?? row.description,
   derive: (row) => ({
     counted: signedAmount(row),
@@ -59,8 +61,7 @@ export const EXPENSE = declare({
   }),
 });
 
-/** With `filesFollow`, an attachment may be uploaded afterwards. */
-const options = { ...TYPED_IN, askIfRepeated: yesOrNo(), filesFollow: yesOrNo() };
+const options = { ...TYPED_IN, ...FILES_MAY_FOLLOW, askIfRepeated: yesOrNo() };
 
 /** With `costLineId`, the expense counts in place of that line of a report. */
 export const expenseSchema = schemaOf(EXPENSE, {

@@ -1,4 +1,6 @@
 /** One declaration for each kind of record. `records/declare.js` says how to read one. */
+import { CHANGE_ORDER } from './changeOrder.js';
+import { COMMITMENT } from './commitment.js';
 import { EXPENSE } from './expense.js';
 import { INVOICE } from './invoice.js';
 import { PROJECT } from './project.js';
@@ -8,6 +10,8 @@ import { STAGE } from './stage.js';
 import { TIMESHEET } from './timesheet.js';
 
 export { FILE, pageShape } from './common.js';
+export * from './changeOrder.js';
+export * from './commitment.js';
 export * from './costList.js';
 export * from './expense.js';
 export * from './invoice.js';
@@ -20,4 +24,15 @@ export * from './summaries.js';
 export * from './timesheet.js';
 
 /** The kinds that the books hold. */
-export const KINDS = [PROJECT, STAGE, REPORT, PROGRESS, COST_LINE, EXPENSE, TIMESHEET, INVOICE];
+export const KINDS = [
+  PROJECT,
+  STAGE,
+  REPORT,
+  PROGRESS,
+  COST_LINE,
+  EXPENSE,
+  TIMESHEET,
+  COMMITMENT,
+  CHANGE_ORDER,
+  INVOICE,
+];

@@ -3,10 +3,11 @@ import { shape } from '../records/declare.js';
 import { CURRENCIES } from '../records/kinds.js';
 import { AMOUNT, choice, DAY, ID, INSTANT, listOf, optional, TEXT } from '../records/types.js';
 
-/** How far a change moved each total. A contract value or a budget is the record's own. */
+/** How far a change moved each total. A contract value or a budget is the record's own, or for a change order its project's. */
 export const EFFECTS = shape({
   productionValue: { ...AMOUNT, column: 'production' },
   expenses: AMOUNT,
+  committed: AMOUNT,
   billed: AMOUNT,
   unpaid: AMOUNT,
   contractValue: AMOUNT,

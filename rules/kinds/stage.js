@@ -27,6 +27,7 @@ export const STAGE = declare({
     order: optional({ ...NUMBER, rule: rules.between(0, 1_000_000, 0) }),
     contractValue: AMOUNT,
     budget: AMOUNT,
+    expectedCost: optional(AMOUNT),
   },
   kept: {
     id: ID,
@@ -35,11 +36,15 @@ export const STAGE = declare({
     status: choice(STAGE_STATUSES),
     finalizedAt: optional(INSTANT),
     finalizedBy: optional(ID),
+    expectedBy: optional(ID),
+    expectedOn: optional(DAY),
     alertLevel: NUMBER,
   },
   shown: {
     finalizedByName: optional(TEXT),
+    expectedByName: optional(TEXT),
     spent: AMOUNT,
+    committed: AMOUNT,
     budgetUsedPct: optional(PERCENT),
     productionValue: AMOUNT,
     billed: AMOUNT,

@@ -47,6 +47,7 @@ export const OVERVIEW = shape({
   ...BILLING,
   contractValue: AMOUNT,
   budget: AMOUNT,
+  committed: AMOUNT,
   unallocated: AMOUNT,
   outlook: optional(OUTLOOK),
   alertLevel: NUMBER,
@@ -101,12 +102,14 @@ export const DASHBOARD = shape({
   ),
 });
 
+/** A report's or a finalizing's step from one percentage to another, or the approval of a change order. */
 const PROGRESS_STEP = shape({
   id: ID,
   date: DAY,
   reportId: optional(ID),
   authorName: optional(TEXT),
   notes: optional(TEXT),
+  changeTitle: TEXT,
   fromPct: PERCENT,
   newPct: PERCENT,
   productionValue: { ...AMOUNT, column: 'production' },

@@ -12,7 +12,7 @@
  *   name, table   and `key`, if its rows are not known by `id`; `sharesTable` if they carry its name as `kind`
  *   label(row)    what the log calls it
  *   derive(row)   the columns that follow from the others
- *   share(row)    what it adds to the totals, by measure
+ *   share(row)    what it adds to the totals, by measure, on its `date` or else on the day that `countsOn(row)` gives
  *   files         `{ field, seenBy }`: the list that names its files, and who may fetch them
  *   isAuthored    it is changed only by its author and the owner
  *   isMoney       it is an amount even when that is 0

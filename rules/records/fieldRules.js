@@ -131,23 +131,23 @@ export const instant = () =>
     (value) => !isInstant(value) && problem('invalid'),
   ).meta({ format: 'date-time' });
 
-function amountProblem(value) {
+function amountProblem(value, isSigned) {
   const read = readDecimal(value, 2);
   if (!read) return problem('amount_invalid');
-  if (read.units < 0) return problem('amount_negative');
-  if (read.units > LIMITS.amountCents)
+  if (read.units < 0 && !isSigned) return problem('amount_negative');
+  if (Math.abs(read.units) > LIMITS.amountCents)
     return problem('amount_too_large', { max: fromCents(LIMITS.amountCents) });
   return !read.exact && problem('too_many_decimals', { max: 2 });
 }
 
 /** Money, given back with two decimals. */
-export function amount() {
+export function amount({ isSigned } = {}) {
   const twoDecimals = scalar('string', 'amount_invalid').transform((raw) => {
     if (isBlank(raw)) return null;
     const written = typeof raw === 'number' ? String(raw) : raw;
-    return amountProblem(written) ? written : fromCents(toCents(written));
+    return amountProblem(written, isSigned) ? written : fromCents(toCents(written));
   });
-  return checked(twoDecimals, amountProblem).meta({ format: 'decimal' });
+  return checked(twoDecimals, (value) => amountProblem(value, isSigned)).meta({ format: 'decimal' });
 }
 
 /** A number or a decimal string, given back as a number. */

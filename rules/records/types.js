@@ -21,6 +21,7 @@ export const PAST_DAY = { type: 'day', rule: rules.pastDay() };
 export const MONTH = { type: 'month', rule: rules.month() };
 export const INSTANT = { type: 'instant', rule: rules.instant() };
 export const AMOUNT = { type: 'amount', rule: rules.amount(), toRow: toCents, toWire: fromCents };
+export const SIGNED_AMOUNT = { ...AMOUNT, rule: rules.amount({ isSigned: true }) };
 export const HOURS = { type: 'hours', rule: rules.hours(), ...inSteps(HOUR_DECIMALS) };
 export const PERCENT = { type: 'percent', rule: rules.numeric() };
 export const PROGRESS_PCT = { type: 'percent', rule: rules.between(0, 100, 0) };
@@ -31,9 +32,10 @@ export const TAX_PCT = {
 };
 
 /** The id of a row of `table`, which the log shows by its name. */
-const idIn = (table) => ({ ...ID, table });
+const idIn = (table, nameColumn = 'name') => ({ ...ID, table, nameColumn });
 export const PROJECT_ID = idIn('projects');
 export const STAGE_ID = idIn('stages');
+export const COMMITMENT_ID = idIn('commitments', 'supplier');
 
 export const choice = (values) => ({ type: 'choice', rule: rules.choice(values) });
 

@@ -7,6 +7,7 @@ import { changesFrom, prepared } from '../database/queries.js';
 import { hintManagers, hintProject } from '../hints.js';
 import { saveAttachments } from '../media/attachments.js';
 import { settleAlerts } from './alerts.js';
+import { commitmentsDrawnBy } from './commitments.js';
 import { settleCurrency } from './currency.js';
 import { clearAway } from './deleting.js';
 import { logChanges } from './log.js';
@@ -19,6 +20,11 @@ const insertionOf = memoize(({ table, columns }) =>
     db.insertInto(table).values(Object.fromEntries(columns.map((name) => [name, $[name]]))),
   ),
 );
+
+const withOutcome = (change) => ({
+  ...change,
+  after: change.values && completeRow(change.kind, change.values, change.before),
+});
 
 async function store(db, { kind, before, after }) {
   if (!before) return insertionOf(kind)(db, after);
@@ -53,11 +59,9 @@ async function hintProjects(call, changes) {
  * the log's entry is about; `action` names an entry that is no plain edit or deletion. Callers check who may.
  */
 export async function changeBooks(call, wanted, { action } = {}) {
-  const changes = wanted.map((change) => ({
-    ...change,
-    after: change.values && completeRow(change.kind, change.values, change.before),
-  }));
-  if (changes.length === 0) return [];
+  if (wanted.length === 0) return [];
+  const asked = wanted.map(withOutcome);
+  const changes = [...asked, ...(await commitmentsDrawnBy(call.db, asked)).map(withOutcome)];
   const tally = new Tally(call.company.id);
 
   await hintProjects(call, changes);
@@ -72,5 +76,5 @@ export async function changeBooks(call, wanted, { action } = {}) {
   await settleCurrency(call, changes);
   await settleAlerts(call, tally, changes);
   await logChanges(call, tally, changes, action);
-  return changes.map(({ after }) => after);
+  return asked.map(({ after }) => after);
 }

@@ -1,5 +1,5 @@
 /** Logs each change that moves a money figure, and each that the owner makes to someone else's record. */
-import { columnOf, EFFECTS, fromCents, toWire } from '#rules';
+import { columnOf, EFFECTS, fromCents, PROJECT, toWire } from '#rules';
 
 import { newRecord, rowById } from '../access/records.js';
 import { insertRows } from '../database/queries.js';
@@ -10,7 +10,7 @@ const FIGURES = ['amount', 'hours', 'percent'];
 
 async function shown(db, field, stored = null) {
   return field.table && stored
-    ? ((await rowById(db, field.table, stored))?.name ?? null)
+    ? ((await rowById(db, field.table, stored))?.[field.nameColumn] ?? null)
     : toWire(field, stored);
 }
 
@@ -76,10 +76,10 @@ export async function logChanges(call, tally, changes, action) {
     authorName: (await rowById(db, 'users', record.createdBy)).displayName,
     label: labelOf(subject),
     date: record.date ?? null,
-    amount: kind.isMoney ? fromCents(record.counted ?? record.amount) : null,
+    amount: kind.isMoney ? fromCents(record.counted ?? record.amount ?? record.price) : null,
     currency: company.currency,
     changes: differences,
-    effects: effectsOn(tally, company.id, subject),
+    effects: effectsOn(tally, company.id, changes.find((each) => each.kind === PROJECT) ?? subject),
   };
 
   // A change that spans projects is listed on each, with what it did there.
@@ -87,7 +87,7 @@ export async function logChanges(call, tally, changes, action) {
   otherIds.delete(projectId);
   const entryOn = (id, isCopy) => ({
     ...newRecord(call),
-    action: action ?? (after ? 'edited' : 'deleted'),
+    action: action || (after ? 'edited' : 'deleted'),
     recordType: kind.name,
     recordId: record.id,
     projectId: id,

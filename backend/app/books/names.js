@@ -1,13 +1,15 @@
-/** Records of a stage, with the names of their author and of that stage. */
+/** Records of a stage, with the names of their author, their project and that stage. */
 import { findOfKind } from './records.js';
 
-/** Selects whole rows of `table`, each with `authorName`, `stageName` and `stageStatus`. */
+/** Selects whole rows of `table`, each with `authorName`, `projectName`, `stageName` and `stageStatus`. */
 export function withNames(db, table) {
   return db
     .selectFrom(table)
     .leftJoin('users', 'users.id', `${table}.createdBy`)
     .leftJoin('stages', 'stages.id', `${table}.stageId`)
+    .leftJoin('projects', 'projects.id', `${table}.projectId`)
     .selectAll(table)
+    .select('projects.name as projectName')
     .select(['users.displayName as authorName', 'stages.name as stageName', 'stages.status as stageStatus']);
 }
 

@@ -7,7 +7,7 @@ export function placesOf({ kind, stage, before, after }) {
     row,
     projectId: kind === PROJECT ? row.id : (stage ?? row).projectId,
     stageId: kind === STAGE ? row.id : row.stageId,
-    date: row.date,
+    date: kind.countsOn?.(row) ?? row.date,
   }));
 }
 

@@ -1,7 +1,16 @@
 /** The totals worked out afresh from the records, to check the running ones against. */
 import { sql } from 'kysely';
 
-import { budgetLevel, compareProgress, EXPENSE, INVOICE, productionValue, progressOn } from '#rules';
+import {
+  budgetLevel,
+  compareProgress,
+  EXPENSE,
+  INVOICE,
+  openAmountOf,
+  productionValue,
+  progressOn,
+  sumOf,
+} from '#rules';
 
 import { groupedBy, rowsIn } from '../database/queries.js';
 import { inSnapshot } from '../database/transactions.js';
@@ -15,6 +24,28 @@ async function stagesWithEntries(db, companyId) {
   const stageIds = stages.map((stage) => stage.id);
   const entriesOf = groupedBy(await rowsIn(entries, 'stageId', stageIds), 'stageId');
   return stages.map((stage) => ({ ...stage, entries: entriesOf(stage.id).sort(compareProgress) }));
+}
+
+function commitmentsWithBills(db, companyId) {
+  const bills = sql`select coalesce(sum(case when "isRefund" = 1 then -amount else amount end), 0)
+    from costs where "commitmentId" = commitments.id`;
+  return ofCompany(db, 'commitments', companyId)
+    .select(['projectId', 'stageId', 'date', 'amount', 'status', sql`(${bills})`.as('billed')])
+    .execute();
+}
+
+/** A day's production is the stage's worth at its end, at that day's contract value, less the day before's. */
+function addProduction(tally, { id: stageId, projectId, contractValue, entries }, approvals) {
+  const pctAtEndOf = new Map(entries.map(({ date, newPct }) => [date, newPct]));
+  const days = new Set([...pctAtEndOf.keys(), ...approvals.map((order) => order.approvedOn)]);
+  let [worth, progressPct] = [0, 0];
+  for (const date of [...days].sort()) {
+    const approvedLater = sumOf(approvals, (order) => (order.approvedOn > date ? order.price : 0));
+    progressPct = pctAtEndOf.get(date) ?? progressPct;
+    const production = productionValue({ contractValue: contractValue - approvedLater, progressPct }) - worth;
+    tally.add({ projectId, stageId, date }, { production });
+    worth += production;
+  }
 }
 
 /** A `Tally` of one company's records. It reads nothing that a write derives, and `save` seeds empty totals. */
@@ -36,14 +67,13 @@ export async function recomputeTotals(db, companyId) {
   const invoices = ofCompany(db, 'invoices', companyId).select([...place, 'amount', 'status']);
   for (const invoice of await invoices.execute()) tally.add(invoice, INVOICE.share(invoice));
 
-  for (const { id: stageId, projectId, contractValue, entries } of await stagesWithEntries(db, companyId)) {
-    let worth = 0;
-    for (const { date, newPct } of entries) {
-      const production = productionValue({ contractValue, progressPct: newPct }) - worth;
-      tally.add({ projectId, stageId, date }, { production });
-      worth += production;
-    }
-  }
+  for (const commitment of await commitmentsWithBills(db, companyId))
+    tally.add(commitment, { committed: openAmountOf(commitment) });
+
+  const approved = ofCompany(db, 'changeOrders', companyId).selectAll().where('status', '=', 'approved');
+  const approvalsOf = groupedBy(await approved.execute(), 'stageId');
+  for (const stage of await stagesWithEntries(db, companyId))
+    addProduction(tally, stage, approvalsOf(stage.id));
   return tally;
 }
 

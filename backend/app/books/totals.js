@@ -12,9 +12,17 @@ import { Refusal } from '../http/answers.js';
 
 /**
  * The columns of the totals, to which a kind's `share` adds. `expenses` is the sum of the categories, and
- * `timesheets` a part of `labour`. `unpaid` is the part of `billed` that is sent and not paid.
+ * `timesheets` a part of `labour`. `unpaid` is the part of `billed` that is sent and not paid, and `committed` what is open on orders.
  */
-const MEASURES = ['production', 'expenses', ...COST_CATEGORIES, 'timesheets', 'billed', 'unpaid'];
+const MEASURES = [
+  'production',
+  'expenses',
+  ...COST_CATEGORIES,
+  'timesheets',
+  'committed',
+  'billed',
+  'unpaid',
+];
 const NO_TOTALS = Object.fromEntries(MEASURES.map((measure) => [measure, 0]));
 const KEY = ['scopeId', 'span', 'period'];
 const COLUMNS = [...KEY, ...MEASURES];
@@ -89,7 +97,7 @@ export class Tally {
   }
 }
 
-/** Selects whole rows of projects or stages, each with its all-time `spent`, `billed` and `unpaid`. */
+/** Selects whole rows of projects or stages, each with its all-time `spent`, `committed`, `billed` and `unpaid`. */
 export function withTotals(db, table) {
   const total = (measure, name = measure) => sql`coalesce(${sql.ref(`totals.${measure}`)}, 0)`.as(name);
   return db
@@ -101,5 +109,5 @@ export function withTotals(db, table) {
         .on('totals.period', '=', ''),
     )
     .selectAll(table)
-    .select([total('expenses', 'spent'), total('billed'), total('unpaid')]);
+    .select([total('expenses', 'spent'), total('committed'), total('billed'), total('unpaid')]);
 }

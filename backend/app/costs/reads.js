@@ -2,20 +2,16 @@
 import { firstDayOf, monthOf } from '#rules';
 
 import { findProject } from '../access/projects.js';
+import { withFiles } from '../books/attached.js';
 import { withNames } from '../books/names.js';
 import { inSnapshot } from '../database/transactions.js';
-import { withFiles } from '../expenses/reads.js';
 import { newestFirst, pageOf } from '../http/paging.js';
 import { attachmentsOf } from '../media/attachments.js';
 import { withLabourCost } from '../timesheets/reads.js';
 import { searchLedger } from './search.js';
 import { ledgerScope, ledgerTotal } from './selection.js';
 
-/** Selects whole cost rows with the names of their project, stage and author. */
-export const costRows = (db) =>
-  withNames(db, 'costs')
-    .leftJoin('projects', 'projects.id', 'costs.projectId')
-    .select('projects.name as projectName');
+export const costRows = (db) => withNames(db, 'costs');
 
 export async function costItems(db, rows) {
   const expenses = rows.filter((row) => row.kind === 'expense');

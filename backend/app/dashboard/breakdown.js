@@ -1,4 +1,6 @@
 /** The drill-down. Every level is read from the same totals, so it adds up to the one above to the cent. */
+import orderBy from 'lodash/orderBy.js';
+
 import { firstDayOf, lastDayOf, NO_STAGE } from '#rules';
 
 import { findProject, findStageOf } from '../access/projects.js';
@@ -39,6 +41,18 @@ function progressOf(db, { month, stageId }) {
     .execute();
 }
 
+/** The change orders that were approved in the month on work already done. */
+function approvalsOf(db, { month, stageId }) {
+  return db
+    .selectFrom('changeOrders')
+    .select(['id', 'approvedOn as date', 'title as changeTitle', 'production'])
+    .where('stageId', '=', stageId)
+    .where((where) => where.between('approvedOn', firstDayOf(month), lastDayOf(month)))
+    .where('production', '!=', 0)
+    .orderBy('id')
+    .execute();
+}
+
 /** A stage's costs are in `GET /costs`, under the same month, project and stage. */
 export async function readBreakdown(call) {
   const { db, member, query } = call;
@@ -49,7 +63,8 @@ export async function readBreakdown(call) {
   if (stageId && stageId !== NO_STAGE) {
     await findStageOf(call, query);
     const totals = await figuresInMonth(db, stageId, month);
-    return { month, totals, progress: await progressOf(db, query) };
+    const steps = [...(await progressOf(db, query)), ...(await approvalsOf(db, query))];
+    return { month, totals, progress: orderBy(steps, 'date', 'desc') };
   }
   const totals = await figuresInMonth(db, projectId ?? member.companyId, month);
   const parts = await partsOf(call, query, totals);

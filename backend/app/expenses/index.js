@@ -29,7 +29,7 @@ export const expenseRoutes = [
     route: 'GET /expenses',
     summary: 'List expenses, newest first',
     permission: 'seeMoney',
-    query: projectListQuery({ stageId: fieldRules.id() }),
+    query: projectListQuery({ stageId: fieldRules.id(), commitmentId: fieldRules.id() }),
     answer: pageShape(EXPENSE),
     read: listExpenses,
   },

@@ -1,20 +1,28 @@
 /** Logging, editing and deleting expenses. */
 import { EXPENSE, expenseChangesSchema } from '#rules';
 
-import { newRecord } from '../access/records.js';
+import { newRecord, rowById } from '../access/records.js';
+import { withFiles } from '../books/attached.js';
 import { changeBooks } from '../books/change.js';
 import { editOnce } from '../books/edits.js';
 import { namesOfNew } from '../books/names.js';
 import { createOfKind, findChangeable, findStageToBook, valuesOf } from '../books/records.js';
+import { Refusal } from '../http/answers.js';
 import { filesNamed } from '../media/attachments.js';
 import { lineReplacedBy, linesCountedAgain } from './costLines.js';
-import { readExpense, withFiles } from './reads.js';
+import { readExpense } from './reads.js';
 import { askIfInvoiceRepeats } from './suppliers.js';
+
+async function refuseOtherStagesOrder(db, { commitmentId, stageId }) {
+  if (commitmentId && (await rowById(db, 'commitments', commitmentId))?.stageId !== stageId)
+    throw new Refusal('unknown_commitment', { field: 'commitmentId' });
+}
 
 async function book(call) {
   const { id, attachmentIds, costLineId } = call.body;
   const values = { ...newRecord(call, id), ...valuesOf(EXPENSE, call.body) };
   const stage = await findStageToBook(call, values);
+  await refuseOtherStagesOrder(call.db, values);
   const files = await filesNamed(call, attachmentIds);
   const changes = [{ kind: EXPENSE, values, files }];
   if (costLineId) changes.push(await lineReplacedBy(call, costLineId, values));
@@ -30,6 +38,9 @@ export const createExpense = (call) => createOfKind(call, EXPENSE, { create: boo
 async function change(call, fields) {
   const values = valuesOf(EXPENSE, fields);
   const before = await findChangeable(call, EXPENSE, values);
+  // A bill that leaves its stage leaves that stage's order.
+  if (values.stageId && values.stageId !== before.stageId) values.commitmentId ??= null;
+  await refuseOtherStagesOrder(call.db, { ...before, ...values });
   const files = fields.attachmentIds && (await filesNamed(call, fields.attachmentIds, before));
   await askIfInvoiceRepeats(call, { ...before, ...values });
   await changeBooks(call, [{ kind: EXPENSE, before, values, files }]);

@@ -9,6 +9,7 @@ import { findProject } from '../access/projects.js';
 import { changeBooks } from '../books/change.js';
 import { stepsOf } from '../books/progress.js';
 import { findOfKind } from '../books/records.js';
+import { commitmentsClosed, commitmentsReopened } from '../commitments/withStage.js';
 import { notify } from '../notifications/notify.js';
 import { readStage } from './reads.js';
 
@@ -25,6 +26,7 @@ export async function finalizeStage(call) {
         values: { status: 'finalized', finalizedAt: now, finalizedBy: member.userId },
       },
       { kind: PROGRESS, stage, values: { ...step, id: randomUUID(), stageId: stage.id } },
+      ...(await commitmentsClosed(db, stage.id)),
     ];
     await changeBooks(call, changes, { action: 'finalized' });
     const project = await findProject(call, stage.projectId);
@@ -46,6 +48,7 @@ export async function reopenStage(call) {
     const changes = [
       { kind: STAGE, before: stage, values: { status: 'open', finalizedAt: null, finalizedBy: null } },
       ...steps.map((before) => ({ kind: PROGRESS, stage, before })),
+      ...(call.body.mistake ? await commitmentsReopened(call.db, stage.id) : []),
     ];
     await changeBooks(call, changes, { action: call.body.mistake ? 'reopened_as_mistake' : 'reopened' });
   }

@@ -11,7 +11,8 @@ const ORDER = { keys: ['projectId', 'order', 'stages.createdAt', 'stages.id'], d
 const selectStages = (db) =>
   withTotals(db, 'stages')
     .leftJoin('users', 'users.id', 'stages.finalizedBy')
-    .select('displayName as finalizedByName');
+    .leftJoin('users as estimators', 'estimators.id', 'stages.expectedBy')
+    .select(['users.displayName as finalizedByName', 'estimators.displayName as expectedByName']);
 
 const withFigures = (stage) => ({ ...stage, ...stageFigures(stage) });
 

@@ -1,5 +1,5 @@
 /** Creating, editing, ordering and deleting stages. */
-import { LIMITS, STAGE, stageChangesSchema } from '#rules';
+import { amountColumnsOf, LIMITS, STAGE, stageChangesSchema } from '#rules';
 
 import { findProject, refuseIfFinalized } from '../access/projects.js';
 import { newRecord, refuseProjectChange } from '../access/records.js';
@@ -11,7 +11,6 @@ import { changesFrom } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 import { readStage } from './reads.js';
 
-const FIGURES = ['contractValue', 'budget'];
 const PAST_THE_LAST = 2_000_000_000;
 
 async function ordersIn(db, projectId) {
@@ -33,19 +32,29 @@ async function makeRoom(db, projectId, move) {
   if ((await ordersIn(db, projectId)).includes(move.to)) await shiftBetween(db, projectId, move);
 }
 
-async function create(call) {
-  const values = { ...newRecord(call, call.body.id), ...valuesOf(STAGE, call.body) };
-  await findProject(call, values.projectId);
-  const orders = await ordersIn(call.db, values.projectId);
+/** A manager's own figure is shown with who gave it, and when. */
+function signed({ member, today }, values) {
+  if (values.expectedCost === undefined) return values;
+  const isGiven = values.expectedCost !== null;
+  return { ...values, expectedBy: isGiven ? member.userId : null, expectedOn: isGiven ? today : null };
+}
+
+export async function addStage(call, stage) {
+  await findProject(call, stage.projectId);
+  const orders = await ordersIn(call.db, stage.projectId);
   const max = LIMITS.stagesPerProject;
   if (orders.length >= max) throw new Refusal('too_many_stages', { details: { max } });
 
-  values.order ??= Math.max(0, ...orders) + 1;
-  await makeRoom(call.db, values.projectId, { to: values.order });
-  await changeBooks(call, [
-    { kind: STAGE, values: { ...values, progressPct: 0, status: 'open', alertLevel: 0 } },
-  ]);
-  return readStage(call, values.id);
+  const order = stage.order ?? Math.max(0, ...orders) + 1;
+  await makeRoom(call.db, stage.projectId, { to: order });
+  const values = { ...signed(call, stage), order, progressPct: 0, status: 'open', alertLevel: 0 };
+  const [added] = await changeBooks(call, [{ kind: STAGE, values }]);
+  return added;
+}
+
+async function create(call) {
+  const { id } = await addStage(call, { ...newRecord(call, call.body.id), ...valuesOf(STAGE, call.body) });
+  return readStage(call, id);
 }
 
 export const createStage = (call) => createOfKind(call, STAGE, { create, read: readStage });
@@ -54,18 +63,24 @@ async function change(call, fields) {
   const before = await findOfKind(call, STAGE, call.params.id);
   refuseProjectChange(before, fields);
   const values = changesFrom(before, valuesOf(STAGE, { ...fields, order: fields.order ?? before.order }));
-  const figure = FIGURES.find((name) => name in values);
+  const figure = amountColumnsOf(STAGE).find((name) => name in values);
   if (figure) refuseIfFinalized(before, figure);
   if ('order' in values) await makeRoom(call.db, before.projectId, { from: before.order, to: values.order });
-  await changeBooks(call, [{ kind: STAGE, before, values }]);
+  // Giving the same figure again says that it still holds.
+  if (fields.expectedCost && before.status === 'open') values.expectedCost ??= before.expectedCost;
+  await changeBooks(call, [{ kind: STAGE, before, values: signed(call, values) }]);
 }
 
 export const changeStage = (call) =>
   editOnce(call, STAGE, { schema: stageChangesSchema, change, read: readStage });
 
-export async function deleteStage(call) {
-  const before = await findOfKind(call, STAGE, call.params.id);
-  if (await stageHasRecords(call.db, before.id)) throw new Refusal('stage_has_records');
+export async function removeStage(call, before) {
   await changeBooks(call, [{ kind: STAGE, before }]);
   await shiftBetween(call.db, before.projectId, { from: before.order });
+}
+
+export async function deleteStage(call) {
+  const stage = await findOfKind(call, STAGE, call.params.id);
+  if (await stageHasRecords(call.db, stage.id)) throw new Refusal('stage_has_records');
+  await removeStage(call, stage);
 }

@@ -5,6 +5,7 @@ import { expect, test } from '@jest/globals';
 import fc from 'fast-check';
 
 import {
+  CHANGE_STATUSES,
   COST_CATEGORIES,
   EXPENSE_CATEGORIES,
   fromCents,
@@ -30,6 +31,7 @@ const STAGES = [
 
 const date = fc.constantFrom('2025-12-31', '2026-01-01', '2026-01-15', '2026-01-31', '2026-02-28');
 const amount = fc.integer({ min: 0, max: 150_000 }).map(fromCents);
+const signedAmount = fc.integer({ min: -40_000, max: 150_000 }).map(fromCents);
 const stage = fc.nat(STAGES.length - 1);
 const report = fc.record({
   date,
@@ -50,6 +52,7 @@ const CONTENTS = {
     amount,
     category: fc.constantFrom(...EXPENSE_CATEGORIES),
     isRefund: fc.boolean(),
+    order: fc.nat(2),
   }),
   timesheets: fc.record({
     stage,
@@ -57,6 +60,22 @@ const CONTENTS = {
     workerName: fc.constant('Ion'),
     hours: fc.constantFrom(0.3333, 7.25),
     hourlyRate: fc.constantFrom('15.25', '16.15'),
+  }),
+  commitments: fc.record({
+    stage,
+    date,
+    amount,
+    supplier: fc.constant('Stone'),
+    status: fc.constantFrom('open', 'open', 'closed'),
+  }),
+  'change-orders': fc.record({
+    stage: fc.option(stage),
+    date,
+    title: fc.constant('Porch'),
+    price: signedAmount,
+    cost: signedAmount,
+    status: fc.constantFrom('approved', ...CHANGE_STATUSES),
+    approvedOn: date,
   }),
   invoices: fc.record({ stage, date, amount, status: fc.constantFrom(...INVOICE_STATUSES) }),
 };
@@ -73,19 +92,31 @@ const steps = fc.array(
     step('finalize', 'stages'),
     step('reopen', 'stages'),
   ),
-  { minLength: 25, maxLength: 40 },
+  { minLength: 35, maxLength: 55 },
 );
 
 /** A generated body, with real ids in place of the stages' numbers. */
-function bodyFor({ project, stages }, content) {
+function bodyFor({ project, stages, commitments = [] }, content) {
   const placed = ({ stage: index, ...fields }) => ({ ...fields, stageId: stages[index]?.id });
   return {
     ...placed(content),
     projectId: project.id,
+    commitmentId: commitments.filter(({ stageId }) => stageId === stages[content.stage]?.id)[content.order]
+      ?.id,
     progress: content.progress?.map(placed),
     costs: content.costs?.map(placed),
   };
 }
+
+const REFUSALS = [
+  'stage_finalized',
+  'stage_fixed',
+  'invoice_over_contract',
+  'invoice_empty',
+  'commitment_has_bills',
+  'change_below_zero',
+  'change_below_billed',
+];
 
 async function play(owner, site, { act, kind, pick, content }) {
   const { id } = site[kind][pick % site[kind].length] ?? {};
@@ -95,16 +126,15 @@ async function play(owner, site, { act, kind, pick, content }) {
   ] ?? ['POST', `/${id}/${act}`];
   const body = content && { id: randomUUID(), ...bodyFor(site, content) };
   const answer = await owner.send(method, `/${kind}${path}`, body);
-  if (answer.status >= 400)
-    expect(['stage_finalized', 'invoice_over_contract']).toContain(answer.body.error.code);
+  if (answer.status >= 400) expect(REFUSALS).toContain(answer.body.error.code);
   else if (act === 'create') site[kind].push(body);
   else if (act === 'delete') site[kind] = site[kind].filter((record) => record.id !== id);
 }
 
 /** Each month's figures from the definitions alone: the value at its end less the value at the last one's. */
 async function monthsByDefinition(owner) {
-  const [stages, expenses, timesheets, reports] = await Promise.all(
-    ['/stages', '/expenses', '/timesheets', '/reports'].map((path) => owner.all(path)),
+  const [stages, expenses, timesheets, reports, changes] = await Promise.all(
+    ['/stages', '/expenses', '/timesheets', '/reports', '/change-orders'].map((path) => owner.all(path)),
   );
   const entries = await server.db.selectFrom('progress').selectAll().execute();
   const worthOn = (day) =>
@@ -113,7 +143,9 @@ async function monthsByDefinition(owner) {
         entries.filter((entry) => entry.stageId === id),
         day,
       );
-      return productionValue({ contractValue: toCents(contractValue), progressPct });
+      const later = changes.filter(({ stageId, approvedOn }) => stageId === id && approvedOn > day);
+      const valueThen = toCents(contractValue) - sumOf(later, ({ price }) => toCents(price));
+      return productionValue({ contractValue: valueThen, progressPct });
     });
   const costs = [
     ...expenses.map((expense) => [expense.date, toCents(expense.amount) * (expense.isRefund ? -1 : 1)]),
@@ -135,13 +167,21 @@ async function storedMonths(scopeId) {
   });
 }
 
-test('back-dated, edited and deleted records and changed contract values leave the totals right', async () => {
+test('back-dated, edited and deleted records, orders, approvals and reversals leave the totals right', async () => {
   const owner = await foundCompany(server.url);
   const property = fc.asyncProperty(steps, async (script) => {
     const sites = [];
     for (let count = 0; count < 2; count++) {
       const site = await addSite(owner, { budget: 2000, stages: STAGES });
-      sites.push({ ...site, reports: [], expenses: [], timesheets: [], invoices: [] });
+      sites.push({
+        ...site,
+        reports: [],
+        expenses: [],
+        timesheets: [],
+        commitments: [],
+        'change-orders': [],
+        invoices: [],
+      });
     }
     try {
       for (const next of script) await play(owner, sites[next.site], next);

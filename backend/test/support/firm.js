@@ -42,7 +42,7 @@ const STAGES = [
 
 /**
  * A project of 100,000.00 with a budget of 80,000.00 and its stages, as `{ project, stages }`, with makers of request
- * bodies for its first stage: `report`, `expense`, `timesheet` and `invoice`, each taking fields to override.
+ * bodies for its first stage: `report`, `expense`, `timesheet`, `commitment`, `changeOrder` and `invoice`, each taking fields to override.
  */
 export async function addSite(manager, { stages: wanted = STAGES, ...fields } = {}) {
   const site = { name: 'Mill Lane', startDate: '2025-01-01', contractValue: '100000.00', budget: '80000.00' };
@@ -65,6 +65,8 @@ export async function addSite(manager, { stages: wanted = STAGES, ...fields } = 
     report: maker({}),
     expense: maker({ stageId, category: 'material', amount: '100.00' }),
     timesheet: maker({ stageId, workerName: 'Ion Mason', hours: 8, hourlyRate: '25.00' }),
+    commitment: maker({ stageId, supplier: 'Stone & Sons', amount: '5000.00' }),
+    changeOrder: maker({ title: 'Porch', price: '8000.00', cost: '6000.00' }),
     invoice: maker({ stageId, amount: '1000.00', status: 'sent' }),
   };
 }

@@ -27,7 +27,7 @@ const ADMITTED = {
 const OK = 'a success';
 const UUIDS = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 const MONEY_FIELDS =
-  /"(contractValue|budget\w*|spent|expenses|\w*billed|netProfit|\w*[tT]axPct|hourlyRate|alertLevel)":/;
+  /"(contractValue|budget\w*|spent|expenses|\w*billed|netProfit|\w*[tT]axPct|hourlyRate|alertLevel|committed|expected\w+|price)":/;
 
 const server = serverForTests();
 const table = (routes) => routes.map((declaration) => [declaration.route, declaration]);
@@ -101,7 +101,16 @@ describe('each caller gets through or is refused, and learns nothing more', () =
 });
 
 describe('an id from elsewhere in a body is refused, and changes nothing', () => {
-  const LISTS = ['/projects', '/stages', '/costs', '/reports', '/invoices', '/invites'];
+  const LISTS = [
+    '/projects',
+    '/stages',
+    '/costs',
+    '/reports',
+    '/invoices',
+    '/invites',
+    '/commitments',
+    '/change-orders',
+  ];
   const booksOf = (person) => Promise.all(LISTS.map((path) => person.get(path)));
   const takesIds = ({ route, body }) =>
     !SAMPLES[route]?.ignoresIds && body && Object.keys(body.fields).some((name) => /(^id|Ids?)$/.test(name));
@@ -123,7 +132,7 @@ describe('an id from elsewhere in a body is refused, and changes nothing', () =>
       const secondSite = await plantSite(people);
       const acrossProjects = withForeignIds(requestsFor(declaration, site)[0], site, secondSite);
       for (const request of acrossProjects)
-        if (['stage', 'costLine'].includes(request.record)) attempts.push(['owner', request]);
+        if (['stage', 'costLine', 'commitment'].includes(request.record)) attempts.push(['owner', request]);
 
       const before = [await booksOf(people.owner), await booksOf(people.stranger)];
       expect(attempts.length).toBeGreaterThan(0);

@@ -99,7 +99,8 @@ export const SAMPLES = {
   'GET /media/:id/thumb': { who: 'members', id: 'photo' },
 
   'POST /expenses': {
-    body: ({ expense, ids }) => expense({ attachmentIds: [ids.bill], costLineId: ids.costLine }),
+    body: ({ expense, ids }) =>
+      expense({ attachmentIds: [ids.bill], costLineId: ids.costLine, commitmentId: ids.commitment }),
   },
   'PATCH /expenses/:id': { body: (site) => ({ ...place(site), attachmentIds: [site.ids.bill] }) },
   'GET /expenses/same-invoice': { query: () => ({ supplier: 'Zebrawood', invoiceNo: 'A1' }) },
@@ -111,6 +112,10 @@ export const SAMPLES = {
     ignoresIds: true,
   },
   'GET /timesheets/last-crew': { query: ({ ids }) => ({ projectId: ids.project }) },
+  'POST /commitments': { body: ({ commitment, ids }) => commitment({ attachmentIds: [ids.bill] }) },
+  'PATCH /commitments/:id': { body: place },
+  'POST /change-orders': { body: (site) => site.changeOrder({ ...place(site), status: 'approved' }) },
+  'PATCH /change-orders/:id': { body: ({ ids }) => ({ projectId: ids.project, attachmentIds: [ids.bill] }) },
   'POST /invoices': { body: (site) => site.invoice({ number: randomUUID() }) },
   'PATCH /invoices/:id': { body: place },
   'GET /costs/months': { query: ({ ids }) => ({ projectId: ids.project }) },

@@ -52,6 +52,7 @@ export async function plantSite({ owner, manager, worker, spare, author = worker
     );
   };
 
+  await manager.patch(`/stages/${stageId}`, { expectedCost: amount });
   const bill = await manager.upload(pdf(`${name} ${amount}`));
   const photo = await manager.upload(await picture({ width: 8, height: 8 }));
   const managersReport = await reportBy(manager, amount, [{ id: photo.mediaId }]);
@@ -74,6 +75,10 @@ export async function plantSite({ owner, manager, worker, spare, author = worker
       .id,
     invoice: (await manager.post('/invoices', site.invoice({ amount, number: `${name} ${randomUUID()}` })))
       .id,
+    commitment: (await manager.post('/commitments', site.commitment({ supplier: name, amount }))).id,
+    'change-order': (
+      await manager.post('/change-orders', site.changeOrder({ title: name, price: amount, cost: amount }))
+    ).id,
     invite: (await owner.post('/invites', { email: `${name}@example.test`, role: 'field' })).id,
     notification: (await owner.get('/notifications?limit=1')).items[0].id,
     member: spare.memberId,
