@@ -102,7 +102,7 @@ test('an edit whose answer is lost is undone by typing the old value back', asyn
   expect(screen.queryByText(/replaced/)).toBeNull();
 });
 
-test('amounts typed before a change of currency are not saved in the new one', async () => {
+async function fillFirstProject() {
   const owner = await foundCompany(app.url);
   await app.open(await hire(owner, 'manager'));
   await tap('Projects', 'tab');
@@ -110,6 +110,11 @@ test('amounts typed before a change of currency are not saved in the new one', a
   await type('Project name', 'Quay');
   await type('Contract value', '€10,000');
   await type('Budget', '8000');
+  return owner;
+}
+
+test('amounts typed before a change of currency are not saved in the new one', async () => {
+  const owner = await fillFirstProject();
   await owner.patch('/company', { currency: 'RON' });
   await waitFor(() => expect(screen.getAllByText(/That is another currency/)).toHaveLength(2));
   expect(screen.getByLabelText('Budget')).toHaveDisplayValue(/^EUR\s8,000\.00$/);
@@ -122,6 +127,18 @@ test('amounts typed before a change of currency are not saved in the new one', a
   await tap('Save');
   await seeNo('Project name');
   expect(await owner.all('/projects')).toMatchObject([{ contractValue: '50000.00' }]);
+});
+
+test('amounts are not relabelled by a change of currency that the phone has not yet heard of', async () => {
+  const owner = await fillFirstProject();
+  await app.setFault({ offline: true, only: 'GET /me' });
+  await owner.patch('/company', { currency: 'RON' });
+  await tap('Save');
+  await see(/The company now uses RON/);
+  await app.setFault();
+  await tap('Save');
+  await see(/That is another currency/);
+  expect(await owner.all('/projects')).toEqual([]);
 });
 
 test('a form whose project is deleted under it offers what was typed', async () => {

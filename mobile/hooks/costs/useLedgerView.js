@@ -1,7 +1,7 @@
 /** A ledger tab's search and filters, what they select, and its export. */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LIMITS } from '#rules';
+import { LIMITS, monthOf } from '#rules';
 import { useFormat } from '@/context/format';
 import { useSession } from '@/context/session';
 import { today } from '@/services/clock';
@@ -34,8 +34,11 @@ export function useLedgerView(project, kind) {
     const movedTo = projects.find(({ id }) => id === saved[0].projectId && id !== project.id);
     if (movedTo) return showToast({ text: t('ledger.moved', { project: movedTo.name }) });
     if (!isFiltered) return;
-    const listed = (await read.refetch()).data?.pages.flatMap((page) => page.items) ?? [];
-    if (saved.some(({ id }) => !listed.some((cost) => cost.id === id)))
+    // Only the server knows what a search finds, and the list on screen may be from before the save.
+    const month = filter.month ?? monthOf(saved[0].date);
+    const params = { ...givenFilters(filter), month, limit: LIMITS.maxPageSize };
+    const { items } = await session.api.get('/costs', { params }).catch(() => read);
+    if (saved.some(({ id }) => !items.some((cost) => cost.id === id)))
       showToast({ text: t('ledger.savedOutOfSight'), onPress: clear });
   }
 
