@@ -1,4 +1,5 @@
 /** The web app on a phone's home screen: installing it, and opening it with the server gone. */
+import { readdirSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from '@jest/globals';
 import sharp from 'sharp';
@@ -12,6 +13,14 @@ const IPHONE = {
   ...ANDROID,
   userAgent: 'Mozilla/5.0 (iPhone; CPU iPhone OS 17_5 like Mac OS X) Safari/604.1',
 };
+
+test('no script has a lookbehind or a static block, on which Safari before 16.4 shows a blank page', () => {
+  const folder = new URL('../mobile/dist/_expo/static/js/web/', import.meta.url);
+  const scripts = readdirSync(folder).filter((name) => name.endsWith('.js'));
+  expect(scripts).not.toEqual([]);
+  for (const name of scripts)
+    expect(readFileSync(new URL(name, folder), 'utf8').match(/(\(\?<[=!]|\bstatic\{).{0,40}/g)).toBeNull();
+});
 
 describe('in a browser', () => {
   const product = setUpProduct();

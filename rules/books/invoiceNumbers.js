@@ -5,21 +5,21 @@ import { addMonthsToDay } from './calendar.js';
 const STAMPS = ['YYYY-MM-DD', 'YYYY-MM', 'MM-YYYY', 'YYYY', 'YY-MM', 'MM-YY', 'YY'];
 const PLACES_IN_DAY = { YYYY: [0, 4], YY: [2, 4], MM: [5, 7], DD: [8, 10] };
 const LAST_DIGITS = /\d+(?=\D*$)/;
-/** What reads as a closing year even when no invoice's day confirms it: "14/2025" and "014/25". */
-const CLOSING_YEAR = /(?<=\d)(?<!^\D*20\d\d)[/-]20\d\d$|(?<=\b0\d\d+)\/[2-9]\d$/;
+/** What stands before a closing year, even when no invoice's day confirms it: "14/2025" and "014/25". */
+const BEFORE_CLOSING_YEAR = /^(?!\D*20\d\d[/-]20\d\d$).*\d(?=[/-]20\d\d$)|^.*\b0\d\d+(?=\/[2-9]\d$)/s;
 
 const partsOf = (stamp, day) => stamp.split('-').map((part) => day.slice(...PLACES_IN_DAY[part]));
 
-/** As in "14/2026-27". It turns on a day that the number doesn't tell, so its count just runs on. */
+/** As in "14/2026-27". It turns on a day that the number doesn't tell, so its count just runs on. Matches up to it. */
 function financialYearIn(number) {
-  const found = /(?<=\d)[/-]20(\d\d)[/-](\d\d)$/.exec(number);
+  const found = /^.*\d(?=[/-]20(\d\d)[/-](\d\d)$)/s.exec(number);
   return found && found[2] - found[1] === 1 ? found : null;
 }
 
 /** Cuts `number` around the place where it spells `day` as `stamp`, if a count stands beside that. */
 function cutAtStamp(number, stamp, day) {
   const spelled = partsOf(stamp, day).join('([-/.]?)');
-  const found = new RegExp(`^(.*)(?<!\\d)${spelled}((?:\\D.*|\\d{3,}\\D*)?)$`).exec(number);
+  const found = new RegExp(`^(.*\\D|)${spelled}((?:\\D.*|\\d{3,}\\D*)?)$`).exec(number);
   if (!found) return null;
   const [, before, ...separators] = found;
   const after = separators.pop();
@@ -54,6 +54,6 @@ export function invoiceNumberAfter(last = 'INV-0000', { date, lastDate = date } 
   const financialYear = financialYearIn(last);
   if (cut && !financialYear) return nextInPeriod(cut, date);
 
-  const end = (financialYear ?? CLOSING_YEAR.exec(last))?.index ?? last.length;
+  const end = (financialYear ?? BEFORE_CLOSING_YEAR.exec(last))?.[0].length ?? last.length;
   return /\d/.test(last) ? raise(last.slice(0, end)) + last.slice(end) : `${last}-2`;
 }
