@@ -33,8 +33,6 @@ export const LIMITS = {
   fileBytes: 15 * MIB,
   picturePixels: 100_000_000,
   pictureEdgePx: 65_535,
-  // With this much for one picture, the whole server stays under 512 MB.
-  decodingBytes: 170 * MIB,
   photoEdgePx: 1920,
   photoQuality: 0.7,
   thumbnailEdgePx: 320,

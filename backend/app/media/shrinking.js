@@ -12,7 +12,9 @@ async function openPicture(content, failOn) {
   return sharp(content, { failOn, limitInputPixels: false });
 }
 
+/** What sharp is given. A JPEG needs no look at its bytes, so it is read from the disk as it is decoded. */
 export async function readPicture({ file, contentType }) {
+  if (contentType === 'image/jpeg') return file;
   const content = await readFile(file);
   return contentType === 'image/png' ? pixelsOfPng(content) : content;
 }
@@ -38,5 +40,5 @@ async function shrink(content, failOn, { edge, quality }) {
 export async function shrinkIfWhole(content, job) {
   const thumbnail = await shrink(content, 'truncated', job);
   if (thumbnail.length > 0 || job.contentType !== 'image/jpeg') return thumbnail;
-  return shrink(Buffer.concat([content, JPEG_END]), 'warning', job);
+  return shrink(Buffer.concat([await readFile(job.file), JPEG_END]), 'warning', job);
 }
