@@ -61,7 +61,7 @@ const COMMANDS = {
       const { runDemo } = await import('./runDemo.js');
       // Made-up people with a printed password must never reach a real database.
       const address = { HOST: process.env.HOST, PORT: process.env.PORT };
-      await runDemo(readSettings({ ...address, DATA_DIR: 'demo-data', ...overrides }));
+      await runDemo(readSettings({ ...address, DATA_DIR: 'demo-data', NEW_COMPANIES: 'open', ...overrides }));
     },
   },
   backup: {
