@@ -91,6 +91,8 @@ test('check 7: finalizing a stage at 60% completes it, locks it and alerts the m
   await seeNo(page, /Edit stage|Reopen/);
 
   await tap(ownersPage, 'Save');
+  await see(ownersPage, 'Book on a finalized stage?');
+  await tap(ownersPage, 'Cancel');
   await see(ownersPage, /This stage is finalized/);
   expect(await firm.owner.all('/expenses')).toEqual([]);
 });
@@ -167,27 +169,33 @@ test('a double tap sets one status, and presses nothing in the sheet below', asy
   const page = await openTab(owner, project, 'invoices');
   const button = (name) => topSheet(page).getByRole('button', { name, exact: true });
 
+  async function middleOf(name) {
+    await button(name).click({ trial: true });
+    const { x, y, width, height } = await button(name).boundingBox();
+    return [x + width / 2, y + height / 2];
+  }
+  const textAt = (point) => page.evaluate((at) => document.elementFromPoint(...at).textContent, point);
+
   await tap(page, 'Project details');
-  for (const [label, shown] of [
-    ['Mark as completed', 'Completed'],
-    ['Archive', 'Archived'],
-    ['Make active again', 'Active'],
-  ]) {
-    await button(label).click({ trial: true });
-    const { x, y, width, height } = await button(label).boundingBox();
-    const point = [x + width / 2, y + height / 2];
+  const outcomes = { 'Mark as completed': 'Completed', Archive: 'Archived', 'Make active again': 'Active' };
+  for (const [label, shown] of Object.entries(outcomes)) {
+    const point = await middleOf(label);
     await page.mouse.click(...point);
     await see(topSheet(page).getByRole('status'), shown);
-    expect(await page.evaluate((at) => document.elementFromPoint(...at).textContent, point)).toContain(shown);
+    expect(await textAt(point)).toContain(shown);
   }
   await tap(page, 'Close');
 
-  // The question's Cancel stands where the invoice's own Delete is.
   await card(page, 'A1').click();
   await tap(page, 'Draft', 'radio');
-  await button('Cancel').dblclick({ delay: 30 });
-  await button('Edit invoice').click();
-  await see(topSheet(page), 'Invoice number');
+  const cancel = await middleOf('Cancel');
+  // With the page's clock stopped, the two taps are a double tap however slow the machine is.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.mouse.click(...cancel);
+  await seeNo(page, 'Make it a draft');
+  await page.mouse.click(...cancel);
+  await page.clock.resume();
+  await eventually(async () => expect(await textAt(cancel)).toBe('Delete invoice'));
 });
 
 test('a stage is finalized as of an earlier day, and its work counts in that month', async () => {

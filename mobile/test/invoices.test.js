@@ -1,7 +1,7 @@
 /** An invoice's status, caps and number, on a phone. */
 import { screen } from '@testing-library/react-native';
 import { Alert } from 'react-native';
-import { answerDialog, buildFirm, see, seeNo, setUpApp, tap, type } from './support';
+import { answerDialog, buildFirm, see, seeNo, setUpApp, tap, today, type } from './support';
 import { holds, openProject } from './support/projects';
 
 const app = setUpApp();
@@ -108,7 +108,7 @@ describe('the amount', () => {
     await startInvoice(manager, '4000');
     await type('Invoice number', 'A1');
     await tap('Save');
-    await see(/already|^Another invoice/);
+    await see(/^Another invoice/);
 
     await app.setFault({ offline: true, only: 'GET /stages?' });
     await owner.post('/invoices', invoice({ number: 'A2', amount: 4000 }));
@@ -116,6 +116,27 @@ describe('the amount', () => {
     await tap('Save');
     await see(/^At most €0\.00 is allowed/);
     expect(await invoices()).toHaveLength(2);
+  });
+
+  test('can be lowered on an overbilled stage, and be 0.00 only as a draft', async () => {
+    const { manager, invoice, invoices, reportAt } = await firmAt(60);
+    await manager.post('/invoices', invoice({ number: 'A1', amount: 6000 }));
+    await reportAt(20);
+    await openInvoice(manager, 'A1');
+    await tap('Edit invoice');
+    await type('Amount', '5000');
+    await tap('Save');
+    await seeNo('Save');
+    expect(await invoices()).toMatchObject([{ amount: '5000.00' }]);
+
+    await tap('Edit invoice');
+    await type('Amount', '0');
+    await tap('Save');
+    await see('Only a draft can have no amount.');
+    await tap('Draft', 'radio');
+    await tap('Save');
+    await answerDialog('Make it a draft');
+    await holds(invoices, [{ amount: '0.00', status: 'draft' }]);
   });
 });
 
@@ -137,5 +158,15 @@ describe('the number', () => {
     await tap('Save');
     await seeNo('Save');
     expect(await invoices()).toMatchObject([{ number: 'INV-0001', amount: '3500.00' }]);
+  });
+
+  test('starts again in a new year', async () => {
+    const { manager, invoice, invoices } = await firmAt(40);
+    const year = Number(today().slice(0, 4));
+    await manager.post('/invoices', invoice({ number: `41/${year - 1}`, date: `${year - 1}-12-18` }));
+    await startInvoice(manager, '100');
+    await screen.findByDisplayValue(`1/${year}`);
+    await tap('Save');
+    await holds(invoices, [{ number: `1/${year}` }, { number: `41/${year - 1}` }]);
   });
 });

@@ -107,6 +107,55 @@ describe('projects and stages', () => {
     await tap('Log of changes');
     await see('Olga Owner reopened the stage “Foundations”.');
   });
+
+  test('a stage finalized by mistake goes back to its reported progress', async () => {
+    const { owner, worker, stages, report } = await buildFirm(app.url);
+    await worker.post('/reports', report({ progress: [{ stageId: stages[0].id, newPct: 20 }] }));
+    await openProject(app, owner, 'Stages');
+    await tap(/^Foundations/);
+    await tap('Finalize');
+    await see('It stands at 20%. Finalizing counts the remaining €8,000.00 as work done.');
+    await tap('Finalize');
+    await tap('Reopen');
+    await tap('Reopen as a mistake');
+    await holds(() => owner.get(`/stages/${stages[0].id}`), { status: 'open', productionValue: '2000.00' });
+  });
+
+  test('editing a contract value that has progress says how past months will change', async () => {
+    const { manager, worker, stages, report } = await buildFirm(app.url);
+    for (const [date, newPct] of [
+      ['2025-11-20', 20],
+      ['2025-12-10', 50],
+    ])
+      await worker.post('/reports', report({ date, progress: [{ stageId: stages[0].id, newPct }] }));
+    await openProject(app, manager, 'Stages');
+    await tap(/^Foundations/);
+    await tap('Edit stage');
+    await seeNo(/past months/);
+    await type('Contract value', '20,000');
+    await see(/Changes past months, as listed below$/);
+    await see(/^This also changes past months/);
+    for (const words of ['Nov 2025', '€2,000.00 → €4,000.00', 'Dec 2025', '€3,000.00 → €6,000.00'])
+      await see(words);
+    await tap('Save');
+    await seeNo('Save');
+    await tap('Close');
+
+    await tap('Project details');
+    await tap('Edit project');
+    await type('Contract value', '110,000');
+    await see(/^Past months stay as they are/);
+  });
+
+  test('a manager is told beforehand that a project with others’ records is the owner’s to delete', async () => {
+    const { manager, worker, report } = await buildFirm(app.url);
+    await worker.post('/reports', report());
+    await openProject(app, manager, 'Stages');
+    await tap('Project details');
+    await tap('Delete project');
+    await see(/so only the owner can delete it\. You can archive it/);
+    await seeNo('Delete for good');
+  });
 });
 
 describe('the list of projects', () => {

@@ -8,33 +8,33 @@ import { useFormat } from '@/context/format';
 
 const FIELD_LABELS = {
   amount: 'terms.amount',
+  attachmentIds: 'attachments.title',
   budget: 'terms.budget',
   category: 'expense.category',
   client: 'projects.client',
   contractValue: 'terms.contractValue',
-  cost: 'timesheet.cost',
-  costs: 'log.fields.costLine',
-  currency: 'currency.title',
   date: 'terms.date',
   description: 'expense.description',
-  employerTaxPct: 'settings.tax',
   hourlyRate: 'timesheet.hourlyRate',
   hours: 'timesheet.hours',
   invoiceNo: 'expense.invoiceNo',
   isRefund: 'expense.refund',
+  lat: 'location.title',
+  lng: 'location.title',
   name: 'log.fields.name',
   newPct: 'terms.progress',
   notes: 'report.notes',
   number: 'invoices.number',
+  order: 'stages.order',
+  photos: 'report.photos',
   plannedEnd: 'projects.plannedEnd',
-  progress: 'terms.progress',
-  progressPct: 'terms.progress',
   projectId: 'terms.project',
   siteAddress: 'projects.siteAddress',
   stageId: 'terms.stage',
   startDate: 'projects.startDate',
   status: 'invoices.statusLabel',
   supplier: 'expense.supplier',
+  weather: 'report.weather',
   workerName: 'timesheet.worker',
 };
 
@@ -48,7 +48,7 @@ const EFFECT_LABELS = {
 };
 
 /** The groups of labels that name the values of a field with a closed list. */
-const CHOICE_GROUPS = ['invoices.status.', 'projects.status.', 'categories.'];
+const CHOICE_GROUPS = ['invoices.status.', 'projects.status.', 'categories.', 'weather.'];
 
 const isAmount = (value) => typeof value === 'string' && /^-?\d+\.\d\d$/.test(value);
 const isBlank = (value) => (value ?? '') === '';
@@ -65,7 +65,7 @@ export function useLogWords(entry) {
     if (type === 'amount' && isAmount(value)) return format.amount(value, { currency });
     if (type === 'day' && isDay(value)) return format.day(value);
     if (type === 'percent' && Number.isFinite(value)) return format.percent(value, { maxDecimals: 2 });
-    if (type === 'hours' && Number.isFinite(value)) return format.number(value, { maxDecimals: 4 });
+    if (Number.isFinite(value)) return format.number(value, { maxDecimals: 4 });
     if (type === 'flag') return value ? t('log.yes') : t('log.no');
     const text = typeof value === 'object' ? JSON.stringify(value) : String(value);
     if (type !== 'choice') return t('log.quoted', { text });
@@ -73,18 +73,22 @@ export function useLogWords(entry) {
   }
 
   function sentenceOf({ field, type, line, before, after }) {
-    // A field of a report's line comes as "costs.amount".
-    const name = labelOf(FIELD_LABELS, field.split('.').pop());
-    const subject = line ? t('log.fieldOfLine', { name, line }) : name;
-    if (isBlank(before) && isBlank(after)) return subject;
-    if (isBlank(before)) return t('log.added', { subject, after: show(type, after) });
-    if (isBlank(after)) return t('log.removed', { subject, before: show(type, before) });
-    return t('log.fromTo', { subject, before: show(type, before), after: show(type, after) });
+    const name = labelOf(FIELD_LABELS, field);
+    const subject = line && line !== entry.label ? t('log.fieldOfLine', { name, line }) : name;
+    // The weather is free text to the API, but the app picks it from a list.
+    const shown = (value) => show(field === 'weather' ? 'choice' : type, value);
+    if (isBlank(before))
+      return t(type === 'amount' ? 'log.added' : 'log.setTo', { subject, after: shown(after) });
+    if (isBlank(after)) return t('log.removed', { subject, before: shown(before) });
+    return t('log.fromTo', { subject, before: shown(before), after: shown(after) });
   }
 
   const who = { actor: entry.actorName ?? t('log.upgrade'), label: entry.label ?? '' };
   // A report's and an expense's label is optional, so their sentences leave it to the line below.
   const isLabelApart = ['report', 'expense'].includes(recordType);
+  // Projects and stages are every manager's, whoever typed them in.
+  const isOthers =
+    !['project', 'stage'].includes(recordType) && entry.authorName && entry.authorName !== who.actor;
   const hasAmountChanged = changes.some(({ field }) => field === 'amount');
   return {
     title: t([`log.did.${recordType}.${action}`, `log.did.${recordType}.edited`, 'log.did.other'], who),
@@ -92,7 +96,7 @@ export function useLogWords(entry) {
       isLabelApart && entry.label,
       entry.date && show('day', entry.date),
       entry.amount && !hasAmountChanged && show('amount', entry.amount),
-      entry.authorName && entry.authorName !== who.actor && t('log.enteredBy', { name: entry.authorName }),
+      isOthers && t('log.enteredBy', { name: entry.authorName }),
     ].filter(Boolean),
     changes: changes.map(sentenceOf),
     effects: Object.entries(effects ?? {})

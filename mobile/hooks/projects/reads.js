@@ -11,4 +11,5 @@ export function useIsOwnersToDelete(projectId, { enabled }) {
 }
 
 /** The stage's progress at the end of each month in which it moved. */
-export const useStageMonths = (stageId) => useRead(`/stages/${stageId}/months`, {}, { transient: true });
+export const useStageMonths = (stageId) =>
+  useRead(`/stages/${stageId}/months`, {}, { enabled: Boolean(stageId), transient: true });

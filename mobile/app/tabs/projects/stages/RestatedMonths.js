@@ -1,22 +1,13 @@
-/** Says how the months that are already in the books will change if `stage` gets this `contractValue`. */
+/** Each past month's production value, before and after a correction of its stage's contract value. */
 import { useTranslation } from 'react-i18next';
-import { restatedMonths } from '#rules';
 import { Fact } from '@/components/Card';
 import { Stack } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
-import { centsOf, useFormat } from '@/context/format';
-import { useStageMonths } from '@/hooks/projects/reads';
+import { useFormat } from '@/context/format';
 
-export function RestatedMonths({ stage, contractValue }) {
+export function RestatedMonths({ months }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const history = useStageMonths(stage.id).data?.items;
-  const isChanged =
-    typeof contractValue === 'string' && centsOf(contractValue) !== centsOf(stage.contractValue);
-  if (!isChanged) return null;
-
-  const months = restatedMonths(history ?? [], centsOf(stage.contractValue), centsOf(contractValue));
-  if (months.length === 0 && stage.progressPct === 0) return null;
   return (
     <Notice kind="warning" text={t('stages.restates')}>
       <Stack gap="xs">
