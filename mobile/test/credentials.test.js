@@ -120,3 +120,21 @@ test('the code page comes back after a restart, keeps its code through a failed 
   await tap('Sign in');
   expect(await see(/No account has this address/)).toBeOnTheScreen();
 });
+
+test('someone who has no password deletes their account with a code', async () => {
+  const [anyone, email] = [clientFor(app.url), 'codes.only@example.test'];
+  await anyone.post('/auth/code/request', { email });
+  const person = await anyone.post('/auth/code/verify', {
+    email,
+    code: await mailedCode(app.dataDir, email),
+  });
+  await app.open(person);
+  await tap('Delete account');
+  await tap('Delete for good');
+  await see('Confirm that it is you first.');
+  await tap('Email me a code');
+  await typeMailedCode(email);
+  await tap('Delete for good');
+  await see('Know what every site earns');
+  expect((await clientFor(app.url, person.token).send('GET', '/me')).status).toBe(401);
+});

@@ -44,6 +44,25 @@ test('the owner signs a member out from the team', async () => {
   expect(await statusOf(worker)).toBe(401);
 });
 
+test('a sign-in that ends while a report waits leads to sign-in, which counts it, and then it is sent', async () => {
+  const { owner, worker, arrived } = await app.openForm();
+  await app.setSignal(false);
+  await type('Notes', 'Poured the slab');
+  await tap(/^Submit/);
+  await see(/Queued/);
+  await app.setFault({ offline: true, only: 'POST /reports' });
+  await owner.post(`/members/${worker.memberId}/sign-out`);
+  await app.setSignal(true);
+
+  const waiting = /^You were signed out. 1 report is waiting on this device/;
+  await see(waiting);
+  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+  await app.reopen();
+  await see(waiting);
+  await signIn(worker);
+  await arrived([{ notes: 'Poured the slab' }]);
+});
+
 test('signing out with no signal ends the sign-in on reconnection, also after a restart', async () => {
   const owner = await foundCompany(app.url);
   await openSettings(owner);

@@ -1,7 +1,9 @@
 /** The three ways in: a password, a new account, and a code sent by email. */
-import { useState, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { codeRequestSchema, codeVerifySchema, LIMITS, signInSchema, signUpSchema } from '#rules';
 import { useSession } from '@/context/session';
+import { recordError } from '@/services/crashLog';
+import { countUnsent } from '@/services/outbox/device';
 import { beginSession, rememberAwaitedCode, sessionStore } from '@/services/session';
 import { createStore } from '@/services/store';
 import { useForm } from '../useForm';
@@ -105,5 +107,10 @@ export function usePasswordOffer() {
 
 /** `{ unsentCount }` when it was the server that ended the last sign-in, and otherwise null. */
 export function useEndedSignIn() {
-  return useSession().signedOutUserId ? { unsentCount: 0 } : null;
+  const { server, signedOutUserId: userId } = useSession();
+  const [unsentCount, setUnsentCount] = useState(0);
+  useEffect(() => {
+    if (userId) countUnsent({ server, userId }).then(setUnsentCount, (error) => recordError(error, 'sync'));
+  }, [server, userId]);
+  return userId ? { unsentCount } : null;
 }
