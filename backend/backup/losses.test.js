@@ -1,9 +1,11 @@
 /** A server on a disk that has lost something stops or fails with the cause, and the command that it gives mends it. */
 import { existsSync, readFileSync, rmSync, statSync, truncateSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { afterEach, describe, expect, test } from '@jest/globals';
 import { sql } from 'kysely';
 
+import { isPairedWith } from '../app/cleanup/pairing.js';
 import {
   adviceIn,
   installationWithFirm,
@@ -76,7 +78,9 @@ describe('the server does not start', () => {
   test('with its uploads gone', async () => {
     const site = await stoppedAfterBackup();
     rmSync(site.settings.mediaDir, { recursive: true });
+    rmSync(path.join(site.settings.dataDir, 'media-belongs-to'));
     await expectMendedAsAdvised(site, /The uploads that the records name are gone/);
+    expect(await site.withDatabase((db) => isPairedWith(db, site.settings))).toBe(true);
   });
 });
 

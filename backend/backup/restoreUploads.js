@@ -1,10 +1,12 @@
 /** Brings back lost uploads and leaves the records as they are. The server may keep running. */
-import { readEpoch, startEpoch } from '../app/epoch.js';
+import { pairWithDatabase } from '../app/cleanup/pairing.js';
 import { hasTable } from '../app/database/migrations.js';
 import { batchesOf } from '../app/database/queries.js';
+import { readEpoch, startEpoch } from '../app/epoch.js';
 import { openFileStore } from '../app/media/fileStore.js';
 import { isWholeIn, partsOf } from '../app/media/storedFiles.js';
 import { thumbnailOf } from '../app/media/thumbnail.js';
+import { holdsUploads } from '../app/storage/startChecks.js';
 import { stagingIn, unpackArchive } from './archive.js';
 import { inScratchFolder } from './scratch.js';
 import { sharedUploadsIn } from './shelf.js';
@@ -38,6 +40,8 @@ export const restoreUploads = (settings, { file, forgetLost }) =>
       const staging = stagingIn(folder);
       const manifest = file && (await unpackArchive(file, staging));
       const shared = manifest?.sharedUploads ?? sharedUploadsIn(settings.backupDir);
+      // The whole data folder may have been lost, and with it the mark of whose uploads these are.
+      if (!(await holdsUploads(settings.mediaDir))) await pairWithDatabase(db, settings);
       const found = await putBackUploads(db, settings, { unpacked: staging.mediaDir, shared });
       const lost = await remakeThumbnails(found.lost, settings);
       if (forgetLost) await forget(db, lost);

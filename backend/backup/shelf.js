@@ -1,6 +1,6 @@
 /**
  * The folder of the backups that the server makes itself. Each is an archive of the records, named after its moment.
- * They share `media/`, which has one copy of every upload that any of them names.
+ * They share a folder with one copy of every upload that any of them names.
  */
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -8,7 +8,8 @@ import path from 'node:path';
 const NAME = /^backup-(\d{4}-\d\d-\d\d)T(\d\d)(\d\d)(\d\d)Z(?:-before-([\w-]+))?\.tar\.gz$/;
 const NO_NOTES = { hasLostUploads: false, namedUpTo: {} };
 
-export const sharedUploadsIn = (folder) => path.join(folder, 'media');
+/** Not `media`, which would be the uploads themselves if BACKUP_DIR named a data folder. */
+export const sharedUploadsIn = (folder) => path.join(folder, 'shared-uploads');
 
 /** `before` names the migration that the backup goes ahead of. */
 export function fileFor(folder, { madeAt, before }) {
