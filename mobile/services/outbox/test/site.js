@@ -1,5 +1,6 @@
 /** A firm on the stand-in server, with two workers whose test phones reach its real routes. */
 import { randomUUID } from 'node:crypto';
+import { DEADLINES } from '../../../../backend/app/http/deadlines.js';
 import {
   addSite,
   foundCompany,
@@ -63,7 +64,8 @@ async function newSite({ server, owner, workers, jpeg }) {
 }
 
 export async function openFirm() {
-  const server = await startStandIn();
+  // An injected request has no connection for a deadline to cut.
+  const server = await startStandIn({ deadlines: { ...DEADLINES, graceMs: DEADLINES.longestMs } });
   const founder = await foundCompany(server.url);
   const owner = { ...founder, id: founder.user.id };
   const jpeg = await picture({ width: 8, height: 6 });
