@@ -4,7 +4,8 @@ import { isDay } from '#rules';
 import { isAmount } from '@/services/formFields';
 import { useFormat } from './format';
 
-const FIELD_LABELS = {
+/** What each field of a record is called, here and in the log. */
+export const FIELD_LABELS = {
   amount: 'terms.amount',
   attachmentIds: 'attachments.title',
   budget: 'terms.budget',
@@ -18,16 +19,22 @@ const FIELD_LABELS = {
   hours: 'timesheet.hours',
   invoiceNo: 'expense.invoiceNo',
   isRefund: 'expense.refund',
-  name: 'forms.name',
-  number: 'expense.invoiceNo',
+  lat: 'location.title',
+  lng: 'location.title',
+  name: 'log.fields.name',
+  newPct: 'terms.progress',
+  notes: 'report.notes',
+  number: 'invoices.number',
   order: 'stages.order',
+  photos: 'report.photos',
   plannedEnd: 'projects.plannedEnd',
   projectId: 'terms.project',
   siteAddress: 'projects.siteAddress',
   stageId: 'terms.stage',
   startDate: 'projects.startDate',
-  status: 'projects.statusLabel',
+  status: 'invoices.statusLabel',
   supplier: 'expense.supplier',
+  weather: 'report.weather',
   workerName: 'timesheet.worker',
 };
 
@@ -42,7 +49,7 @@ export function useFieldWords() {
     if (isAmount({ rule })) return format.amount(value);
     if (name === 'category') return t(`categories.${value}`);
     if (name === 'status') return t([`invoices.status.${value}`, `projects.status.${value}`]);
-    if (typeof value === 'boolean') return value ? t('forms.yes') : t('forms.no');
+    if (typeof value === 'boolean') return value ? t('log.yes') : t('log.no');
     if (typeof value === 'number') return format.number(value, { maxDecimals: 4 });
     return isDay(value) ? format.day(value) : value;
   }

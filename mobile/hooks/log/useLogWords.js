@@ -4,39 +4,8 @@
  */
 import { useTranslation } from 'react-i18next';
 import { isDay } from '#rules';
+import { FIELD_LABELS } from '@/context/fieldWords';
 import { useFormat } from '@/context/format';
-
-const FIELD_LABELS = {
-  amount: 'terms.amount',
-  attachmentIds: 'attachments.title',
-  budget: 'terms.budget',
-  category: 'expense.category',
-  client: 'projects.client',
-  contractValue: 'terms.contractValue',
-  date: 'terms.date',
-  description: 'expense.description',
-  hourlyRate: 'timesheet.hourlyRate',
-  hours: 'timesheet.hours',
-  invoiceNo: 'expense.invoiceNo',
-  isRefund: 'expense.refund',
-  lat: 'location.title',
-  lng: 'location.title',
-  name: 'log.fields.name',
-  newPct: 'terms.progress',
-  notes: 'report.notes',
-  number: 'invoices.number',
-  order: 'stages.order',
-  photos: 'report.photos',
-  plannedEnd: 'projects.plannedEnd',
-  projectId: 'terms.project',
-  siteAddress: 'projects.siteAddress',
-  stageId: 'terms.stage',
-  startDate: 'projects.startDate',
-  status: 'invoices.statusLabel',
-  supplier: 'expense.supplier',
-  weather: 'report.weather',
-  workerName: 'timesheet.worker',
-};
 
 const EFFECT_LABELS = {
   contractValue: 'terms.contractValue',
