@@ -113,6 +113,7 @@ const REFUSALS = [
   'stage_fixed',
   'invoice_over_contract',
   'invoice_empty',
+  'unknown_commitment',
   'commitment_has_bills',
   'change_below_zero',
   'change_below_billed',
