@@ -6,7 +6,7 @@ import { ERROR_CODES, LANGUAGES } from '#rules';
 import { labels } from '@/locales';
 
 const APP = path.dirname(path.dirname(expect.getState().testPath));
-const SOURCE_FOLDERS = ['app', 'components', 'context', 'hooks', 'services'];
+const SOURCE_FOLDERS = ['app', 'components', 'context', 'hooks', 'services', '../backend/app'];
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 
 const flatten = (tree, prefix = '') =>

@@ -27,7 +27,7 @@ const mapValues = (object, change) =>
 
 export const columnOf = (name, field) => field.column ?? name;
 
-const rulesOf = (fields) => mapValues(fields, ({ rule }) => rule);
+export const rulesOf = (fields) => mapValues(fields, ({ rule }) => rule);
 
 /** The ids of edits that a request includes or withdraws. Once it is stored, a late copy of one changes nothing. */
 export const SUPERSEDES = { supersedes: rules.list(rules.id(), LIMITS.supersededEdits).optional() };
@@ -60,7 +60,7 @@ export function changesSchemaOf({ sent }, options) {
 /** A declaration is also a type, so one can be a field of another or the item of a list. */
 export function declare(declaration) {
   const { sent, kept, shown, hidden = [], seenByWorkers = [], seenByAuthor = [] } = declaration;
-  const fields = { ...kept, ...sent, ...shown };
+  const fields = { ...sent, ...kept, ...shown };
   const stored = Object.entries({ ...kept, ...sent }).filter(([, field]) => !field.item);
   const unknown = [...seenByWorkers, ...seenByAuthor].find((name) => !fields[name]);
   if (unknown) throw new Error(`${unknown} is not a declared field.`);

@@ -1,10 +1,10 @@
 /** Reading and changing one's own account. */
+import { COMPANY, toWire } from '#rules';
 import { forgetGuesses } from '../access/guesses.js';
 import { rowById } from '../access/records.js';
 import { endSignIns } from '../access/sessions.js';
 import { hashPassword } from '../auth/passwords.js';
 import { userAnswer, userByEmail } from '../auth/users.js';
-import { companyAnswer } from '../company/answer.js';
 import { updateRow } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 import { writeInAccount } from '../http/mount.js';
@@ -15,7 +15,7 @@ export async function readAccount({ db, member }) {
   const company = member.companyId && (await rowById(db, 'companies', member.companyId));
   return {
     user: userAnswer(user),
-    company: company ? companyAnswer(company, member.role) : null,
+    company: company ? toWire(COMPANY, company, member) : null,
     role: member.role,
   };
 }

@@ -12,8 +12,17 @@ import { deviceOf } from '../access/devices.js';
 import { countCodeRequest, guessEmailCode } from '../access/guesses.js';
 import { hashOf } from '../access/secrets.js';
 import { Answer } from '../http/answers.js';
-import { codeMail } from './codeMail.js';
+import { wordsIn } from '../words.js';
 import { userByEmail } from './users.js';
+
+function codeMail(code, language) {
+  const t = wordsIn(language);
+  const subject = t('mail.codeSubject');
+  return {
+    subject,
+    text: `${subject}\n\n${code}\n\n${t('mail.codeAdvice', { minutes: LIMITS.emailCodeMinutes })}\n`,
+  };
+}
 
 export const DEFAULT_LANGUAGE = 'en';
 

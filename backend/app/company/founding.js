@@ -3,13 +3,14 @@ import { randomUUID } from 'node:crypto';
 
 import { sql } from 'kysely';
 
+import { COMPANY, toWire } from '#rules';
 import { rowById } from '../access/records.js';
+import { valuesOf } from '../books/records.js';
 import { isPostgres } from '../database/queries.js';
 import { created, Refusal } from '../http/answers.js';
 import { writeInAccount } from '../http/mount.js';
 import { addMember } from '../team/members.js';
-import { companyAnswer } from './answer.js';
-import { columnsOf, saveLanguage } from './fields.js';
+import { saveLanguage } from './language.js';
 
 /** With NEW_COMPANIES=first, a company other than the one with `ownId` closes the server to new ones. */
 export async function takesNewCompany({ db, settings }, ownId = '') {
@@ -29,7 +30,7 @@ async function found(call) {
   if (isPostgres(db)) await sql`select pg_advisory_xact_lock(hashtext('founding'))`.execute(db);
   const company = await db
     .insertInto('companies')
-    .values({ id, ...columnsOf(body), currencyLocked: 0, ownerId: member.userId, createdAt: now })
+    .values({ id, ...valuesOf(COMPANY, body), currencyLocked: 0, ownerId: member.userId, createdAt: now })
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
     .executeTakeFirst();
@@ -47,6 +48,6 @@ async function found(call) {
 export async function createCompany(call) {
   const { company, isRepeat } = await writeInAccount(call, found);
   call.live.admit({ ...call.member, companyId: company.id, role: 'owner' });
-  const answer = companyAnswer(company, 'owner');
+  const answer = toWire(COMPANY, company, { role: 'owner' });
   return isRepeat ? answer : created(answer);
 }

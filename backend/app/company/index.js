@@ -1,22 +1,22 @@
 /** The caller's company: founding it, reading it and changing its settings. */
-import { companyChangesSchema, companySchema } from '#rules';
+import { COMPANY, companyChangesSchema, companySchema } from '#rules';
 
 import { rowById } from '../access/records.js';
+import { valuesOf } from '../books/records.js';
 import { changesFrom, updateRow } from '../database/queries.js';
 import { hintCompany } from '../hints.js';
 import { Refusal } from '../http/answers.js';
-import { companyAnswer } from './answer.js';
-import { columnsOf, saveLanguage } from './fields.js';
 import { createCompany, takesNewCompany } from './founding.js';
+import { saveLanguage } from './language.js';
 
 async function changeCompany(call) {
-  const { db, company, member, body } = call;
-  const changes = changesFrom(company, columnsOf(body));
+  const { db, company, body } = call;
+  const changes = changesFrom(company, valuesOf(COMPANY, body));
   if (changes.currency && company.currencyLocked) throw new Refusal('currency_locked', { field: 'currency' });
   await updateRow(db, 'companies', company.id, changes);
   await saveLanguage(call);
   hintCompany(call);
-  return companyAnswer({ ...company, ...changes }, member.role);
+  return { ...company, ...changes };
 }
 
 export const companyRoutes = [
@@ -37,14 +37,15 @@ export const companyRoutes = [
     route: 'GET /company',
     summary: 'Read the company',
     permission: 'readCompany',
-    read: async ({ db, member }) =>
-      companyAnswer(await rowById(db, 'companies', member.companyId), member.role),
+    answer: COMPANY,
+    read: ({ db, member }) => rowById(db, 'companies', member.companyId),
   },
   {
     route: 'PATCH /company',
     summary: 'Change the company’s name, its employer tax or, until it is locked, its currency',
     permission: 'editCompany',
     body: companyChangesSchema,
+    answer: COMPANY,
     write: changeCompany,
   },
 ];

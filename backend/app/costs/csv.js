@@ -3,21 +3,16 @@ import { Readable } from 'node:stream';
 
 import { stringify } from 'csv-stringify/sync';
 
-import { fromCents, numberSigns, TIMESHEET, toWire } from '#rules';
+import { fromCents, numberSigns } from '#rules';
 
 import { rowById } from '../access/records.js';
 import { newestFirst, slicesOf, sortedBy } from '../http/paging.js';
-import { CSV_WORDS } from './csvWords.js';
+import { wordsIn } from '../words.js';
+import { exportColumns, EXPORTED_COLUMNS } from './columns.js';
 import { costRows } from './reads.js';
 import { ledgerScope } from './selection.js';
 
 const SLICE_ROWS = 500;
-// Only what a line shows, since building the rows is much of the export's time.
-const COLUMNS = [
-  ...['date', 'kind', 'category', 'supplier', 'workerName', 'invoiceNo', 'description', 'counted'],
-  ...['hoursTenThousandths', 'hourlyRate', 'taxHundredths'],
-  ...['projects.name as projectName', 'stages.name as stageName', 'users.displayName as authorName'],
-];
 
 function formatFor(locale) {
   const { decimal } = numberSigns(locale);
@@ -36,26 +31,23 @@ function formatFor(locale) {
   };
 }
 
-function cellsOf(row, words, currency) {
-  const labour = row.kind === 'timesheet' ? toWire(TIMESHEET, row, { role: 'owner' }) : null;
-  return [
-    ...[row.date, row.projectName, row.stageName, words.kinds[row.kind], words.categories[row.category]],
-    ...[row.supplier ?? row.workerName, row.invoiceNo, row.description],
-    ...(labour ? [labour.hours, BigInt(row.hourlyRate), labour.taxPct] : [null, null, null]),
-    ...[BigInt(row.counted), currency, row.authorName],
-  ];
+function cellOf(row, { type, of }) {
+  const value = of(row);
+  return type === 'amount' && value !== null ? BigInt(value) : value;
 }
 
 /** Reads a slice at a time, as the client takes it, and holds no transaction in between. */
 async function* csvText(db, { scope, candidates }, { locale, currency }) {
-  const words = CSV_WORDS[new Intl.Locale(locale).language] ?? CSV_WORDS.en;
+  const columns = exportColumns(wordsIn(locale), currency);
   const format = formatFor(locale);
   const order = newestFirst('costs');
-  const rows = sortedBy(costRows(db).clearSelect().select(COLUMNS).where(scope), order);
+  const rows = sortedBy(costRows(db).clearSelect().select(EXPORTED_COLUMNS).where(scope), order);
   // Without the byte order mark, Excel reads UTF-8 as a legacy code page.
-  yield stringify([words.columns], { ...format, bom: true });
+  yield stringify([columns.map(({ title }) => title)], { ...format, bom: true });
   for await (const slice of slicesOf(candidates, order, { size: SLICE_ROWS })) {
-    const records = (await rows.where(slice).execute()).map((row) => cellsOf(row, words, currency));
+    const records = (await rows.where(slice).execute()).map((row) =>
+      columns.map((column) => cellOf(row, column)),
+    );
     if (records.length > 0) yield stringify(records, format);
   }
 }

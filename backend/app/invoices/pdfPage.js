@@ -5,8 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 
 import { formatAmount, formatDay } from '#rules';
-
-import { PDF_WORDS } from './pdfWords.js';
+import { wordsIn } from '../words.js';
 
 const fontFile = (name) => createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
 const REGULAR = fontFile('DejaVuSans');
@@ -56,7 +55,7 @@ function amountRow(pdf, text, amount, style) {
 
 /** Resolves to the file's bytes. `invoice.amount` is in cents. */
 export function drawInvoice({ invoice, project, company, locale }) {
-  const words = PDF_WORDS[new Intl.Locale(locale).language] ?? PDF_WORDS.en;
+  const words = wordsIn(locale)('invoicePdf', { returnObjects: true });
   const title = `${words.invoice} ${invoice.number}`;
   const amount = formatAmount(invoice.amount, { locale, currency: company.currency, withCode: true });
   const info = { Title: title, Author: company.name };

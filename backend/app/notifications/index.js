@@ -1,5 +1,5 @@
 /** The feed of notifications, and marking them read. */
-import { can, LIMITS } from '#rules';
+import { can, FEED, LIMITS, NOTIFICATION } from '#rules';
 
 import { assignedProjects } from '../access/projects.js';
 import { findRecord } from '../access/records.js';
@@ -7,7 +7,7 @@ import { updateRow } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 import { listQuery, pageOf } from '../http/paging.js';
 
-const notificationAnswer = ({ facts, ...row }) => ({ ...row, ...JSON.parse(facts) });
+const withFacts = ({ facts, ...row }) => ({ ...row, ...JSON.parse(facts) });
 
 /**
  * Someone who was a manager, or was on a site, no longer sees what they were told then. A deleted project
@@ -29,9 +29,7 @@ function feedOf(call) {
 
 async function listNotifications(call) {
   const order = { keys: ['createdAt', 'id'] };
-  const page = await pageOf(feedOf(call).selectAll(), call.query, order, (rows) =>
-    rows.map(notificationAnswer),
-  );
+  const page = await pageOf(feedOf(call).selectAll(), call.query, order, (rows) => rows.map(withFacts));
   const unread = await feedOf(call)
     .select('readAt')
     .where('readAt', 'is', null)
@@ -46,7 +44,7 @@ async function markRead(call) {
   if (!row) throw new Refusal('forbidden');
   const readAt = row.readAt ?? call.now;
   await updateRow(call.db, 'notifications', id, { readAt });
-  return notificationAnswer({ ...row, readAt });
+  return withFacts({ ...row, readAt });
 }
 
 async function markAllRead({ db, member, now }) {
@@ -64,12 +62,14 @@ export const notificationRoutes = [
     summary: `List one's notifications, newest first, with the number unread (counted up to ${LIMITS.unreadCounted})`,
     permission: 'readNotifications',
     query: listQuery(),
+    answer: FEED,
     read: listNotifications,
   },
   {
     route: 'POST /notifications/:id/read',
     summary: 'Mark a notification read',
     permission: 'readNotifications',
+    answer: NOTIFICATION,
     write: markRead,
   },
   {

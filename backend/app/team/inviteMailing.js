@@ -4,7 +4,7 @@ import { inviteLink, LIMITS } from '#rules';
 import { rowById } from '../access/records.js';
 import { updateRow } from '../database/queries.js';
 import { rooms } from '../live.js';
-import { inviteMail } from './inviteWords.js';
+import { wordsIn } from '../words.js';
 
 const DAY_MS = 86_400_000;
 
@@ -31,6 +31,21 @@ async function addressForLink({ db, settings, request, member, body }) {
   const { localAddress, localPort } = request.socket;
   const ownHost = `${localAddress}:${localPort}`;
   return !settings.trustProxy && request.host === ownHost ? `http://${ownHost}` : null;
+}
+
+const onOneLine = (name) => name.replace(/\s+/g, ' ');
+
+/** `link` may be null. */
+export function inviteMail({ inviter, company, link, code }, language) {
+  const t = wordsIn(language);
+  const subject = t('mail.invited', { inviter: onOneLine(inviter), company: onOneLine(company) });
+  const paragraphs = [
+    `${subject}.`,
+    link && `${t('mail.inviteLink')}\n${link}`,
+    `${t('mail.inviteCode')}\n${code}`,
+    t('mail.inviteTerms', { days: LIMITS.inviteDays }),
+  ];
+  return { subject, text: `${paragraphs.filter(Boolean).join('\n\n')}\n` };
 }
 
 async function send(call, { email, code, companyId, createdBy }) {

@@ -2,12 +2,11 @@
 import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { can, INVITE_ALPHABET, inviteLink, LIMITS } from '#rules';
+import { can, COMPANY, INVITE_ALPHABET, inviteLink, LIMITS, toWire } from '#rules';
 
 import { guessInvite } from '../access/guesses.js';
 import { findRecord, findRepeat, newRecord } from '../access/records.js';
 import { endSignIns } from '../access/sessions.js';
-import { companyAnswer } from '../company/answer.js';
 import { groupedBy, insertRows, rowsIn, updateRow } from '../database/queries.js';
 import { hintManagers } from '../hints.js';
 import { created, Refusal } from '../http/answers.js';
@@ -134,7 +133,7 @@ async function join(call) {
   await notify(call, { type: 'member_joined', targetId: membershipId, facts: { role } });
   hintManagers(call);
   call.afterCommit(() => call.live.admit({ ...call.member, companyId, role }));
-  return { company: companyAnswer(call.company, role), role };
+  return { company: toWire(COMPANY, call.company, { role }), role };
 }
 
 export async function acceptInvite(call) {

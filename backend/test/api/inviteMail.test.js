@@ -8,7 +8,7 @@ import { SMTPServer } from 'smtp-server';
 import { codeInInviteLink, LANGUAGES, LIMITS } from '#rules';
 
 import { readSettings } from '../../app/settings.js';
-import { inviteMail } from '../../app/team/inviteWords.js';
+import { inviteMail } from '../../app/team/inviteMailing.js';
 import { foundCompany, hire, signUp } from '../support/index.js';
 import { expectRefusal, listen, serverForTests } from '../support/suite.js';
 

@@ -1,0 +1,21 @@
+/** A firm, with the settings that hold for all its projects. */
+import { declare, rulesOf, schemaOf } from '../records/declare.js';
+import * as rules from '../records/fieldRules.js';
+import { CURRENCIES, LANGUAGES } from '../records/kinds.js';
+import { choice, FLAG, ID, INSTANT, TAX_PCT, TEXT, withDefault } from '../records/types.js';
+
+export const COMPANY = declare({
+  sent: {
+    name: TEXT,
+    currency: choice(CURRENCIES),
+    employerTaxPct: withDefault({ ...TAX_PCT, column: 'taxHundredths' }, 0),
+  },
+  kept: { id: ID, currencyLocked: FLAG, ownerId: ID, createdAt: INSTANT },
+  seenByWorkers: ['id', 'name', 'currency', 'currencyLocked', 'ownerId', 'createdAt'],
+});
+
+/** The language on the company's form is the owner's own. */
+const options = { language: rules.choice(LANGUAGES).optional() };
+
+export const companySchema = schemaOf(COMPANY, options);
+export const companyChangesSchema = rules.changesTo({ ...rulesOf(COMPANY.sent), ...options });
