@@ -46,7 +46,9 @@ export function schemaOf({ sent }, options) {
 
 /** The schema that edits a record: any of its fields, with `before` and `editId` as edits.js describes them. */
 export function changesSchemaOf({ sent }, options) {
-  const before = rules.optional(rules.changesTo(rulesOf(sent)).default(undefined));
+  // What its author saw may be the very date in the future that the edit corrects.
+  const seen = mapValues(sent, ({ type, rule }) => (type === 'day' ? rules.optional(rules.day()) : rule));
+  const before = rules.optional(rules.changesTo(seen).default(undefined));
   return rules.changesTo({
     ...rulesOf(sent),
     ...options,

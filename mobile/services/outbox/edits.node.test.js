@@ -91,6 +91,16 @@ describe('an edit', () => {
     expect(await site.reports()).toMatchObject([{ date: '2026-03-02', notes: 'Kept', weather: 'snow' }]);
   });
 
+  test('that corrects a date in the future gets through a lost answer', async () => {
+    const { id } = await site.submit(phone, { date: '2099-01-01' });
+    await phone.run();
+    phone.wire = wires.answerLost;
+    await site.edit(phone, id, { date: '2026-03-02' });
+    await phone.run();
+    await syncAll();
+    expect([phone.unsent(), await site.reports()]).toMatchObject([[], [{ date: '2026-03-02' }]]);
+  });
+
   test('is shown on top of the server’s fresh copy while it waits', async () => {
     const { id, costs } = await submitSynced({ costs: ['850.00', '20.00'] });
     phone.say(false);

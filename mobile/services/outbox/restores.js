@@ -76,13 +76,18 @@ export function createRestores({ queue, sentWork, records, transport }) {
     await writeMark({ tidiedAt: time });
   }
 
+  /** The app may have been killed between its first answer and the mark. */
+  const hasSent = async () =>
+    Boolean(await readMark()) ||
+    queue.list().some(({ answered }) => answered.length > 0) ||
+    (await sentWork.all()).length > 0;
+
   return {
     catchUp,
 
     /** Asks the server for its epoch, unless this device has never sent anything. */
     async check(signal) {
-      const hasSent = queue.list().some(({ answered }) => answered.length > 0);
-      if (!hasSent && !(await readMark())) return;
+      if (!(await hasSent())) return;
       await transport.greet(signal);
       await catchUp();
       await tidy();

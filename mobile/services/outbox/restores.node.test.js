@@ -61,6 +61,14 @@ test.each([
   expect((await site.reports())[0]).toMatchObject({ id });
 });
 
+test('a restore is noticed though the app died before it could note the first epoch', async () => {
+  const { id } = await submitSynced();
+  phone.disk.sent.delete('epoch');
+  await restore();
+  await reopen(phone);
+  expect(await site.reports()).toMatchObject([{ id }]);
+});
+
 test('what the backup holds is neither changed nor uploaded again', async () => {
   const { id, photos } = await submitSynced({ photos: 1 });
   await change(phone, id, { notes: 'Mine' });

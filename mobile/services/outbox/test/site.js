@@ -64,8 +64,11 @@ async function newSite({ server, owner, workers, jpeg }) {
 }
 
 export async function openFirm() {
-  // An injected request has no connection for a deadline to cut.
-  const server = await startStandIn({ deadlines: { ...DEADLINES, graceMs: DEADLINES.longestMs } });
+  // An injected request has no connection for a deadline to cut, and uploads are lost here on purpose.
+  const server = await startStandIn({
+    deadlines: { ...DEADLINES, graceMs: DEADLINES.longestMs },
+    logStream: { write() {} },
+  });
   const founder = await foundCompany(server.url);
   const owner = { ...founder, id: founder.user.id };
   const jpeg = await picture({ width: 8, height: 6 });
