@@ -43,6 +43,7 @@ export function useForm({ schema, defaults, check, ready, submit }) {
   const errorText = useErrorText();
   const [shownFields] = useState(() => new Set());
   const isSending = useRef(false);
+  const isSent = useRef(false);
 
   function resolver(values) {
     const { value, errors = [check?.(value)].filter(Boolean) } = validate(schema, values, { today: today() });
@@ -59,20 +60,26 @@ export function useForm({ schema, defaults, check, ready, submit }) {
   const problems = problemsIn(formState.errors);
 
   function change(name, value) {
+    isSent.current = false;
     setValue(name, value, { shouldDirty: true });
     if (problems.length > 0) trigger();
   }
   useCurrencyGuard(schema, getValues, change);
 
+  async function deliver(body) {
+    await submit(body);
+    isSent.current = true;
+  }
+
   // The user may go on typing during the wait, so the values are read again after it.
-  const submitOnceReady = async () => (await ready()) && handleSubmit(submit, showFirstError)();
+  const submitOnceReady = async () => (await ready()) && handleSubmit(deliver, showFirstError)();
 
   async function send() {
     // A second tap can land before the button has turned busy.
     if (isSending.current) return;
     isSending.current = true;
     try {
-      await handleSubmit(ready ? submitOnceReady : submit, showFirstError)();
+      await handleSubmit(ready ? submitOnceReady : deliver, showFirstError)();
     } catch (error) {
       noteUnexpected(error);
       setError(placeOf(error), errorOf(error));
@@ -90,9 +97,13 @@ export function useForm({ schema, defaults, check, ready, submit }) {
     submit: send,
     isDirty: formState.isDirty,
     isSubmitting: formState.isSubmitting,
-    /** The fields that the user has filled in or changed, as `fieldsOf` gives them. */
+    /** The fields that the user has filled in or changed, as `fieldsOf` gives them. None once they are sent. */
     typedFields: () =>
-      fieldsOf(schema, getValues()).filter(({ path, value }) => value !== get(formState.defaultValues, path)),
+      isSent.current
+        ? []
+        : fieldsOf(schema, getValues()).filter(
+            ({ path, value }) => value !== get(formState.defaultValues, path),
+          ),
     field(name) {
       shownFields.add(name);
       const problem = problems.find((each) => placeOf(each) === name);
