@@ -1,7 +1,7 @@
 /** An invoice's status, caps and number, on a phone. */
 import { screen } from '@testing-library/react-native';
 import { Alert } from 'react-native';
-import { answerDialog, buildFirm, see, seeNo, setUpApp, tap, today, type } from './support';
+import { answerDialog, buildFirm, pick, see, seeNo, setUpApp, tap, today, type } from './support';
 import { holds, openProject } from './support/projects';
 
 const app = setUpApp();
@@ -138,6 +138,21 @@ describe('the amount', () => {
     await answerDialog('Make it a draft');
     await holds(invoices, [{ amount: '0.00', status: 'draft' }]);
   });
+});
+
+test('an edit that meets a colleague’s move names the stage that it replaced', async () => {
+  const stages = ['Roof', 'Walls', 'Floors'].map((name) => ({ name, contractValue: 10_000 }));
+  const firm = await buildFirm(app.url, { stages });
+  const { id } = await firm.manager.post(
+    '/invoices',
+    firm.invoice({ number: 'A1', amount: 0, status: 'draft' }),
+  );
+  await openInvoice(firm.manager, 'A1');
+  await tap('Edit invoice');
+  await firm.owner.patch(`/invoices/${id}`, { stageId: firm.stages[1].id });
+  await pick('Stage', 'Floors');
+  await tap('Save');
+  await see('Stage: Walls');
 });
 
 describe('the number', () => {

@@ -38,6 +38,7 @@ export function useInvoiceForm({ projectId, stages, invoice, onSaved }) {
       amount: null,
       status: 'draft',
     },
+    nameOf: (value) => stages.find(({ id }) => id === value)?.name,
     prepare,
     onSaved,
   });
