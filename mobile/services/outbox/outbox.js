@@ -62,9 +62,9 @@ export function startOutbox({ store, transport, watchConnection, clock = systemC
     return queue.save(id, (item) => {
       if (item && Item.isUnsent(item)) return change(item);
       // The version goes on counting, so that a verdict on the earlier work can't pass for one on this.
-      const { version = 1, answered = [], withdrawnIds = [] } = item ?? {};
+      const { version = 1, answered = [], withdrawnIds = [], fileIds = [] } = item ?? {};
       const fresh = Item.itemOfStored({ ...seen, order: queue.nextOrder() });
-      const next = change({ ...fresh, id, version, answered, withdrawnIds });
+      const next = change({ ...fresh, id, version, answered, withdrawnIds, fileIds });
       return next.requests.length > 0 ? next : item;
     });
   }

@@ -163,12 +163,11 @@ export const awaitingRecord = (item, since) => ({
 
 export const incomplete = (item) => ({ ...item, ...FRESH_START, state: 'incomplete' });
 
-/** What could not be put with the sent work stays with the item. */
+/** What could not be put with the sent work stays with the item, so that a restore still finds it. */
 export const synced = (item, { syncedAt, isKept }) => ({
   ...item,
   ...FRESH_START,
-  ...(isKept && { answered: [], withdrawnIds: [] }),
+  ...(isKept && { answered: [], withdrawnIds: [], fileIds: [] }),
   state: 'synced',
   syncedAt,
-  fileIds: [],
 });

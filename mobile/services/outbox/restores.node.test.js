@@ -94,6 +94,20 @@ test('a photo that the backup lists, but whose file the server has lost, is uplo
   expect((await firm.owner.send('GET', `/media/${photos[0].id}`)).status).toBe(200);
 });
 
+test('a report sent from a full disk comes back without its photo, and says so', async () => {
+  phone.say(false);
+  const { id } = await site.submit(phone, { photos: 1 });
+  phone.isFull = true;
+  phone.say(true);
+  await phone.run(60);
+  phone.isFull = false;
+  await change(phone, id, { notes: 'Room again' });
+  await restore();
+  await reopen(phone);
+  expect(await site.reports()).toMatchObject([{ notes: 'Room again', photos: [] }]);
+  expect(phone.item(id)).toMatchObject({ state: 'synced', news: [{ code: 'file_lost' }] });
+});
+
 test('edits and deletions are sent again, also after a second restore', async () => {
   const [kept, mistake] = [await submitSynced({ photos: 1 }), await submitSynced()];
   await backUp();

@@ -33,10 +33,15 @@ export function createHistory() {
       }
     },
 
+    /** A write that its author's next one has overtaken never counts as arriving, so it must not end up standing. */
     saw(report) {
       const values = valuesOf(report);
-      for (const write of writes) {
-        if (write.reportId === report.id && values.get(write.key) === write.value)
+      const own = writes.filter(({ reportId, value }) => reportId === report.id && value !== undefined);
+      for (const [index, write] of own.entries()) {
+        const isOvertaken = own
+          .slice(index + 1)
+          .some(({ phone, key, arrival }) => arrival && phone === write.phone && key === write.key);
+        if (write.editId && !isOvertaken && values.get(write.key) === write.value)
           write.arrival ??= ++arrivals;
       }
     },
