@@ -4,6 +4,6 @@ export default {
   transform: {},
   testTimeout: 60_000,
   maxWorkers: '100%',
-  roots: ['rules', 'backend', 'scripts', 'mobile/services'],
-  testRegex: ['/(rules|backend|scripts)/.*\\.test\\.js$', '/mobile/services/.*\\.node\\.test\\.js$'],
+  roots: ['rules/test', 'backend/test', 'scripts/test', 'mobile/test'],
+  testRegex: ['/(rules|backend|scripts)/test/.*\\.test\\.js$', '\\.node\\.test\\.js$'],
 };

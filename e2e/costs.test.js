@@ -149,7 +149,7 @@ test('Save, tapped right after three large photos are picked, waits for them', a
   expect((await firm.manager.all('/expenses'))[0].attachments).toHaveLength(3);
 });
 
-test('the filtered ledger exports as CSV in the user’s locale', async () => {
+test('the filtered cost list exports as CSV in the user’s locale', async () => {
   const firm = await buildFirm(product.url);
   await firm.manager.post('/expenses', firm.expense({ supplier: '=Holz', amount: '1234.50' }));
   await firm.manager.post('/expenses', firm.expense({ supplier: 'Beton' }));

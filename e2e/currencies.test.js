@@ -1,6 +1,6 @@
 /** Each currency from the keyboard to the dashboard, and a change of language. */
 import { expect, test } from '@jest/globals';
-import { plain } from '../rules/text/test/locales.js';
+import { plain } from '../rules/test/support/locales.js';
 import {
   addSite,
   eventually,

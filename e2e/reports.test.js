@@ -79,13 +79,11 @@ test('check 5: a report with two photos is queued offline, outlives a restart, a
   const [report, ...others] = await reports();
   expect(others).toEqual([]);
   expect(report).toMatchObject({
-    ...{
-      notes: 'Footings poured',
-      weather: 'rain',
-      lat: CLUJ.latitude,
-      lng: CLUJ.longitude,
-      gpsAccuracyM: 12,
-    },
+    notes: 'Footings poured',
+    weather: 'rain',
+    lat: CLUJ.latitude,
+    lng: CLUJ.longitude,
+    gpsAccuracyM: 12,
     progress: [{ newPct: 5 }],
     costs: [{ description: 'Cement', amount: '85.50' }],
     photos: [{ uploadState: 'done' }, { uploadState: 'done' }],

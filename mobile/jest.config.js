@@ -39,7 +39,7 @@ function project({ watchPlugins, testMatch, ...preset }) {
     setupFiles: [
       ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup',
-      '<rootDir>/../rules/text/test/phoneIntl.js',
+      '<rootDir>/../rules/test/support/phoneIntl.js',
     ],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
   };

@@ -1,6 +1,6 @@
 /** Who hears that a write has changed something. A hint goes out once the write is committed. */
 import { assignedUserIds } from './access/projects.js';
-import { rooms } from './live.js';
+import { rooms } from './rooms.js';
 
 /** For money and other matters that field workers are not told of. */
 export function hintManagers(call, projectId) {

@@ -6,8 +6,6 @@ import { can } from '#rules';
 import { findMember } from './access/sessions.js';
 import { rooms } from './rooms.js';
 
-export { rooms };
-
 function roomsOf({ sessionId, userId, companyId, role }) {
   return [
     sessionId && rooms.session(sessionId),

@@ -2,7 +2,7 @@
 import { Children } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space, width } from '@/constants/sizes';
-import { useTextScale } from './charts/useTextScale';
+import { useTextScale } from './useTextScale';
 
 export const useIsWide = () => useWindowDimensions().width >= width.tablet;
 

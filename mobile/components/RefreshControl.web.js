@@ -24,7 +24,13 @@ export function RefreshControl({ refreshing, onRefresh, style, children }) {
   }
 
   return (
-    <View style={style} {...{ onTouchStart, onTouchMove, onTouchEnd }} onTouchCancel={() => setPulled(false)}>
+    <View
+      style={style}
+      onTouchStart={onTouchStart}
+      onTouchMove={onTouchMove}
+      onTouchEnd={onTouchEnd}
+      onTouchCancel={() => setPulled(false)}
+    >
       {(isPulled || refreshing) && <ActivityIndicator color={palette.active} style={styles.spinner} />}
       {children}
     </View>

@@ -16,16 +16,20 @@ import {
 
 const FormatContext = createContext(null);
 
-/** Amounts come as the server's decimal strings or as whole cents. */
-export const centsOf = (amount) => (typeof amount === 'string' ? toCents(amount) : amount);
+/** A number here would be cents in the wrong place, and show a hundred times too large. */
+export function centsOf(decimal) {
+  if (typeof decimal !== 'string') throw new TypeError('Expected an amount as a decimal string');
+  return toCents(decimal);
+}
 
 function createFormat(locale, currency) {
   const inLocale = (format) => (value, options) => format(value, { locale, ...options });
   return {
     locale,
     currency,
-    amount: (amount, options) => formatAmount(centsOf(amount), { locale, currency, ...options }),
-    compactAmount: (amount, options) => formatCompactAmount(centsOf(amount), { locale, ...options }),
+    amount: (decimal, options) => formatAmount(centsOf(decimal), { locale, currency, ...options }),
+    cents: (cents, options) => formatAmount(cents, { locale, currency, ...options }),
+    compactAmount: inLocale(formatCompactAmount),
     number: inLocale(formatNumber),
     percent: inLocale(formatPercent),
     day: inLocale(formatDay),

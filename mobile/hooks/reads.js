@@ -25,7 +25,9 @@ const NONE = [];
 
 export const useProjects = () => useAll('/projects');
 
-export const useStages = (projectId) => useAll('/stages', { projectId }, { enabled: Boolean(projectId) });
+export const stageListOf = (projectId) => ['/stages', { projectId }];
+
+export const useStages = (projectId) => useAll(...stageListOf(projectId), { enabled: Boolean(projectId) });
 
 /** A project from the list, so that one never opened before still opens offline. */
 export function useProject(projectId) {

@@ -1,4 +1,4 @@
-/** A form that creates a record at `path`, or edits `record` when one is given. */
+/** A form that creates a record of `resource`, or edits `record` when one is given. */
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 import { useRef, useState } from 'react';

@@ -7,19 +7,19 @@ import { useFormat } from '@/context/format';
 import { readAgain } from '@/services/cache/queries';
 import { createRecordSaver } from '@/services/recordSaver';
 import { showToast } from '@/services/toast';
-import { useSend } from './writes';
+import { useWrites } from './writes';
 
 /**
  * `schema` is one record's. `around(request)` may send each POST and PATCH its own way, for instance after a
  * question: `request(flags)` sends it with those flags added. `nameOf(id)` words a stage's or a project's id.
  */
-export function useRecordSaver({ path, schema, around = (request) => request(), nameOf }) {
+export function useRecordSaver({ resource, schema, around = (request) => request(), nameOf }) {
   const { t } = useTranslation();
   const { currency } = useFormat();
   const queryClient = useQueryClient();
   const wordField = useFieldWords();
-  const sendPlainly = useSend();
-  const [saver] = useState(() => createRecordSaver(path));
+  const writes = useWrites(resource);
+  const [saver] = useState(createRecordSaver);
 
   function tellReplaced({ replaced = [] }) {
     if (replaced.length === 0) return;
@@ -28,10 +28,11 @@ export function useRecordSaver({ path, schema, around = (request) => request(), 
     showToast({ title: t('forms.replaced'), text: replaced.map(lineOf).join('\n'), stays: true });
   }
 
-  async function send(method, url, body) {
-    if (!body) return sendPlainly(method, url);
+  async function send(method, parts, body) {
+    if (method === 'GET') return writes.read(...parts);
+    if (!body) return writes.send(method, parts);
     try {
-      const answer = await around((flags) => sendPlainly(method, url, { ...body, currency, ...flags }));
+      const answer = await around((flags) => writes.send(method, parts, { ...body, currency, ...flags }));
       tellReplaced(answer);
       return answer;
     } catch (failure) {
@@ -41,12 +42,12 @@ export function useRecordSaver({ path, schema, around = (request) => request(), 
     }
   }
 
-  const post = (record) => async () => [await send('POST', path, record)];
+  const post = (record) => async () => [await send('POST', [], record)];
   return {
     create: async (record) => (await saver.create(send, [record], post(record)))[0],
-    /** Creates `records` with one `body`, sent to `url`. */
-    createAll: (records, url, body) =>
-      saver.create(send, records, async () => (await send('POST', url, body)).items),
+    /** Creates `records` with one `body`, sent to the resource's `verb`. */
+    createAll: (records, verb, body) =>
+      saver.create(send, records, async () => (await send('POST', [verb], body)).items),
     edit: (opened, record) => saver.edit(send, opened, record),
   };
 }

@@ -2,15 +2,15 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { readAgain } from '@/services/cache/queries';
-import { useErrand } from './writes';
+import { useBusyTask } from './writes';
 
 /**
  * `save(choice, task)` runs one task at a time, and resolves to whether it went well. `saving` names the choice
- * until the list at `listPath` has been read again, so the old value is never on screen as if it were settled.
+ * until the resource's list has been read again, so the old value is never on screen as if it were settled.
  */
-export function useSavingChoice(listPath) {
+export function useSavingChoice(resource) {
   const queryClient = useQueryClient();
-  const { run } = useErrand();
+  const { run } = useBusyTask();
   const [saving, setSaving] = useState(null);
   const isRunning = useRef(false);
 
@@ -20,7 +20,7 @@ export function useSavingChoice(listPath) {
     isRunning.current = true;
     setSaving(choice);
     const isDone = await run(task);
-    if (isDone) await readAgain(queryClient, ({ queryKey: [path] }) => path === listPath);
+    if (isDone) await readAgain(queryClient, ({ queryKey: [path] }) => path === resource.path);
     isRunning.current = false;
     setSaving(null);
     return isDone;

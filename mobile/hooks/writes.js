@@ -1,25 +1,34 @@
-/** Writes that need a connection. Reports go through the outbox instead. */
+/** Writes that need a connection. Reports and costs go through the outbox instead. */
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useErrorText } from '@/context/errorText';
 import { useSession } from '@/context/session';
-import { readAgain } from '@/services/cache/queries';
+import { refresh } from '@/services/cache/queries';
 import { recordError } from '@/services/crashLog';
 import { RequestFailure } from '@/services/http';
 import { showToast } from '@/services/toast';
 
-/** Returns `send(method, path, body?, params?)`. Whatever is on screen is read again once it succeeds. */
-export function useSend() {
+/**
+ * The writes to a resource, which its feature's writes.js declares as `{ path, refreshes }`. Once one succeeds, the
+ * resource's own reads and those that it `refreshes` are read again: only its project's, where the answer names one.
+ */
+export function useWrites({ path, refreshes }) {
   const { api } = useSession();
   const queryClient = useQueryClient();
-  return useCallback(
-    async (method, url, data, params) => {
-      const answer = await api.request({ method, url, data, params });
-      readAgain(queryClient);
-      return answer;
-    },
-    [api, queryClient],
-  );
+
+  async function send(method, parts, data, params) {
+    const answer = await api.request({ method, url: [path, ...parts].join('/'), data, params });
+    refresh(queryClient, [path, ...refreshes], answer?.projectId && [answer.projectId]);
+    return answer;
+  }
+  return {
+    send,
+    read: (id) => api.get(`${path}/${id}`),
+    create: (body) => send('POST', [], body),
+    edit: (id, body) => send('PATCH', [id], body),
+    remove: (id, params) => send('DELETE', [id], undefined, params),
+    act: (id, verb, body = {}) => send('POST', [id, verb], body),
+  };
 }
 
 /** Reports what is a fault of the app's rather than an answer of the server's. */
@@ -28,7 +37,7 @@ export function noteUnexpected(error) {
 }
 
 /** For a button outside a form: `run(task)` shows a failure as a toast, and resolves to whether it went well. */
-export function useErrand() {
+export function useBusyTask() {
   const errorText = useErrorText();
   const [isBusy, setBusy] = useState(false);
 

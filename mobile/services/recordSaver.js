@@ -1,5 +1,5 @@
 /**
- * Saves one form's records at `path`. When an answer is lost, the server may or may not hold that try, and the user
+ * Saves one form's records. When an answer is lost, the server may or may not hold that try, and the user
  * may retype before the next. The saver remembers such tries, and leaves each record stored once, as last typed.
  */
 import isEqual from 'lodash/isEqual.js';
@@ -11,8 +11,8 @@ function unlessNeverStored(failure) {
   if (failure.kind !== 'refused') throw failure;
 }
 
-/** Each call takes `send(method, path, body?)`, and resolves to the server's records. */
-export function createRecordSaver(path) {
+/** Each call takes `send(method, parts of the path, body?)`, and resolves to the server's records. */
+export function createRecordSaver() {
   let unanswered = [];
   let lastEdit = null;
 
@@ -37,7 +37,7 @@ export function createRecordSaver(path) {
     // Under the same id, a repeat changes nothing and learns again what the first try replaced.
     if (!isEqual([id, edit], lastEdit?.content)) lastEdit = { content: [id, edit], editId: newId() };
     const body = { ...edit, editId: lastEdit.editId };
-    return trying([{ id, ...values }], () => send('PATCH', `${path}/${id}`, body));
+    return trying([{ id, ...values }], () => send('PATCH', [id], body));
   }
 
   return {
@@ -45,7 +45,7 @@ export function createRecordSaver(path) {
     async create(send, records, post) {
       const isDropped = ({ id }) => !records.some((record) => record.id === id);
       for (const id of new Set(unanswered.filter(isDropped).map((tried) => tried.id)))
-        await send('DELETE', `${path}/${id}`).catch(unlessNeverStored);
+        await send('DELETE', [id]).catch(unlessNeverStored);
       unanswered = unanswered.filter((tried) => !isDropped(tried));
 
       const saved = [];
@@ -60,7 +60,7 @@ export function createRecordSaver(path) {
     /** `opened` is the record as the form began with it. Resolves to null when there was nothing to change. */
     async edit(send, opened, record) {
       const retyped = retypedFields(record);
-      const stored = retyped.length > 0 && (await send('GET', `${path}/${record.id}`));
+      const stored = retyped.length > 0 && (await send('GET', [record.id]));
       return sendEdit(send, { ...opened, ...pick(stored, retyped) }, record);
     },
   };

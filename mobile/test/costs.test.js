@@ -1,4 +1,4 @@
-/** The ledger and its forms on a phone. */
+/** The cost list and its forms on a phone. */
 import { act, fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';

@@ -4,7 +4,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { Attachments } from '@/components/costs/Attachments';
+import { Attachments } from '@/components/media/Attachments';
 import { SessionProvider } from '@/context/session';
 import { loadLanguage } from '@/services/i18n';
 import { beginSession, chooseServer } from '@/services/session';

@@ -1,5 +1,5 @@
 /** What has been billed, what is left to bill, and how large an invoice may be. */
-import { INVOICE_STATUSES } from '../records/kinds.js';
+import { INVOICE_STATUSES } from '../records/choices.js';
 import { fromCents } from './exact.js';
 
 /** What an invoice adds to the billed total, and to the part of it that is sent and not yet paid. */

@@ -1,6 +1,6 @@
 /** A change to the contract: extra work on a stage of its own, or a new price for an existing stage. */
+import { CHANGE_STATUSES } from '../records/choices.js';
 import { changesSchemaOf, declare, schemaOf } from '../records/declare.js';
-import { CHANGE_STATUSES } from '../records/kinds.js';
 import {
   choice,
   FLAG,

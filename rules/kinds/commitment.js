@@ -1,6 +1,6 @@
 /** An order or a subcontract: a price agreed with a supplier for one stage. It is no expense. */
+import { COMMITMENT_STATUSES } from '../records/choices.js';
 import { changesSchemaOf, declare, schemaOf } from '../records/declare.js';
-import { COMMITMENT_STATUSES } from '../records/kinds.js';
 import {
   AMOUNT,
   choice,

@@ -1,7 +1,7 @@
 /** Fields and options that several kinds have. */
+import { CURRENCIES, STAGE_STATUSES } from '../records/choices.js';
 import { shape } from '../records/declare.js';
 import * as rules from '../records/fieldRules.js';
-import { CURRENCIES, STAGE_STATUSES } from '../records/kinds.js';
 import { LIMITS } from '../records/limits.js';
 import { searchKey } from '../records/searchKey.js';
 import { choice, ID, INSTANT, listOf, NUMBER, optional, TEXT } from '../records/types.js';

@@ -1,7 +1,7 @@
 /** A firm, with the settings that hold for all its projects. */
+import { CURRENCIES, LANGUAGES } from '../records/choices.js';
 import { declare, rulesOf, schemaOf } from '../records/declare.js';
 import * as rules from '../records/fieldRules.js';
-import { CURRENCIES, LANGUAGES } from '../records/kinds.js';
 import { choice, FLAG, ID, INSTANT, TAX_PCT, TEXT, withDefault } from '../records/types.js';
 
 export const COMPANY = declare({

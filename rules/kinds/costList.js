@@ -1,6 +1,6 @@
 /** The list of costs, and what the cost forms suggest from it. */
+import { COST_CATEGORIES, COST_KINDS } from '../records/choices.js';
 import { shape } from '../records/declare.js';
-import { COST_CATEGORIES, COST_KINDS } from '../records/kinds.js';
 import { AMOUNT, choice, DAY, ID, listOf, optional, TEXT } from '../records/types.js';
 import { pageShape, STAMP } from './common.js';
 import { EXPENSE } from './expense.js';

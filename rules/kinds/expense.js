@@ -1,8 +1,8 @@
 /** Material, a supplier's invoice or another cost of a stage. */
 import { signedAmount } from '../books/labour.js';
+import { EXPENSE_CATEGORIES } from '../records/choices.js';
 import { changesSchemaOf, declare, schemaOf, SUPERSEDES } from '../records/declare.js';
 import * as rules from '../records/fieldRules.js';
-import { EXPENSE_CATEGORIES } from '../records/kinds.js';
 import { invoiceKey, searchKey } from '../records/searchKey.js';
 import {
   AMOUNT,

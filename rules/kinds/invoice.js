@@ -1,7 +1,7 @@
 /** A bill to the client for a stage. */
 import { invoiceShare } from '../books/billing.js';
+import { INVOICE_STATUSES } from '../records/choices.js';
 import { changesSchemaOf, declare, schemaOf } from '../records/declare.js';
-import { INVOICE_STATUSES } from '../records/kinds.js';
 import { AMOUNT, choice, DAY, optional, PROJECT_ID, STAGE_ID, TEXT, withDefault } from '../records/types.js';
 import { REPLACED, STAGE_NAME, STAMP, TYPED_IN } from './common.js';
 

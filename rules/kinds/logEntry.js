@@ -1,6 +1,6 @@
 /** An entry in the log of changes. */
+import { CURRENCIES } from '../records/choices.js';
 import { shape } from '../records/declare.js';
-import { CURRENCIES } from '../records/kinds.js';
 import { AMOUNT, choice, DAY, ID, INSTANT, listOf, optional, TEXT } from '../records/types.js';
 
 /** How far a change moved each total. A contract value or a budget is the record's own, or for a change order its project's. */

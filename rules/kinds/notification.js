@@ -1,6 +1,6 @@
 /** What a member is told. It holds facts for their app to word, and never an amount. */
+import { ROLES } from '../records/choices.js';
 import { shape } from '../records/declare.js';
-import { ROLES } from '../records/kinds.js';
 import { choice, DAY, ID, INSTANT, listOf, NUMBER, optional, TEXT } from '../records/types.js';
 
 const TOLD_TO_ALL = {

@@ -1,7 +1,7 @@
 /** A job site with its contract. */
+import { PROJECT_STATUSES } from '../records/choices.js';
 import { changesSchemaOf, declare, schemaOf } from '../records/declare.js';
 import { checked } from '../records/fieldRules.js';
-import { PROJECT_STATUSES } from '../records/kinds.js';
 import { LIMITS } from '../records/limits.js';
 import {
   AMOUNT,

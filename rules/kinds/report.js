@@ -1,7 +1,7 @@
 /** A daily report from the site. */
+import { CURRENCIES } from '../records/choices.js';
 import { changesSchemaOf, declare, RESENT_FROM, schemaOf, shape, SUPERSEDES } from '../records/declare.js';
 import * as rules from '../records/fieldRules.js';
-import { CURRENCIES } from '../records/kinds.js';
 import { LIMITS } from '../records/limits.js';
 import {
   choice,

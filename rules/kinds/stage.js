@@ -1,7 +1,7 @@
 /** A part of a project, with its own value, budget and progress. */
+import { STAGE_STATUSES } from '../records/choices.js';
 import { changesSchemaOf, declare, schemaOf, shape } from '../records/declare.js';
 import * as rules from '../records/fieldRules.js';
-import { STAGE_STATUSES } from '../records/kinds.js';
 import {
   AMOUNT,
   choice,

@@ -1,7 +1,7 @@
 /** The answers that add records up: a project's Overview, the dashboard and its drill-down. */
 import { PERIODS } from '../books/periods.js';
+import { COST_CATEGORIES, PROJECT_STATUSES } from '../records/choices.js';
 import { shape } from '../records/declare.js';
-import { COST_CATEGORIES, PROJECT_STATUSES } from '../records/kinds.js';
 import {
   AMOUNT,
   choice,

@@ -1,6 +1,6 @@
 /** The request bodies for signing in and for changing one's own account. */
+import { LANGUAGES } from './choices.js';
 import { changesTo, choice, code, email, flag, optional, password, record, text } from './fieldRules.js';
-import { LANGUAGES } from './kinds.js';
 import { LIMITS } from './limits.js';
 
 /** Carries a random key that a device keeps, by which the server knows it again. */

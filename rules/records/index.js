@@ -4,7 +4,7 @@ export * from './declare.js';
 export * from './edits.js';
 export * from './errorCodes.js';
 export * from './inviteLink.js';
-export * from './kinds.js';
+export * from './choices.js';
 export * from './limits.js';
 export * from './permissions.js';
 export * from './searchKey.js';

@@ -1,5 +1,5 @@
 /** What each role may do. The server enforces it, and the app hides what would be refused. */
-import { ROLES } from './kinds.js';
+import { ROLES } from './choices.js';
 
 const MANAGERS = ['owner', 'manager'];
 const OWNER = ['owner'];

@@ -1,6 +1,6 @@
 /** The request bodies about members and invites. */
+import { INVITABLE_ROLES } from './choices.js';
 import { checked, choice, code, email, id, list, optional, record, text } from './fieldRules.js';
-import { INVITABLE_ROLES } from './kinds.js';
 import { LIMITS } from './limits.js';
 
 const ORIGIN = /^https?:\/\/([\w.-]+|\[[\da-f:]+\])(:\d+)?$/i;

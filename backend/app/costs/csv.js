@@ -1,4 +1,4 @@
-/** The ledger as a CSV file that a spreadsheet in the reader's locale opens with numbers as numbers. */
+/** The cost list as a CSV file that a spreadsheet in the reader's locale opens with numbers as numbers. */
 import { Readable } from 'node:stream';
 
 import { stringify } from 'csv-stringify/sync';
@@ -10,7 +10,7 @@ import { newestFirst, slicesOf, sortedBy } from '../http/paging.js';
 import { wordsIn } from '../words.js';
 import { exportColumns, EXPORTED_COLUMNS } from './columns.js';
 import { costRows } from './reads.js';
-import { ledgerScope } from './selection.js';
+import { costScope } from './selection.js';
 
 const SLICE_ROWS = 500;
 
@@ -54,7 +54,7 @@ async function* csvText(db, { scope, candidates }, { locale, currency }) {
 
 export async function exportCosts(call) {
   const { db, member, query, reply } = call;
-  const selection = await ledgerScope(call);
+  const selection = await costScope(call);
   const { currency } = await rowById(db, 'companies', member.companyId);
   const locale = query.locale ?? (await rowById(db, 'users', member.userId)).language;
   reply.headers({

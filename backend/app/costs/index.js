@@ -1,5 +1,5 @@
-/** The ledger: expenses, timesheets and cost lines as one list. */
-import { COST_PAGE, fieldRules, ledgerFilters } from '#rules';
+/** The cost list: expenses, timesheets and cost lines as one list. */
+import { COST_PAGE, fieldRules, costFilters } from '#rules';
 
 import { listQuery } from '../http/paging.js';
 import { exportCosts } from './csv.js';
@@ -13,7 +13,7 @@ export const costRoutes = [
     summary:
       'List expenses, timesheets and cost lines, newest first, with the `total` of all that match; `stageId=none` gives those with no stage, and a search (`q`) has its total on the first page only',
     permission: 'seeMoney',
-    query: listQuery(ledgerFilters),
+    query: listQuery(costFilters),
     answer: COST_PAGE,
     handle: listCosts,
   },
@@ -21,7 +21,7 @@ export const costRoutes = [
     route: 'GET /costs.csv',
     summary: 'Export all that `/costs` lists, for a spreadsheet in `locale`',
     permission: 'seeMoney',
-    query: record({ ...ledgerFilters, locale: optional(locale()) }),
+    query: record({ ...costFilters, locale: optional(locale()) }),
     handle: exportCosts,
   },
   {

@@ -8,8 +8,8 @@ import { inSnapshot } from '../database/transactions.js';
 import { newestFirst, pageOf } from '../http/paging.js';
 import { attachmentsOf } from '../media/attachments.js';
 import { withLabourCost } from '../timesheets/reads.js';
-import { searchLedger } from './search.js';
-import { ledgerScope, ledgerTotal } from './selection.js';
+import { searchCosts } from './search.js';
+import { costScope, costTotal } from './selection.js';
 
 export const costRows = (db) => withNames(db, 'costs');
 
@@ -22,20 +22,20 @@ export async function costItems(db, rows) {
   });
 }
 
-const ledgerPage = (db, condition, query) =>
+const costPage = (db, condition, query) =>
   pageOf(costRows(db).where(condition), query, newestFirst('costs'), (rows) => costItems(db, rows));
 
 async function listFiltered(call) {
-  const { scope } = await ledgerScope(call);
-  return { ...(await ledgerPage(call.db, scope, call.query)), total: await ledgerTotal(call) };
+  const { scope } = await costScope(call);
+  return { ...(await costPage(call.db, scope, call.query)), total: await costTotal(call) };
 }
 
 async function listFound(call) {
-  const { ids, total } = await searchLedger(call);
+  const { ids, total } = await searchCosts(call);
   const isFound = (where) => where('costs.id', 'in', ids);
   const page =
     ids.length > 0
-      ? await ledgerPage(call.db, isFound, { limit: call.query.limit })
+      ? await costPage(call.db, isFound, { limit: call.query.limit })
       : { items: [], next: null };
   return { ...page, total };
 }

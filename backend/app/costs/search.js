@@ -1,17 +1,17 @@
-/** A text search of the ledger. It has to visit the records, so it takes them a slice at a time. */
+/** A text search of the cost list. It has to visit the records, so it takes them a slice at a time. */
 import { sql } from 'kysely';
 
 import { LIMITS, sumOf } from '#rules';
 
 import { newestFirst, slicesOf, sortedBy } from '../http/paging.js';
-import { ledgerScope, sumUp } from './selection.js';
+import { costScope, sumUp } from './selection.js';
 
 export const SEARCH_SLICE_ROWS = 5000;
 
 /** The `ids` of the page's matches and of one more, and for the first page the `total` of all, in cents. */
-export async function searchLedger(call) {
+export async function searchCosts(call) {
   const { limit, cursor } = call.query;
-  const { scope, candidates } = await ledgerScope(call);
+  const { scope, candidates } = await costScope(call);
   const order = newestFirst('costs');
   const ids = [];
   let wanted = (limit ?? LIMITS.pageSize) + 1;

@@ -1,4 +1,4 @@
-/** Which cost rows a ledger filter selects, and what they add up to. */
+/** Which cost rows a cost list filter selects, and what they add up to. */
 import { sql } from 'kysely';
 
 import { firstDayOf, lastDayOf, NO_STAGE, searchTerms } from '#rules';
@@ -25,7 +25,7 @@ function matches(where, { amounts, word, parts }) {
  * Gives `scope`, the condition for the call's query, and `candidates`, a query for the rows that an index alone
  * cannot rule out. Refuses a project or stage that is not the company's.
  */
-export async function ledgerScope(call) {
+export async function costScope(call) {
   const { projectId, stageId, month, category, kind, q, cursor } = call.query;
   const hasNoStage = stageId === NO_STAGE;
   const inPlace = await listScope(
@@ -82,7 +82,7 @@ export async function sumUp(query, expression) {
 }
 
 /** The total of any filter but a search, in cents, from the running totals. */
-export async function ledgerTotal({ db, member, query }) {
+export async function costTotal({ db, member, query }) {
   const { projectId, stageId, month } = query;
   const inPeriod = db
     .selectFrom('totals')

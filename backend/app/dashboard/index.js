@@ -1,5 +1,5 @@
 /** The company's figures, read from the running totals, so that they take as long with a million records as with few. */
-import { BREAKDOWN, DASHBOARD, fieldRules, ledgerFilters } from '#rules';
+import { BREAKDOWN, DASHBOARD, fieldRules, costFilters } from '#rules';
 
 import { readBreakdown } from './breakdown.js';
 import { readDashboard } from './reads.js';
@@ -21,7 +21,7 @@ export const dashboardRoutes = [
     summary:
       'Split a month into projects, a project’s month into stages, or a stage’s month into its progress',
     permission: 'seeMoney',
-    query: record({ month: month(), projectId: optional(id()), stageId: ledgerFilters.stageId }),
+    query: record({ month: month(), projectId: optional(id()), stageId: costFilters.stageId }),
     answer: BREAKDOWN,
     read: readBreakdown,
   },

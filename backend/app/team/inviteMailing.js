@@ -3,7 +3,7 @@ import { inviteLink, LIMITS } from '#rules';
 
 import { rowById } from '../access/records.js';
 import { updateRow } from '../database/queries.js';
-import { rooms } from '../live.js';
+import { rooms } from '../rooms.js';
 import { wordsIn } from '../words.js';
 
 const DAY_MS = 86_400_000;

@@ -6,7 +6,7 @@ import { updateRow } from '../database/queries.js';
 import { hintManagers } from '../hints.js';
 import { Refusal } from '../http/answers.js';
 import { pageOf } from '../http/paging.js';
-import { rooms } from '../live.js';
+import { rooms } from '../rooms.js';
 import { revokeInvitesOf } from './spareInvites.js';
 
 const selectMembers = ({ db, member }) =>

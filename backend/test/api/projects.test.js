@@ -184,13 +184,14 @@ describe('the Overview', () => {
       report({ date: '2026-03-01', progress: stages.map(({ id }) => ({ stageId: id, newPct: 50 })) }),
     );
     expect(await overviewOf(firm)).toMatchObject({
-      ...{ progressPct: 50, productionValue: '50000.00', expenses: '40000.00', netProfit: '10000.00' },
-      ...{
-        budgetUsedPct: 50,
-        unallocated: '0.00',
-        lastProgressDate: '2026-03-01',
-        lastCostDate: '2026-02-01',
-      },
+      progressPct: 50,
+      productionValue: '50000.00',
+      expenses: '40000.00',
+      netProfit: '10000.00',
+      budgetUsedPct: 50,
+      unallocated: '0.00',
+      lastProgressDate: '2026-03-01',
+      lastCostDate: '2026-02-01',
       forecast: { projectedCost: '80000.00', marginPct: 20 },
       outlook: { projectedCost: expect.stringMatching(/^\d+\.\d\d$/) },
     });

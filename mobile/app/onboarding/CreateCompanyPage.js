@@ -7,7 +7,8 @@ import { TextField } from '@/components/fields/TextField';
 import { SubmitButton } from '@/components/FormSheet';
 import { Notice } from '@/components/Notice';
 import { LANGUAGE_OPTIONS } from '@/constants/languages';
-import { useCompanyForm, useMayFound } from '@/hooks/account/onboarding';
+import { useCompanyForm } from '@/hooks/account/onboarding';
+import { useMayFound } from '@/hooks/account/reads';
 import { useLanguage } from '@/hooks/account/useLanguage';
 import { YellowPage } from '../account/YellowPage';
 

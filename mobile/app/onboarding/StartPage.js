@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { useUnsentCount } from '@/context/outbox';
 import { useSession } from '@/context/session';
 import { forgetLinkedInvite, useLinkedCode } from '@/hooks/account/linkedInvite';
-import { useMayFound } from '@/hooks/account/onboarding';
+import { useMayFound } from '@/hooks/account/reads';
 import { useLeave } from '@/hooks/account/settings';
 import { DeleteAccountSheet } from '../account/DeleteAccountSheet';
 import { EmailSheet, NameSheet, PasswordOffer } from '../account/ProfileSheets';

@@ -5,7 +5,9 @@ import { Icon } from '../Icon';
 export function SettingRow({ icon, title, detail, fill = 'blue', onPress }) {
   return (
     <RecordCard
-      {...{ title, detail, fill }}
+      title={title}
+      detail={detail}
+      fill={fill}
       {...(onPress && { onPress, label: detail ? `${title}: ${detail}` : title })}
       leading={<Icon name={icon} />}
       figure={onPress && <Icon name="chevron-forward" tone="secondary" />}

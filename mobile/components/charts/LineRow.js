@@ -6,8 +6,8 @@ import { Icon } from '../Icon';
 import { Stack } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useTextScale } from '../useTextScale';
 import { widestOf } from './useRoom';
-import { useTextScale } from './useTextScale';
 
 const NARROWEST_NAME = 120;
 const NAME_POINTS = 14;
@@ -23,7 +23,12 @@ export function LineRow({ label, onPress, isFirst, isTight, leading, gap = 'xs',
     </>
   );
   const style = [styles.row, !isFirst && styles.ruled, isTight && styles.tight];
-  if (onPress) return <Touchable {...{ label, onPress, style }}>{content}</Touchable>;
+  if (onPress)
+    return (
+      <Touchable label={label} onPress={onPress} style={style}>
+        {content}
+      </Touchable>
+    );
   return <View style={style}>{content}</View>;
 }
 

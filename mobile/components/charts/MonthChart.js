@@ -45,20 +45,39 @@ export function MonthChart({ label, months, figures, bars = NO_BARS, opening, ru
         <View testID="plot" style={[styles.plot, { height: height + 2 * line }]} onLayout={room.onLayout}>
           {room.width > 0 && (
             <View style={StyleSheet.absoluteFill}>
-              <MarkerBand {...{ marker, rows, frame }} />
+              <MarkerBand marker={marker} rows={rows} frame={frame} />
               <View>
                 <Plot
-                  {...{ rows, lines, opening, ticks, frame }}
+                  rows={rows}
+                  lines={lines}
+                  opening={opening}
+                  ticks={ticks}
+                  frame={frame}
                   bars={shown.filter((figure) => bars.includes(figure))}
                 />
               </View>
-              <MonthAxis {...{ rows, frame, room }} />
-              <MarkerHandle {...{ marker, rows, lines, frame, label }} onOpen={onOpenMonth} />
+              <MonthAxis rows={rows} frame={frame} room={room} />
+              <MarkerHandle
+                marker={marker}
+                rows={rows}
+                lines={lines}
+                frame={frame}
+                label={label}
+                onOpen={onOpenMonth}
+              />
             </View>
           )}
         </View>
       </Row>
-      <Readout {...{ marker, rows, figures, bars, hidden }} onToggle={toggle} onOpen={onOpenMonth} />
+      <Readout
+        marker={marker}
+        rows={rows}
+        figures={figures}
+        bars={bars}
+        hidden={hidden}
+        onToggle={toggle}
+        onOpen={onOpenMonth}
+      />
     </Stack>
   );
 }

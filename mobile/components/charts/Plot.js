@@ -20,7 +20,9 @@ function MonthBars({ rows, figures, frame: { x, y, band } }) {
     return [false, true].map((unfinished) => {
       const isDrawn = (row) => row[figure] !== 0 && row.isRunning === unfinished;
       const d = rows.map((row, index) => (isDrawn(row) ? outline(row, index) : '')).join('');
-      return d ? <Bars key={figure + unfinished} {...{ d, unfinished }} series={SERIES[figure]} /> : null;
+      return d ? (
+        <Bars key={figure + unfinished} d={d} unfinished={unfinished} series={SERIES[figure]} />
+      ) : null;
     });
   });
 }
@@ -52,10 +54,10 @@ export function Plot({ rows, bars, lines, opening, ticks, frame }) {
       {ticks.map((tick) => (
         <Rule key={tick} y={y(tick)} width={width} color={palette.hairline} />
       ))}
-      <MonthBars {...{ rows, frame }} figures={bars} />
+      <MonthBars rows={rows} frame={frame} figures={bars} />
       <Rule y={y(0)} width={width} color={palette.secondary} />
       {lines.map((figure) => (
-        <MonthLine key={figure} {...{ rows, figure, opening, frame }} />
+        <MonthLine key={figure} rows={rows} figure={figure} opening={opening} frame={frame} />
       ))}
     </Svg>
   );

@@ -92,7 +92,8 @@ export function Readout({ marker, rows, figures, bars, hidden, onToggle, onOpen 
         {figures.map((figure) => (
           <SeriesSwitch
             key={figure}
-            {...{ figure, onToggle }}
+            figure={figure}
+            onToggle={onToggle}
             {...marked}
             asBar={bars.includes(figure)}
             isOn={!hidden.includes(figure)}

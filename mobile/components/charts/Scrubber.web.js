@@ -33,7 +33,10 @@ export function Scrubber({ controls, ...spoken }) {
       role="slider"
       tabIndex={0}
       style={[StyleSheet.absoluteFill, styles.surface]}
-      {...{ onPointerDown, onPointerMove, onClick, onKeyDown }}
+      onPointerDown={onPointerDown}
+      onPointerMove={onPointerMove}
+      onClick={onClick}
+      onKeyDown={onKeyDown}
       {...spoken}
     />
   );

@@ -28,7 +28,7 @@ export function Sparkline({ height, style, ...props }) {
   const { width, onLayout } = useRoom();
   return (
     <View aria-hidden style={[{ height }, style]} onLayout={onLayout}>
-      {width > 0 && <Drawing {...{ width, height }} {...props} />}
+      {width > 0 && <Drawing width={width} height={height} {...props} />}
     </View>
   );
 }

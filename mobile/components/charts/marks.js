@@ -64,7 +64,7 @@ export function Wash({ points, base, color }) {
 
 export function Dot({ point: [cx, cy], color, hollow }) {
   const paint = hollow ? { fill: palette.page, stroke: color } : { fill: color, stroke: palette.page };
-  return <Circle {...{ cx, cy }} r={3.5} strokeWidth={1.5} {...paint} />;
+  return <Circle cx={cx} cy={cy} r={3.5} strokeWidth={1.5} {...paint} />;
 }
 
 /** A series as the legend shows it: a piece of its bar, or of its line. */

@@ -20,7 +20,7 @@ export function useMonthRows({ months, figures, runningMonth, cumulative }) {
           ? [t('charts.upTo', { month: name }), t('charts.upToToday')]
           : [name, t('charts.soFar', { month: name })];
         const title = asTitle(titles[Number(isRunning)]);
-        const texts = Object.fromEntries(figures.map((figure) => [figure, format.amount(row[figure])]));
+        const texts = Object.fromEntries(figures.map((figure) => [figure, format.cents(row[figure])]));
         const said = figures.map((figure) => `${t(SERIES[figure].labelKey)} ${texts[figure]}`);
         return { ...row, name, title, isRunning, texts, spoken: `${title}: ${said.join(', ')}` };
       }),

@@ -1,6 +1,6 @@
 /** The width that a view was given, and how many characters fit into it at the user's text size. */
 import { useState } from 'react';
-import { useTextScale } from './useTextScale';
+import { useTextScale } from '../useTextScale';
 
 /** Inter's digits and average letters are a little narrower than this share of the font size. */
 const CHARACTER_WIDTH = 0.6;

@@ -1,12 +1,13 @@
 /** Everything about one cost of `/costs`, read-only. Other props are the Sheet's. */
 import { useTranslation } from 'react-i18next';
+import { toCents } from '#rules';
 import { useFormat } from '@/context/format';
 import { Amount } from '../Amount';
 import { Card, Fact } from '../Card';
 import { Stack } from '../Layout';
+import { Attachments } from '../media/Attachments';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
-import { Attachments } from './Attachments';
 import { LabourFacts } from './LabourFacts';
 
 export function CostRecordSheet({ cost, ...props }) {
@@ -24,17 +25,19 @@ export function CostRecordSheet({ cost, ...props }) {
     [t('expense.description'), cost.supplier && cost.description],
     [t('timesheet.hours'), isTimesheet && format.number(cost.hours, { maxDecimals: 4 })],
     [t('timesheet.hourlyRate'), isTimesheet && format.amount(cost.hourlyRate)],
-    [t('ledger.enteredBy'), cost.authorName],
+    [t('costs.enteredBy'), cost.authorName],
   ].filter(([, value]) => value);
 
   return (
     <Sheet title={cost.title ?? category} subtitle={cost.projectName} {...props}>
       <Card fill="blue">
         <Text variant="label" tone="secondary">
-          {cost.isRefund ? t('expense.refund') : t(`ledger.kinds.${cost.kind}`)}
+          {cost.isRefund ? t('expense.refund') : t(`costs.kinds.${cost.kind}`)}
         </Text>
         <Amount value={cost.amount} variant="figure" />
-        {isTimesheet && <LabourFacts wage={cost.wage} tax={cost.tax} taxPct={cost.taxPct} />}
+        {isTimesheet && (
+          <LabourFacts wage={toCents(cost.wage)} tax={toCents(cost.tax)} taxPct={cost.taxPct} />
+        )}
       </Card>
       <Stack>
         {facts.map(([label, value]) => (

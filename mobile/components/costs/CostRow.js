@@ -1,4 +1,4 @@
-/** One cost in the ledger: an expense, a timesheet or a report's cost line, as `/costs` gives it. */
+/** One cost in the cost list: an expense, a timesheet or a report's cost line, as `/costs` gives it. */
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/context/format';
 import { Amount } from '../Amount';
@@ -45,5 +45,14 @@ export function CostRow({ cost, onPress }) {
     </>
   );
   const label = [title, detail, day, format.amount(cost.amount)].join(', ');
-  return <RecordCard fill={FILLS[cost.category]} {...{ title, detail, figure, label, onPress }} />;
+  return (
+    <RecordCard
+      fill={FILLS[cost.category]}
+      title={title}
+      detail={detail}
+      figure={figure}
+      label={label}
+      onPress={onPress}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-/** A labour cost taken apart into wage and employer tax. */
+/** A labour cost taken apart into wage and employer tax, both in cents. */
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/context/format';
 import { Amount } from '../Amount';
@@ -11,10 +11,10 @@ export function LabourFacts({ wage, tax, taxPct }) {
   return (
     <Stack gap="none">
       <Fact label={t('timesheet.wage')}>
-        <Amount value={wage} variant="small" />
+        <Amount cents={wage} variant="small" />
       </Fact>
       <Fact label={t('timesheet.employerTax', { pct: format.percent(taxPct, { maxDecimals: 2 }) })}>
-        <Amount value={tax} variant="small" />
+        <Amount cents={tax} variant="small" />
       </Fact>
     </Stack>
   );

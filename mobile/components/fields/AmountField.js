@@ -17,15 +17,15 @@ export function AmountField(props) {
     </Text>
   );
 
-  const shown = (text) => format.amount(parseAmount(text, format).cents);
+  const shown = (text) => format.cents(parseAmount(text, format).cents);
 
   function read(text) {
     const { cents, error, readings } = parseAmount(text, format);
-    if (!error) return { value: fromCents(cents), understood: `= ${format.amount(cents)}` };
+    if (!error) return { value: fromCents(cents), understood: `= ${format.cents(cents)}` };
     const facts = {
       currency: currencyName(format.currency),
       example: amountToText(123450, format),
-      max: format.amount(LIMITS.amountCents),
+      max: format.cents(LIMITS.amountCents),
       ...(readings && {
         ...readings,
         asGrouped: shown(readings.grouped),

@@ -29,7 +29,7 @@ export function CurrencySample({ currency }) {
       <Stack gap="none">
         <Text variant="small">{t('currency.sample')}</Text>
         <FitText variant="figure" style={tabularFigures}>
-          {format.amount(SAMPLE_CENTS, { currency })}
+          {format.cents(SAMPLE_CENTS, { currency })}
         </FitText>
       </Stack>
     </Card>

@@ -19,7 +19,13 @@ export function PickerField({ label, hint, error, options, value, onChange, plac
         {...props}
       />
       {isOpen && (
-        <PickerSheet title={label} {...{ options, value, onChange }} onClose={() => setOpen(false)} />
+        <PickerSheet
+          title={label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
       )}
     </Field>
   );

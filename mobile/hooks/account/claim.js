@@ -1,7 +1,7 @@
 /** The two answers to "is this earlier account yours?". */
 import { identitySchema } from '#rules';
 import { useSession } from '@/context/session';
-import { useErrand } from '../writes';
+import { useBusyTask } from '../writes';
 import { enter, offerPassword } from './signIn';
 import { useConfirmedForm } from './useConfirmedForm';
 import { settleLanguage } from './useLanguage';
@@ -10,7 +10,7 @@ import { useAccountWrites } from './writes';
 export function useKeepAccount() {
   const { token, user } = useSession();
   const { keepAccount } = useAccountWrites();
-  const { run, isBusy } = useErrand();
+  const { run, isBusy } = useBusyTask();
 
   function keep() {
     if (!user.hasPassword) offerPassword(token);

@@ -5,9 +5,9 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { companySchema, currencyOfRegion, inviteAcceptSchema } from '#rules';
 import { useSession } from '@/context/session';
-import { useRead } from '../reads';
 import { useForm } from '../useForm';
 import { forgetLinkedInvite, takeAgreement, useLinkedCode } from './linkedInvite';
+import { JOIN_PATHS } from './writes';
 
 let hasJustJoined = false;
 
@@ -35,11 +35,8 @@ function useJoin(path, { byInvite = false } = {}) {
   };
 }
 
-/** False once the server has said that it takes no more companies, and undefined until it has answered. */
-export const useMayFound = () => useRead('/new-companies').data?.allowed;
-
 export function useCompanyForm() {
-  const join = useJoin('/company');
+  const join = useJoin(JOIN_PATHS.founding);
   const { i18n } = useTranslation();
   const [{ regionCode }] = useLocales();
   return useForm({
@@ -50,7 +47,7 @@ export function useCompanyForm() {
 }
 
 export function useInviteForm() {
-  const join = useJoin('/invites/accept', { byInvite: true });
+  const join = useJoin(JOIN_PATHS.invite, { byInvite: true });
   const form = useForm({
     schema: inviteAcceptSchema,
     defaults: { code: useLinkedCode() ?? '' },

@@ -8,9 +8,10 @@ import { confirm } from '@/services/device/confirm';
 import { shareServerFile } from '@/services/device/serverFiles';
 import { forgetSession } from '@/services/session';
 import { signOut } from '@/services/signOut';
-import { useAll } from '../reads';
+import { csvPathOf } from '../costs/reads';
+import { useMembers } from '../team/reads';
 import { useForm } from '../useForm';
-import { useErrand } from '../writes';
+import { useBusyTask } from '../writes';
 import { useConfirmedForm } from './useConfirmedForm';
 import { useAccountWrites } from './writes';
 
@@ -64,8 +65,8 @@ export function useAccountDeletion() {
   const { t } = useTranslation();
   const outbox = useOutbox();
   const isOwner = role === 'owner';
-  const members = useAll('/members', {}, { enabled: isOwner });
-  const { run, isBusy } = useErrand();
+  const members = useMembers({ enabled: isOwner });
+  const { run, isBusy } = useBusyTask();
 
   const { form, identity } = useConfirmedForm({
     schema: isOwner ? OWNER_CONFIRMS : identitySchema,
@@ -81,7 +82,7 @@ export function useAccountDeletion() {
       shareServerFile(
         { server, token },
         {
-          path: `/costs.csv?locale=${locale}`,
+          path: csvPathOf({ locale }),
           name: `${company.name} ${t('terms.expenses')} ${currency}.csv`,
           mimeType: 'text/csv',
         },

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { LIMITS } from '#rules';
 import { useSession } from '@/context/session';
 import { useForm } from '../useForm';
-import { useErrand } from '../writes';
+import { useBusyTask } from '../writes';
 import { useAccountWrites } from './writes';
 
 const FRESH_MS = LIMITS.freshSignInMinutes * 60_000;
@@ -15,7 +15,7 @@ const FRESH_MS = LIMITS.freshSignInMinutes * 60_000;
 export function useConfirmedForm({ schema, defaults, submit }) {
   const { user, codeAt } = useSession();
   const { requestOwnCode } = useAccountWrites();
-  const { run, isBusy } = useErrand();
+  const { run, isBusy } = useBusyTask();
   const usualField = user.hasPassword ? 'currentPassword' : 'code';
   const [field, setField] = useState(() => (Date.now() - codeAt < FRESH_MS ? null : usualField));
   const [sent, setSent] = useState(null);

@@ -2,13 +2,13 @@
 import { useTranslation } from 'react-i18next';
 import { confirm } from '@/services/device/confirm';
 import { showToast } from '@/services/toast';
-import { useErrand } from '../writes';
+import { useBusyTask } from '../writes';
 import { useAccountWrites } from './writes';
 
 export function useSignInEnding() {
   const { t } = useTranslation();
   const { endSignIn, signOutMember } = useAccountWrites();
-  const { run, isBusy } = useErrand();
+  const { run, isBusy } = useBusyTask();
 
   const asking = async (title, message, end) =>
     (await confirm({ title, message, confirmLabel: t('signIns.end'), danger: true })) && run(end);

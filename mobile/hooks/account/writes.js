@@ -2,7 +2,13 @@
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@/context/session';
 import { deviceName } from '@/services/thisDevice';
-import { useSend } from '../writes';
+import { MEMBERS } from '../team/writes';
+import { useWrites } from '../writes';
+
+const ME = { path: '/me', refreshes: ['/members', '/invites'] };
+const COMPANY = { path: '/company', refreshes: ['/me'] };
+
+export const JOIN_PATHS = { founding: '/company', invite: '/invites/accept' };
 
 /** Each gives `{ token, user }`, but for `requestCode`. */
 export function useSignInRequests() {
@@ -19,14 +25,16 @@ export function useSignInRequests() {
 export function useAccountWrites() {
   const { api } = useSession();
   const { language } = useTranslation().i18n;
-  const send = useSend();
+  const me = useWrites(ME);
+  const company = useWrites(COMPANY);
+  const members = useWrites(MEMBERS);
   return {
-    changeProfile: (body) => send('PATCH', '/me', body),
-    changeCompany: (body) => send('PATCH', '/company', body),
+    changeProfile: (body) => me.send('PATCH', [], body),
+    changeCompany: (body) => company.send('PATCH', [], body),
     requestOwnCode: () => api.post('/me/code'),
-    keepAccount: () => send('POST', '/me/claim', { isMine: true }),
-    endSignIn: (id) => send('DELETE', `/me/sessions/${id}`),
-    signOutMember: (id) => send('POST', `/members/${id}/sign-out`),
+    keepAccount: () => me.send('POST', ['claim'], { isMine: true }),
+    endSignIn: (id) => me.send('DELETE', ['sessions', id]),
+    signOutMember: (id) => members.act(id, 'sign-out'),
     // After these two the sign-in is over, so there is nothing to read again.
     startClean: (identity) => api.post('/me/claim', { ...identity, isMine: false, language, deviceName }),
     deleteAccount: ({ confirmName, ...data }) => api.delete('/me', { params: { confirmName }, data }),

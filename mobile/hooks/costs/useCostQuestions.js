@@ -8,7 +8,7 @@ import { confirm } from '@/services/device/confirm';
 export function useCostQuestions({ mayBookLate }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const saveAnyway = { confirmLabel: t('ledger.saveAnyway'), flags: { askIfRepeated: false } };
+  const saveAnyway = { confirmLabel: t('costs.saveAnyway'), flags: { askIfRepeated: false } };
 
   function hoursLine({ workerName, booked, total }) {
     const facts = { workerName, booked: format.number(booked), total: format.number(total) };
@@ -36,9 +36,9 @@ export function useCostQuestions({ mayBookLate }) {
     }),
     stage_finalized: () =>
       mayBookLate && {
-        title: t('ledger.lateTitle'),
-        message: t('ledger.late'),
-        confirmLabel: t('ledger.bookLate'),
+        title: t('costs.lateTitle'),
+        message: t('costs.late'),
+        confirmLabel: t('costs.bookLate'),
         flags: { reopenStage: true },
       },
   };

@@ -4,10 +4,12 @@ import { crewCost, crewSchema, timesheetSchema, timesheetsOf } from '#rules';
 import { useSession } from '@/context/session';
 import { today } from '@/services/clock';
 import { newId } from '@/services/ids';
-import { useRead, useStages } from '../reads';
+import { useStages } from '../reads';
 import { useForm } from '../useForm';
 import { useRecordSaver } from '../useRecordSaver';
+import { useLastCrew } from './reads';
 import { useCostSaving } from './useCostSaving';
+import { COSTS } from './writes';
 
 const rowOf = ({ id = newId(), workerName = '', hours = null, hourlyRate = null, stageId = null }) => ({
   id,
@@ -22,7 +24,7 @@ export function useCrewEntry({ projectId, stageId, cost, onSaved }) {
   const { company } = useSession();
   const stages = useStages(projectId).items;
   const { mayBookLate, ...saving } = useCostSaving({ projectId, isNew: !cost });
-  const saver = useRecordSaver({ path: '/timesheets', schema: timesheetSchema, ...saving });
+  const saver = useRecordSaver({ resource: COSTS.timesheet, schema: timesheetSchema, ...saving });
   // By worker, the rate that the form filled in by itself, which a remembered name may replace.
   const [suggestedRates] = useState(() => new Map());
   const [defaults] = useState(() => ({
@@ -35,17 +37,13 @@ export function useCrewEntry({ projectId, stageId, cost, onSaved }) {
   async function save(crew) {
     const sheets = timesheetsOf(crew);
     if (cost) return [(await saver.edit(cost, sheets[0])) ?? cost];
-    return saver.createAll(sheets, '/timesheets/crew', crew);
+    return saver.createAll(sheets, 'crew', crew);
   }
 
   const form = useForm({ schema: crewSchema, defaults, submit: async (crew) => onSaved(await save(crew)) });
   const { workers, date } = form.values;
   const setWorkers = (change) => form.set('workers', change(form.getValues().workers));
-  const lastCrew = useRead(
-    '/timesheets/last-crew',
-    { projectId, before: date },
-    { enabled: !cost && Boolean(date) },
-  ).data;
+  const lastCrew = useLastCrew(projectId, cost ? null : date);
   const isBlank = workers.length === 1 && !workers[0].workerName;
   const taxPct = cost?.taxPct ?? company.employerTaxPct;
 

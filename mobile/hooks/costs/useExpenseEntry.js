@@ -1,9 +1,10 @@
 /** The expense form: a new expense, an edit of `cost`, or a report's cost line being turned into one. */
-import { newExpenseSchema } from '#rules';
+import { expenseSchema } from '#rules';
 import { today } from '@/services/clock';
+import { useAttachments } from '../useAttachments';
 import { useRecordForm } from '../useRecordForm';
-import { useAttachments } from './useAttachments';
 import { useCostSaving } from './useCostSaving';
+import { COSTS } from './writes';
 
 function startOf({ projectId, stageId, cost }) {
   const defaults = {
@@ -19,7 +20,7 @@ function startOf({ projectId, stageId, cost }) {
     attachmentIds: [],
   };
   if (!cost) return { defaults };
-  // The ledger signs a refund's amount; the form has a tick box for that.
+  // The cost list signs a refund's amount; the form has a tick box for that.
   if (cost.kind === 'expense') return { defaults, record: { ...cost, amount: cost.amount.replace('-', '') } };
   const { id: costLineId, description, date, amount } = cost;
   const fromLine = { costLineId, description, date, amount, stageId: cost.stageId ?? stageId };
@@ -33,8 +34,8 @@ export function useExpenseEntry({ onSaved, ...start }) {
   const { mayBookLate, ...saving } = useCostSaving({ projectId, isNew: cost?.kind !== 'expense' });
 
   const form = useRecordForm({
-    path: '/expenses',
-    schema: newExpenseSchema,
+    resource: COSTS.expense,
+    schema: expenseSchema,
     ...startOf(start),
     ...saving,
     ready: attachments.settled,

@@ -38,3 +38,9 @@ export function dashboardInCents(answer) {
     ),
   };
 }
+
+export const breakdownInCents = (answer) => ({
+  ...answer,
+  totals: figuresIn(answer.totals),
+  parts: answer.parts?.map(figuresIn),
+});

@@ -3,7 +3,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useSession } from '@/context/session';
 import { today } from '@/services/clock';
 import { useRead } from '../reads';
-import { dashboardInCents } from './inCents';
+import { breakdownInCents, dashboardInCents } from './inCents';
 
 /** The company's figures, or one project's. While another project's are on their way, `isPlaceholderData` is set. */
 export function useDashboard(projectId) {
@@ -19,6 +19,10 @@ export function useDashboard(projectId) {
 
 /** One month of the company, of a project, or of a stage, split into the level below. */
 export const useBreakdown = ({ month, projectId, stageId }) =>
-  useRead('/dashboard/breakdown', { month, projectId, stageId }, { transient: true });
+  useRead(
+    '/dashboard/breakdown',
+    { month, projectId, stageId },
+    { transient: true, select: breakdownInCents },
+  );
 
 export const useOverview = (projectId) => useRead(`/projects/${projectId}/overview`);

@@ -30,3 +30,5 @@ export function useNumberFor({ date, triedId, enabled }) {
   };
   return useRead(NEXT_NUMBER, { date }, options).data?.number;
 }
+
+export const pdfPathOf = (id, locale) => `/invoices/${id}/pdf?locale=${locale}`;

@@ -3,24 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/context/format';
 import { useSession } from '@/context/session';
 import { shareServerFile } from '@/services/device/serverFiles';
-import { useConfirmedErrand } from '../useConfirmedErrand';
+import { useConfirmedTask } from '../useConfirmedTask';
 import { useSavingChoice } from '../useSavingChoice';
-import { useErrand, useSend } from '../writes';
+import { useBusyTask, useWrites } from '../writes';
+import { pdfPathOf } from './reads';
 import { useInvoiceChecks } from './useInvoiceChecks';
+import { INVOICES } from './writes';
 
 export function useInvoiceActions(invoice) {
   const { id, number } = invoice;
   const { t } = useTranslation();
   const { locale } = useFormat();
   const session = useSession();
-  const send = useSend();
+  const invoices = useWrites(INVOICES);
   const { agreesTo, refuseOverCap } = useInvoiceChecks();
-  const { save, saving } = useSavingChoice('/invoices');
-  const sharing = useErrand();
-  const { ask, isBusy: isDeleting } = useConfirmedErrand();
-  const path = `/invoices/${id}`;
+  const { save, saving } = useSavingChoice(INVOICES);
+  const sharing = useBusyTask();
+  const { ask, isBusy: isDeleting } = useConfirmedTask();
   const pdf = {
-    path: `${path}/pdf?locale=${locale}`,
+    path: pdfPathOf(id, locale),
     name: `${t('invoices.named', { number })}.pdf`,
     mimeType: 'application/pdf',
   };
@@ -31,11 +32,11 @@ export function useInvoiceActions(invoice) {
   };
 
   async function saveStatus(status) {
-    const stored = await session.api.get(path);
+    const stored = await invoices.read(id);
     // A colleague may have moved it on since this screen was read.
     if (stored.status !== invoice.status && !(await agreesTo(status, stored))) return;
     await refuseOverCap({ ...stored, status }, stored);
-    await send('PATCH', path, { status });
+    await invoices.edit(id, { status });
   }
 
   async function setStatus(status) {
@@ -49,6 +50,6 @@ export function useInvoiceActions(invoice) {
     isDeleting,
     share: () => sharing.run(() => shareServerFile(session, pdf)),
     isSharing: sharing.isBusy,
-    remove: () => ask(deleting, 'DELETE', path),
+    remove: () => ask(deleting, () => invoices.remove(id)),
   };
 }

@@ -5,6 +5,7 @@ import { useFormat } from '@/context/format';
 import { useSession } from '@/context/session';
 import { confirm } from '@/services/device/confirm';
 import { RequestFailure } from '@/services/http';
+import { fetchStage } from '../projects/reads';
 
 const inCents = (invoice) => invoice && { ...invoice, amount: toCents(invoice.amount) };
 
@@ -41,7 +42,7 @@ export function useInvoiceChecks() {
    */
   async function refuseOverCap(wanted, stored) {
     if (!billsMore(inCents(wanted), inCents(stored))) return;
-    const stage = await api.get(`/stages/${wanted.stageId}`);
+    const stage = await fetchStage(api, wanted.stageId);
     const problem = capProblemOn(stage, inCents(wanted), inCents(stored));
     if (problem) throw new RequestFailure('refused', problem);
   }

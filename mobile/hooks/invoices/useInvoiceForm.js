@@ -7,6 +7,7 @@ import { today } from '@/services/clock';
 import { useRecordForm } from '../useRecordForm';
 import { fetchInvoice, useNumberFor } from './reads';
 import { useInvoiceChecks } from './useInvoiceChecks';
+import { INVOICES } from './writes';
 
 export function useInvoiceForm({ projectId, stages, invoice, onSaved }) {
   const { api } = useSession();
@@ -26,7 +27,7 @@ export function useInvoiceForm({ projectId, stages, invoice, onSaved }) {
   }
 
   const form = useRecordForm({
-    path: '/invoices',
+    resource: INVOICES,
     record: invoice,
     schema: invoiceSchema,
     defaults: {

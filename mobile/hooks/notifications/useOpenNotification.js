@@ -4,19 +4,21 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@/context/session';
 import { allQuery } from '@/services/cache/queries';
-import { FEED_PATH } from '@/services/push/feed';
 import { showToast } from '@/services/toast';
-import { noteUnexpected, useSend } from '../writes';
+import { stageListOf } from '../reads';
+import { MEMBER_LIST } from '../team/reads';
+import { noteUnexpected, useWrites } from '../writes';
 import { isKnownType } from './wording';
+import { NOTIFICATIONS } from './writes';
 
 /** The page that shows the record, and the list that holds it if it has no page of its own to say that it is gone. */
 function targetOf({ type, targetId, projectId, stageId }) {
   if (type === 'report_submitted') return { page: ['ReportDetail', { reportId: targetId }] };
-  if (type === 'member_joined') return { page: ['Team'], list: ['/members'] };
+  if (type === 'member_joined') return { page: ['Team'], list: MEMBER_LIST };
   if (!stageId) return { page: ['Project', { projectId, screen: 'Overview' }] };
   return {
     page: ['Project', { projectId, screen: 'Stages', params: { stageId } }],
-    list: ['/stages', { projectId }],
+    list: stageListOf(projectId),
   };
 }
 
@@ -25,7 +27,7 @@ export function useOpenNotification() {
   const { api } = useSession();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const send = useSend();
+  const notifications = useWrites(NOTIFICATIONS);
 
   const isGone = (id, [path, params]) =>
     queryClient.fetchQuery(allQuery(api, path, params, { staleTime: 0 })).then(
@@ -45,6 +47,6 @@ export function useOpenNotification() {
   return async (notification) => {
     const { id, readAt } = notification;
     if (isKnownType(notification)) await showRecord(notification);
-    if (!readAt) await send('POST', `${FEED_PATH}/${id}/read`, {}).catch(noteUnexpected);
+    if (!readAt) await notifications.act(id, 'read').catch(noteUnexpected);
   };
 }

@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useSession } from '@/context/session';
 import { i18next } from '@/services/i18n';
 import { createLocalPushChannel } from '@/services/push/PushChannel';
+import { useAccountWrites } from '../account/writes';
 import { useOpenNotification } from './useOpenNotification';
 import { describeNotification } from './wording';
 
@@ -18,12 +19,13 @@ const words = {
 
 export function usePushChannel() {
   const { api, userId, user } = useSession();
+  const { changeProfile } = useAccountWrites();
   const queryClient = useQueryClient();
   const navigation = useNavigation();
   const openNotification = useOpenNotification();
 
   const storeToken = useEffectEvent(
-    (pushToken) => pushToken !== user.pushToken && api.patch('/me', { pushToken }),
+    (pushToken) => pushToken !== user.pushToken && changeProfile({ pushToken }),
   );
   const open = useEffectEvent((notification) =>
     notification

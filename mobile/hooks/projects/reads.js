@@ -13,3 +13,6 @@ export function useIsOwnersToDelete(projectId, { enabled }) {
 /** The stage's progress at the end of each month in which it moved. */
 export const useStageMonths = (stageId) =>
   useRead(`/stages/${stageId}/months`, {}, { enabled: Boolean(stageId), transient: true });
+
+/** The stage as the server holds it at this moment. */
+export const fetchStage = (api, id) => api.get(`/stages/${id}`);

@@ -2,10 +2,11 @@
 import { projectSchema } from '#rules';
 import { today } from '@/services/clock';
 import { useRecordForm } from '../useRecordForm';
+import { PROJECTS } from './writes';
 
 export const useProjectForm = ({ project, onSaved }) =>
   useRecordForm({
-    path: '/projects',
+    resource: PROJECTS,
     record: project,
     schema: projectSchema,
     defaults: {

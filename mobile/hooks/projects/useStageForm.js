@@ -1,10 +1,11 @@
 /** The form that adds a stage to a project, or edits `stage`. */
 import { stageSchema } from '#rules';
 import { useRecordForm } from '../useRecordForm';
+import { STAGES } from './writes';
 
 export const useStageForm = ({ projectId, stage, onSaved }) =>
   useRecordForm({
-    path: '/stages',
+    resource: STAGES,
     record: stage,
     schema: stageSchema,
     // With no order, a new stage goes last.

@@ -1,31 +1,40 @@
-/** What one button does to a project or a stage. */
+/** Changing projects and stages, and what one button does to them. */
 import { useTranslation } from 'react-i18next';
-import { useConfirmedErrand } from '../useConfirmedErrand';
+import { FIGURES } from '@/services/cache/figures';
+import { useConfirmedTask } from '../useConfirmedTask';
 import { useSavingChoice } from '../useSavingChoice';
-import { useSend } from '../writes';
+import { useWrites } from '../writes';
+
+export const PROJECTS = { path: '/projects', refreshes: [...FIGURES, '/reports', '/costs', '/invoices'] };
+
+/** Records show their stage's name, and whether it is finalized. */
+export const STAGES = {
+  path: '/stages',
+  refreshes: [...FIGURES, '/progress', '/reports', '/costs', '/commitments', '/change-orders', '/invoices'],
+};
 
 export function useProjectStatus({ id }) {
-  const send = useSend();
-  const { save, saving } = useSavingChoice('/projects');
-  return { saving, setStatus: (status) => save(status, () => send('PATCH', `/projects/${id}`, { status })) };
+  const projects = useWrites(PROJECTS);
+  const { save, saving } = useSavingChoice(PROJECTS);
+  return { saving, setStatus: (status) => save(status, () => projects.edit(id, { status })) };
 }
 
 /** `reopen(reason)` takes `mistake`, which also removes the finalizing's 100%, or `moreToBook`. */
 export function useReopening({ id }) {
-  const send = useSend();
-  const { save, saving } = useSavingChoice('/stages');
-  const reopen = (reason) =>
-    save(reason, () => send('POST', `/stages/${id}/reopen`, { mistake: reason === 'mistake' }));
+  const stages = useWrites(STAGES);
+  const { save, saving } = useSavingChoice(STAGES);
+  const reopen = (reason) => save(reason, () => stages.act(id, 'reopen', { mistake: reason === 'mistake' }));
   return { saving, reopen };
 }
 
 export function useStageDeletion({ id, name }) {
   const { t } = useTranslation();
-  const { ask, isBusy } = useConfirmedErrand();
+  const stages = useWrites(STAGES);
+  const { ask, isBusy } = useConfirmedTask();
   const question = {
     title: t('stages.deleteTitle', { name }),
     confirmLabel: t('common.delete'),
     danger: true,
   };
-  return { isDeleting: isBusy, remove: () => ask(question, 'DELETE', `/stages/${id}`) };
+  return { isDeleting: isBusy, remove: () => ask(question, () => stages.remove(id)) };
 }

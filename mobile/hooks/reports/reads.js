@@ -4,14 +4,16 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { LIMITS } from '#rules';
 import { useOutbox, useOutboxIsOpen, useOutboxItem, useOutboxItems } from '@/context/outbox';
 import { useSession } from '@/context/session';
-import { oneQuery } from '@/services/cache/queries';
+import { oneQuery, pagesQuery } from '@/services/cache/queries';
 import { recordError } from '@/services/crashLog';
 import { holdsFile, isStored, isUnsent } from '@/services/outbox/items';
 import { stagesAt } from '@/services/outbox/progress';
 import { isAheadOf, reportOfItem, withQueuedReports } from '@/services/outbox/views';
 import { usePages, useProjects, useRead, useStages } from '../reads';
 
-export const reportListParams = (projectId) => ({ projectId, limit: 20 });
+const reportListOf = (projectId) => ['/reports', { projectId, limit: 20 }];
+
+export const reportsQuery = (api, projectId) => pagesQuery(api, ...reportListOf(projectId));
 
 export const progressQuery = (api, projectId) => oneQuery(api, '/progress', { projectId });
 
@@ -56,7 +58,7 @@ export function useStagesWithQueued(projectId, { date, createdAt, id } = {}) {
 }
 
 export function useProjectReports(projectId) {
-  const read = usePages('/reports', reportListParams(projectId));
+  const read = usePages(...reportListOf(projectId));
   const queued = useOutboxItems();
   const items = useMemo(
     () => withQueuedReports(read.items, queued, { projectId, readAt: read.dataUpdatedAt }),
@@ -65,7 +67,7 @@ export function useProjectReports(projectId) {
   return { ...read, items };
 }
 
-const reportPath = (id) => `/reports/${encodeURIComponent(id)}`;
+export const reportPath = (id) => `/reports/${encodeURIComponent(id)}`;
 
 /** A report from a cached list, so that one never opened before still opens offline. */
 function listedReport(queryClient, reportId) {
@@ -115,7 +117,7 @@ export function usePhotoFiles(photos) {
   useEffect(() => {
     const open = async (id) => [
       id,
-      { thumb: await store.photos.open(id, 'thumb'), file: await store.photos.open(id) },
+      { thumb: await store.files.open(id, 'thumb'), file: await store.files.open(id) },
     ];
     let isCurrent = true;
     Promise.all(idList.split(',').filter(Boolean).map(open)).then(

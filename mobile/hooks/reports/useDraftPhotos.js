@@ -21,7 +21,7 @@ export function useDraftPhotos({ draft, current, change }) {
     const fitting = photos.slice(0, room());
     for (const photo of fitting) {
       const { id, width, height } = photo;
-      await store.photos.keep(photo);
+      await store.files.keep(photo);
       await change((now) => ({
         photos: [...now.photos, { id, width, height }],
         ownPhotoIds: [...now.ownPhotoIds, id],
@@ -80,7 +80,7 @@ export function useDraftPhotos({ draft, current, change }) {
       photos: now.photos.filter((photo) => photo.id !== id),
       ownPhotoIds: now.ownPhotoIds.filter((own) => own !== id),
     }));
-    if (isOwn) await store.photos.remove([id]);
+    if (isOwn) await store.files.remove([id]);
   }
 
   return {

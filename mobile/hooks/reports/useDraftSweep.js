@@ -5,6 +5,7 @@ import { useSession } from '@/context/session';
 import { recordError } from '@/services/crashLog';
 import { isUnsent } from '@/services/outbox/items';
 import { readDrafts } from '@/services/outbox/storedDrafts';
+import { reportPath } from './reads';
 
 const noteFailure = (error) => recordError(error, 'draft');
 
@@ -21,7 +22,7 @@ export function useDraftSweep() {
   // At the start, and whenever an item is sent or leaves the outbox, as a deletion does.
   useEffect(() => {
     const isDeleted = (reportId) =>
-      api.get(`/reports/${reportId}`).then(
+      api.get(reportPath(reportId)).then(
         () => false,
         ({ code }) => code === 'not_found' || code === 'deleted',
       );
@@ -29,7 +30,7 @@ export function useDraftSweep() {
     async function sweep() {
       for (const { id, base, ownPhotoIds } of await readDrafts(store, noteFailure)) {
         if (!base || unsentIds.includes(base.record.id) || !(await isDeleted(base.record.id))) continue;
-        await store.photos.remove(ownPhotoIds);
+        await store.files.remove(ownPhotoIds);
         await store.drafts.update(id, () => null);
       }
     }

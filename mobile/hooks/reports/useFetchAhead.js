@@ -2,9 +2,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useSession } from '@/context/session';
-import { allQuery, pagesQuery } from '@/services/cache/queries';
-import { useProjects } from '../reads';
-import { progressQuery, reportListParams } from './reads';
+import { allQuery } from '@/services/cache/queries';
+import { stageListOf, useProjects } from '../reads';
+import { progressQuery, reportsQuery } from './reads';
 
 /** A site of one's own that has changed is read again, but no more often than this: the outbox shares the link. */
 const ROUND_MS = 60_000;
@@ -32,13 +32,13 @@ export function useFetchAhead() {
     // One at a time, and stages first, because the form needs them.
     async function fetchAll() {
       for (const site of sites) {
-        const queries = [allQuery(api, '/stages', { projectId: site.id }), progressQuery(api, site.id)];
+        const queries = [allQuery(api, ...stageListOf(site.id)), progressQuery(api, site.id)];
         // As a pair, because a history that is older than its stages is of little use.
         if (!queries.some((query) => isDue(query, site))) continue;
         for (const query of queries) if (isCurrent) await queryClient.fetchQuery(query);
       }
       for (const site of sites) {
-        const query = pagesQuery(api, '/reports', reportListParams(site.id));
+        const query = reportsQuery(api, site.id);
         if (isCurrent && isDue(query, site)) await queryClient.fetchInfiniteQuery(query);
       }
     }

@@ -148,7 +148,7 @@ export function useReportDraft({ stored: asStored, site, fixOn, whenEmpty, save 
     const { ownPhotoIds } = current();
     clearMessages();
     await stored.replace(next);
-    await store.photos.remove(ownPhotoIds);
+    await store.files.remove(ownPhotoIds);
     return true;
   }
 

@@ -1,8 +1,10 @@
 /** Taking note of a restore, for all of the owner's devices. */
-import { useErrand, useSend } from '../writes';
+import { useBusyTask, useWrites } from '../writes';
+
+const STORAGE = { path: '/storage', refreshes: [] };
 
 export function useDismissRestoreNotice() {
-  const send = useSend();
-  const { run, isBusy } = useErrand();
-  return { dismiss: () => run(() => send('DELETE', '/storage/restore-notice')), isBusy };
+  const storage = useWrites(STORAGE);
+  const { run, isBusy } = useBusyTask();
+  return { dismiss: () => run(() => storage.remove('restore-notice')), isBusy };
 }

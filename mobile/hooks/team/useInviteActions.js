@@ -5,14 +5,17 @@ import { inviteLink } from '#rules';
 import { useSession } from '@/context/session';
 import { shareText } from '@/services/device/shareText';
 import { showToast } from '@/services/toast';
-import { useConfirmedErrand } from '../useConfirmedErrand';
+import { useConfirmedTask } from '../useConfirmedTask';
+import { useWrites } from '../writes';
+import { INVITES } from './writes';
 
 const ON_THIS_COMPUTER = /^https?:\/\/(localhost|127(\.\d+){3}|\[::1\])[:/]/;
 
 export function useInviteActions({ id, email, code, link: publicLink }) {
   const { t } = useTranslation();
   const { server, company } = useSession();
-  const { ask } = useConfirmedErrand();
+  const invites = useWrites(INVITES);
+  const { ask } = useConfirmedTask();
   const link = publicLink ?? inviteLink(server, code);
 
   async function copy(text, copiedKey) {
@@ -32,7 +35,7 @@ export function useInviteActions({ id, email, code, link: publicLink }) {
       confirmLabel: t('team.revoke'),
       danger: true,
     };
-    return ask(question, 'DELETE', `/invites/${id}`);
+    return ask(question, () => invites.remove(id));
   }
 
   return {

@@ -1,20 +1,20 @@
 /** The form that gives a member another role, and the button that removes them. */
 import { useTranslation } from 'react-i18next';
 import { memberChangesSchema } from '#rules';
-import { useConfirmedErrand } from '../useConfirmedErrand';
+import { useConfirmedTask } from '../useConfirmedTask';
 import { useForm } from '../useForm';
-import { useSend } from '../writes';
+import { useWrites } from '../writes';
+import { MEMBERS } from './writes';
 
 export function useMemberForm({ member, onDone }) {
   const { t } = useTranslation();
-  const send = useSend();
-  const { ask, isBusy } = useConfirmedErrand();
-  const path = `/members/${member.id}`;
+  const members = useWrites(MEMBERS);
+  const { ask, isBusy } = useConfirmedTask();
   const form = useForm({
     schema: memberChangesSchema,
     defaults: { role: member.role },
     async submit(body) {
-      await send('PATCH', path, body);
+      await members.edit(member.id, body);
       onDone();
     },
   });
@@ -26,7 +26,7 @@ export function useMemberForm({ member, onDone }) {
       confirmLabel: t('common.remove'),
       danger: true,
     };
-    if (await ask(question, 'DELETE', path)) onDone();
+    if (await ask(question, () => members.remove(member.id))) onDone();
   }
   return { form, remove, isRemoving: isBusy };
 }

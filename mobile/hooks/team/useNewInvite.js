@@ -5,6 +5,7 @@ import { useSession } from '@/context/session';
 import { useProjects } from '../reads';
 import { useRecordForm } from '../useRecordForm';
 import { useOpenInvites } from './reads';
+import { INVITES } from './writes';
 
 export function useNewInvite() {
   const { server } = useSession();
@@ -14,7 +15,7 @@ export function useNewInvite() {
   const [saved, setSaved] = useState(null);
 
   const form = useRecordForm({
-    path: '/invites',
+    resource: INVITES,
     schema: inviteSchema,
     defaults: { email: '', role: 'field', projectIds: [] },
     isFinal: true,

@@ -49,3 +49,10 @@ export async function readAgain(queryClient, predicate) {
   await Promise.allSettled([...touched].map((query) => query.state.data === undefined && query.promise));
   await queryClient.invalidateQueries({ predicate: (query) => touched.has(query) });
 }
+
+/** Refreshes the reads at or under these paths. With `projectIds`, those of other projects are left alone. */
+export function refresh(queryClient, paths, projectIds) {
+  const isUnder = (path) => paths.some((start) => path === start || path.startsWith(`${start}/`));
+  const isTouched = (projectId) => !projectId || !projectIds || projectIds.includes(projectId);
+  return readAgain(queryClient, (query) => isUnder(query.queryKey[0]) && isTouched(projectOfQuery(query)));
+}

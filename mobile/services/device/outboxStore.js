@@ -59,7 +59,7 @@ function recordsIn(folder) {
   };
 }
 
-function photosIn(folder) {
+function filesIn(folder) {
   const fileOf = (id, size) => new File(folder(), `${id}.${size}.jpg`);
   return {
     async keep({ id, file, thumb }) {
@@ -83,7 +83,7 @@ export function openOutboxStore(owner) {
     items: recordsIn(folder('items')),
     sent: recordsIn(folder('sent')),
     drafts: recordsIn(folder('drafts')),
-    photos: photosIn(folder('photos')),
+    files: filesIn(folder('photos')),
     erase: async () => deleteIfThere(new Directory(Paths.document, 'outbox', owner)),
     // A phone runs one copy of the app, and its background task shares that copy's outbox.
     exclusively: (work) => work(),

@@ -22,7 +22,7 @@ function recordsIn(database, onChange) {
   };
 }
 
-function photosIn(database) {
+function filesIn(database) {
   return {
     async keep({ id, file, thumb }) {
       // As bytes, because Safari's private windows store no Blobs.
@@ -77,7 +77,7 @@ export function openOutboxStore(owner) {
     items: recordsIn(database('items'), (id) => otherTabs.postMessage(id)),
     sent: recordsIn(database('sent')),
     drafts: recordsIn(database('drafts')),
-    photos: photosIn(database('photos')),
+    files: filesIn(database('photos')),
     erase: () => Promise.all(['items', 'sent', 'drafts', 'photos'].map((part) => clear(database(part)))),
     exclusively: (work) => (navigator.locks ? navigator.locks.request(name, work) : withLease(leases, work)),
     watchItems(listener) {

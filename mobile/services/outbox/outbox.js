@@ -18,7 +18,7 @@ export const systemClock = {
 };
 
 export function startOutbox({ store, transport, watchConnection, clock = systemClock, newId, onError }) {
-  const files = store.photos;
+  const files = store.files;
   const onChange = (items) => actor.send({ type: 'changed', items });
   const queue = createQueue({ records: store.items, newId, onChange });
   const sentWork = createSentWork({ records: store.sent, files, clock });

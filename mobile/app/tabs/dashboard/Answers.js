@@ -1,20 +1,20 @@
 /** The dashboard's cards, from one answer of the server. */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AlertsPanel } from '@/components/dashboard/Alerts';
-import { BillingCard } from '@/components/dashboard/BillingCard';
-import { FigureCards } from '@/components/dashboard/FigureCards';
-import { ForecastSummary } from '@/components/dashboard/ForecastSummary';
-import { RankingPanel } from '@/components/dashboard/RankingPanel';
-import { SpendingPanel } from '@/components/dashboard/SpendingPanel';
-import { TrendPanel } from '@/components/dashboard/TrendPanel';
-import { TwoColumns } from '@/components/dashboard/TwoColumns';
+import { FigureCards } from '@/components/figures/FigureCards';
+import { TwoColumns } from '@/components/figures/TwoColumns';
 import { Stack } from '@/components/Layout';
 import { EmptyState } from '@/components/States';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/context/format';
 import { ProjectSheet } from '../projects/ProjectSheet';
+import { AlertsPanel } from './Alerts';
+import { BillingCard } from './BillingCard';
 import { DrillDownSheet } from './DrillDownSheet';
+import { ForecastSummary } from './ForecastSummary';
+import { RankingPanel } from './RankingPanel';
+import { SpendingPanel } from './SpendingPanel';
+import { TrendPanel } from './TrendPanel';
 
 function Footnote({ before, updatedAt }) {
   const { t } = useTranslation();
@@ -46,7 +46,7 @@ export function Answers({
   const periodName = t(`dashboard.periods.${periodKey}`);
   const onOpen = ({ id }) => onOpenProject(id);
 
-  const figures = <FigureCards withMargin {...{ period, periodName }} />;
+  const figures = <FigureCards withMargin period={period} periodName={periodName} />;
   if (projects.length === 0) {
     return (
       <>
@@ -63,12 +63,16 @@ export function Answers({
   }
 
   const cards = {
-    trend: <TrendPanel {...{ history, runningMonth }} onOpenMonth={setOpenMonth} />,
-    forecast: <ForecastSummary {...{ forecast, leftOut, onOpen }} />,
+    trend: <TrendPanel history={history} runningMonth={runningMonth} onOpenMonth={setOpenMonth} />,
+    forecast: <ForecastSummary forecast={forecast} leftOut={leftOut} onOpen={onOpen} />,
     alerts: <AlertsPanel alerts={alerts} onOpen={({ projectId }) => onOpenProject(projectId)} />,
-    ranking: <RankingPanel {...{ projects, today, onOpen }} />,
+    ranking: <RankingPanel projects={projects} today={today} onOpen={onOpen} />,
     spending: (
-      <SpendingPanel {...{ period, periodName }} onChooseProject={project ? undefined : onChooseProject} />
+      <SpendingPanel
+        period={period}
+        periodName={periodName}
+        onChooseProject={project ? undefined : onChooseProject}
+      />
     ),
     billing: <BillingCard {...billing} />,
   };

@@ -3,16 +3,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PERIODS } from '#rules';
-import { useTextScale } from '@/components/charts/useTextScale';
-import { AlertCount } from '@/components/dashboard/Alerts';
 import { Row, Stack, useIsWide } from '@/components/Layout';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { ReadState, StaleNotice } from '@/components/States';
 import { Text } from '@/components/Text';
+import { useTextScale } from '@/components/useTextScale';
 import { space } from '@/constants/sizes';
 import { useSession } from '@/context/session';
 import { useDashboard } from '@/hooks/dashboard/reads';
+import { AlertCount } from './Alerts';
 import { Answers } from './Answers';
 import { Filters } from './Filters';
 import { RestoreNotice } from './RestoreNotice';
@@ -34,7 +34,7 @@ export function DashboardScreen({ navigation }) {
   const openProject = (projectId) => navigation.navigate('Project', { projectId });
 
   const filters = (project || read.data?.projects.length > 0) && (
-    <Filters {...{ project, period }} onProject={setProject} onPeriod={setPeriod} />
+    <Filters project={project} period={period} onProject={setProject} onPeriod={setPeriod} />
   );
   return (
     <Screen>
@@ -62,7 +62,9 @@ export function DashboardScreen({ navigation }) {
               style={read.isPlaceholderData && styles.waiting}
             >
               <Answers
-                {...{ dashboard, project, period }}
+                dashboard={dashboard}
+                project={project}
+                period={period}
                 updatedAt={read.dataUpdatedAt}
                 onOpenProject={openProject}
                 onChooseProject={setProject}

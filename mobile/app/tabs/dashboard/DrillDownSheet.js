@@ -3,14 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NO_STAGE } from '#rules';
-import { FigureRow } from '@/components/charts/FigureRow';
 import { asTitle } from '@/components/charts/useMonthRows';
-import { MonthFigures } from '@/components/dashboard/MonthFigures';
-import { Rows } from '@/components/dashboard/RowsSheet';
+import { Rows } from '@/components/figures/RowsSheet';
 import { Sheet } from '@/components/Sheet';
 import { EmptyState, ReadState } from '@/components/States';
 import { useFormat } from '@/context/format';
 import { useBreakdown } from '@/hooks/dashboard/reads';
+import { FigureRow } from './FigureRow';
+import { MonthFigures } from './MonthFigures';
 import { StageRecords } from './StageRecords';
 
 /** With a `project`, it starts at that project's stages. */
@@ -57,7 +57,7 @@ export function DrillDownSheet({ month, project: fixedProject, onClose }) {
       <ReadState read={read}>
         {(breakdown) =>
           stage ? (
-            <StageRecords {...{ place, breakdown }} onOpenReport={openReport} />
+            <StageRecords place={place} breakdown={breakdown} onOpenReport={openReport} />
           ) : (
             renderParts(breakdown)
           )

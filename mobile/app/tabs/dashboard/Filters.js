@@ -48,7 +48,7 @@ export function Filters({ project, period, onProject, onPeriod }) {
         trailingIcon="chevron-down"
         onPress={() => setPicking('period')}
       />
-      {picking === 'project' && <ProjectPicker {...{ project, onProject, onClose }} />}
+      {picking === 'project' && <ProjectPicker project={project} onProject={onProject} onClose={onClose} />}
       {picking === 'period' && (
         <PickerSheet
           title={t('dashboard.period')}

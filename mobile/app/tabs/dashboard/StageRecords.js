@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CostRecordSheet } from '@/components/costs/CostRecordSheet';
 import { CostRow } from '@/components/costs/CostRow';
-import { MonthFigures } from '@/components/dashboard/MonthFigures';
-import { ProgressRow, ProgressSheet } from '@/components/dashboard/ProgressRecord';
-import { Rows } from '@/components/dashboard/RowsSheet';
+import { Rows } from '@/components/figures/RowsSheet';
 import { ReadState } from '@/components/States';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/sizes';
-import { useCostLedger } from '@/hooks/costs/useCostLedger';
+import { useCosts } from '@/hooks/costs/reads';
+import { MonthFigures } from './MonthFigures';
+import { ProgressRow, ProgressSheet } from './ProgressRecord';
 
 export function StageRecords({ place, breakdown: { totals, progress }, onOpenReport }) {
   const { t } = useTranslation();
-  const ledger = useCostLedger(place);
+  const costs = useCosts(place);
   const [opened, setOpened] = useState(null);
   const close = () => setOpened(null);
 
@@ -42,13 +42,13 @@ export function StageRecords({ place, breakdown: { totals, progress }, onOpenRep
       <Rows
         items={[
           ...section('progress', t('terms.productionValue'), progress),
-          ...section('cost', t('terms.expenses'), ledger.items),
+          ...section('cost', t('terms.expenses'), costs.items),
         ]}
         renderRow={renderRow}
         getItemType={(item) => item.type}
         ListHeaderComponent={<MonthFigures figures={totals} />}
-        ListFooterComponent={<ReadState read={ledger}>{() => null}</ReadState>}
-        onEndReached={ledger.loadMore}
+        ListFooterComponent={<ReadState read={costs}>{() => null}</ReadState>}
+        onEndReached={costs.loadMore}
       />
       {opened?.type === 'cost' && <CostRecordSheet cost={opened.record} onClose={close} />}
       {opened?.type === 'progress' && (

@@ -6,15 +6,15 @@ import { Screen } from '@/components/Screen';
 import { useSession } from '@/context/session';
 import { useFeed, useUnreadCount } from '@/hooks/notifications/reads';
 import { useOpenNotification } from '@/hooks/notifications/useOpenNotification';
-import { useErrand, useSend } from '@/hooks/writes';
-import { FEED_PATH } from '@/services/push/feed';
+import { NOTIFICATIONS } from '@/hooks/notifications/writes';
+import { useBusyTask, useWrites } from '@/hooks/writes';
 import { NotificationCard } from './NotificationCard';
 
 function ReadAllButton() {
   const { t } = useTranslation();
-  const send = useSend();
-  const { run, isBusy } = useErrand();
-  const readAll = () => run(() => send('POST', `${FEED_PATH}/read-all`, {}));
+  const notifications = useWrites(NOTIFICATIONS);
+  const { run, isBusy } = useBusyTask();
+  const readAll = () => run(() => notifications.send('POST', ['read-all'], {}));
   return <IconButton icon="checkmark-done" label={t('feed.readAll')} disabled={isBusy} onPress={readAll} />;
 }
 

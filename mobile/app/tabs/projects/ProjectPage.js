@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/Screen';
 import { ReadState } from '@/components/States';
 import { tabLayout } from '@/components/tabLayout';
-import { TabStrip } from '@/components/TabStrip';
 import { useSession } from '@/context/session';
 import { useProject } from '@/hooks/reads';
 import { ExpensesTab } from './costs/ExpensesTab';
@@ -14,6 +13,7 @@ import { OverviewTab } from './overview/OverviewTab';
 import { ProjectActions } from './ProjectActions';
 import { ReportsTab } from './reports/ReportsTab';
 import { StagesTab } from './stages/StagesTab';
+import { TabStrip } from './TabStrip';
 import { ProjectTeamTab } from './team/ProjectTeamTab';
 
 export const projectTabs = [

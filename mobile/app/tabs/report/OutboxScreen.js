@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { List } from '@/components/List';
 import { Notice } from '@/components/Notice';
-import { OutboxCard } from '@/components/reports/OutboxCard';
+import { OutboxCard } from '@/components/outbox/OutboxCard';
 import { Screen } from '@/components/Screen';
 import { useOutboxIsOpen, useOutboxItems } from '@/context/outbox';
 import { useSession } from '@/context/session';

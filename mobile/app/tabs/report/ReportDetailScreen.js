@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { canChangeRecord } from '#rules';
 import { IconButton } from '@/components/Button';
 import { Page } from '@/components/Page';
-import { ReportDetails } from '@/components/reports/ReportDetails';
 import { Screen } from '@/components/Screen';
 import { ReadState, StaleNotice } from '@/components/States';
 import { useSyncState } from '@/context/outbox';
@@ -12,6 +11,7 @@ import { useStages } from '@/hooks/reads';
 import { usePhotoFiles, useReport } from '@/hooks/reports/reads';
 import { useOutboxActions } from '@/hooks/reports/useOutboxActions';
 import { LogButton } from '../projects/log/LogButton';
+import { ReportDetails } from './ReportDetails';
 
 function Report({ read }) {
   const { data: report, item } = read;

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { canChangeRecord } from '#rules';
 import { Notice } from '@/components/Notice';
-import { ReportForm } from '@/components/reports/ReportForm';
 import { Screen } from '@/components/Screen';
 import { EmptyState, Loading, ReadState } from '@/components/States';
 import { useReportWords } from '@/context/reportWords';
 import { useSession } from '@/context/session';
 import { useReport } from '@/hooks/reports/reads';
 import { useEditDraft, useReportEdit } from '@/hooks/reports/useReportEdit';
+import { ReportForm } from './form/ReportForm';
 
 function EditForm(props) {
   const { t } = useTranslation();
@@ -51,7 +51,7 @@ export function ReportEditScreen({ route, navigation }) {
           canChangeRecord(session, report.authorId) ? (
             <WithDraft report={report} item={read.item} siteName={read.siteName} />
           ) : (
-            <EmptyState icon="lock-closed-outline" text={t('ledger.lockedByAuthor')} />
+            <EmptyState icon="lock-closed-outline" text={t('costs.lockedByAuthor')} />
           )
         }
       </ReadState>

@@ -6,11 +6,8 @@ import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
+import { SYNC_LOOKS, SyncTag } from '@/components/outbox/SyncTag';
 import { Page } from '@/components/Page';
-import { LocationLine } from '@/components/reports/LocationLine';
-import { OtherDrafts } from '@/components/reports/OtherDrafts';
-import { ReportForm } from '@/components/reports/ReportForm';
-import { SYNC_LOOKS, SyncTag } from '@/components/reports/SyncTag';
 import { Screen } from '@/components/Screen';
 import { EmptyState, Loading, ReadState } from '@/components/States';
 import { Text } from '@/components/Text';
@@ -21,6 +18,9 @@ import { useProjects } from '@/hooks/reads';
 import { useNewDrafts, useNewReport } from '@/hooks/reports/useNewReport';
 import { today } from '@/services/clock';
 import { hasContent } from '@/services/outbox/draft';
+import { LocationLine } from './form/LocationLine';
+import { OtherDrafts } from './form/OtherDrafts';
+import { ReportForm } from './form/ReportForm';
 
 const STATUS_KEYS = {
   queued: 'report.savedHere',

@@ -35,7 +35,7 @@ function workerCard({ t, crew, stages }, worker, index) {
   return (
     <Card key={worker.id} fill="white">
       <NameField
-        path="/workers"
+        list="workers"
         label={t('timesheet.worker')}
         taken={workers.filter((other) => other !== worker).map((other) => other.workerName)}
         onPick={({ hourlyRate }) => crew.suggestRate(index, hourlyRate)}
@@ -70,7 +70,7 @@ export function CrewSheet({ stages, onClose, ...start }) {
           {t('timesheet.cost')}
           {workers.length > 1 && ` (${workers.length})`}
         </Text>
-        <Amount value={costs.cost} variant="subfigure" />
+        <Amount cents={costs.cost} variant="subfigure" />
       </Row>
     </Stack>
   );
@@ -79,7 +79,8 @@ export function CrewSheet({ stages, onClose, ...start }) {
     <FormSheet
       title={start.cost ? t('timesheet.edit') : t('timesheet.add')}
       summary={!isTextLarge && summary}
-      {...{ form, onClose }}
+      form={form}
+      onClose={onClose}
     >
       {lastCrew && (
         <RecordCard

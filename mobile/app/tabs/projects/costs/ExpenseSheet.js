@@ -1,13 +1,13 @@
 /** Adds an expense, edits one, or makes one out of a report's cost line. */
 import { useTranslation } from 'react-i18next';
 import { EXPENSE_CATEGORIES } from '#rules';
-import { AttachmentsField } from '@/components/costs/AttachmentsField';
 import { AmountField } from '@/components/fields/AmountField';
 import { CheckField } from '@/components/fields/CheckField';
 import { ChipsField } from '@/components/fields/ChipsField';
 import { DateField } from '@/components/fields/DateField';
 import { TextField } from '@/components/fields/TextField';
 import { FormSheet } from '@/components/FormSheet';
+import { AttachmentsField } from '@/components/media/AttachmentsField';
 import { Notice } from '@/components/Notice';
 import { useExpenseEntry } from '@/hooks/costs/useExpenseEntry';
 import { today } from '@/services/clock';
@@ -38,7 +38,7 @@ export function ExpenseSheet({ onClose, ...start }) {
         mayBookLate={mayBookLate}
       />
       <ChipsField label={t('expense.category')} options={categories} {...form.field('category')} />
-      <NameField path="/suppliers" label={t('expense.supplier')} {...form.field('supplier')} />
+      <NameField list="suppliers" label={t('expense.supplier')} {...form.field('supplier')} />
       <TextField
         label={t('expense.invoiceNo')}
         autoCapitalize="characters"

@@ -1,8 +1,15 @@
-/** The project's whole ledger: expenses, timesheets and the reports' cost lines. */
+/** The project's whole cost list: expenses, timesheets and the reports' cost lines. */
 import { useTranslation } from 'react-i18next';
-import { Ledger } from './Ledger';
+import { CostList } from './CostList';
 
 export function ExpensesTab({ project, navigation }) {
   const { t } = useTranslation();
-  return <Ledger {...{ project, navigation }} addLabel={t('expense.add')} emptyText={t('expense.empty')} />;
+  return (
+    <CostList
+      project={project}
+      navigation={navigation}
+      addLabel={t('expense.add')}
+      emptyText={t('expense.empty')}
+    />
+  );
 }

@@ -4,13 +4,13 @@ import { ScrollView } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { TextField } from '@/components/fields/TextField';
 import { Row, Stack } from '@/components/Layout';
-import { useRememberedNames } from '@/hooks/costs/useRememberedNames';
+import { useRememberedNames } from '@/hooks/costs/reads';
 
 /** `taken` lists names that are not to be offered. */
-export function NameField({ path, taken = [], onPick, onChange, ...props }) {
+export function NameField({ list, taken = [], onPick, onChange, ...props }) {
   const [isTyping, setTyping] = useState(false);
   const isOffering = isTyping || !props.value;
-  const remembered = useRememberedNames(path, props.value ?? '', isOffering);
+  const remembered = useRememberedNames(list, props.value ?? '', isOffering);
   const offered = isOffering ? remembered.filter(({ name }) => !taken.includes(name)) : [];
 
   function type(text) {

@@ -11,8 +11,8 @@ export function PlaceFields({ projectId, project, stage, mayBookLate }) {
   const { items: stages, isSuccess } = useStages(projectId);
   const isLate = stages.some(({ id, status }) => id === stage.value && status === 'finalized');
   const hint =
-    (isSuccess && stages.length === 0 && t('ledger.needsStage')) ||
-    (isLate && mayBookLate && t('ledger.lateHint'));
+    (isSuccess && stages.length === 0 && t('costs.needsStage')) ||
+    (isLate && mayBookLate && t('costs.lateHint'));
 
   function move(id) {
     if (id === projectId) return;

@@ -1,11 +1,11 @@
-/** The ledger's timesheets alone, where a day's crew is entered. */
+/** The cost list's timesheets alone, where a day's crew is entered. */
 import { useTranslation } from 'react-i18next';
-import { Ledger } from './Ledger';
+import { CostList } from './CostList';
 
 export function TimesheetsTab({ project }) {
   const { t } = useTranslation();
   return (
-    <Ledger
+    <CostList
       project={project}
       kind="timesheet"
       addLabel={t('timesheet.add')}

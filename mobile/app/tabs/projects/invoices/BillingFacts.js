@@ -1,9 +1,9 @@
 /** What is billed on a stage or a project, beside what is left to bill or was billed ahead of the work. */
 import { useTranslation } from 'react-i18next';
+import { toCents } from '#rules';
 import { Amount } from '@/components/Amount';
 import { Fact } from '@/components/Card';
 import { Stack } from '@/components/Layout';
-import { centsOf } from '@/context/format';
 
 export function BillingFacts({ billed, unbilled, overbilled }) {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function BillingFacts({ billed, unbilled, overbilled }) {
       <Fact label={t('terms.unbilled')}>
         <Amount variant="label" value={unbilled} />
       </Fact>
-      {centsOf(overbilled) > 0 && (
+      {toCents(overbilled) > 0 && (
         <Fact label={t('terms.overbilled')}>
           <Amount variant="label" tone="amber" value={overbilled} />
         </Fact>

@@ -1,14 +1,9 @@
 /** One project at a glance: how far it is, what it has made, and where it will end up. */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ForecastCard } from '@/components/costs/ForecastCard';
-import { OutlookCard } from '@/components/costs/OutlookCard';
-import { CoursePanel } from '@/components/dashboard/CoursePanel';
-import { FigureCards } from '@/components/dashboard/FigureCards';
-import { Panel } from '@/components/dashboard/Panel';
-import { StageBudgets } from '@/components/dashboard/StageBudgets';
-import { StandingCard } from '@/components/dashboard/StandingCard';
-import { TwoColumns } from '@/components/dashboard/TwoColumns';
+import { FigureCards } from '@/components/figures/FigureCards';
+import { Panel } from '@/components/figures/Panel';
+import { TwoColumns } from '@/components/figures/TwoColumns';
 import { Page } from '@/components/Page';
 import { ReadState, StaleNotice } from '@/components/States';
 import { figuresIn } from '@/hooks/dashboard/inCents';
@@ -16,6 +11,11 @@ import { useDashboard, useOverview } from '@/hooks/dashboard/reads';
 import { useStages } from '@/hooks/reads';
 import { DrillDownSheet } from '../../dashboard/DrillDownSheet';
 import { BillingFacts } from '../invoices/BillingFacts';
+import { CoursePanel } from './CoursePanel';
+import { ForecastCard } from './ForecastCard';
+import { OutlookCard } from './OutlookCard';
+import { StageBudgets } from './StageBudgets';
+import { StandingCard } from './StandingCard';
 
 export function OverviewTab({ project, navigation }) {
   const { t } = useTranslation();
@@ -32,7 +32,12 @@ export function OverviewTab({ project, navigation }) {
       course: (
         <ReadState read={monthsRead}>
           {({ history, runningMonth }) => (
-            <CoursePanel budget={overview.budget} {...{ history, runningMonth }} onOpenMonth={setOpenMonth} />
+            <CoursePanel
+              budget={overview.budget}
+              history={history}
+              runningMonth={runningMonth}
+              onOpenMonth={setOpenMonth}
+            />
           )}
         </ReadState>
       ),

@@ -2,10 +2,10 @@
 import { useTranslation } from 'react-i18next';
 import { AddButton } from '@/components/Button';
 import { List } from '@/components/List';
-import { ReportCard } from '@/components/reports/ReportCard';
 import { pastelAt } from '@/constants/palette';
 import { useOutboxItem, useSyncState } from '@/context/outbox';
 import { usePhotoFiles, useProjectReports } from '@/hooks/reports/reads';
+import { ReportCard } from './ReportCard';
 
 function ListedReport({ report, ...props }) {
   const syncState = useSyncState(useOutboxItem(report.id));

@@ -1,10 +1,11 @@
 /** Finalizes a stage as of the day on which its work was done, after saying what that adds to the books. */
 import { useTranslation } from 'react-i18next';
+import { toCents } from '#rules';
 import { DateField } from '@/components/fields/DateField';
 import { FormSheet } from '@/components/FormSheet';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { centsOf, useFormat } from '@/context/format';
+import { useFormat } from '@/context/format';
 import { useFinalizeForm } from '@/hooks/projects/useFinalizeForm';
 import { today } from '@/services/clock';
 
@@ -12,7 +13,7 @@ export function FinalizeSheet({ stage, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const form = useFinalizeForm({ stage, onSaved: onClose });
-  const rest = centsOf(stage.contractValue) - centsOf(stage.productionValue);
+  const rest = toCents(stage.contractValue) - toCents(stage.productionValue);
   return (
     <FormSheet
       title={t('stages.finalizeTitle', { name: stage.name })}
@@ -26,7 +27,7 @@ export function FinalizeSheet({ stage, onClose }) {
           kind="warning"
           text={t('stages.finalizeAdds', {
             pct: format.percent(stage.progressPct),
-            amount: format.amount(rest),
+            amount: format.cents(rest),
           })}
         />
       )}

@@ -13,7 +13,7 @@ export function RestatedMonths({ months }) {
       <Stack gap="xs">
         {months.map(({ month, before, after }) => (
           <Fact key={month} label={format.month(month, { style: 'short', withYear: true })}>
-            {`${format.amount(before)} → ${format.amount(after)}`}
+            {`${format.cents(before)} → ${format.cents(after)}`}
           </Fact>
         ))}
       </Stack>

@@ -1,12 +1,12 @@
 /** A stage in the list: its progress and, `withMoney`, its spending against budget and its billing. */
 import { useTranslation } from 'react-i18next';
-import { BudgetBar } from '@/components/BudgetBar';
 import { RecordCard } from '@/components/Card';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/context/format';
 import { BillingFacts } from '../invoices/BillingFacts';
+import { BudgetBar } from './BudgetBar';
 
 export function StageCard({ stage, withMoney, ...props }) {
   const { t } = useTranslation();

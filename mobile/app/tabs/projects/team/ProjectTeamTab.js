@@ -4,13 +4,13 @@ import { Icon } from '@/components/Icon';
 import { List } from '@/components/List';
 import { Text } from '@/components/Text';
 import { useSession } from '@/context/session';
-import { useProjectCrew } from '@/hooks/projects/useProjectCrew';
+import { useProjectTeam } from '@/hooks/projects/useProjectTeam';
 import { MemberCard } from '../../team/MemberCard';
 
 export function ProjectTeamTab({ project, navigation }) {
   const { t } = useTranslation();
   const { can } = useSession();
-  const { read, workers, toggle } = useProjectCrew(project);
+  const { read, workers, toggle } = useProjectTeam(project);
   const invite = can('manageTeam') && {
     actionLabel: t('team.invite'),
     onAction: () => navigation.navigate('Team', { inviting: true }),

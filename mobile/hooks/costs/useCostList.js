@@ -1,0 +1,62 @@
+/** A cost list tab's search and filters, what they select, and its export. */
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LIMITS, monthOf } from '#rules';
+import { useFormat } from '@/context/format';
+import { useSession } from '@/context/session';
+import { today } from '@/services/clock';
+import { shareServerFile } from '@/services/device/serverFiles';
+import { showToast } from '@/services/toast';
+import { useProjects } from '../reads';
+import { useDebounced } from '../useDebounced';
+import { useBusyTask } from '../writes';
+import { csvPathOf, fetchCosts, useCostMonths, useCosts } from './reads';
+
+const UNFILTERED = { search: '', stageId: null, category: null, month: null };
+
+/** `kind` narrows the tab to one kind of record. */
+export function useCostList(project, kind) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { locale, currency } = useFormat();
+  const exporting = useBusyTask();
+  const [chosen, setChosen] = useState(UNFILTERED);
+  const { search, ...picked } = chosen;
+  const q = useDebounced(search.trim().slice(0, LIMITS.nameLength));
+  const filter = { projectId: project.id, kind, q, ...picked };
+  const read = useCosts(filter);
+  const projects = useProjects().items;
+  const isFiltered = Object.values(chosen).some(Boolean);
+  const clear = () => setChosen(UNFILTERED);
+
+  /** A cost that is saved and then not in the list would be entered again. */
+  async function tellIfOutOfSight(saved) {
+    const movedTo = projects.find(({ id }) => id === saved[0].projectId && id !== project.id);
+    if (movedTo) return showToast({ text: t('costs.moved', { project: movedTo.name }) });
+    if (!isFiltered) return;
+    // Only the server knows what a search finds, and the list on screen may be from before the save.
+    const month = filter.month ?? monthOf(saved[0].date);
+    const { items } = await fetchCosts(session.api, { ...filter, month }).catch(() => read);
+    if (saved.some(({ id }) => !items.some((cost) => cost.id === id)))
+      showToast({ text: t('costs.savedOutOfSight'), onPress: clear });
+  }
+
+  function exportCsv() {
+    const name = `${t('costs.fileName')} ${project.name.slice(0, 40)} ${picked.month ?? today()} ${currency}.csv`;
+    return exporting.run(() =>
+      shareServerFile(session, { path: csvPathOf({ ...filter, locale }), name, mimeType: 'text/csv' }),
+    );
+  }
+
+  return {
+    read,
+    months: useCostMonths(project.id),
+    chosen,
+    isFiltered,
+    choose: (change) => setChosen((now) => ({ ...now, ...change })),
+    clear,
+    tellIfOutOfSight,
+    exportCsv,
+    isExporting: exporting.isBusy,
+  };
+}

@@ -1,0 +1,2 @@
+/** The reads that move with any amount or progress. `/me` holds the currency's lock. */
+export const FIGURES = ['/projects', '/stages', '/dashboard', '/audit-log', '/notifications', '/me'];
