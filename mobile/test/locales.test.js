@@ -6,7 +6,7 @@ import { ERROR_CODES, LANGUAGES } from '#rules';
 import { labels } from '@/locales';
 
 const APP = path.dirname(path.dirname(expect.getState().testPath));
-const SOURCE_FOLDERS = ['app', 'components', 'context', 'hooks', 'services', '../backend/app'];
+const APP_FOLDERS = ['app', 'components', 'context', 'hooks', 'services'];
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 
 const flatten = (tree, prefix = '') =>
@@ -76,16 +76,22 @@ test('Romanian writes ș and ț with a comma, not a cedilla', () => {
 });
 
 describe('the code', () => {
-  const source = SOURCE_FOLDERS.flatMap((folder) =>
-    readdirSync(path.join(APP, folder), { recursive: true })
-      .filter((file) => file.endsWith('.js') && !/\.test\.js$|\btest\b/.test(file))
-      .map((file) => readFileSync(path.join(APP, folder, file), 'utf8')),
-  ).join('\n');
+  const sourceIn = (folders) =>
+    folders
+      .flatMap((folder) =>
+        readdirSync(path.join(APP, folder), { recursive: true })
+          .filter((file) => file.endsWith('.js') && !/\.test\.js$|\btest\b/.test(file))
+          .map((file) => readFileSync(path.join(APP, folder, file), 'utf8')),
+      )
+      .join('\n');
+  const appSource = sourceIn(APP_FOLDERS);
+  const source = appSource + sourceIn(['../backend/app']);
   const groups = Object.keys(labels.en).join('|');
 
   test('names no key that is missing', () => {
     const called = captured(source, /\bt\(\s*'([^']+)'/g);
-    const keptForLater = captured(source, new RegExp(`'((?:${groups})\\.[\\w.]*\\w)'`, 'g'));
+    // On the server, such a text is a table's column.
+    const keptForLater = captured(appSource, new RegExp(`'((?:${groups})\\.[\\w.]*\\w)'`, 'g'));
     expect(called).toContain('common.save');
     expect(sortedOnce([...called, ...keptForLater]).filter((key) => !stems.includes(key))).toEqual([]);
   });
