@@ -72,8 +72,9 @@ export function changeBetween(before, now) {
 export const marginSoFarPct = ({ productionValue, netProfit }) =>
   productionValue > 0 ? percentOf(netProfit, productionValue) : null;
 
-/** Active projects first, and among them the lowest forecast profit; those with no forecast follow. */
+/** Active projects first, and among them the lowest profit: the outlook's, or the net profit where there is none. */
 export function compareByTrouble(a, b) {
-  const rank = ({ status, forecast }) => (status === 'active' ? 0 : 2) + (forecast ? 0 : 1);
-  return rank(a) - rank(b) || (a.forecast?.profit ?? 0) - (b.forecast?.profit ?? 0);
+  const hasEnded = ({ status }) => Number(status !== 'active');
+  const profitOf = ({ outlook, netProfit }) => outlook?.profit ?? netProfit;
+  return hasEnded(a) - hasEnded(b) || profitOf(a) - profitOf(b);
 }

@@ -50,7 +50,7 @@ export const COMMITMENT = declare({
     open: openAmountOf(row),
     isClosedWithStage: row.status === 'closed' && row.isClosedWithStage ? 1 : 0,
   }),
-  share: ({ open }) => ({ committed: open }),
+  share: ({ open, billed, amount }) => ({ committed: open, drawn: Math.max(0, Math.min(billed, amount)) }),
 });
 
 const options = { ...TYPED_IN, ...FILES_MAY_FOLLOW };

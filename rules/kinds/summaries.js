@@ -23,7 +23,16 @@ const FORECAST = { projectedCost: AMOUNT, profit: AMOUNT, marginPct: PERCENT };
 const PLACE = { id: optional(ID), name: optional(TEXT) };
 const OF_STAGE = { stageId: optional(ID), stageName: optional(TEXT) };
 
+const CHANGES = shape({ price: AMOUNT, cost: AMOUNT });
+const LEFT_OUT = listOf(shape({ id: ID, name: TEXT, reason: TEXT }));
+
 const STANDING = {
+  contractValue: AMOUNT,
+  budget: AMOUNT,
+  committed: AMOUNT,
+  originalContractValue: AMOUNT,
+  approvedChanges: CHANGES,
+  pendingChanges: CHANGES,
   ...PROFIT,
   progressPct: PERCENT,
   budgetUsedPct: optional(PERCENT),
@@ -31,23 +40,31 @@ const STANDING = {
   lastReportDate: optional(DAY),
 };
 
-const OUTLOOK = shape({
+const OUTLOOK_FIGURES = {
+  isResult: FLAG,
   projectedCost: AMOUNT,
   low: AMOUNT,
   high: AMOUNT,
-  marginPct: PERCENT,
+  profit: AMOUNT,
+  marginPct: optional(PERCENT),
   budgetDifference: optional(AMOUNT),
   headingOverBudget: FLAG,
+  pendingCost: AMOUNT,
+};
+
+const OUTLOOK = shape({
+  ...OUTLOOK_FIGURES,
   drivers: listOf(shape({ ...OF_STAGE, reason: TEXT, difference: AMOUNT })),
+  bridge: optional(
+    shape({ tenderedProfit: AMOUNT, steps: listOf(shape({ step: TEXT, ...OF_STAGE, amount: AMOUNT })) }),
+  ),
+  paceGap: optional(shape({ reason: TEXT, amount: AMOUNT })),
   missingCosts: listOf(shape({ ...OF_STAGE, amount: AMOUNT })),
 });
 
 export const OVERVIEW = shape({
   ...STANDING,
   ...BILLING,
-  contractValue: AMOUNT,
-  budget: AMOUNT,
-  committed: AMOUNT,
   unallocated: AMOUNT,
   outlook: optional(OUTLOOK),
   alertLevel: NUMBER,
@@ -87,7 +104,14 @@ export const DASHBOARD = shape({
   days: listOf(shape({ date: DAY, ...PROFIT })),
   periods: shape(Object.fromEntries(PERIODS.map((name) => [name, PERIOD]))),
   forecast: optional(shape({ contractValue: AMOUNT, ...FORECAST })),
-  leftOut: listOf(shape({ id: ID, name: TEXT, reason: TEXT })),
+  leftOut: LEFT_OUT,
+  outlook: shape({
+    contractValue: AMOUNT,
+    ...FORECAST,
+    marginPct: optional(PERCENT),
+    projectCount: NUMBER,
+    leftOut: LEFT_OUT,
+  }),
   billing: shape(BILLING),
   alerts: listOf(ALERT),
   projects: listOf(
@@ -97,6 +121,7 @@ export const DASHBOARD = shape({
       client: TEXT,
       status: choice(PROJECT_STATUSES),
       ...STANDING,
+      outlook: optional(shape(OUTLOOK_FIGURES)),
       headingOverBudget: FLAG,
     }),
   ),

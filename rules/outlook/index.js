@@ -1,1 +1,2 @@
-export { stageOutlook } from './stageOutlook.js';
+export { changeFigures } from './changes.js';
+export { outlookFigures, stageOutlook, sumOfOutlooks } from './stageOutlook.js';

@@ -1,64 +1,45 @@
-/** Projects each stage's final cost from its own spending and from the drift of the work done so far. */
-import { sumOf } from '../books/index.js';
-import { atPct, shareOf } from './shares.js';
+/** What each part of an active project is likely to cost in the end. */
+import { productionValue, sumOf } from '../books/index.js';
+import { blend, estimateStages } from './estimate.js';
+import { weighEvidence } from './evidence.js';
+import { planProject } from './plan.js';
+import { shareOf } from './shares.js';
 
-/** A stage this far from the plan for its work done is a one-off or a late bill, not a trend. */
-const ONE_OFF_PCT = 50;
-/** Of the costs that look missing, this much is taken as a real saving. */
-const BELIEVED_SAVING_PCT = 20;
-/** The drift is averaged with this share of the plan running exactly on budget, so it starts near none. */
-const STEADYING_PCT = 10;
+/** Adds the stage's `projected` cost, and its `basis`: finalized, expected, orders or estimate. */
+function settle(stage) {
+  const { spent, committed, cover, expectedCost } = stage;
+  const floor = spent + committed;
+  const isStated = expectedCost !== null;
+  const likely = isStated ? expectedCost : stage.estimate + stage.approvedCost + stage.pendingCost;
+  stage.projected = stage.finalized ? floor : Math.max(likely, floor + cover);
 
-/** Moves from what was expected to the trend `booked ÷ progress`, weighted by progress squared. */
-export const blend = (expected, booked, progressPct) =>
-  Math.max(booked, shareOf(expected, 10_000 - progressPct ** 2, 10_000) + atPct(booked, progressPct));
-
-function gapOf(stage) {
-  const earned = atPct(stage.planned, stage.progressPct);
-  const looksMissing = !stage.finalized && earned > 0 && stage.spent < atPct(earned, 100 - ONE_OFF_PCT);
-  return looksMissing ? earned - stage.spent : 0;
+  if (stage.finalized) stage.basis = 'finalized';
+  else if (floor > likely && committed + stage.drawn > 0) stage.basis = 'orders';
+  else stage.basis = isStated && likely >= floor ? 'expected' : 'estimate';
+  if (stage.basis !== 'estimate') stage.toCome = 0;
 }
 
-/** Costs with no stage are first taken to be the ones that look missing, so that they are not counted twice. */
-export function coverGaps(stages, unstagedSpent) {
-  let gapsLeft = sumOf(stages, gapOf);
-  let coverLeft = Math.min(Math.max(unstagedSpent, 0), gapsLeft);
-  const uncovered = unstagedSpent - coverLeft;
-  if (coverLeft === 0) return { stages, uncovered };
+/** The plan, with each stage `projected`, the `unstagedCost` that costs with no stage will come to, and their sum. */
+export function projectCosts(project) {
+  const plan = planProject(project);
+  const { stages, reserve, unstagedWork } = plan;
+  const uncovered = weighEvidence(stages, project.unstagedSpent);
+  estimateStages(stages);
+  stages.forEach(settle);
 
-  const covered = stages.map((stage) => {
-    const gap = gapOf(stage);
-    const cover = shareOf(coverLeft, gap, gapsLeft);
-    gapsLeft -= gap;
-    coverLeft -= cover;
-    return { ...stage, spent: stage.spent + cover };
-  });
-  return { stages: covered, uncovered };
+  const tendered = sumOf(stages, (stage) => stage.contractValue);
+  const progressPct = reserve || uncovered ? shareOf(sumOf(stages, productionValue), 100, tendered) : 0;
+  const unstagedCost = blend(Math.max(reserve, uncovered), uncovered, progressPct);
+  const projectedCost = sumOf(stages, (stage) => stage.projected) + unstagedWork + unstagedCost;
+  return { ...plan, unstagedCost, projectedCost };
 }
 
-/** Answers a function that scales a planned cost by the drift. Stages count by how far along they are. */
-function measureDrift(stages) {
-  let weight = sumOf(stages, (stage) => stage.planned) * STEADYING_PCT;
-  let excess = 0;
-  for (const { planned, spent, progressPct, gap } of stages) {
-    if (gap > 0) continue;
-    const earned = atPct(planned, progressPct);
-    const oneOff = atPct(earned, ONE_OFF_PCT);
-    excess += Math.max(-oneOff, Math.min(oneOff, spent - earned)) * progressPct;
-    weight += earned * progressPct;
-  }
-  return (planned) => planned + shareOf(planned, excess, weight);
-}
-
-/** Adds to each stage its `projected` cost, and the `gap` between its work done and its bookings if that looks wrong. */
-export function projectStages(plannedStages) {
-  const stages = plannedStages.map((stage) => ({ ...stage, gap: gapOf(stage) }));
-  const withDrift = measureDrift(stages);
-  for (const stage of stages) {
-    stage.toCome = atPct(stage.gap, 100 - BELIEVED_SAVING_PCT);
-    stage.projected = stage.finalized
-      ? stage.spent
-      : blend(withDrift(stage.planned), stage.spent + stage.toCome, stage.progressPct);
-  }
-  return stages;
+/** The same for a project that has ended: everything costs what is spent and committed. */
+export function settledCosts(project) {
+  const plan = planProject(project);
+  for (const stage of plan.stages)
+    Object.assign(stage, { projected: stage.spent + stage.committed, basis: 'finalized', toCome: 0 });
+  const unstagedCost = project.unstagedSpent;
+  const projectedCost = sumOf(plan.stages, (stage) => stage.projected) + unstagedCost;
+  return { ...plan, reserve: plan.reserve + plan.unstagedWork, unstagedWork: 0, unstagedCost, projectedCost };
 }

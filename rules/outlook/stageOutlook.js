@@ -1,60 +1,65 @@
-/** The stage-by-stage outlook: a project's final cost, its likely range and the early warning. See docs/forecast.md. */
+/**
+ * The outlook: a project's likely final cost and profit, stage by stage. See docs/forecast.md.
+ *
+ * A project is `{ status, contractValue, budget, unstagedSpent, changes, stages }`, and a stage `{ id, contractValue,
+ * budget, spent, committed, drawn, expectedCost, progressPct, finalized }`, in cents and whole percents. `drawn` is
+ * the part of `spent` that is bills on orders.
+ */
 import { forecast, percentOf, productionValue, sumOf } from '../books/index.js';
-import { findDrivers, findMissingCosts } from './drivers.js';
-import { planProject } from './plan.js';
-import { blend, coverGaps, projectStages } from './projection.js';
-import { atPct, shareOf } from './shares.js';
+import { changeFigures } from './changes.js';
+import { isHeadingOver, likelyRange } from './doubt.js';
+import { explain } from './explanation.js';
+import { paceGapOf } from './paceGap.js';
+import { projectCosts, settledCosts } from './projection.js';
 
-/** The range is this wide on either side: a share of the work left, and a share of all that is not finalized. */
-const WORK_LEFT_DOUBT_PCT = 10;
-const OPEN_COST_DOUBT_PCT = 2;
-/** The outlook must pass the budget by this much before it warns. */
-const WARNING_SLACK_PCT = 2;
+function assess(project) {
+  const { status = 'active', contractValue, unstagedSpent, stages } = project;
+  const isResult = status !== 'active';
+  const production = sumOf(stages, productionValue);
+  const spent = unstagedSpent + sumOf(stages, (stage) => stage.spent);
+  const pace = isResult ? null : forecast({ contractValue, productionValue: production, expenses: spent });
+  const projection = isResult ? settledCosts(project) : projectCosts(project);
+  const { projectedCost, plannedCost, hasBudget } = projection;
+  if (!isResult && !hasBudget && !pace) return null;
 
-function likelyRange({ stages, workLeft, spent, projectedCost }) {
-  const settled = sumOf(stages, (stage) => (stage.finalized ? stage.spent : 0));
-  const doubt =
-    atPct(workLeft, WORK_LEFT_DOUBT_PCT) + atPct(Math.abs(projectedCost - settled), OPEN_COST_DOUBT_PCT);
+  const floor = spent + sumOf(projection.stages, (stage) => stage.committed);
+  const value = isResult ? production : contractValue;
+  const pendingOf = (stage) => (stage.unpaidAs === 'pending' ? stage.projected : stage.pendingCost);
+  const outlook = {
+    isResult,
+    projectedCost,
+    ...(isResult ? { low: floor, high: floor } : likelyRange(projection, floor)),
+    profit: value - projectedCost,
+    marginPct: percentOf(value - projectedCost, value),
+    budgetDifference: hasBudget ? projectedCost - plannedCost : null,
+    headingOverBudget: !isResult && isHeadingOver(projection, floor),
+    pendingCost: sumOf(projection.stages, pendingOf),
+  };
+  return { outlook, projection, production, pace };
+}
+
+/** The figures alone, for lists. Null for an active project with no budget, until it has a forecast. */
+export const outlookFigures = (project) => assess(project)?.outlook ?? null;
+
+/** The figures with their reasons. */
+export function stageOutlook(project) {
+  const assessed = assess(project);
+  if (!assessed) return null;
+  const { outlook, projection, production, pace } = assessed;
+  const { contractValue, unstagedSpent, changes = [] } = project;
+  const { approvedChanges } = changeFigures(contractValue, changes);
+  const notDone = outlook.isResult ? contractValue - production : 0;
   return {
-    low: Math.max(spent, projectedCost - doubt - sumOf(stages, (stage) => stage.toCome)),
-    high: projectedCost + doubt + sumOf(stages, (stage) => stage.gap - stage.toCome),
+    ...outlook,
+    ...explain(projection, { contractValue, approvedChanges, notDone }),
+    paceGap: paceGapOf(projection, { contractValue, production, unstagedSpent }, pace),
   };
 }
 
-/**
- * Takes `{ contractValue, budget, unstagedSpent, stages: [{ id, contractValue, budget, spent, progressPct,
- * finalized }] }` in cents and whole percents. Answers null while there is too little progress for a forecast.
- */
-export function stageOutlook(project) {
-  const { contractValue, budget, unstagedSpent } = project;
-  const production = sumOf(project.stages, productionValue);
-  const spent = unstagedSpent + sumOf(project.stages, (stage) => stage.spent);
-  if (!forecast({ contractValue, productionValue: production, expenses: spent })) return null;
-
-  const { unstagedWork, reserve, ...plan } = planProject(project, { spent, production });
-  const { uncovered, ...covered } = coverGaps(plan.stages, unstagedSpent);
-  const stages = projectStages(covered.stages);
-  const progressPct = Math.min(100, shareOf(production, 100, contractValue));
-  const unstagedCost = blend(Math.max(reserve, uncovered), uncovered, progressPct);
-
-  const projectedCost = sumOf(stages, (stage) => stage.projected) + unstagedWork + unstagedCost;
-  const planned = sumOf(stages, (stage) => stage.planned) + unstagedWork + reserve;
-  const workLeft = unstagedWork + sumOf(stages, (stage) => atPct(stage.planned, 100 - stage.progressPct));
-  const hasBudget = budget > 0;
-
-  return {
-    projectedCost,
-    ...likelyRange({ stages, workLeft, spent, projectedCost }),
-    marginPct: percentOf(contractValue - projectedCost, contractValue),
-    budgetDifference: hasBudget ? projectedCost - budget : null,
-    headingOverBudget:
-      hasBudget && (spent > budget || projectedCost > budget + atPct(budget, WARNING_SLACK_PCT)),
-    drivers: findDrivers({
-      stages,
-      unstagedDifference: unstagedCost - reserve,
-      plannedExcess: hasBudget ? planned - budget : 0,
-      projectedCost,
-    }),
-    missingCosts: findMissingCosts(stages, projectedCost),
-  };
+/** The sum over `projects`, each with its `outlook`. */
+export function sumOfOutlooks(projects) {
+  const total = (figure) => sumOf(projects, ({ outlook }) => outlook[figure]);
+  const [projectedCost, profit] = [total('projectedCost'), total('profit')];
+  const contractValue = projectedCost + profit;
+  return { contractValue, projectedCost, profit, marginPct: percentOf(profit, contractValue) };
 }

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import {
   budgetLevel,
+  COMMITMENT,
   compareProgress,
   EXPENSE,
   INVOICE,
@@ -68,7 +69,7 @@ export async function recomputeTotals(db, companyId) {
   for (const invoice of await invoices.execute()) tally.add(invoice, INVOICE.share(invoice));
 
   for (const commitment of await commitmentsWithBills(db, companyId))
-    tally.add(commitment, { committed: openAmountOf(commitment) });
+    tally.add(commitment, COMMITMENT.share({ ...commitment, open: openAmountOf(commitment) }));
 
   const approved = ofCompany(db, 'changeOrders', companyId).selectAll().where('status', '=', 'approved');
   const approvalsOf = groupedBy(await approved.execute(), 'stageId');

@@ -13,6 +13,7 @@ import { Refusal } from '../http/answers.js';
 /**
  * The columns of the totals, to which a kind's `share` adds. `expenses` is the sum of the categories, and
  * `timesheets` a part of `labour`. `unpaid` is the part of `billed` that is sent and not paid, and `committed` what is open on orders.
+ * `drawn` is the part of `expenses` that is bills on orders, up to their price.
  */
 const MEASURES = [
   'production',
@@ -20,6 +21,7 @@ const MEASURES = [
   ...COST_CATEGORIES,
   'timesheets',
   'committed',
+  'drawn',
   'billed',
   'unpaid',
 ];
@@ -97,7 +99,7 @@ export class Tally {
   }
 }
 
-/** Selects whole rows of projects or stages, each with its all-time `spent`, `committed`, `billed` and `unpaid`. */
+/** Selects whole rows of projects or stages, each with its all-time `spent`, `committed`, `drawn`, `billed` and `unpaid`. */
 export function withTotals(db, table) {
   const total = (measure, name = measure) => sql`coalesce(${sql.ref(`totals.${measure}`)}, 0)`.as(name);
   return db
@@ -109,5 +111,11 @@ export function withTotals(db, table) {
         .on('totals.period', '=', ''),
     )
     .selectAll(table)
-    .select([total('expenses', 'spent'), total('committed'), total('billed'), total('unpaid')]);
+    .select([
+      total('expenses', 'spent'),
+      total('committed'),
+      total('drawn'),
+      total('billed'),
+      total('unpaid'),
+    ]);
 }

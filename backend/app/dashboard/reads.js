@@ -3,6 +3,7 @@ import { addDays, addUpFigures, COST_CATEGORIES, firstDayOf, monthOf, monthWindo
 
 import { findProject } from '../access/projects.js';
 import { withTotals } from '../books/totals.js';
+import { changesOf } from '../projects/outlook.js';
 import { figuresOf, totalsOf } from './figures.js';
 import { daysUpTo, readPeriods } from './periods.js';
 import { standingsAnswer } from './standings.js';
@@ -25,6 +26,7 @@ export async function readDashboard(call) {
     withTotals(db, table).where(projectId ? projectColumn : 'companyId', '=', scopeId);
   const projects = await inScope('projects', 'id').orderBy('createdAt').orderBy('id').execute();
   const stages = await inScope('stages', 'projectId').orderBy('projectId').orderBy('order').execute();
+  const changes = await changesOf(db, projectId ? 'projectId' : 'companyId', scopeId);
 
   // A month whose records were all deleted keeps a row of zeros, and a month may hold invoices alone.
   const holdsWork = (row) => ['production', ...COST_CATEGORIES].some((measure) => row[measure] !== 0);
@@ -42,6 +44,6 @@ export async function readDashboard(call) {
     history,
     days: await runningMonthByDay(db, scopeId, today),
     periods: await readPeriods(call, { scopeId, projectId, today, months: monthRows, places }),
-    ...standingsAnswer({ projects, stages, isOneProject: Boolean(projectId) }),
+    ...standingsAnswer({ projects, stages, changes, isOneProject: Boolean(projectId) }),
   };
 }

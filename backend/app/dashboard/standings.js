@@ -1,20 +1,45 @@
 /** How the projects stand: their ranking, the forecast over them, their billing and their budget alerts. */
-import { companyFigures, companyForecast, compareByTrouble, projectFigures, sumOf } from '#rules';
+import {
+  changeFigures,
+  companyFigures,
+  companyForecast,
+  compareByTrouble,
+  outlookFigures,
+  projectFigures,
+  sumOf,
+  sumOfOutlooks,
+} from '#rules';
 
 import { groupedBy } from '../database/queries.js';
-import { outlookOf } from '../projects/overview.js';
+import { forOutlook } from '../projects/outlook.js';
 
-function standingOf(project, stages) {
+function standingOf(project, stages, changes) {
+  const outlook = outlookFigures(forOutlook(project, stages, changes));
   return {
     ...project,
     ...projectFigures({ ...project, expenses: project.spent, stages }),
-    headingOverBudget: project.status === 'active' && Boolean(outlookOf(project, stages)?.headingOverBudget),
+    ...changeFigures(project.contractValue, changes),
+    outlook,
+    headingOverBudget: outlook?.headingOverBudget ?? false,
   };
 }
 
 function whyLeftOut({ status, contractValue }) {
   if (status !== 'active') return status;
   return contractValue > 0 ? 'too_early' : 'no_contract_value';
+}
+
+const asLeftOut = (project) => ({ id: project.id, name: project.name, reason: whyLeftOut(project) });
+
+/** Ended projects are not named as left out: nobody looks for them in an outlook. */
+function firmOutlook(standings, isOneProject) {
+  const wanted = standings.filter(({ status }) => isOneProject || status === 'active');
+  const counted = wanted.filter(({ outlook }) => outlook);
+  return {
+    ...sumOfOutlooks(counted),
+    projectCount: counted.length,
+    leftOut: wanted.filter(({ outlook }) => !outlook).map(asLeftOut),
+  };
 }
 
 /** Nothing more can be done about the alert of a finalized stage or of a project that has ended: it `isClosed`. */
@@ -36,11 +61,15 @@ function alertOf(project, stage) {
 const compareAlerts = (a, b) =>
   a.isClosed - b.isClosed || b.level - a.level || b.spent - b.budget - (a.spent - a.budget);
 
-/** `projects` and `stages` are rows of `withTotals`. A project that is asked for alone has its forecast, active or not. */
-export function standingsAnswer({ projects, stages, isOneProject }) {
+/**
+ * `projects` and `stages` are rows of `withTotals`, and `changes` of `changesOf`.
+ * A project that is asked for alone has its forecast, active or not.
+ */
+export function standingsAnswer({ projects, stages, changes, isOneProject }) {
   const stagesOf = groupedBy(stages, 'projectId');
+  const changesIn = groupedBy(changes, 'projectId');
   const standings = projects
-    .map((project) => standingOf(project, stagesOf(project.id)))
+    .map((project) => standingOf(project, stagesOf(project.id), changesIn(project.id)))
     .sort(compareByTrouble);
   const { billed, unbilled, overbilled, forecast, leftOutIds } = companyFigures(standings);
   const unpaid = sumOf(projects, (project) => project.unpaid);
@@ -54,9 +83,8 @@ export function standingsAnswer({ projects, stages, isOneProject }) {
   );
   return {
     forecast: isOneProject ? companyForecast([{ ...standings[0], status: 'active' }]) : forecast,
-    leftOut: standings
-      .filter(({ id }) => leftOut.has(id))
-      .map((each) => ({ id: each.id, name: each.name, reason: whyLeftOut(each) })),
+    leftOut: standings.filter(({ id }) => leftOut.has(id)).map(asLeftOut),
+    outlook: firmOutlook(standings, isOneProject),
     billing: { billed, unbilled, overbilled, unpaid },
     alerts: alerts.sort(compareAlerts),
     projects: standings,

@@ -1,29 +1,21 @@
 /** A project's figures, forecast and outlook, from the running totals. */
-import { projectFigures, stageOutlook, sumOf } from '#rules';
+import { changeFigures, projectFigures, stageOutlook } from '#rules';
 
 import { findProject } from '../access/projects.js';
 import { withTotals } from '../books/totals.js';
-
-/** The outlook of a project, in cents. The project and its stages are rows of `withTotals`. */
-export function outlookOf({ contractValue, budget, spent }, stages) {
-  return stageOutlook({
-    contractValue,
-    budget,
-    unstagedSpent: spent - sumOf(stages, (stage) => stage.spent),
-    stages: stages.map((stage) => ({ ...stage, finalized: stage.status === 'finalized' })),
-  });
-}
+import { changesOf, forOutlook } from './outlook.js';
 
 function withStageNames(outlook, stages) {
+  if (!outlook) return null;
   const names = new Map(stages.map((stage) => [stage.id, stage.name]));
-  const withName = (line) => ({ ...line, stageName: names.get(line.stageId) ?? null });
-  return (
-    outlook && {
-      ...outlook,
-      drivers: outlook.drivers.map(withName),
-      missingCosts: outlook.missingCosts.map(withName),
-    }
-  );
+  const named = (lines) => lines.map((line) => ({ ...line, stageName: names.get(line.stageId) ?? null }));
+  const { drivers, missingCosts, bridge } = outlook;
+  return {
+    ...outlook,
+    drivers: named(drivers),
+    missingCosts: named(missingCosts),
+    bridge: bridge && { ...bridge, steps: named(bridge.steps) },
+  };
 }
 
 async function lastCostDate(db, projectId) {
@@ -36,12 +28,14 @@ export async function readOverview(call) {
   const { id } = await findProject(call, call.params.id);
   const project = await withTotals(db, 'projects').where('id', '=', id).executeTakeFirstOrThrow();
   const stages = await withTotals(db, 'stages').where('projectId', '=', id).orderBy('order').execute();
+  const changes = await changesOf(db, 'projectId', id);
   const progressDates = stages.map((stage) => stage.progressDate).filter(Boolean);
 
   return {
     ...project,
     ...projectFigures({ ...project, expenses: project.spent, stages }),
-    outlook: withStageNames(outlookOf(project, stages), stages),
+    ...changeFigures(project.contractValue, changes),
+    outlook: withStageNames(stageOutlook(forOutlook(project, stages, changes)), stages),
     lastProgressDate: progressDates.sort().pop() ?? null,
     lastCostDate: await lastCostDate(db, id),
   };

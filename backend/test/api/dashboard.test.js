@@ -82,10 +82,10 @@ describe('with several projects', () => {
     });
   });
 
-  test('the worst active project comes first, marked as heading over budget before any alert', async () => {
+  test('active projects rank by likely profit, or else by net profit, and one heads over budget before any alert', async () => {
     const { projects, alerts } = await owner.get('/dashboard');
-    expect(projects.map(({ name }) => name)).toEqual(['Bad', 'Good', 'Fresh', 'Unpriced', 'Done']);
-    expect(projects[0]).toMatchObject({ progressPct: 20, budgetUsedPct: 27.5, lastReportDate: '2025-05-05' });
+    expect(projects.map(({ name }) => name)).toEqual(['Unpriced', 'Good', 'Fresh', 'Bad', 'Done']);
+    expect(projects[3]).toMatchObject({ progressPct: 20, budgetUsedPct: 27.5, lastReportDate: '2025-05-05' });
     expect(projects.filter((each) => each.headingOverBudget).map(({ name }) => name)).toEqual(['Bad']);
     expect(alerts.map(({ projectName }) => projectName)).not.toContain('Bad');
   });

@@ -176,7 +176,7 @@ describe('the Overview', () => {
       progressPct: 4.9,
       netProfit: '-35100.00',
       forecast: null,
-      outlook: null,
+      outlook: { isResult: false, paceGap: null },
     });
 
     await owner.post(

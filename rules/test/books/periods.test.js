@@ -82,10 +82,10 @@ test('there is a margin only once work is done', () => {
 
 test('the worst active project ranks first, and ended ones last', () => {
   const ranked = [
-    { status: 'active', forecast: { profit: -5 } },
-    { status: 'active', forecast: { profit: 90 } },
-    { status: 'active', forecast: null },
-    { status: 'completed', forecast: { profit: -900 } },
+    { status: 'active', outlook: { profit: -5 }, netProfit: 50 },
+    { status: 'active', outlook: null, netProfit: -2 },
+    { status: 'active', outlook: { profit: 90 }, netProfit: -70 },
+    { status: 'completed', outlook: { profit: -900 }, netProfit: -900 },
   ];
   expect(ranked.toReversed().sort(compareByTrouble)).toEqual(ranked);
 });

@@ -22,14 +22,15 @@ const outlookOf = (stages, more) =>
   });
 
 describe('the outlook', () => {
-  test('needs 5% progress and a contract value', () => {
-    expect(outlookOf([stage('walls', 100_000, 4_000, 4)])).toBeNull();
-    expect(outlookOf([stage('walls', 100_000, 5_000, 5)])).not.toBeNull();
+  test('needs a budget, or else 5% progress and a contract value', () => {
+    expect(outlookOf([stage('walls', 100_000, 0, 0)]).projectedCost).toBe(100_000);
+    expect(outlookOf([stage('walls', 0, 4_000, 4, { contractValue: 100_000 })])).toBeNull();
+    expect(outlookOf([stage('walls', 0, 5_000, 5, { contractValue: 100_000 })])).not.toBeNull();
     expect(outlookOf([stage('walls', 0, 5_000, 50)])).toBeNull();
   });
 
   test('a project on plan ends on its budget', () => {
-    expect(outlookOf([stage('walls', 80_000, 40_000, 50), stage('roof', 20_000, 0, 0)])).toEqual({
+    expect(outlookOf([stage('walls', 80_000, 40_000, 50), stage('roof', 20_000, 0, 0)])).toMatchObject({
       projectedCost: 100_000,
       low: 92_000,
       high: 108_000,
