@@ -1,82 +1,96 @@
-/** `npm run backtest -- FILE` scores the forecast and the outlook on finished projects. See docs/forecast.md. */
+/** `npm run backtest -- FILE` scores the outlook on finished projects, beside simple rules. See docs/forecast.md. */
 import { printTable, runOnProjects } from './history/command.js';
+import { builderOf, chooseTuning, crossValidator, forecastAsReleased } from './history/crossValidation.js';
 import { InputError, PROGRESS_MEASURES } from './history/readProjects.js';
-import { BOOKKEEPING, errorOf, forecastPeriods, meanOf, scoreSignal } from './history/scoring.js';
+import {
+  bestSimpleErrorOf,
+  BOOKKEEPING,
+  coverageOf,
+  errorOf,
+  farOffBudget,
+  historyOf,
+  reachOf,
+  scoreSignal,
+  SIMPLE_RULES,
+} from './history/scoring.js';
 
-const usage = `Usage: npm run backtest -- FILE
+const usage = `Usage: npm run backtest -- FILE [--released]
 
-Scores the forecasts on the finished projects in FILE. docs/forecast.md gives its format.`;
+Scores the outlook on the finished projects in FILE. docs/forecast.md gives its format.
+Each builder's projects are forecast with constants chosen on the other builders'.
+
+  --released  use the app's own constants instead: the fair test on projects that they were not chosen on`;
+
+const options = { released: { type: 'boolean', default: false } };
+
+/** With fewer, there is too little to choose constants on. */
+const FEWEST_BUILDERS = 10;
 
 const shown = (number, decimals, unit) => (Number.isFinite(number) ? number.toFixed(decimals) + unit : '-');
 const percent = (share, decimals = 2) => shown(share * 100, decimals, '%');
-const times = (ratio) => shown(ratio, 2, 'x');
-const ratioOf = (periods) => errorOf(periods, 'outlook') / errorOf(periods, 'formula');
 
 const ERROR_ROWS = {
-  'Error, forecast formula': (periods) => percent(errorOf(periods, 'formula')),
-  'Error, larger of budget and spending': (periods) => percent(errorOf(periods, 'largerOf')),
-  'Error, outlook': (periods) => percent(errorOf(periods, 'outlook')),
-  'Outlook over formula': (periods) => times(ratioOf(periods)),
-  'Range holds the final cost': (periods) =>
-    percent(
-      meanOf(periods, (period) => period.inRange),
-      0,
-    ),
+  ...Object.fromEntries(
+    Object.entries(SIMPLE_RULES).map(([rule, words]) => [`Error, ${words}`, (all) => percent(errorOf(all, rule))]),
+  ),
+  'Error, outlook': (all) => percent(errorOf(all, 'outlook')),
+  'Outlook over the best simple rule': (all) => shown(errorOf(all, 'outlook') / bestSimpleErrorOf(all), 2, 'x'),
 };
 
-const DETAIL_ROWS = {
-  'Half the range, mean': (periods) =>
-    percent(
-      meanOf(periods, (period) => period.halfWidth),
-      1,
-    ),
-  'Outlook over formula, any one project left out': (periods) => {
-    const without = (project) => ratioOf(periods.filter((period) => period.project !== project));
-    const ratios = [...new Set(periods.map((period) => period.project))].map(without);
-    return `${times(Math.min(...ratios))} to ${times(Math.max(...ratios))}`;
-  },
-  'Periods scored': (periods) => String(periods.length),
+const RANGE_ROWS = {
+  'Holds the final cost': (all) => percent(coverageOf(all), 1),
+  'The same, on projects that end over 10% off budget': (all) => percent(coverageOf(farOffBudget(all)), 1),
+  'Mean reach to each side, of the budget': (all) => percent(reachOf(all), 1),
 };
 
 function signalRows(signal) {
-  const row = (word) => (periods) => word(scoreSignal(periods, signal));
+  const row = (part, whole) => (all) => {
+    const score = scoreSignal(all, signal);
+    return `${score[part]} of ${score[whole]}`;
+  };
   return {
-    'Overruns caught before the end': row((score) => `${score.caught} of ${score.overruns}`),
-    'Median progress when first raised on them': row((score) => shown(score.medianProgressPct, 0, '%')),
-    'Projects within budget, raised on at some time': row(
-      (score) => `${score.othersRaised} of ${score.others}`,
-    ),
-    'Periods raised in which it was wrong': row((score) => `${score.wrongPeriods} of ${score.raisedPeriods}`),
+    'Overruns above 5%, raised by half way': row('caught', 'overruns'),
+    'Projects within budget, raised at some time': row('falseAlarms', 'within'),
   };
 }
 
-await runOnProjects({ usage }, (projects) => {
-  const forecastAll = (booked) =>
+const projectRow = (project) => (all) => {
+  const own = all.filter((history) => history.project === project);
+  return ['workLeft', 'outlook'].map((method) => percent(errorOf(own, method), 1).padStart(6)).join(' ');
+};
+
+await runOnProjects({ usage, options }, (projects, { released }) => {
+  const historiesWith = (booked) =>
     PROGRESS_MEASURES.map((measure) =>
-      projects.flatMap((project) => forecastPeriods(project, measure, booked)),
+      projects.map((project) => historyOf(project, measure, booked)).filter(({ dates }) => dates.length > 0),
     );
-  const recorded = forecastAll(BOOKKEEPING.recorded);
+  const recorded = historiesWith(BOOKKEEPING.recorded);
   if (recorded.flat().length === 0) throw new InputError('No period lies between 5% and 100% progress.');
 
-  const section = (title, rows, columns = recorded) =>
+  const builders = new Set(recorded.flat().map(({ project }) => builderOf(project))).size;
+  const isCrossValidated = !released && builders >= FEWEST_BUILDERS;
+  const forecast = isCrossValidated ? crossValidator(recorded.flat()) : forecastAsReleased;
+  const forecastAll = (columns) => columns.map((histories) => histories.map(forecast));
+  const asRecorded = forecastAll(recorded);
+  const section = (title, rows, columns = asRecorded) =>
     printTable([
       [title, ...PROGRESS_MEASURES],
       ...Object.entries(rows).map(([label, cell]) => [`  ${label}`, ...columns.map(cell)]),
     ]);
-  const projectRow = (project) => (periods) => {
-    const own = periods.filter((period) => period.project === project);
-    return ['formula', 'outlook'].map((method) => percent(errorOf(own, method), 1).padStart(6)).join(' ');
-  };
 
-  section(`${projects.length} projects, as recorded`, { ...ERROR_ROWS, ...DETAIL_ROWS });
+  const method = isCrossValidated ? 'cross-validated by builder' : 'with the app’s own constants';
+  console.log(`Projects: ${projects.length}. Builders: ${builders}. The outlook is scored ${method}.\n`);
+  section('As recorded', { ...ERROR_ROWS, 'Dates scored': (all) => String(all.flatMap(({ dates }) => dates).length) });
+  section('The likely range', RANGE_ROWS);
   section('"Heading over budget"', signalRows('warned'));
   section('The 80% budget alert', signalRows('alerted'));
-  section('Every cost booked one period late', ERROR_ROWS, forecastAll(BOOKKEEPING.onePeriodLate));
-  section('Every fourth stage never booked', ERROR_ROWS, forecastAll(BOOKKEEPING.everyFourthWithheld));
+  section('Every cost booked one period late', ERROR_ROWS, forecastAll(historiesWith(BOOKKEEPING.onePeriodLate)));
+  section('Every fourth stage never booked', ERROR_ROWS, forecastAll(historiesWith(BOOKKEEPING.everyFourthWithheld)));
   section(
-    'Error by project: formula, outlook',
-    Object.fromEntries(
-      projects.map((project, index) => [`${index + 1}. ${project.name}`, projectRow(project)]),
-    ),
+    'Error by project: spent plus work left, outlook',
+    Object.fromEntries(projects.map((project, index) => [`${index + 1}. ${project.name}`, projectRow(project)])),
   );
+  if (!isCrossValidated) return;
+  const { estimate, range, warning } = chooseTuning(recorded.flat());
+  console.log('The constants that all these projects together choose:', { ...estimate, ...range, ...warning });
 });

@@ -1,2 +1,4 @@
 export { changeFigures } from './changes.js';
-export { outlookFigures, stageOutlook, sumOfOutlooks } from './stageOutlook.js';
+export { isHeadingOver, likelyRange } from './doubt.js';
+export { assessOutlook, outlookFigures, stageOutlook, sumOfOutlooks } from './stageOutlook.js';
+export { TUNING } from './tuning.js';

@@ -1,6 +1,6 @@
 /** What each part of an active project is likely to cost in the end. */
 import { productionValue, sumOf } from '../books/index.js';
-import { blend, estimateStages } from './estimate.js';
+import { estimateStages } from './estimate.js';
 import { weighEvidence } from './evidence.js';
 import { planProject } from './plan.js';
 import { shareOf } from './shares.js';
@@ -13,23 +13,34 @@ function settle(stage) {
   const likely = isStated ? expectedCost : stage.estimate + stage.approvedCost + stage.pendingCost;
   stage.projected = stage.finalized ? floor : Math.max(likely, floor + cover);
 
+  const isMostlyOrders = (committed + stage.drawn) * 2 > Math.max(0, floor - stage.planned - stage.approvedCost);
   if (stage.finalized) stage.basis = 'finalized';
-  else if (floor > likely && committed + stage.drawn > 0) stage.basis = 'orders';
+  else if (floor > likely && isMostlyOrders) stage.basis = 'orders';
   else stage.basis = isStated && likely >= floor ? 'expected' : 'estimate';
   if (stage.basis !== 'estimate') stage.toCome = 0;
 }
 
+/**
+ * Costs with no stage use up the reserve, which stays in the outlook while any work is open. More of them are
+ * expected, most of all half way.
+ */
+function unstagedCostOf({ stages, reserve }, uncovered) {
+  if (stages.length > 0 && stages.every((stage) => stage.finalized)) return uncovered;
+  if (uncovered <= 0) return reserve + uncovered;
+  const tendered = sumOf(stages, (stage) => stage.contractValue);
+  const donePct = shareOf(sumOf(stages, productionValue), 100, tendered);
+  return Math.max(reserve, uncovered + shareOf(uncovered, donePct * (100 - donePct), 10_000));
+}
+
 /** The plan, with each stage `projected`, the `unstagedCost` that costs with no stage will come to, and their sum. */
-export function projectCosts(project) {
+export function projectCosts(project, tuning) {
   const plan = planProject(project);
-  const { stages, reserve, unstagedWork } = plan;
+  const { stages, unstagedWork } = plan;
   const uncovered = weighEvidence(stages, project.unstagedSpent);
-  estimateStages(stages);
+  estimateStages(stages, tuning);
   stages.forEach(settle);
 
-  const tendered = sumOf(stages, (stage) => stage.contractValue);
-  const progressPct = reserve || uncovered ? shareOf(sumOf(stages, productionValue), 100, tendered) : 0;
-  const unstagedCost = blend(Math.max(reserve, uncovered), uncovered, progressPct);
+  const unstagedCost = unstagedCostOf(plan, uncovered);
   const projectedCost = sumOf(stages, (stage) => stage.projected) + unstagedWork + unstagedCost;
   return { ...plan, unstagedCost, projectedCost };
 }

@@ -1,5 +1,7 @@
 /** Forecasts finished projects as they stood at each tracking date, and scores that against their final cost. */
-import { budgetLevel, projectFigures, stageOutlook, sumOf } from '#rules';
+import mean from 'lodash/mean.js';
+import meanBy from 'lodash/meanBy.js';
+import { budgetLevel, projectFigures, scaleHalfUp, sumOf } from '#rules';
 
 /** What had been booked on each stage at a period, as recorded and with bills held back on purpose. */
 export const BOOKKEEPING = {
@@ -9,65 +11,79 @@ export const BOOKKEEPING = {
     periods[at].spent.map((spent, stage) => (stage % 4 === 3 ? 0 : spent)),
 };
 
-/** The periods from 5% progress to just under 100%. No stage is finalized: such files don't say when one was. */
-export function forecastPeriods(project, measure, booked = BOOKKEEPING.recorded) {
+export const SIMPLE_RULES = {
+  formula: 'the pace so far',
+  workLeft: 'spent plus the budget of the work left',
+  largerOf: 'each stage the larger of budget and spending',
+};
+
+/** By then the final cost is known, and any rule would score well. */
+const LAST_PROGRESS_PCT = 99.9;
+const FAR_OFF_PCT = 10;
+const OVERRUN_PCT = 5;
+const HALF_WAY_PCT = 50;
+
+/**
+ * A project with its `dates` from 5% progress to under 99.9%, each with the simple rules' forecasts and the
+ * `state` that the outlook takes. No stage is finalized: such files don't say when one was.
+ */
+export function historyOf(project, measure, booked = BOOKKEEPING.recorded) {
   const contractValue = sumOf(project.stages, (stage) => stage.contractValue);
   const budget = sumOf(project.stages, (stage) => stage.budget);
 
-  return project.periods.flatMap((period, at) => {
+  const dates = project.periods.flatMap((period, at) => {
     const spent = booked(project.periods, at);
     const stages = project.stages.map((stage, id) => ({
-      ...stage,
       id,
+      contractValue: stage.contractValue,
+      budget: stage.budget,
       spent: spent[id],
       progressPct: period[measure][id],
       finalized: false,
     }));
     const expenses = sumOf(stages, (stage) => stage.spent);
     const figures = projectFigures({ contractValue, budget, expenses, billed: 0, stages });
-    if (!figures.forecast || figures.productionValue >= contractValue) return [];
-
-    const outlook = stageOutlook({ contractValue, budget, unstagedSpent: 0, stages });
+    if (!figures.forecast || figures.progressPct >= LAST_PROGRESS_PCT) return [];
     return {
-      project,
+      state: { contractValue, budget, unstagedSpent: 0, stages },
       progressPct: figures.progressPct,
-      overran: project.finalCost > budget,
       formula: figures.forecast.projectedCost,
+      workLeft: expenses + sumOf(stages, (stage) => scaleHalfUp(stage.budget, 100 - stage.progressPct, 100)),
       largerOf: sumOf(stages, (stage) => Math.max(stage.budget, stage.spent)),
-      outlook: outlook.projectedCost,
-      inRange: outlook.low <= project.finalCost && project.finalCost <= outlook.high,
-      halfWidth: (outlook.high - outlook.low) / 2 / outlook.projectedCost,
-      warned: outlook.headingOverBudget,
       alerted: budgetLevel({ spent: expenses, budget }) > 0,
     };
   });
+  return { project, budget, finalCost: project.finalCost, dates };
 }
 
-export const meanOf = (periods, pick) => sumOf(periods, (period) => Number(pick(period))) / periods.length;
+/** Averaged within each project and then over the projects, so that a long one counts no more than a short one. */
+const meanOf = (histories, pick) =>
+  mean(histories.map((history) => meanBy(history.dates, (date) => Number(pick(date, history)))));
 
-/** The mean miss of `formula`, `largerOf` or `outlook`, as a share of the final cost. */
-export const errorOf = (periods, method) =>
-  meanOf(periods, (period) => Math.abs(period[method] - period.project.finalCost) / period.project.finalCost);
+/** The mean miss of `outlook` or of one of the simple rules, as a share of the final cost. */
+export const errorOf = (histories, method) =>
+  meanOf(histories, (date, { finalCost }) => Math.abs(date[method] - finalCost) / finalCost);
 
-function median(numbers) {
-  const sorted = numbers.toSorted((a, b) => a - b);
-  return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
-}
+export const bestSimpleErrorOf = (histories) =>
+  Math.min(...Object.keys(SIMPLE_RULES).map((rule) => errorOf(histories, rule)));
 
-/** How a signal (`warned` or `alerted`) did on the projects that overran, and on those that did not. */
-export function scoreSignal(periods, signal) {
-  const projectsOf = (some) => [...new Set(some.map((period) => period.project))];
-  const raised = periods.filter((period) => period[signal]);
-  const right = raised.filter((period) => period.overran);
-  const wrong = raised.filter((period) => !period.overran);
-  const firsts = projectsOf(right).map((project) => right.find((period) => period.project === project));
+export const coverageOf = (histories) =>
+  meanOf(histories, ({ low, high }, { finalCost }) => low <= finalCost && finalCost <= high);
+
+export const reachOf = (histories) => meanOf(histories, ({ low, high }, { budget }) => (high - low) / 2 / budget);
+
+export const farOffBudget = (histories) =>
+  histories.filter(({ finalCost, budget }) => Math.abs(finalCost - budget) * 100 > budget * FAR_OFF_PCT);
+
+/** How a signal (`warned` or `alerted`) did on the projects that overran, and on those that ended within budget. */
+export function scoreSignal(histories, signal) {
+  const overruns = histories.filter(({ finalCost, budget }) => finalCost * 100 > budget * (100 + OVERRUN_PCT));
+  const within = histories.filter(({ finalCost, budget }) => finalCost <= budget);
+  const raisedBy = (pct) => (history) => history.dates.some((date) => date[signal] && date.progressPct <= pct);
   return {
-    overruns: projectsOf(periods.filter((period) => period.overran)).length,
-    caught: firsts.length,
-    medianProgressPct: median(firsts.map((period) => period.progressPct)),
-    others: projectsOf(periods.filter((period) => !period.overran)).length,
-    othersRaised: projectsOf(wrong).length,
-    raisedPeriods: raised.length,
-    wrongPeriods: wrong.length,
+    overruns: overruns.length,
+    caught: overruns.filter(raisedBy(HALF_WAY_PCT)).length,
+    within: within.length,
+    falseAlarms: within.filter(raisedBy(100)).length,
   };
 }
