@@ -31,10 +31,14 @@ const percent = (share, decimals = 2) => shown(share * 100, decimals, '%');
 
 const ERROR_ROWS = {
   ...Object.fromEntries(
-    Object.entries(SIMPLE_RULES).map(([rule, words]) => [`Error, ${words}`, (all) => percent(errorOf(all, rule))]),
+    Object.entries(SIMPLE_RULES).map(([rule, words]) => [
+      `Error, ${words}`,
+      (all) => percent(errorOf(all, rule)),
+    ]),
   ),
   'Error, outlook': (all) => percent(errorOf(all, 'outlook')),
-  'Outlook over the best simple rule': (all) => shown(errorOf(all, 'outlook') / bestSimpleErrorOf(all), 2, 'x'),
+  'Outlook over the best simple rule': (all) =>
+    shown(errorOf(all, 'outlook') / bestSimpleErrorOf(all), 2, 'x'),
 };
 
 const RANGE_ROWS = {
@@ -80,17 +84,34 @@ await runOnProjects({ usage, options }, (projects, { released }) => {
 
   const method = isCrossValidated ? 'cross-validated by builder' : 'with the app’s own constants';
   console.log(`Projects: ${projects.length}. Builders: ${builders}. The outlook is scored ${method}.\n`);
-  section('As recorded', { ...ERROR_ROWS, 'Dates scored': (all) => String(all.flatMap(({ dates }) => dates).length) });
+  section('As recorded', {
+    ...ERROR_ROWS,
+    'Dates scored': (all) => String(all.flatMap(({ dates }) => dates).length),
+  });
   section('The likely range', RANGE_ROWS);
   section('"Heading over budget"', signalRows('warned'));
   section('The 80% budget alert', signalRows('alerted'));
-  section('Every cost booked one period late', ERROR_ROWS, forecastAll(historiesWith(BOOKKEEPING.onePeriodLate)));
-  section('Every fourth stage never booked', ERROR_ROWS, forecastAll(historiesWith(BOOKKEEPING.everyFourthWithheld)));
+  section(
+    'Every cost booked one period late',
+    ERROR_ROWS,
+    forecastAll(historiesWith(BOOKKEEPING.onePeriodLate)),
+  );
+  section(
+    'Every fourth stage never booked',
+    ERROR_ROWS,
+    forecastAll(historiesWith(BOOKKEEPING.everyFourthWithheld)),
+  );
   section(
     'Error by project: spent plus work left, outlook',
-    Object.fromEntries(projects.map((project, index) => [`${index + 1}. ${project.name}`, projectRow(project)])),
+    Object.fromEntries(
+      projects.map((project, index) => [`${index + 1}. ${project.name}`, projectRow(project)]),
+    ),
   );
   if (!isCrossValidated) return;
   const { estimate, range, warning } = chooseTuning(recorded.flat());
-  console.log('The constants that all these projects together choose:', { ...estimate, ...range, ...warning });
+  console.log('The constants that all these projects together choose:', {
+    ...estimate,
+    ...range,
+    ...warning,
+  });
 });

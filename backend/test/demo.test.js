@@ -4,7 +4,7 @@ import { findDrift } from '../app/books/recompute.js';
 import { fillDemo } from '../demo/index.js';
 import { clientFor, startStandIn } from './support/index.js';
 
-test('the demo fills a server within the usual request limit, with one of its eight sites losing money', async () => {
+test('the demo fills a server within the usual request limit, with one of its eight sites losing money before its bills show it', async () => {
   const server = await startStandIn({ env: { RATE_LIMIT_PER_MINUTE: '1200' } });
   try {
     const signIns = await fillDemo(server.url, { today: '2026-06-17' });
@@ -17,9 +17,13 @@ test('the demo fills a server within the usual request limit, with one of its ei
     const { projects, history, alerts, billing } = await owner.get('/dashboard?today=2026-06-17');
     expect(projects).toHaveLength(8);
     expect(history.length).toBeGreaterThanOrEqual(14);
-    expect(projects.filter(({ forecast }) => forecast?.marginPct < 0).map(({ name }) => name)).toEqual([
+    expect(projects.filter(({ outlook }) => outlook.profit < 0).map(({ name }) => name)).toEqual([
       'Old Mill Lofts',
     ]);
+    const [losing] = projects;
+    expect(Math.min(losing.netProfit, losing.forecast.profit, losing.committed)).toBeGreaterThan(0);
+    expect(projects.some(({ approvedChanges }) => approvedChanges.price > 0)).toBe(true);
+    expect(projects.some(({ outlook }) => outlook.pendingCost > 0)).toBe(true);
     expect(alerts.some((alert) => !alert.isClosed)).toBe(true);
     expect(Number(billing.unpaid)).toBeGreaterThan(0);
 

@@ -36,7 +36,10 @@ export function likelyRange({ projectedCost, floor, workLeft, openCost, toCome, 
     atPct(toCome, tuning.toComePct) +
     atPct(scatter, tuning.scatterPct);
   const further = atPct(offPlan, tuning.offPlanPct);
-  return { low: Math.max(floor, projectedCost - reach + Math.min(0, further)), high: projectedCost + reach + Math.max(0, further) };
+  return {
+    low: Math.max(floor, projectedCost - reach + Math.min(0, further)),
+    high: projectedCost + reach + Math.max(0, further),
+  };
 }
 
 /** An estimate must pass the budget by some slack. An overrun that is spent or signed for needs none. */

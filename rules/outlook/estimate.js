@@ -19,7 +19,8 @@ function steadyOverrunPct(stages) {
  */
 function measureDrift(stages, { oneOffPct, steadyingPct }) {
   const telling = stages.filter((stage) => stage.earned > 0 && stage.gap === 0);
-  const weighted = (pick) => sumOf(telling, (stage) => atPct(pick(stage) * stage.progressPct, stage.progressPct));
+  const weighted = (pick) =>
+    sumOf(telling, (stage) => atPct(pick(stage) * stage.progressPct, stage.progressPct));
   const weight = weighted(({ earned }) => earned) + sumOf(stages, ({ planned }) => planned) * steadyingPct;
 
   const mostOverPct = Math.max(oneOffPct, steadyOverrunPct(telling));
@@ -46,6 +47,9 @@ export function estimateStages(stages, tuning) {
     const cost = booked + stage.toCome;
     const expected = withDrift(planned);
     const difference = cost - atPct(expected, progressPct);
-    stage.estimate = Math.max(cost, expected + shareOf(difference, progressPct ** trustPower, 100 ** trustPower));
+    stage.estimate = Math.max(
+      cost,
+      expected + shareOf(difference, progressPct ** trustPower, 100 ** trustPower),
+    );
   }
 }

@@ -31,11 +31,14 @@ function causesOf({ stages, plannedCost, reserve }, { contractValue, production,
   });
   const isOrdered = (stage) => stage.basis === 'orders' && overOf(stage) > 0;
   const isPlain = (stage) => !stage.unpaidAs && !isOrdered(stage) && stage.basis !== 'expected';
-  const isAhead = (stage) => isPlain(stage) && aheadOf(stage) > 0;
+  const isAhead = (stage) => !stage.unpaidAs && aheadOf(stage) > 0 && effectOf(stage) > 0;
   const isBehind = (stage) => isPlain(stage) && aheadOf(stage) < 0;
+  const pending = total(
+    (stage) => !stage.unpaidAs,
+    (stage) => stage.pendingCost,
+  );
   const uncovered = unstagedSpent - sumOf(stages, (stage) => stage.cover);
   const mix = stretched(sumOf(stages, earnedOf)) + reserve - plannedCost;
-  const ifRosy = (cause) => ({ ...cause, effect: Math.min(0, cause.effect) });
 
   return [
     spending('not_begun', (stage) => isAhead(stage) && stage.progressPct === 0),
@@ -43,10 +46,10 @@ function causesOf({ stages, plannedCost, reserve }, { contractValue, production,
     spending('overrun_so_far', (stage) => isAhead(stage) && stage.progressPct === 100),
     spending('bills_to_come', (stage) => isBehind(stage) && !stage.finalized),
     spending('saving_so_far', (stage) => isBehind(stage) && stage.finalized),
-    ifRosy(known('orders', (stage) => !stage.unpaidAs && isOrdered(stage))),
-    { ...spending('paid_on_orders', (stage) => !stage.unpaidAs && isOrdered(stage)), side: 1 },
+    known('orders', (stage) => !stage.unpaidAs && !isAhead(stage) && isOrdered(stage)),
     known('unpaid_changes', (stage) => stage.unpaidAs),
-    known('expected', (stage) => !stage.unpaidAs && stage.basis === 'expected'),
+    known('expected', (stage) => !stage.unpaidAs && !isAhead(stage) && stage.basis === 'expected'),
+    { reason: 'unpaid_changes', amount: pending, effect: -pending },
     { reason: 'no_stage', amount: uncovered, effect: uncovered > 0 ? stretched(uncovered) - reserve : 0 },
     { reason: 'reserve', amount: reserve, effect: uncovered > 0 ? 0 : -reserve },
     { reason: mix > 0 ? 'richer_work_left' : 'leaner_work_left', amount: Math.abs(mix), effect: mix },
@@ -58,8 +61,6 @@ export function paceGapOf(projection, project, pace) {
   const gap = pace ? pace.projectedCost - projection.projectedCost : 0;
   if (Math.abs(gap) * 100 <= project.contractValue * CLOSE_POINTS) return null;
   const side = Math.sign(gap);
-  const [{ reason, amount }] = causesOf(projection, project)
-    .filter((cause) => (cause.side ?? side) === side)
-    .sort((a, b) => (b.effect - a.effect) * side);
+  const [{ reason, amount }] = causesOf(projection, project).sort((a, b) => (b.effect - a.effect) * side);
   return { reason, amount };
 }

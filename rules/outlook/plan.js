@@ -1,7 +1,11 @@
 /** What each part of a project was meant to cost, also where nobody typed a budget for it. */
 import { productionValue, sumOf } from '../books/index.js';
+import { LIMITS } from '../records/limits.js';
 import { extrasByStage, NO_EXTRAS } from './changes.js';
-import { shareOf } from './shares.js';
+import { shareOf, within } from './shares.js';
+
+/** A stand-in for a budget is no larger than a budget can be, however odd the ratio that it comes from. */
+const atRatio = (value, cost, worth) => within(shareOf(value, cost, worth), 0, LIMITS.amountCents);
 
 /** A stage as it was tendered, with what changes have added to it beside that. */
 function withoutExtras(stage, { price, approvedCost, pendingCost, unpaidAs }) {
@@ -31,11 +35,11 @@ function plannedTotal({ contractValue, budget, stages, unstagedSpent }) {
   if (budgeted.length === 0) {
     const tendered = (stage) => stage.contractValue > 0 || !(stage.unpaidAs || stage.price);
     const spent = unstagedSpent + sumOf(stages.filter(tendered), (stage) => stage.spent);
-    return Math.max(0, shareOf(contractValue, spent, sumOf(stages, productionValue)));
+    return atRatio(contractValue, spent, sumOf(stages, productionValue));
   }
   const budgets = sumOf(budgeted, (stage) => stage.budget);
   const contracts = sumOf(budgeted, (stage) => stage.contractValue);
-  return contracts > 0 ? Math.max(budgets, shareOf(contractValue, budgets, contracts)) : budgets;
+  return Math.max(budgets, atRatio(contractValue, budgets, contracts));
 }
 
 /**
@@ -58,7 +62,7 @@ export function planProject(project) {
   const unstagedValue = Math.max(0, contractValue - sumOf(stages, (stage) => stage.contractValue));
   const unbudgetedValue = unstagedValue + sumOf(stages, (stage) => (stage.budget ? 0 : stage.contractValue));
 
-  const atProjectRatio = (value) => shareOf(value, total, contractValue);
+  const atProjectRatio = (value) => atRatio(value, total, contractValue);
   const fromLeftOver = (value) => Math.min(atProjectRatio(value), shareOf(leftOver, value, unbudgetedValue));
   const estimate = leftOver > 0 ? fromLeftOver : atProjectRatio;
   for (const stage of stages) stage.planned = stage.budget || estimate(stage.contractValue);

@@ -13,7 +13,8 @@ function settle(stage) {
   const likely = isStated ? expectedCost : stage.estimate + stage.approvedCost + stage.pendingCost;
   stage.projected = stage.finalized ? floor : Math.max(likely, floor + cover);
 
-  const isMostlyOrders = (committed + stage.drawn) * 2 > Math.max(0, floor - stage.planned - stage.approvedCost);
+  const isMostlyOrders =
+    (committed + stage.drawn) * 2 > Math.max(0, floor - stage.planned - stage.approvedCost);
   if (stage.finalized) stage.basis = 'finalized';
   else if (floor > likely && isMostlyOrders) stage.basis = 'orders';
   else stage.basis = isStated && likely >= floor ? 'expected' : 'estimate';

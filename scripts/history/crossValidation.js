@@ -7,11 +7,16 @@ import { coverageOf, errorOf, farOffBudget, reachOf, scoreSignal } from './scori
 
 const combinations = (choices) =>
   Object.entries(choices).reduce(
-    (partial, [name, values]) => partial.flatMap((some) => values.map((value) => ({ ...some, [name]: value }))),
+    (partial, [name, values]) =>
+      partial.flatMap((some) => values.map((value) => ({ ...some, [name]: value }))),
     [{}],
   );
 
-const ESTIMATES = combinations({ oneOffPct: [10, 15, 25, 50], steadyingPct: [2, 5, 10, 25], trustPower: [1, 2, 3] });
+const ESTIMATES = combinations({
+  oneOffPct: [10, 15, 25, 50],
+  steadyingPct: [2, 5, 10, 25],
+  trustPower: [1, 2, 3],
+});
 const RANGES = combinations({
   workLeftPct: [2, 4, 6, 8],
   openCostPct: [1, 2],
@@ -26,10 +31,17 @@ const WANTED_COVERAGE = { all: 0.825, farOff: 0.78 };
 const BEARABLE = { missed: 0.2, falseAlarms: 0.25 };
 
 /** "Residential House (2)" and "Residential House Finishing Works (1)" are one builder's: the first two words tell. */
-export const builderOf = ({ name }) => name.split(/\s+/).slice(0, 2).join(' ');
+export const builderOf = ({ name }) =>
+  name
+    .replace(/\s*\(\d+\)$/, '')
+    .split(/\s+/)
+    .slice(0, 2)
+    .join(' ');
 
 const assessed = memoize((history) =>
-  memoize((estimate) => history.dates.map(({ state }) => assessOutlook(state, { ...TUNING, ...estimate }).signs)),
+  memoize((estimate) =>
+    history.dates.map(({ state }) => assessOutlook(state, { ...TUNING, ...estimate }).signs),
+  ),
 );
 
 /** The history with the outlook, its range and its warning on each date. `estimate` is one of `ESTIMATES`. */
@@ -52,11 +64,16 @@ function rangeFault({ all, farOff, reach }) {
 /** The worse of the misses and the false alarms, each against what may be put up with. */
 function warningFault(histories) {
   const { overruns, caught, within, falseAlarms } = scoreSignal(histories, 'warned');
-  return Math.max((overruns - caught) / (overruns || 1) / BEARABLE.missed, falseAlarms / (within || 1) / BEARABLE.falseAlarms);
+  return Math.max(
+    (overruns - caught) / (overruns || 1) / BEARABLE.missed,
+    falseAlarms / (within || 1) / BEARABLE.falseAlarms,
+  );
 }
 
 /** A project's own scores, which every fold that it is trained in uses again. */
-const errorWith = memoize((history) => memoize((estimate) => errorOf([forecastWith(history, { estimate })], 'outlook')));
+const errorWith = memoize((history) =>
+  memoize((estimate) => errorOf([forecastWith(history, { estimate })], 'outlook')),
+);
 const rangeScoresWith = memoize((history) =>
   memoize((estimate) =>
     RANGES.map((range) => {

@@ -70,16 +70,20 @@ export const bestSimpleErrorOf = (histories) =>
 export const coverageOf = (histories) =>
   meanOf(histories, ({ low, high }, { finalCost }) => low <= finalCost && finalCost <= high);
 
-export const reachOf = (histories) => meanOf(histories, ({ low, high }, { budget }) => (high - low) / 2 / budget);
+export const reachOf = (histories) =>
+  meanOf(histories, ({ low, high }, { budget }) => (high - low) / 2 / budget);
 
 export const farOffBudget = (histories) =>
   histories.filter(({ finalCost, budget }) => Math.abs(finalCost - budget) * 100 > budget * FAR_OFF_PCT);
 
 /** How a signal (`warned` or `alerted`) did on the projects that overran, and on those that ended within budget. */
 export function scoreSignal(histories, signal) {
-  const overruns = histories.filter(({ finalCost, budget }) => finalCost * 100 > budget * (100 + OVERRUN_PCT));
+  const overruns = histories.filter(
+    ({ finalCost, budget }) => finalCost * 100 > budget * (100 + OVERRUN_PCT),
+  );
   const within = histories.filter(({ finalCost, budget }) => finalCost <= budget);
-  const raisedBy = (pct) => (history) => history.dates.some((date) => date[signal] && date.progressPct <= pct);
+  const raisedBy = (pct) => (history) =>
+    history.dates.some((date) => date[signal] && date.progressPct <= pct);
   return {
     overruns: overruns.length,
     caught: overruns.filter(raisedBy(HALF_WAY_PCT)).length,

@@ -3,7 +3,9 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { crossValidator } from '../history/crossValidation.js';
 import { readProjects } from '../history/readProjects.js';
+import { historyOf } from '../history/scoring.js';
 
 const folder = mkdtempSync(join(tmpdir(), 'history-'));
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -60,15 +62,36 @@ describe('reading finished projects', () => {
   });
 });
 
+test('cross-validation forecasts a project without the final costs of its builder’s', async () => {
+  async function outlookOfFirst(finalCosts) {
+    const houses = Object.entries(finalCosts).map(([name, finalCost]) => ({
+      ...madeUpHouse(),
+      name,
+      finalCost,
+    }));
+    const histories = (await readProjects(fileOf(houses))).map((house) => historyOf(house, 'reportedPct'));
+    return crossValidator(histories)(histories[0]).dates[0].outlook;
+  }
+  const costs = { 'Row house (1)': '2350.00', 'Row house (2)': '2350.00', Barn: '2350.00' };
+  const outlook = await outlookOfFirst(costs);
+  expect(await outlookOfFirst({ ...costs, 'Row house (1)': '2600.00', 'Row house (2)': '2600.00' })).toBe(
+    outlook,
+  );
+  expect(await outlookOfFirst({ ...costs, Barn: '2600.00' })).toBeGreaterThan(outlook);
+});
+
 describe('the commands', () => {
   test('the backtest scores the periods between 5% and 100%', () => {
     const { stdout, status } = run('backtest', fileOf([madeUpHouse()]));
     expect(status).toBe(0);
-    // At half done: 2,600 by the formula, 2,300 by the larger-of rule, 1,300 + 1,250 by the outlook.
-    expect(stdout).toMatch(/Error, forecast formula +8\.33%/);
+    // At half done: 2,600 by the pace, 2,300 by both other rules, 1,300 + 1,136.36 by the outlook.
+    expect(stdout).toContain('with the app’s own constants');
+    expect(stdout).toMatch(/Error, the pace so far +8\.33%/);
+    expect(stdout).toMatch(/budget of the work left +4\.17%/);
     expect(stdout).toMatch(/budget and spending +4\.17%/);
-    expect(stdout).toMatch(/Error, outlook +6\.25%/);
-    expect(stdout).toMatch(/Periods scored +1 /);
+    expect(stdout).toMatch(/Error, outlook +1\.52%/);
+    expect(stdout).toMatch(/Dates scored +1 /);
+    expect(stdout).toMatch(/raised by half way +1 of 1 /);
   });
 
   test('the replay enters costs and refunds through a real server', () => {

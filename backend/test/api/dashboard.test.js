@@ -49,7 +49,7 @@ describe('with several projects', () => {
     owner = await foundCompany(server.url);
     const plans = {
       Good: { contractValue: 100_000, pct: 50, spent: 40_000 },
-      Bad: { contractValue: 300_000, pct: 20, spent: 66_000 },
+      Bad: { contractValue: 300_000, pct: 50, spent: 165_000 },
       Fresh: { contractValue: 100_000, pct: 4, spent: 1000 },
       Unpriced: { contractValue: 0, pct: 50, spent: 10 },
       Done: { contractValue: 100_000, pct: 100, spent: 150_000 },
@@ -85,7 +85,11 @@ describe('with several projects', () => {
   test('active projects rank by likely profit, or else by net profit, and one heads over budget before any alert', async () => {
     const { projects, alerts } = await owner.get('/dashboard');
     expect(projects.map(({ name }) => name)).toEqual(['Unpriced', 'Good', 'Fresh', 'Bad', 'Done']);
-    expect(projects[3]).toMatchObject({ progressPct: 20, budgetUsedPct: 27.5, lastReportDate: '2025-05-05' });
+    expect(projects[3]).toMatchObject({
+      progressPct: 50,
+      budgetUsedPct: 68.75,
+      lastReportDate: '2025-05-05',
+    });
     expect(projects.filter((each) => each.headingOverBudget).map(({ name }) => name)).toEqual(['Bad']);
     expect(alerts.map(({ projectName }) => projectName)).not.toContain('Bad');
   });
@@ -94,7 +98,7 @@ describe('with several projects', () => {
     const { billing } = await owner.get('/dashboard');
     expect(billing).toEqual({
       billed: '70000.00',
-      unbilled: '154000.00',
+      unbilled: '244000.00',
       overbilled: '10000.00',
       unpaid: '60000.00',
     });

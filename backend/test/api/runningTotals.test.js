@@ -168,6 +168,16 @@ async function storedMonths(scopeId) {
   });
 }
 
+async function expectSoundOutlook(owner, { id }) {
+  const { expenses, committed, outlook } = await owner.get(`/projects/${id}/overview`);
+  expect(toCents(outlook.low)).toBeGreaterThanOrEqual(toCents(expenses) + toCents(committed));
+  expect(toCents(outlook.projectedCost)).toBeGreaterThanOrEqual(toCents(outlook.low));
+  expect(sumOf(outlook.drivers, ({ difference }) => toCents(difference))).toBe(
+    toCents(outlook.budgetDifference),
+  );
+  expect(outlook).toMatchObject((await owner.get(`/dashboard?projectId=${id}`)).projects[0].outlook);
+}
+
 test('back-dated, edited and deleted records, orders, approvals and reversals leave the totals right', async () => {
   const owner = await foundCompany(server.url);
   const property = fc.asyncProperty(steps, async (script) => {
@@ -188,6 +198,7 @@ test('back-dated, edited and deleted records, orders, approvals and reversals le
       for (const next of script) await play(owner, sites[next.site], next);
       expect(await findDrift(server.db)).toEqual([]);
       expect(await storedMonths(owner.company.id)).toEqual(await monthsByDefinition(owner));
+      for (const { project } of sites) await expectSoundOutlook(owner, project);
     } finally {
       for (const { project } of sites)
         await owner.delete(`/projects/${project.id}?confirmName=${project.name}`);
