@@ -19,6 +19,7 @@ import {
   withDefault,
 } from '../records/types.js';
 import { REPLACED, TYPED_IN } from './common.js';
+import { PROJECT_TERMS } from './terms.js';
 
 export const endsBeforeStart = ({ startDate, plannedEnd }) => Boolean(plannedEnd) && plannedEnd < startDate;
 
@@ -40,6 +41,7 @@ export const PROJECT = declare({
     budget: AMOUNT,
     status: withDefault(choice(PROJECT_STATUSES), 'active'),
     assignedUserIds: listOf(ID, LIMITS.workersPerProject),
+    ...PROJECT_TERMS,
   },
   kept: { id: ID, companyId: ID, createdAt: INSTANT, lastReportDate: optional(DAY) },
   shown: { progressPct: PERCENT, stageCount: NUMBER, hasOthersRecords: FLAG, ...REPLACED },

@@ -42,7 +42,8 @@ export const companyRoutes = [
   },
   {
     route: 'PATCH /company',
-    summary: 'Change the company’s name, its employer tax or, until it is locked, its currency',
+    summary:
+      'Change the company’s name, its employer tax, the terms of its invoices or, until it is locked, its currency',
     permission: 'editCompany',
     body: companyChangesSchema,
     answer: COMPANY,

@@ -25,7 +25,8 @@ describe('a project', () => {
   test('is listed for a worker only when assigned, and with no amounts', async () => {
     const { owner, worker, project, stages } = await buildFirm(server.url);
     const other = await addSite(owner);
-    const { contractValue, budget, ...visible } = await owner.get(`/projects/${project.id}`);
+    const { contractValue, budget, clientAddress, clientTaxNumber, retentionPct, reverseCharge, ...visible } =
+      await owner.get(`/projects/${project.id}`);
     expect(await worker.all('/projects')).toEqual([visible]);
     expect((await worker.all('/stages')).map((stage) => stage.id)).toEqual(stages.map((stage) => stage.id));
     await expectRefusal(worker.post('/reports', other.report()), 403, 'not_assigned');
