@@ -5,6 +5,7 @@ import { changeOrderRoutes } from './changeOrders/index.js';
 import { commitmentRoutes } from './commitments/index.js';
 import { companyRoutes } from './company/index.js';
 import { costRoutes } from './costs/index.js';
+import { crewRoutes } from './crew/index.js';
 import { dashboardRoutes } from './dashboard/index.js';
 import { expenseRoutes } from './expenses/index.js';
 import { healthRoutes } from './health.js';
@@ -35,6 +36,7 @@ export const ROUTES = withDescription([
   ...mediaRoutes,
   ...expenseRoutes,
   ...timesheetRoutes,
+  ...crewRoutes,
   ...commitmentRoutes,
   ...changeOrderRoutes,
   ...invoiceRoutes,

@@ -19,7 +19,7 @@ export const WORKERS_PER_CREW = 100;
 
 /** A worker's own `stageId` goes before the crew's. */
 const worker = timesheetSchema
-  .pick(['id', 'workerName', 'hours', 'hourlyRate'])
+  .pick(['id', 'workerName', 'hours', 'hourlyRate', 'dayRate'])
   .shape({ stageId: optional(id()) });
 
 export const crewSchema = record({
@@ -37,8 +37,16 @@ export const timesheetsOf = ({ workers, ...shared }) =>
 /** `{ wage, tax, cost }` in cents, of the workers whose hours and rate are filled in. Each is rounded alone. */
 export function crewCost(workers, taxPct) {
   const costs = workers
-    .filter(({ hours, hourlyRate }) => readDecimal(hours, 0) && readDecimal(hourlyRate, 0))
-    .map(({ hours, hourlyRate }) => labourCost({ hours, hourlyRate: toCents(hourlyRate), taxPct }));
+    .filter(
+      ({ hours, hourlyRate, dayRate }) => readDecimal(hours, 0) && readDecimal(dayRate ?? hourlyRate, 0),
+    )
+    .map(({ hours, hourlyRate, dayRate }) =>
+      labourCost({
+        hours,
+        taxPct,
+        ...(dayRate ? { dayRate: toCents(dayRate) } : { hourlyRate: toCents(hourlyRate) }),
+      }),
+    );
   const total = (part) => sumOf(costs, (each) => each[part]);
   return { wage: total('wage'), tax: total('tax'), cost: total('cost') };
 }

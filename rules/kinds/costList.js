@@ -32,11 +32,11 @@ export const COST_PAGE = pageShape(COST_ITEM, { total: optional(AMOUNT) });
 
 export const SUPPLIER = shape({ name: TEXT });
 
-export const WORKER = shape({ name: TEXT, hourlyRate: AMOUNT });
+export const WORKER = shape({ name: TEXT, hourlyRate: AMOUNT, dayRate: AMOUNT });
 
-const { workerName, hours, hourlyRate } = TIMESHEET.fields;
+const { workerName, hours, hourlyRate, dayRate } = TIMESHEET.fields;
 export const LAST_CREW = shape({
   date: optional(DAY),
   stageId: optional(ID),
-  workers: listOf(shape({ workerName, hours, hourlyRate, stageId: optional(ID) })),
+  workers: listOf(shape({ workerName, hours, hourlyRate, dayRate, stageId: optional(ID) })),
 });

@@ -1,6 +1,7 @@
 /** One declaration for each kind of record. `records/declare.js` says how to read one. */
 import { CHANGE_ORDER } from './changeOrder.js';
 import { COMMITMENT } from './commitment.js';
+import { CREW_MEMBER } from './crewMember.js';
 import { EXPENSE } from './expense.js';
 import { INVOICE } from './invoice.js';
 import { PROJECT } from './project.js';
@@ -14,6 +15,7 @@ export * from './changeOrder.js';
 export * from './commitment.js';
 export * from './company.js';
 export * from './costList.js';
+export * from './crewMember.js';
 export * from './expense.js';
 export * from './invoice.js';
 export * from './logEntry.js';
@@ -34,6 +36,7 @@ export const KINDS = [
   COST_LINE,
   EXPENSE,
   TIMESHEET,
+  CREW_MEMBER,
   COMMITMENT,
   CHANGE_ORDER,
   INVOICE,

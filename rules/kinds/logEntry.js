@@ -25,7 +25,7 @@ export const LOG_ENTRY = shape({
   action: TEXT,
   recordType: TEXT,
   recordId: ID,
-  projectId: ID,
+  projectId: optional(ID),
   projectName: optional(TEXT),
   authorName: TEXT,
   label: optional(TEXT),

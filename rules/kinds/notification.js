@@ -1,7 +1,7 @@
 /** What a member is told. It holds facts for their app to word, and never an amount. */
 import { ROLES } from '../records/choices.js';
 import { shape } from '../records/declare.js';
-import { choice, DAY, ID, INSTANT, listOf, NUMBER, optional, TEXT } from '../records/types.js';
+import { choice, DAY, FLAG, ID, INSTANT, listOf, NUMBER, optional, TEXT } from '../records/types.js';
 
 const TOLD_TO_ALL = {
   id: ID,
@@ -19,7 +19,15 @@ const TOLD_TO_ALL = {
 };
 
 export const NOTIFICATION = shape(
-  { ...TOLD_TO_ALL, date: DAY, role: choice(ROLES), level: NUMBER },
+  {
+    ...TOLD_TO_ALL,
+    date: DAY,
+    role: choice(ROLES),
+    level: NUMBER,
+    problem: FLAG,
+    note: TEXT,
+    repeatedNames: listOf(TEXT),
+  },
   Object.keys(TOLD_TO_ALL),
 );
 

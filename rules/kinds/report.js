@@ -4,7 +4,9 @@ import { changesSchemaOf, declare, RESENT_FROM, schemaOf, shape, SUPERSEDES } fr
 import * as rules from '../records/fieldRules.js';
 import { LIMITS } from '../records/limits.js';
 import {
+  AMOUNT,
   choice,
+  FLAG,
   freeText,
   ID,
   INSTANT,
@@ -17,7 +19,7 @@ import {
   withDefault,
 } from '../records/types.js';
 import { REPLACED, TYPED_IN } from './common.js';
-import { COST_LINE, PHOTO, PROGRESS } from './reportLines.js';
+import { COST_LINE, CREW_LINE, PHOTO, PROGRESS } from './reportLines.js';
 
 const idOf = (line) => line.id;
 const orNull = (field) => withDefault(optional(field), null);
@@ -43,6 +45,10 @@ const NOTICE = shape(
   ['code', 'stageId', 'stageName', 'lineId', 'description'],
 );
 
+/** What a problem is called where there is room for one line. */
+export const firstLineOf = (notes) =>
+  Array.from(notes.trim().split('\n')[0].trim()).slice(0, LIMITS.nameLength).join('');
+
 export const REPORT = declare({
   name: 'report',
   table: 'reports',
@@ -51,23 +57,34 @@ export const REPORT = declare({
     projectId: PROJECT_ID,
     date: PAST_DAY,
     notes: freeText(LIMITS.notesLength),
+    problem: withDefault(FLAG, false),
     weather: orNull(TEXT),
     lat: coordinate(90, 'lng'),
     lng: coordinate(180, 'lat'),
     gpsAccuracyM: numberBetween(0, 40_000_000),
     progress: listOf(PROGRESS, LIMITS.stagesPerProject, idOf, (line) => line.stageId),
-    costs: listOf(COST_LINE, LIMITS.costLinesPerReport, idOf),
+    crew: listOf(CREW_LINE, LIMITS.crewLinesPerReport, idOf),
+    costs: listOf(COST_LINE, LIMITS.costLinesPerReport, idOf, (line) => line.receiptId),
     photos: listOf(PHOTO, LIMITS.photosPerReport, idOf),
   },
-  kept: { id: ID, createdAt: INSTANT, authorId: { ...ID, column: 'createdBy' }, revision: NUMBER },
+  kept: {
+    id: ID,
+    createdAt: INSTANT,
+    authorId: { ...ID, column: 'createdBy' },
+    revision: NUMBER,
+    problemSeenBy: optional(ID),
+    problemSeenAt: optional(INSTANT),
+  },
   shown: {
     projectName: TEXT,
     authorName: TEXT,
+    problemSeenByName: optional(TEXT),
+    crewCost: AMOUNT,
     currency: choice(CURRENCIES),
     notices: listOf(NOTICE),
     ...REPLACED,
   },
-  hidden: ['companyId', 'notices'],
+  hidden: ['companyId', 'notices', 'isProblemUnseen'],
   seenByWorkers: [
     'id',
     'projectId',
@@ -79,16 +96,22 @@ export const REPORT = declare({
     'revision',
     'currency',
     'notes',
+    'problem',
+    'problemSeenBy',
+    'problemSeenByName',
+    'problemSeenAt',
     'weather',
     'lat',
     'lng',
     'gpsAccuracyM',
     'progress',
+    'crew',
     'photos',
     'notices',
   ],
   seenByAuthor: ['costs', 'replaced', 'editedAt'],
   files: { field: 'photos', seenBy: 'site' },
+  derive: (row) => ({ isProblemUnseen: row.problem && !row.problemSeenAt ? 1 : null }),
 });
 
 export const reportSchema = schemaOf(REPORT, {

@@ -1,10 +1,12 @@
-/** The lines of a daily report: progress, costs and photos. */
-import { declare } from '../records/declare.js';
+/** The lines of a daily report: progress, crew, costs and photos. */
+import { declare, shape } from '../records/declare.js';
 import { between } from '../records/fieldRules.js';
 import { LIMITS } from '../records/limits.js';
 import {
   AMOUNT,
   choice,
+  FLAG,
+  HOURS,
   ID,
   NUMBER,
   optional,
@@ -14,6 +16,7 @@ import {
   withDefault,
 } from '../records/types.js';
 import { COST, COST_COLUMNS, searchTextOf, STAGE_NAME } from './common.js';
+import { TIMESHEET } from './timesheet.js';
 
 /**
  * A step in a stage's progress, made by a report or by finalizing. Its row's `id` is the report's, and `production`
@@ -33,18 +36,47 @@ export const PROGRESS = declare({
   share: ({ production }) => ({ production }),
 });
 
+const ANY_STAGE = withDefault(optional(STAGE_ID), null);
+
+/**
+ * A timesheet as a line of its report. It is answered with no rate and no cost, whoever asks. `hoursElsewhere` is what
+ * its name has that day outside this report.
+ */
+export const CREW_LINE = {
+  ...TIMESHEET,
+  ...declare({
+    isLine: true,
+    sent: { workerName: TEXT, stageId: ANY_STAGE, hours: TIMESHEET.sent.hours },
+    kept: { id: ID, reportId: ID, isUnpriced: FLAG },
+    shown: { ...STAGE_NAME, hoursElsewhere: HOURS },
+    seenByWorkers: ['id', 'reportId', 'workerName', 'stageId', 'stageName', 'stageStatus', 'hours'],
+  }),
+  columns: TIMESHEET.columns,
+};
+
+const UPLOAD = {
+  uploadState: choice(['pending', 'done']),
+  mediaId: ID,
+  thumbUrl: optional(TEXT),
+  fullUrl: TEXT,
+};
+
+const RECEIPT = shape(UPLOAD, Object.keys(UPLOAD));
+
 /** While `expenseId` names the expense that has taken its place, it is not counted. */
 export const COST_LINE = declare({
   ...COST,
   name: 'cost_line',
   isLine: true,
   sent: {
-    stageId: withDefault(optional(STAGE_ID), null),
+    stageId: ANY_STAGE,
     description: { ...TEXT, exportAs: 'description' },
     amount: AMOUNT,
+    // With no default, so that an edit that does not know of it keeps it.
+    receiptId: optional(ID),
   },
   kept: { id: ID, reportId: ID, expenseId: optional(ID) },
-  shown: STAGE_NAME,
+  shown: { ...STAGE_NAME, receipt: RECEIPT },
   hidden: [
     ...COST_COLUMNS,
     'projectId',
@@ -64,7 +96,10 @@ export const COST_LINE = declare({
     'description',
     'amount',
     'expenseId',
+    'receiptId',
+    'receipt',
   ],
+  files: { field: 'receiptId', seenBy: 'author' },
   label: (row) => row.description,
   derive: (row) => ({
     category: 'site',
@@ -79,13 +114,6 @@ const PIXELS = withDefault(optional({ ...NUMBER, rule: between(0, LIMITS.picture
 /** Its `id` is also that of its file, once the report's author has uploaded it. */
 export const PHOTO = declare({
   sent: { width: PIXELS, height: PIXELS },
-  shown: {
-    id: ID,
-    reportId: ID,
-    uploadState: choice(['pending', 'done']),
-    mediaId: ID,
-    thumbUrl: optional(TEXT),
-    fullUrl: TEXT,
-  },
+  shown: { id: ID, reportId: ID, ...UPLOAD },
   seenByWorkers: ['id', 'reportId', 'width', 'height', 'uploadState', 'mediaId', 'thumbUrl', 'fullUrl'],
 });

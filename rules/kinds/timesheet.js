@@ -1,8 +1,22 @@
-/** A worker's hours on a stage. It keeps the employer tax with which it was first saved. */
-import { labourCost } from '../books/labour.js';
+/**
+ * A worker's hours on a stage. It keeps the employer tax with which it was first saved. One that has a `reportId` is
+ * a line of that report's crew: it may have no stage, and it `isUnpriced` while its name has no rate.
+ */
+import { hourlyShareOf, labourCost } from '../books/labour.js';
 import { changesSchemaOf, declare, schemaOf, SUPERSEDES } from '../records/declare.js';
 import { searchKey } from '../records/searchKey.js';
-import { AMOUNT, HOURS, PAST_DAY, PROJECT_ID, STAGE_ID, TAX_PCT, TEXT } from '../records/types.js';
+import {
+  AMOUNT,
+  FLAG,
+  HOURS,
+  ID,
+  optional,
+  PAST_DAY,
+  PROJECT_ID,
+  STAGE_ID,
+  TAX_PCT,
+  TEXT,
+} from '../records/types.js';
 import {
   COST,
   COST_COLUMNS,
@@ -15,8 +29,13 @@ import {
 } from './common.js';
 
 /** A timesheet row's `{ wage, tax, cost }`. */
-export const labourCostOf = ({ hoursTenThousandths, hourlyRate, taxHundredths }) =>
-  labourCost({ hours: HOURS.toWire(hoursTenThousandths), hourlyRate, taxPct: TAX_PCT.toWire(taxHundredths) });
+export const labourCostOf = ({ hoursTenThousandths, hourlyRate, dayRate, taxHundredths }) =>
+  labourCost({
+    hours: HOURS.toWire(hoursTenThousandths),
+    hourlyRate,
+    dayRate,
+    taxPct: TAX_PCT.toWire(taxHundredths),
+  });
 
 export const TIMESHEET = declare({
   ...COST,
@@ -24,19 +43,27 @@ export const TIMESHEET = declare({
   isAuthored: true,
   sent: {
     projectId: PROJECT_ID,
-    stageId: STAGE_ID,
+    stageId: optional(STAGE_ID),
     workerName: { ...TEXT, exportAs: 'name' },
     date: PAST_DAY,
     hours: { ...HOURS, column: 'hoursTenThousandths', exportAs: 'hours' },
     hourlyRate: { ...AMOUNT, exportAs: 'hourlyRate' },
+    dayRate: optional(AMOUNT),
   },
-  kept: { ...STAMP, taxPct: { ...TAX_PCT, column: 'taxHundredths', exportAs: 'taxPct' } },
+  kept: {
+    ...STAMP,
+    taxPct: { ...TAX_PCT, column: 'taxHundredths', exportAs: 'taxPct' },
+    reportId: optional(ID),
+    isUnpriced: FLAG,
+  },
   shown: { ...STAGE_NAME, authorName: TEXT, wage: AMOUNT, tax: AMOUNT, cost: AMOUNT, ...REPLACED },
-  hidden: [...COST_COLUMNS, 'category', 'amount', 'isRefund', 'nameKey'],
+  hidden: [...COST_COLUMNS, 'category', 'amount', 'isRefund', 'nameKey', 'position'],
   label: (row) => row.workerName,
   derive(row) {
     const { cost } = labourCostOf(row);
     return {
+      hourlyRate: row.dayRate === null ? row.hourlyRate : hourlyShareOf(row.dayRate),
+      isUnpriced: row.isUnpriced ?? 0,
       category: 'labour',
       amount: cost,
       isRefund: 0,
@@ -45,9 +72,18 @@ export const TIMESHEET = declare({
       searchText: searchTextOf(TIMESHEET, row),
     };
   },
+  share: (row) => ({ ...COST.share(row), unpricedHours: row.isUnpriced ? row.hoursTenThousandths : 0 }),
 });
 
 const options = { ...TYPED_IN, askIfRepeated: yesOrNo() };
 
-export const timesheetSchema = schemaOf(TIMESHEET, { ...options, ...SUPERSEDES, reopenStage: yesOrNo() });
+const hasRate = (hourlyRate, { parent }) => Boolean(hourlyRate ?? parent.dayRate);
+
+export const timesheetSchema = schemaOf(TIMESHEET, {
+  ...options,
+  ...SUPERSEDES,
+  stageId: STAGE_ID.rule,
+  hourlyRate: optional(AMOUNT).rule.test('rate', 'required', hasRate),
+  reopenStage: yesOrNo(),
+});
 export const timesheetChangesSchema = changesSchemaOf(TIMESHEET, options);

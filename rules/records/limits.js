@@ -24,6 +24,7 @@ export const LIMITS = {
   stagesPerProject: 500,
   workersPerProject: 1000,
   costLinesPerReport: 100,
+  crewLinesPerReport: 100,
   photosPerReport: 10,
   attachmentsPerExpense: 10,
   supersededEdits: 100,

@@ -16,6 +16,8 @@ export const PERMISSIONS = {
   editProjects: MANAGERS,
   finalizeStages: MANAGERS,
   logCosts: MANAGERS,
+  editCrew: MANAGERS,
+  markProblemsSeen: MANAGERS,
   issueInvoices: MANAGERS,
   seeTeam: MANAGERS,
   readAuditLog: MANAGERS,

@@ -6,6 +6,7 @@ import { completeRow } from '#rules';
 import { changesFrom, prepared } from '../database/queries.js';
 import { hintManagers, hintProject } from '../hints.js';
 import { saveAttachments } from '../media/attachments.js';
+import { releaseFiles } from '../media/claims.js';
 import { settleAlerts } from './alerts.js';
 import { commitmentsDrawnBy } from './commitments.js';
 import { settleCurrency } from './currency.js';
@@ -56,7 +57,8 @@ async function hintProjects(call, changes) {
  *
  * A change is `{ kind, values }` to add a row, `{ kind, before, values }` to edit one and `{ kind, before }` to
  * delete one. `files` replaces its attachments, and a step of progress names its `stage`. The first change is what
- * the log's entry is about; `action` names an entry that is no plain edit or deletion. Callers check who may.
+ * the log's entry is about; `action` names an entry that is no plain edit or deletion. A change that
+ * `isUnlisted` shows in the entry's effects alone. Callers check who may.
  */
 export async function changeBooks(call, wanted, { action } = {}) {
   if (wanted.length === 0) return [];
@@ -71,6 +73,11 @@ export async function changeBooks(call, wanted, { action } = {}) {
     if (change.kind.files) change.filesBefore = await saveAttachments(call, change);
     countShares(tally, change);
   }
+  // Only now, since a file may have gone from one of these records to another.
+  await releaseFiles(
+    call,
+    changes.flatMap((change) => change.filesBefore ?? []),
+  );
   await settleProgress(call.db, tally, changes);
   await tally.save(call.db);
   await settleCurrency(call, changes);

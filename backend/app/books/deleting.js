@@ -5,6 +5,7 @@ import { KINDS, PROJECT, STAGE } from '#rules';
 
 import { keepDeleted } from '../access/records.js';
 import { detachAllOf } from '../media/attachments.js';
+import { releaseFiles } from '../media/claims.js';
 
 const tablesOf = (isWanted) => [...new Set(KINDS.filter(isWanted).map((kind) => kind.table))];
 
@@ -41,7 +42,7 @@ async function clearProject(call, tally, { id: projectId }) {
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   }
-  await detachAllOf(call, 'projectId', projectId);
+  await releaseFiles(call, await detachAllOf(call, 'projectId', projectId));
 
   const totals = await db.deleteFrom('totals').where('scopeId', '=', projectId).returningAll().execute();
   for (const row of totals) tally.addToRow({ ...row, scopeId: call.company.id }, row, -1);

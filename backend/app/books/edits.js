@@ -34,6 +34,12 @@ export async function rememberEdits(call, recordId, edits = []) {
     .execute();
 }
 
+/** Remembers an edit that reached this record by another's route. */
+export async function rememberEditOf(call, recordId, edit) {
+  const row = editRow(call, { id: randomUUID(), recordId, touched: valuesTouchedBy(edit) });
+  await call.db.insertInto('edits').values(row).execute();
+}
+
 /** The values of the route's record that were edited after this instant. */
 export async function touchedSince({ db, params }, instant) {
   const later = db

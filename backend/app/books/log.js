@@ -5,8 +5,13 @@ import { newRecord, rowById } from '../access/records.js';
 import { insertRows } from '../database/queries.js';
 import { placesOf } from './places.js';
 
+/** The `projectId` of an entry about something that belongs to the whole company. */
+const NO_PROJECT = '';
+
 /** Of a row that comes or goes, only these are listed. */
 const FIGURES = ['amount', 'hours', 'percent'];
+
+const idsOf = (files) => String(files.map(({ id }) => id));
 
 async function shown(db, field, stored = null) {
   return field.table && stored
@@ -19,7 +24,8 @@ async function differencesIn(db, { kind, before, after, files, filesBefore }) {
   const differences = [];
   for (const [name, field] of Object.entries(kind.sent)) {
     const [was, is] = [before, after].map((row) => row?.[columnOf(name, field)]);
-    if (was === is || field.item || !((before && after) || FIGURES.includes(field.type))) continue;
+    if (was === is || field.item || name === kind.files?.field) continue;
+    if (!((before && after) || FIGURES.includes(field.type))) continue;
     const type = field.table ? 'text' : field.type;
     differences.push({
       field: name,
@@ -28,7 +34,7 @@ async function differencesIn(db, { kind, before, after, files, filesBefore }) {
       after: await shown(db, field, is),
     });
   }
-  if (before && files && String(files.map(({ id }) => id)) !== String(filesBefore))
+  if (before && files && idsOf(files) !== idsOf(filesBefore))
     differences.push({
       field: kind.files.field,
       type: 'number',
@@ -42,7 +48,7 @@ const labelOf = ({ kind, stage, before, after }) => stage?.name ?? kind.label?.(
 
 async function differencesOf(db, [subject, ...lines]) {
   const differences = await differencesIn(db, subject);
-  for (const line of lines) {
+  for (const line of lines.filter((each) => !each.isUnlisted)) {
     for (const each of await differencesIn(db, line)) differences.push({ ...each, line: labelOf(line) });
   }
   return differences;
@@ -70,9 +76,9 @@ export async function logChanges(call, tally, changes, action) {
   if (!action && !movesMoney && !isOthers) return;
 
   const record = after ?? before;
-  const [{ projectId }] = placesOf(subject).slice(-1);
+  const [{ projectId = NO_PROJECT }] = placesOf(subject).slice(-1);
   const facts = {
-    projectName: (await rowById(db, 'projects', projectId))?.name ?? record.name,
+    projectName: (await rowById(db, 'projects', projectId))?.name ?? (kind === PROJECT ? record.name : null),
     authorName: (await rowById(db, 'users', record.createdBy)).displayName,
     label: labelOf(subject),
     date: record.date ?? null,
@@ -83,7 +89,7 @@ export async function logChanges(call, tally, changes, action) {
   };
 
   // A change that spans projects is listed on each, with what it did there.
-  const otherIds = new Set(changes.flatMap(placesOf).map((place) => place.projectId));
+  const otherIds = new Set(changes.flatMap(placesOf).map((place) => place.projectId ?? projectId));
   otherIds.delete(projectId);
   const entryOn = (id, isCopy) => ({
     ...newRecord(call),

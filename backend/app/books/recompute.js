@@ -65,6 +65,10 @@ export async function recomputeTotals(db, companyId) {
     .groupBy([...place, 'kind', 'category']);
   for (const group of await costs.execute()) tally.add(group, EXPENSE.share(group));
 
+  const unpriced = ofCompany(db, 'costs', companyId).where('isUnpriced', '=', 1);
+  for (const line of await unpriced.select([...place, 'hoursTenThousandths']).execute())
+    tally.add(line, { unpricedHours: line.hoursTenThousandths });
+
   const invoices = ofCompany(db, 'invoices', companyId).select([...place, 'amount', 'status']);
   for (const invoice of await invoices.execute()) tally.add(invoice, INVOICE.share(invoice));
 

@@ -51,7 +51,7 @@ export function findStageToBook(call, cost) {
 export async function findChangeable(call, kind, values = {}) {
   const record = await findOfKind(call, kind, call.params.id);
   refuseUnlessAuthor(call, record);
-  await findOpenStageOf(call, record);
+  if (record.stageId) await findOpenStageOf(call, record);
   if (values.stageId || values.projectId) await findOpenStageOf(call, { ...record, ...values });
   return record;
 }

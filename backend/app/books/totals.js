@@ -14,12 +14,14 @@ import { Refusal } from '../http/answers.js';
  * The columns of the totals, to which a kind's `share` adds. `expenses` is the sum of the categories, and
  * `timesheets` a part of `labour`. `unpaid` is the part of `billed` that is sent and not paid, and `committed` what is open on orders.
  * `drawn` is the part of `expenses` that is bills on orders, up to their price.
+ * `unpricedHours` is no money, but the ten-thousandths of an hour that have no rate yet.
  */
 const MEASURES = [
   'production',
   'expenses',
   ...COST_CATEGORIES,
   'timesheets',
+  'unpricedHours',
   'committed',
   'drawn',
   'billed',
@@ -115,6 +117,7 @@ export function withTotals(db, table) {
       total('expenses', 'spent'),
       total('committed'),
       total('drawn'),
+      total('unpricedHours'),
       total('billed'),
       total('unpaid'),
     ]);

@@ -7,6 +7,7 @@ import { withNames } from '../books/names.js';
 import { inSnapshot } from '../database/transactions.js';
 import { newestFirst, pageOf } from '../http/paging.js';
 import { attachmentsOf } from '../media/attachments.js';
+import { withReceipt } from '../reports/receipts.js';
 import { withLabourCost } from '../timesheets/reads.js';
 import { searchCosts } from './search.js';
 import { costScope, costTotal } from './selection.js';
@@ -14,11 +15,14 @@ import { costScope, costTotal } from './selection.js';
 export const costRows = (db) => withNames(db, 'costs');
 
 export async function costItems(db, rows) {
-  const expenses = rows.filter((row) => row.kind === 'expense');
-  const filesOf = await attachmentsOf(db, expenses);
+  const filesOf = await attachmentsOf(
+    db,
+    rows.filter((row) => row.kind === 'expense' || row.receiptId),
+  );
   return rows.map((row) => {
     row.title = row.supplier ?? row.workerName ?? row.description;
-    return row.kind === 'timesheet' ? withLabourCost(row) : withFiles(row, filesOf(row.id));
+    if (row.kind === 'timesheet') return withLabourCost(row);
+    return (row.kind === 'expense' ? withFiles : withReceipt)(row, filesOf(row.id));
   });
 }
 

@@ -36,7 +36,7 @@ export async function costScope(call) {
     ? searchTerms(q, (await rowById(call.db, 'companies', call.member.companyId)).currency)
     : [];
   // A category that follows from the rest of the filter is spelt out, because it has an index.
-  const categories = [category, CATEGORY_OF_KIND[kind], hasNoStage && CATEGORY_OF_KIND.cost_line];
+  const categories = [category, CATEGORY_OF_KIND[kind]];
 
   // Else the database would walk all of a company's costs in search of the few with no stage.
   const inCompanyByNoIndex = sql`costs."companyId" || '' = ${call.member.companyId}`;
@@ -54,6 +54,7 @@ export async function costScope(call) {
       // A cost line that has become an expense is listed as that expense.
       where('costs.expenseId', 'is', null),
       hasNoStage && where('costs.stageId', 'is', null),
+      hasNoStage && where('costs.category', 'in', Object.values(CATEGORY_OF_KIND)),
       kind && where('costs.kind', '=', kind),
       month && inMonth(where),
       ...categories.map((each) => each && where('costs.category', '=', each)),

@@ -9,6 +9,7 @@ import { namesOfNew } from '../books/names.js';
 import { createOfKind, findChangeable, findStageToBook, valuesOf } from '../books/records.js';
 import { Refusal } from '../http/answers.js';
 import { filesNamed } from '../media/attachments.js';
+import { receiptFollowing } from '../reports/receipts.js';
 import { lineReplacedBy, linesCountedAgain } from './costLines.js';
 import { readExpense } from './reads.js';
 import { askIfInvoiceRepeats } from './suppliers.js';
@@ -23,9 +24,11 @@ async function book(call) {
   const values = { ...newRecord(call, id), ...valuesOf(EXPENSE, call.body) };
   const stage = await findStageToBook(call, values);
   await refuseOtherStagesOrder(call.db, values);
-  const files = await filesNamed(call, attachmentIds);
-  const changes = [{ kind: EXPENSE, values, files }];
-  if (costLineId) changes.push(await lineReplacedBy(call, costLineId, values));
+  const replaced = costLineId && (await lineReplacedBy(call, costLineId, values));
+  const receipts = replaced ? await receiptFollowing(call.db, replaced.before, attachmentIds) : [];
+  const otherIds = attachmentIds.filter((each) => each !== receipts[0]?.id);
+  const files = [...receipts, ...(await filesNamed(call, otherIds))];
+  const changes = [{ kind: EXPENSE, values, files }, replaced].filter(Boolean);
   await askIfInvoiceRepeats(call, values);
 
   const action = stage.status === 'finalized' ? 'booked_late' : costLineId && 'converted';

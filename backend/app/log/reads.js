@@ -26,7 +26,13 @@ export async function listLog(call) {
 
   function withFacts(row) {
     const { effects = {}, effectsHere = effects, ...facts } = JSON.parse(row.facts);
-    return { changes: [], ...row, ...facts, effects: projectId ? effectsHere : effects };
+    return {
+      changes: [],
+      ...row,
+      ...facts,
+      projectId: row.projectId || null,
+      effects: projectId ? effectsHere : effects,
+    };
   }
   const order = { keys: ['auditLog.createdAt', 'auditLog.id'] };
   return pageOf(entries, query, order, (rows) => rows.map(withFacts));

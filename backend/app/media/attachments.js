@@ -4,7 +4,6 @@
  */
 import { groupedBy, insertRows, rowsIn } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
-import { releaseFiles } from './claims.js';
 
 /** Selects attachments, each with its file's `fileName`, `contentType` and `bytes`, which are null while it is pending. */
 export const attachmentsWithFiles = (db) =>
@@ -27,20 +26,16 @@ export async function attachmentsOf(db, records) {
   return groupedBy(await rowsIn(attachmentsWithFiles(db).orderBy('position'), 'ownerId', ids), 'ownerId');
 }
 
-/** Takes off the attachments of an `ownerId` or a `projectId`, runs `replace` on them, and removes the files left over. */
-export async function detachAllOf(call, column, id, replace) {
-  const { db } = call;
+/** Takes off the attachments of an `ownerId` or a `projectId`, and gives them. Their files are the caller's to release. */
+export async function detachAllOf({ db }, column, id) {
   const former = await attachmentsWithFiles(db).where(column, '=', id).orderBy('position').execute();
   if (former.length > 0) await db.deleteFrom('attachments').where(column, '=', id).execute();
-  await replace?.(former);
-  const fileIds = former.filter(hasArrived).map((attachment) => attachment.mediaId);
-  await releaseFiles(call, fileIds);
   return former;
 }
 
 /**
  * Brings a record's attachments in step with a change of the books, whose `files` are `{ id, uploaderId, width?,
- * height? }`. Gives the ids that it had before.
+ * height? }`. Gives those that it has replaced.
  */
 export async function saveAttachments(call, { kind, before, after, files }) {
   function attach(former) {
@@ -59,7 +54,9 @@ export async function saveAttachments(call, { kind, before, after, files }) {
   }
   if (!before) return attach([]);
   if (after && !files && after.projectId === before.projectId) return undefined;
-  return (await detachAllOf(call, 'ownerId', before.id, after && attach)).map(({ id }) => id);
+  const former = await detachAllOf(call, 'ownerId', before.id);
+  if (after) await attach(former);
+  return former;
 }
 
 /**

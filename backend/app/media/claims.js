@@ -1,5 +1,6 @@
 /** Removing the files that no record claims. */
 import { batchesOf } from '../database/queries.js';
+import { hasArrived } from './attachments.js';
 
 /** A condition on `media`: the file is no record's attachment. */
 export function isUnclaimed({ exists, not, selectFrom }) {
@@ -16,8 +17,9 @@ export async function removeFiles(call, condition) {
   for (const { storageKey } of removed) call.afterCommit(() => call.files.remove(storageKey));
 }
 
-/** Removes those of these files that no record claims any longer. */
-export async function releaseFiles(call, mediaIds) {
+/** Removes the files of these former attachments, where they had arrived and no record claims them any longer. */
+export async function releaseFiles(call, attachments) {
+  const mediaIds = attachments.filter(hasArrived).map((attachment) => attachment.mediaId);
   for (const ids of batchesOf(mediaIds)) {
     await removeFiles(call, (where) => where.and([where('media.id', 'in', ids), isUnclaimed(where)]));
   }

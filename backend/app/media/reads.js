@@ -4,7 +4,7 @@ import { can, hasThumbnail } from '#rules';
 import { assignedProjects } from '../access/projects.js';
 import { findRecord } from '../access/records.js';
 import { Refusal } from '../http/answers.js';
-import { attachmentsWithFiles } from './attachments.js';
+import { attachmentsWithFiles, hasArrived } from './attachments.js';
 
 export function fileLinks({ id, contentType }) {
   return {
@@ -14,6 +14,10 @@ export function fileLinks({ id, contentType }) {
   };
 }
 
+/** How an attachment stands that may be uploaded after its record. */
+export const uploadOf = (attachment) =>
+  hasArrived(attachment) ? { uploadState: 'done', ...fileLinks(attachment) } : { uploadState: 'pending' };
+
 export function fileAnswer(file) {
   return { ...fileLinks(file), fileName: file.fileName, contentType: file.contentType, bytes: file.bytes };
 }
@@ -22,10 +26,17 @@ export function fileAnswer(file) {
 async function mayFetch(call, file) {
   const { role, userId } = call.member;
   if (can(role, 'seeMoney') || (file.createdBy === userId && !file.isFromOffice)) return true;
+  const ownLine = call.db
+    .selectFrom('costs')
+    .select('costs.id')
+    .whereRef('costs.id', '=', 'ownerId')
+    .where('costs.createdBy', '=', userId);
   const onOwnSite = attachmentsWithFiles(call.db)
     .where('mediaId', '=', file.id)
     .where('media.id', '=', file.id)
-    .where('seenBy', '=', 'site')
+    .where((where) =>
+      where('seenBy', '=', 'site').or(where('seenBy', '=', 'author').and(where.exists(ownLine))),
+    )
     .where('projectId', 'in', assignedProjects(call));
   return Boolean(await onOwnSite.executeTakeFirst());
 }

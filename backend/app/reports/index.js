@@ -1,7 +1,8 @@
-/** Daily reports, with their progress, cost lines and photos. */
+/** Daily reports, with their progress, crew, cost lines and photos. */
 import { pageShape, REPORT, reportChangesSchema, reportDeletionSchema, reportSchema } from '#rules';
 
 import { projectListQuery } from '../http/paging.js';
+import { markSeen } from './problems.js';
 import { listReports, readReport } from './reads.js';
 import { changeReport, createReport, deleteReport } from './writes.js';
 
@@ -36,6 +37,13 @@ export const reportRoutes = [
     body: reportChangesSchema,
     answer: REPORT,
     write: changeReport,
+  },
+  {
+    route: 'POST /reports/:id/seen',
+    summary: 'Mark a report’s problem as seen',
+    permission: 'markProblemsSeen',
+    answer: REPORT,
+    write: markSeen,
   },
   {
     route: 'DELETE /reports/:id',

@@ -1,13 +1,15 @@
 /** Reports as they are answered. */
-import { can } from '#rules';
+import { can, COST_LINE, CREW_LINE, sumOf } from '#rules';
 
 import { findInProject, listScope } from '../access/projects.js';
 import { rowById } from '../access/records.js';
 import { withNames } from '../books/names.js';
 import { groupedBy, rowsIn } from '../database/queries.js';
 import { newestFirst, pageOf } from '../http/paging.js';
-import { attachmentsOf, hasArrived } from '../media/attachments.js';
-import { fileLinks } from '../media/reads.js';
+import { attachmentsOf } from '../media/attachments.js';
+import { uploadOf } from '../media/reads.js';
+import { hoursElsewhereOf } from '../timesheets/bookedHours.js';
+import { withReceipt } from './receipts.js';
 
 const selectProgress = (db) =>
   db
@@ -19,10 +21,7 @@ const selectProgress = (db) =>
 
 function photoOf(attachment) {
   const { id, ownerId: reportId, width, height } = attachment;
-  const upload = hasArrived(attachment)
-    ? { uploadState: 'done', ...fileLinks(attachment) }
-    : { uploadState: 'pending' };
-  return { id, reportId, width, height, ...upload };
+  return { id, reportId, width, height, ...uploadOf(attachment) };
 }
 
 /** A notice about a cost line is for those who see it, and one about an expense lasts as long as that does. */
@@ -36,27 +35,39 @@ function noticesOf(report, costs, member) {
 
 export async function withLines({ db, member }, reports) {
   const valuesOf = (column) => reports.map((report) => report[column]);
-  const linesOf = async (query) => groupedBy(await rowsIn(query, 'reportId', valuesOf('id')), 'reportId');
-  const namesOf = async (table, name, column) => {
-    const rows = await rowsIn(db.selectFrom(table).select(['id', name]), 'id', valuesOf(column));
+  const linesIn = (query) => rowsIn(query, 'reportId', valuesOf('id'));
+  const byReport = (lines) => groupedBy(lines, 'reportId');
+  const namesOf = async (table, name, ...columns) => {
+    const rows = await rowsIn(
+      db.selectFrom(table).select(['id', name]),
+      'id',
+      columns.flatMap(valuesOf).filter(Boolean),
+    );
     return new Map(rows.map((row) => [row.id, row[name]]));
   };
 
-  const progressOf = await linesOf(selectProgress(db));
-  const costsOf = await linesOf(withNames(db, 'costs').orderBy('position'));
-  const photosOf = await attachmentsOf(db, reports);
-  const authorNames = await namesOf('users', 'displayName', 'createdBy');
+  const progressOf = byReport(await linesIn(selectProgress(db)));
+  const booked = groupedBy(await linesIn(withNames(db, 'costs').orderBy('position')), 'kind');
+  const [costs, crew] = [booked(COST_LINE.name), booked(CREW_LINE.name)];
+  const filesOf = await attachmentsOf(db, [...reports, ...costs.filter((line) => line.receiptId)]);
+  const costsOf = byReport(costs.map((line) => withReceipt(line, filesOf(line.id))));
+  const hoursElsewhere = await hoursElsewhereOf(db, crew);
+  const crewOf = byReport(crew.map((line) => ({ ...line, hoursElsewhere: hoursElsewhere(line) })));
+  const userNames = await namesOf('users', 'displayName', 'createdBy', 'problemSeenBy');
   const projectNames = await namesOf('projects', 'name', 'projectId');
   const { currency } = await rowById(db, 'companies', member.companyId);
 
   return reports.map((report) => ({
     ...report,
     projectName: projectNames.get(report.projectId),
-    authorName: authorNames.get(report.createdBy),
+    authorName: userNames.get(report.createdBy),
+    problemSeenByName: userNames.get(report.problemSeenBy) ?? null,
     currency,
     progress: progressOf(report.id),
+    crew: crewOf(report.id),
+    crewCost: sumOf(crewOf(report.id), (line) => line.counted),
     costs: costsOf(report.id),
-    photos: photosOf(report.id).map(photoOf),
+    photos: filesOf(report.id).map(photoOf),
     notices: noticesOf(report, costsOf(report.id), member),
   }));
 }

@@ -1,7 +1,7 @@
 /** Submitting, editing and deleting a report, each in one transaction with all that follows from it. */
 import { randomUUID } from 'node:crypto';
 
-import { canChangeRecord, REPORT, reportChangesSchema, toRow } from '#rules';
+import { canChangeRecord, firstLineOf, REPORT, reportChangesSchema, toRow } from '#rules';
 
 import { findInProject, findProject } from '../access/projects.js';
 import { deletionsOf, keepDeleted, newRecord, rowById } from '../access/records.js';
@@ -12,7 +12,9 @@ import { updateRow } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 import { notify } from '../notifications/notify.js';
 import { lineChanges } from './lines.js';
+import { seenMarkAfter } from './problems.js';
 import { readReport, withLines } from './reads.js';
+import { refuseReceiptAsPhoto } from './receipts.js';
 
 /** Earlier notices stay, but for those about a stage whose progress this edit has now set. */
 function mergedNotices(stored, raised, progress = []) {
@@ -31,8 +33,8 @@ async function noteLastReport(db, projectId) {
 /** Stores `values` and the lists among `fields`, over the `stored` report if there is one. */
 async function save(call, { stored, values, fields }) {
   const report = { ...stored, ...values };
-  const { progress, costs, photos } = toRow(REPORT, fields);
-  const lines = await lineChanges(call, { stored, report, progress, costs });
+  const { progress, crew, costs, photos } = toRow(REPORT, fields);
+  const lines = await lineChanges(call, { stored, report, progress, crew, costs });
   const notices = mergedNotices(stored, lines.notices, progress);
   const files = photos?.map((photo) => ({
     ...photo,
@@ -44,6 +46,7 @@ async function save(call, { stored, values, fields }) {
     { kind: REPORT, before: stored, values: { ...values, notices }, files },
     ...lines.changes,
   ]);
+  if (stored || costs.some((line) => line.receiptId)) await refuseReceiptAsPhoto(call.db, report.id);
   await noteLastReport(call.db, report.projectId);
   if (stored && stored.projectId !== report.projectId) await noteLastReport(call.db, stored.projectId);
 }
@@ -51,15 +54,29 @@ async function save(call, { stored, values, fields }) {
 /** A repeat is answered even if its author has left the site since. */
 const readOwn = async (call, id) => (await withLines(call, [await rowById(call.db, 'reports', id)]))[0];
 
+/** Managers hear of a problem with the note's first line, and of names that already had hours that day. */
+function tellManagers(call, project, { id, date, problem, notes, crew }) {
+  const repeatedNames = [
+    ...new Set(crew.filter((line) => line.hoursElsewhere).map((line) => line.workerName)),
+  ];
+  const facts = {
+    date,
+    ...(problem && { problem: true, note: firstLineOf(notes) }),
+    ...(repeatedNames.length > 0 && { repeatedNames }),
+  };
+  return notify(call, { type: 'report_submitted', targetId: id, project, facts });
+}
+
 async function submit(call) {
-  const { id, createdAt, projectId, date } = call.body;
+  const { id, createdAt, projectId } = call.body;
   const project = await findProject(call, projectId);
   const values = { ...newRecord(call, id), ...valuesOf(REPORT, call.body), revision: 1 };
   if (createdAt && createdAt < call.now) values.createdAt = createdAt;
 
   await save(call, { values, fields: call.body });
-  await notify(call, { type: 'report_submitted', targetId: id, project, facts: { date } });
-  return readOwn(call, id);
+  const report = await readOwn(call, id);
+  await tellManagers(call, project, report);
+  return report;
 }
 
 export const createReport = (call) => createOfKind(call, REPORT, { create: submit, read: readOwn });
@@ -71,11 +88,12 @@ async function change(call, fields) {
   if (fields.revision && fields.revision !== stored.revision)
     throw new Refusal('stale_edit', { details: { revision: stored.revision } });
   if (fields.projectId) await findProject(call, fields.projectId, 'projectId');
-  await save(call, {
-    stored,
-    values: { ...valuesOf(REPORT, fields), revision: stored.revision + 1 },
-    fields,
-  });
+  const values = { ...valuesOf(REPORT, fields), revision: stored.revision + 1 };
+  const seenMark = seenMarkAfter(call, stored, { ...stored, ...values });
+  await save(call, { stored, values: { ...values, ...seenMark }, fields });
+  if (!values.problem || stored.problem) return;
+  const report = await readOwn(call, stored.id);
+  await tellManagers(call, await findProject(call, report.projectId), report);
 }
 
 export const changeReport = (call) =>
@@ -100,7 +118,8 @@ export async function deleteReport(call) {
   if (resentFrom && (await touchedSince(call, resentFrom)).length > 0)
     throw new Refusal('stale_edit', { details: { revision: stored.revision } });
 
-  const lines = await lineChanges(call, { stored, report: stored, progress: [], costs: [], isDeleted: true });
+  const none = { progress: [], crew: [], costs: [] };
+  const lines = await lineChanges(call, { stored, report: stored, ...none, isDeleted: true });
   await changeBooks(call, [{ kind: REPORT, before: stored }, ...lines.changes]);
   return noteLastReport(db, stored.projectId);
 }

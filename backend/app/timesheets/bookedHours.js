@@ -1,7 +1,7 @@
 /** The hours that the names on a sheet already have on its day, on any project. */
-import { dayTotals, LIMITS, searchKey, TIMESHEET, toWire } from '#rules';
+import { dayTotals, LIMITS, searchKey, sumOf, TIMESHEET, toWire } from '#rules';
 
-import { rowsIn } from '../database/queries.js';
+import { groupedBy, rowsIn } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 
 /** `dayTotals` for `workers`. A stored timesheet that is also among them counts as they have it. */
@@ -17,6 +17,29 @@ async function totalsOn({ db, member }, date, workers) {
     .filter((row) => !workers.some((worker) => worker.id === row.id))
     .map((row) => toWire(TIMESHEET, row, member));
   return dayTotals(workers, booked);
+}
+
+/** Gives a function from one of these crew lines to the hours that its name has that day outside its report. */
+export async function hoursElsewhereOf(db, lines) {
+  if (lines.length === 0) return undefined;
+  const onTheirDays = db
+    .selectFrom('costs')
+    .select(['reportId', 'nameKey', 'date', 'hoursTenThousandths'])
+    .where('companyId', '=', lines[0].companyId)
+    .where('kind', '=', 'timesheet')
+    .where('date', 'in', [...new Set(lines.map((line) => line.date))]);
+  const hoursOf = groupedBy(
+    await rowsIn(
+      onTheirDays,
+      'nameKey',
+      lines.map((line) => line.nameKey),
+    ),
+    'nameKey',
+  );
+  return ({ nameKey, date, reportId }) =>
+    sumOf(hoursOf(nameKey), (row) =>
+      row.date === date && row.reportId !== reportId ? row.hoursTenThousandths : 0,
+    );
 }
 
 const isLong = ({ total }) => total > LIMITS.hoursPerEntry;

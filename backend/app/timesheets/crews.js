@@ -5,9 +5,16 @@ import { findProject } from '../access/projects.js';
 import { latestByName } from '../costs/names.js';
 import { timesheetRows } from './reads.js';
 
+/** Only the rate that it has is offered again. */
+const withItsRate = (row) => ({
+  ...row,
+  hourlyRate: row.isUnpriced ? undefined : row.hourlyRate,
+  dayRate: row.dayRate ?? undefined,
+});
+
 export async function listWorkers(call) {
   const rows = await latestByName(call, 'timesheet');
-  return { items: rows.map((row) => ({ name: row.workerName, hourlyRate: row.hourlyRate })), next: null };
+  return { items: rows.map((row) => ({ ...withItsRate(row), name: row.workerName })), next: null };
 }
 
 /**
@@ -30,7 +37,7 @@ export async function readLastCrew(call) {
     .limit(WORKERS_PER_CREW)
     .execute();
   const workers = thatDay.map((row) => ({
-    ...row,
+    ...withItsRate(row),
     stageId: row.stageId === last.stageId ? null : row.stageId,
   }));
   return { date: last.date, stageId: last.stageStatus === 'open' ? last.stageId : null, workers };

@@ -6,10 +6,11 @@ import { changeBooks } from '../books/change.js';
 import { refuseOtherCurrency } from '../books/currency.js';
 import { editOnce } from '../books/edits.js';
 import { namesOfNew, withNames } from '../books/names.js';
-import { createOfKind, findChangeable, findStageToBook, valuesOf } from '../books/records.js';
-import { rowsIn } from '../database/queries.js';
-import { created } from '../http/answers.js';
+import { createOfKind, findChangeable, findOfKind, findStageToBook, valuesOf } from '../books/records.js';
+import { changesFrom, rowsIn } from '../database/queries.js';
+import { created, Refusal } from '../http/answers.js';
 import { askIfHoursRepeat } from './bookedHours.js';
+import { crewLineValues, reportChangeFor } from './crewLines.js';
 import { readTimesheet, withLabourCost } from './reads.js';
 
 /** Books timesheets of one day as they were sent, each with its `stage`. */
@@ -54,18 +55,34 @@ export async function createCrew(call) {
   return fresh.length > 0 ? created(answer) : answer;
 }
 
+/** What an edit changes. A new hourly rate takes the place of a day rate. */
+function valuesAfter(call, before, fields) {
+  const values = changesFrom(before, valuesOf(TIMESHEET, fields));
+  if ('hourlyRate' in values) values.dayRate ??= null;
+  if (before.reportId) return crewLineValues(call, before, values);
+  if (values.stageId === null) throw new Refusal('required', { field: 'stageId' });
+  return values;
+}
+
+/** With no `values` it is deleted. */
+async function save(call, before, values) {
+  const changes = [{ kind: TIMESHEET, before, values }];
+  if (before.reportId) changes.push(await reportChangeFor(call, before, values && { ...before, ...values }));
+  await changeBooks(call, changes);
+}
+
 async function change(call, fields) {
-  const values = valuesOf(TIMESHEET, fields);
+  const values = await valuesAfter(call, await findOfKind(call, TIMESHEET, call.params.id), fields);
   const before = await findChangeable(call, TIMESHEET, values);
   const after = toWire(TIMESHEET, { ...before, ...values }, call.member);
   const alreadyThere = after.date === before.date && searchKey(after.workerName) === before.nameKey;
   if (!alreadyThere || fields.hours) await askIfHoursRepeat(call, after.date, [after], { alreadyThere });
-  await changeBooks(call, [{ kind: TIMESHEET, before, values }]);
+  await save(call, before, values);
 }
 
 export const changeTimesheet = (call) =>
   editOnce(call, TIMESHEET, { schema: timesheetChangesSchema, change, read: readTimesheet });
 
 export async function deleteTimesheet(call) {
-  await changeBooks(call, [{ kind: TIMESHEET, before: await findChangeable(call, TIMESHEET) }]);
+  await save(call, await findChangeable(call, TIMESHEET));
 }

@@ -20,7 +20,8 @@ const place = ({ ids }) => ({ projectId: ids.project, stageId: ids.stage });
 const reportLines = ({ ids }) => ({
   projectId: ids.project,
   progress: [{ stageId: ids.stage, newPct: 50 }],
-  costs: [{ stageId: ids.stage, description: 'Sand', amount: '12.34' }],
+  costs: [{ stageId: ids.stage, description: 'Sand', amount: '12.34', receiptId: randomUUID() }],
+  crew: [{ stageId: ids.stage, workerName: 'Zebrawood', hours: 8 }],
 });
 const shift = (fields) => ({ id: randomUUID(), workerName: 'Dan', hours: 20, hourlyRate: 10, ...fields });
 const crew = (site) => ({
@@ -92,6 +93,7 @@ export const SAMPLES = {
   'GET /reports/:id': { who: 'members', id: 'managersReport' },
   'PATCH /reports/:id': { who: 'members', body: reportLines },
   'DELETE /reports/:id': { who: 'members' },
+  'POST /reports/:id/seen': {},
   'GET /progress': { who: 'members', query: ({ ids }) => ({ projectId: ids.project }) },
 
   'POST /media': { who: 'members', form: () => uploadForm(pdf()) },
@@ -112,6 +114,10 @@ export const SAMPLES = {
     ignoresIds: true,
   },
   'GET /timesheets/last-crew': { query: ({ ids }) => ({ projectId: ids.project }) },
+  'POST /crew': { body: () => ({ name: randomUUID(), dayRate: 175 }) },
+  'GET /crew': { who: 'members' },
+  'PATCH /crew/:id': { body: () => ({ hourlyRate: '7319.73' }) },
+  'GET /projects/:id/crew': { who: 'members' },
   'POST /commitments': { body: ({ commitment, ids }) => commitment({ attachmentIds: [ids.bill] }) },
   'PATCH /commitments/:id': { body: place },
   'POST /change-orders': { body: (site) => site.changeOrder({ ...place(site), status: 'approved' }) },

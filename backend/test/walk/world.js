@@ -10,6 +10,10 @@ export const MARKER_AMOUNTS = /7[., ]?3[., ]?1[., ]?9[., ]?7[., ]?3|37[.,]19/;
 /** In every name and note of the first company. */
 export const MARKER_NAME = 'Zebrawood';
 
+/** How the id of every receipt of the first company's managers begins, since a worker may not even know of one. */
+export const MARKER_RECEIPT = 'feedface-cafe';
+const markerReceiptId = () => MARKER_RECEIPT + randomUUID().slice(MARKER_RECEIPT.length);
+
 export async function gatherPeople(url) {
   const owner = await foundCompany(url, { name: MARKER_NAME, employerTaxPct: 37.19 });
   const [manager, worker, unassigned, removed, spare] = await Promise.all(
@@ -44,18 +48,27 @@ export async function plantSite({ owner, manager, worker, spare, author = worker
     stages: [priced, priced],
   });
   const stageId = site.stages[0].id;
-  const reportBy = async (person, cost, photos) => {
-    const costs = [{ stageId, description: name, amount: cost }];
+  const hand = await manager.post('/crew', { name: `${name} ${randomUUID()}`, hourlyRate: amount });
+  const dayHand = await manager.post('/crew', { name: `${name} ${randomUUID()}`, dayRate: amount });
+  const crew = [
+    { workerName: hand.name, stageId, hours: 1 },
+    { workerName: dayHand.name, hours: 8 },
+  ];
+  const reportBy = async (person, cost, photos, receiptId) => {
+    const costs = [{ stageId, description: name, amount: cost, receiptId }];
     return person.post(
       '/reports',
-      site.report({ notes: name, progress: [{ stageId, newPct: 100 }], costs, photos }),
+      site.report({ notes: name, progress: [{ stageId, newPct: 100 }], crew, costs, photos, problem: true }),
     );
   };
 
   await manager.patch(`/stages/${stageId}`, { expectedCost: amount });
   const bill = await manager.upload(pdf(`${name} ${amount}`));
   const photo = await manager.upload(await picture({ width: 8, height: 8 }));
-  const managersReport = await reportBy(manager, amount, [{ id: photo.mediaId }]);
+  const receipt = await manager.upload(pdf(`${name} ${amount}`), {
+    id: marked ? markerReceiptId() : randomUUID(),
+  });
+  const managersReport = await reportBy(manager, amount, [{ id: photo.mediaId }], receipt.mediaId);
   const ids = {
     project: site.project.id,
     stage: stageId,
@@ -65,6 +78,8 @@ export async function plantSite({ owner, manager, worker, spare, author = worker
     report: (await reportBy(author, OWN_AMOUNT)).id,
     bill: bill.mediaId,
     photo: photo.mediaId,
+    receipt: receipt.mediaId,
+    crew: hand.id,
     expense: (
       await manager.post(
         '/expenses',
