@@ -33,16 +33,17 @@ function coordinate(max, other) {
   return { ...field, rule: field.rule.test('paired', 'required', isPaired) };
 }
 
-/** Something that was sent and not taken as it was. */
+/** Something that was sent and not taken as it was. A cost that is a crew line names that `list`. */
 const NOTICE = shape(
   {
     code: choice(['progress_dropped', 'cost_moved_to_project', 'cost_converted']),
     stageId: optional(ID),
     stageName: optional(TEXT),
+    list: choice(['crew']),
     lineId: ID,
     description: TEXT,
   },
-  ['code', 'stageId', 'stageName', 'lineId', 'description'],
+  ['code', 'stageId', 'stageName', 'list', 'lineId', 'description'],
 );
 
 /** What a problem is called where there is room for one line. */

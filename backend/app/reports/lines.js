@@ -70,7 +70,8 @@ function bookedLine({ report, stages, notices }, list, { line, before, position 
   const { id: reportId, companyId, projectId, createdBy, createdAt, date } = report;
   const { stageId } = line;
   const isClosed = stageId && stageId !== before?.stageId && stages.get(stageId)?.status !== 'open';
-  if (isClosed) notices.push(noticeOf('cost_moved_to_project', stageId, stages));
+  if (isClosed)
+    notices.push({ ...noticeOf('cost_moved_to_project', stageId, stages), ...(list === 'crew' && { list }) });
 
   const booked = { ...content, projectId, date, stageId: isClosed ? null : stageId };
   if (before && differs(before, booked)) refuseIfFinalized(stages.get(before.stageId), list);

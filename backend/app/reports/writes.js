@@ -21,7 +21,7 @@ function mergedNotices(stored, raised, progress = []) {
   const isMended = ({ code, stageId }) =>
     code === 'progress_dropped' && progress.some((line) => line.stageId === stageId);
   const notices = [...JSON.parse(stored?.notices ?? '[]').filter((notice) => !isMended(notice)), ...raised];
-  const keyOf = ({ code, lineId, stageId }) => code + (lineId ?? stageId);
+  const keyOf = ({ code, list, lineId, stageId }) => [code, list, lineId ?? stageId].join();
   return JSON.stringify([...new Map(notices.map((notice) => [keyOf(notice), notice])).values()]);
 }
 
