@@ -117,7 +117,10 @@ describe('an id from elsewhere in a body is refused, and changes nothing', () =>
   ];
   const booksOf = (person) => Promise.all(LISTS.map((path) => person.get(path)));
   const takesIds = ({ route, body }) =>
-    !SAMPLES[route]?.ignoresIds && body && Object.keys(body.fields).some((name) => /(^id|Ids?)$/.test(name));
+    !SAMPLES[route]?.ignoresIds &&
+    !SAMPLES[route]?.namesNoOtherRecord &&
+    body &&
+    Object.keys(body.fields).some((name) => /(^id|Ids?)$/.test(name));
   let strangersSite;
   beforeAll(async () => {
     strangersSite = await plantStrangersSite(people);

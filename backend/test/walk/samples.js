@@ -8,6 +8,7 @@
  *   form      makes an upload in place of a body
  *   answer    the status for those who get through, or for some by name, if it is a refusal all the same
  *   ignoresIds  true if the route stores nothing and never looks at the ids in its body
+ *   namesNoOtherRecord  true if the only id in its body is that of the edit
  *   people    true if the route ends a sign-in or a membership, so that the walk needs new people afterwards
  */
 import { randomUUID } from 'node:crypto';
@@ -116,7 +117,7 @@ export const SAMPLES = {
   'GET /timesheets/last-crew': { query: ({ ids }) => ({ projectId: ids.project }) },
   'POST /crew': { body: () => ({ name: randomUUID(), dayRate: 175 }) },
   'GET /crew': { who: 'members' },
-  'PATCH /crew/:id': { body: () => ({ hourlyRate: '7319.73' }) },
+  'PATCH /crew/:id': { body: () => ({ hourlyRate: '7319.73' }), namesNoOtherRecord: true },
   'GET /projects/:id/crew': { who: 'members' },
   'POST /commitments': { body: ({ commitment, ids }) => commitment({ attachmentIds: [ids.bill] }) },
   'PATCH /commitments/:id': { body: place },

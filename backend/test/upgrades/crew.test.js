@@ -3,10 +3,10 @@ import { mkdirSync } from 'node:fs';
 
 import { afterEach, expect, test } from '@jest/globals';
 
-import { connectDatabase } from '../app/database/index.js';
-import { migrate } from '../app/database/migrations.js';
-import { insertRows } from '../app/database/queries.js';
-import { newInstallation, removeInstallations } from './support/installation.js';
+import { connectDatabase } from '../../app/database/index.js';
+import { migrate } from '../../app/database/migrations.js';
+import { insertRows } from '../../app/database/queries.js';
+import { newInstallation, removeInstallations } from '../support/installation.js';
 
 const made = { createdBy: 'u', createdAt: '2026-12-01T00:00:00.000Z' };
 
