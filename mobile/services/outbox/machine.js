@@ -110,6 +110,8 @@ export const outboxMachine = setup({
         onDone: [
           { guard: outcomeIs('signedOut'), target: 'signedOut' },
           { guard: outcomeIs('checked'), target: 'idle' },
+          // The screens read again after a record's last file, not after each: they share its thin link.
+          { guard: outcomeIs('uploaded'), target: 'idle', actions: assign({ misses: 0 }) },
           { guard: outcomeIs('awaited'), target: 'idle', actions: 'rest' },
           { guard: outcomeIs('offline'), target: 'idle', actions: 'missed' },
           { guard: outcomeIs('busy'), target: 'idle', actions: ['gotAnswer', 'rest'] },

@@ -66,7 +66,7 @@ export function createSender(parts) {
     return joined ? noteUnlessChanged(item, () => joined).then(() => 'moved') : undefined;
   }
 
-  /** Resolves to `{ outcome, attempts }`. The outcome is `moved`, `awaited`, or the kind of the request's failure. */
+  /** Resolves to `{ outcome, attempts }`. The outcome is `moved`, `uploaded`, `awaited`, or the kind of the request's failure. */
   async function advance(id, signal) {
     const item = await queue.reread(id);
     if (item?.state !== 'queued' || signal.aborted) return { outcome: 'moved' };
@@ -76,7 +76,7 @@ export function createSender(parts) {
     );
     // A full disk must not stop the sending. But until a restore is ruled out, a missing record proves nothing.
     const isCaughtUp = await restores.catchUp().then(() => true, onError);
-    if (!error) return { outcome: 'moved' };
+    if (!error) return { outcome: nextStep(item) === 'file' ? 'uploaded' : 'moved' };
 
     const isVerdict = error instanceof RequestFailure && (isCaughtUp === true || error.status !== 404);
     const failure = isVerdict ? error : new RequestFailure('busy', { code: 'device' });
