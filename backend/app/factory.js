@@ -36,13 +36,13 @@ export async function createApp(
   keepDeadlines(app, deadlines);
 
   const files = await openFileStore(settings);
-  const { db, pool } = await openDatabase(settings, logError);
+  const { db, pool, inLongRead } = await openDatabase(settings, logError);
   app.addHook('onClose', () => db.destroy());
   const live = await openLive(app, { db, pool, logError });
   const rereadEpoch = await announceEpoch(app, db);
   const storage = watchStorage(app, { db, settings });
   const mail = openMail(settings);
-  app.decorate('services', { settings, clock, db, mail, files, live, storage, rereadEpoch });
+  app.decorate('services', { settings, clock, db, inLongRead, mail, files, live, storage, rereadEpoch });
 
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(answerNotFound);

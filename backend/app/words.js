@@ -5,6 +5,8 @@ import i18next from 'i18next';
 
 import { LANGUAGES } from '#rules';
 
+import { rowById } from './access/records.js';
+
 const require = createRequire(import.meta.url);
 const catalogue = i18next.createInstance();
 
@@ -19,3 +21,7 @@ await catalogue.init({
 
 /** i18next's `t` for a language or a locale. One that the app lacks gets English. */
 export const wordsIn = (locale) => catalogue.getFixedT(new Intl.Locale(locale).language);
+
+/** The locale that a request for a file names, or else the caller's language. */
+export const readersLocale = async ({ db, member, query }) =>
+  query.locale ?? (await rowById(db, 'users', member.userId)).language;

@@ -22,5 +22,6 @@ export function openPostgres(connectionString, logError) {
     // The pool hears only idle clients. An unheard error on one in use would end the process.
     client.on('error', logError);
   });
-  return { dialect: new PostgresDialect({ pool }), pool };
+  const openReader = () => openPostgres(connectionString, logError).dialect;
+  return { dialect: new PostgresDialect({ pool }), pool, openReader };
 }

@@ -68,5 +68,11 @@ export function openSqlite(file) {
     createAdapter = () => new Adapter();
   }
 
-  return { dialect: new Dialect({ database }) };
+  // No second connection can reach a database in memory, so its reader gets a copy.
+  const openReader = () =>
+    new SqliteDialect({
+      database: new Database(database.memory ? database.serialize() : file, { readonly: true }),
+    });
+
+  return { dialect: new Dialect({ database }), openReader };
 }

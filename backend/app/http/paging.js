@@ -70,7 +70,8 @@ export async function pageOf(query, { limit, cursor }, order, present = (rows) =
 
 /**
  * Cuts the rows of `query`, highest key first, into slices of `size`, and yields the condition for each. Other
- * requests run between two slices, which one long query on SQLite would not let them. Use it in no transaction.
+ * requests run between two slices, which one long query on SQLite would not let them. Use it in no transaction
+ * but a long read's.
  */
 export async function* slicesOf(query, { keys }, { size, cursor }) {
   const lastOfSlice = sortedBy(query.select(keys), { keys })
