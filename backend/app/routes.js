@@ -1,6 +1,7 @@
 /** Every route of the API, as its feature declares it. http/mount.js explains a declaration. */
 import { accountRoutes } from './account/index.js';
 import { authRoutes } from './auth/index.js';
+import { cashRoutes } from './cash/index.js';
 import { changeOrderRoutes } from './changeOrders/index.js';
 import { commitmentRoutes } from './commitments/index.js';
 import { companyRoutes } from './company/index.js';
@@ -14,6 +15,7 @@ import { logRoutes } from './log/index.js';
 import { mediaRoutes } from './media/index.js';
 import { notificationRoutes } from './notifications/index.js';
 import { withDescription } from './openapi/index.js';
+import { paymentRoutes } from './payments/index.js';
 import { progressRoutes } from './progress/index.js';
 import { projectRoutes } from './projects/index.js';
 import { reportRoutes } from './reports/index.js';
@@ -40,6 +42,8 @@ export const ROUTES = withDescription([
   ...commitmentRoutes,
   ...changeOrderRoutes,
   ...invoiceRoutes,
+  ...paymentRoutes,
+  ...cashRoutes,
   ...costRoutes,
   ...dashboardRoutes,
   ...notificationRoutes,

@@ -2,11 +2,6 @@
 import { INVOICE_STATUSES } from '../records/choices.js';
 import { fromCents } from './exact.js';
 
-/** What an invoice adds to the billed total, and to the part of it that is sent and not yet paid. */
-export function invoiceShare({ amount, status }) {
-  return { billed: status === 'draft' ? 0 : amount, unpaid: status === 'sent' ? amount : 0 };
-}
-
 /** Unbilled never goes below zero; what that hides is overbilled. */
 export function billingPosition({ productionValue, billed }) {
   return {
@@ -26,6 +21,12 @@ export const takesStatusBack = (from, to) => INVOICE_STATUSES.indexOf(to) < INVO
 export function billsMore(wanted, stored) {
   if (stored?.stageId !== wanted.stageId) return true;
   return wanted.amount > stored.amount || (stored.status === 'draft' && wanted.status !== 'draft');
+}
+
+/** The same for one line of an invoice. */
+export function lineBillsMore(line, { status }, stored) {
+  const storedLine = stored?.lines.find(({ stageId }) => stageId === line.stageId);
+  return billsMore({ ...line, status }, storedLine && { ...storedLine, status: stored.status });
 }
 
 /**

@@ -8,6 +8,7 @@ import {
   AMOUNT,
   choice,
   COMMITMENT_ID,
+  DAY,
   FLAG,
   optional,
   PAST_DAY,
@@ -46,11 +47,13 @@ export const EXPENSE = declare({
     amount: AMOUNT,
     isRefund: withDefault(FLAG, false),
     commitmentId: optional(COMMITMENT_ID),
+    dueDate: optional(DAY),
+    paidOn: optional(PAST_DAY),
     attachmentIds: ATTACHMENT_IDS,
   },
   kept: STAMP,
   shown: { ...STAGE_NAME, authorName: TEXT, attachments: ATTACHMENTS, ...REPLACED },
-  hidden: [...COST_COLUMNS, 'nameKey', 'invoiceKey'],
+  hidden: [...COST_COLUMNS, 'nameKey', 'invoiceKey', 'payableOn'],
   files: OFFICE_FILES,
   label: (row) => row.supplier ?? row.description,
   derive: (row) => ({
@@ -58,7 +61,10 @@ export const EXPENSE = declare({
     nameKey: row.supplier && searchKey(row.supplier),
     invoiceKey: row.invoiceNo && invoiceKey(row.invoiceNo),
     searchText: searchTextOf(EXPENSE, row),
+    // The bills that are still to be paid are indexed by this.
+    payableOn: row.paidOn ? null : row.dueDate,
   }),
+  share: (row) => ({ ...COST.share(row), payable: row.payableOn ? row.counted : 0 }),
 });
 
 const options = { ...TYPED_IN, ...FILES_MAY_FOLLOW, askIfRepeated: yesOrNo() };

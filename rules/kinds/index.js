@@ -3,7 +3,8 @@ import { CHANGE_ORDER } from './changeOrder.js';
 import { COMMITMENT } from './commitment.js';
 import { CREW_MEMBER } from './crewMember.js';
 import { EXPENSE } from './expense.js';
-import { INVOICE } from './invoice.js';
+import { INVOICE, INVOICE_LINE } from './invoice.js';
+import { PAYMENT } from './payment.js';
 import { PROJECT } from './project.js';
 import { REPORT } from './report.js';
 import { COST_LINE, PROGRESS } from './reportLines.js';
@@ -11,6 +12,7 @@ import { STAGE } from './stage.js';
 import { TIMESHEET } from './timesheet.js';
 
 export { FILE, pageShape } from './common.js';
+export * from './cash.js';
 export * from './changeOrder.js';
 export * from './commitment.js';
 export * from './company.js';
@@ -20,11 +22,13 @@ export * from './expense.js';
 export * from './invoice.js';
 export * from './logEntry.js';
 export * from './notification.js';
+export * from './payment.js';
 export * from './project.js';
 export * from './report.js';
 export * from './reportLines.js';
 export * from './stage.js';
 export * from './summaries.js';
+export * from './terms.js';
 export * from './timesheet.js';
 
 /** The kinds that the books hold. */
@@ -40,4 +44,6 @@ export const KINDS = [
   COMMITMENT,
   CHANGE_ORDER,
   INVOICE,
+  INVOICE_LINE,
+  PAYMENT,
 ];

@@ -10,6 +10,9 @@ export const EFFECTS = shape({
   committed: AMOUNT,
   billed: AMOUNT,
   unpaid: AMOUNT,
+  retentionHeld: { ...AMOUNT, column: 'retention' },
+  depositHeld: { ...AMOUNT, column: 'deposit' },
+  billsDue: { ...AMOUNT, column: 'payable' },
   contractValue: AMOUNT,
   budget: AMOUNT,
 });

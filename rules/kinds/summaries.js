@@ -17,6 +17,7 @@ import {
   PERCENT,
   TEXT,
 } from '../records/types.js';
+import { CASH } from './cash.js';
 
 const PROFIT = { productionValue: AMOUNT, expenses: AMOUNT, netProfit: AMOUNT };
 const BILLING = { billed: AMOUNT, unbilled: AMOUNT, overbilled: AMOUNT, unpaid: AMOUNT };
@@ -66,6 +67,9 @@ const OUTLOOK = shape({
 export const OVERVIEW = shape({
   ...STANDING,
   ...BILLING,
+  outstanding: { ...AMOUNT, column: 'unpaid' },
+  retentionHeld: AMOUNT,
+  depositHeld: AMOUNT,
   unallocated: AMOUNT,
   unpricedHours: HOURS,
   outlook: optional(OUTLOOK),
@@ -115,6 +119,7 @@ export const DASHBOARD = shape({
     leftOut: LEFT_OUT,
   }),
   billing: shape(BILLING),
+  cash: CASH,
   alerts: listOf(ALERT),
   projects: listOf(
     shape({

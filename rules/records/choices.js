@@ -11,6 +11,7 @@ export const PROJECT_STATUSES = ['active', 'completed', 'archived'];
 export const STAGE_STATUSES = ['open', 'finalized'];
 export const COMMITMENT_STATUSES = ['open', 'closed'];
 export const CHANGE_STATUSES = ['pending', 'approved', 'rejected'];
+export const INVOICE_KINDS = ['work', 'deposit', 'release', 'credit'];
 export const INVOICE_STATUSES = ['draft', 'sent', 'paid'];
 
 export const EXPENSE_CATEGORIES = ['material', 'labour', 'supplier_invoice', 'other'];

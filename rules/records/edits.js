@@ -5,10 +5,10 @@
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 
-/** A report has one line of progress for a stage, whoever added it. Other lines are known by their id, if they have one. */
+/** A report's progress and an invoice have one line for a stage, whoever added it. Other lines are known by their id, if they have one. */
 function keyOf(list, line) {
   if (typeof line !== 'object') return line;
-  return list === 'progress' ? line.stageId : (line.id ?? line);
+  return ['progress', 'lines'].includes(list) ? line.stageId : (line.id ?? line);
 }
 
 const byKey = (list, lines) => new Map((lines ?? []).map((line) => [keyOf(list, line), line]));

@@ -26,6 +26,8 @@ async function differencesIn(db, { kind, before, after, files, filesBefore }) {
     const [was, is] = [before, after].map((row) => row?.[columnOf(name, field)]);
     if (was === is || field.item || name === kind.files?.field) continue;
     if (!((before && after) || FIGURES.includes(field.type))) continue;
+    // A rate or a recovery that was never set is not worth a line.
+    if (!was && !is && !(before && after) && (field.isOptional || 'default' in field)) continue;
     const type = field.table ? 'text' : field.type;
     differences.push({
       field: name,

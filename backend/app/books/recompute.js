@@ -7,9 +7,12 @@ import {
   compareProgress,
   EXPENSE,
   INVOICE,
+  invoiceSign,
   openAmountOf,
   productionValue,
   progressOn,
+  settlementOf,
+  signedAmount,
   sumOf,
 } from '#rules';
 
@@ -33,6 +36,24 @@ function commitmentsWithBills(db, companyId) {
   return ofCompany(db, 'commitments', companyId)
     .select(['projectId', 'stageId', 'date', 'amount', 'status', sql`(${bills})`.as('billed')])
     .execute();
+}
+
+async function addInvoices(tally, db, companyId) {
+  const [invoices, lines, payments] = await Promise.all(
+    ['invoices', 'invoiceLines', 'payments'].map((table) =>
+      ofCompany(db, table, companyId).selectAll().execute(),
+    ),
+  );
+  const issued = invoices.filter(({ status }) => status !== 'draft');
+  const [linesOf, paymentsOf] = [lines, payments].map((rows) => groupedBy(rows, 'invoiceId'));
+  const creditsOf = groupedBy(issued, 'creditsInvoiceId');
+  for (const invoice of issued) {
+    const paid = sumOf(paymentsOf(invoice.id), signedAmount);
+    const credited = sumOf(creditsOf(invoice.id), ({ due }) => due);
+    tally.add(invoice, INVOICE.share({ ...invoice, ...settlementOf({ ...invoice, paid, credited }) }));
+    for (const { stageId, amount } of linesOf(invoice.id))
+      tally.add({ ...invoice, stageId }, { billed: invoiceSign(invoice) * amount });
+  }
 }
 
 /** A day's production is the stage's worth at its end, at that day's contract value, less the day before's. */
@@ -69,8 +90,13 @@ export async function recomputeTotals(db, companyId) {
   for (const line of await unpriced.select([...place, 'hoursTenThousandths']).execute())
     tally.add(line, { unpricedHours: line.hoursTenThousandths });
 
-  const invoices = ofCompany(db, 'invoices', companyId).select([...place, 'amount', 'status']);
-  for (const invoice of await invoices.execute()) tally.add(invoice, INVOICE.share(invoice));
+  const bills = ofCompany(db, 'costs', companyId)
+    .where('dueDate', 'is not', null)
+    .where('paidOn', 'is', null);
+  for (const bill of await bills.select([...place, 'amount', 'isRefund']).execute())
+    tally.add(bill, { payable: signedAmount(bill) });
+
+  await addInvoices(tally, db, companyId);
 
   for (const commitment of await commitmentsWithBills(db, companyId))
     tally.add(commitment, COMMITMENT.share({ ...commitment, open: openAmountOf(commitment) }));

@@ -12,7 +12,8 @@ import { Refusal } from '../http/answers.js';
 
 /**
  * The columns of the totals, to which a kind's `share` adds. `expenses` is the sum of the categories, and
- * `timesheets` a part of `labour`. `unpaid` is the part of `billed` that is sent and not paid, and `committed` what is open on orders.
+ * `timesheets` a part of `labour`. `committed` is what is open on orders, and `payable` on suppliers' bills.
+ * `unpaid` is outstanding on invoices, VAT included. `retention` is held by clients, and `deposit` still to recover.
  * `drawn` is the part of `expenses` that is bills on orders, up to their price.
  * `unpricedHours` is no money, but the ten-thousandths of an hour that have no rate yet.
  */
@@ -26,6 +27,9 @@ const MEASURES = [
   'drawn',
   'billed',
   'unpaid',
+  'retention',
+  'deposit',
+  'payable',
 ];
 const NO_TOTALS = Object.fromEntries(MEASURES.map((measure) => [measure, 0]));
 const KEY = ['scopeId', 'span', 'period'];
@@ -101,7 +105,7 @@ export class Tally {
   }
 }
 
-/** Selects whole rows of projects or stages, each with its all-time `spent`, `committed`, `drawn`, `billed` and `unpaid`. */
+/** Selects whole rows of projects or stages, each with its all-time totals. */
 export function withTotals(db, table) {
   const total = (measure, name = measure) => sql`coalesce(${sql.ref(`totals.${measure}`)}, 0)`.as(name);
   return db
@@ -120,5 +124,8 @@ export function withTotals(db, table) {
       total('unpricedHours'),
       total('billed'),
       total('unpaid'),
+      total('retention', 'retentionHeld'),
+      total('deposit', 'depositHeld'),
+      total('payable'),
     ]);
 }

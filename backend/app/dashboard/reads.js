@@ -3,6 +3,7 @@ import { addDays, addUpFigures, COST_CATEGORIES, firstDayOf, monthOf, monthWindo
 
 import { findProject } from '../access/projects.js';
 import { withTotals } from '../books/totals.js';
+import { readCash } from '../cash/reads.js';
 import { changesOf } from '../projects/outlook.js';
 import { figuresOf, totalsOf } from './figures.js';
 import { daysUpTo, readPeriods } from './periods.js';
@@ -44,6 +45,7 @@ export async function readDashboard(call) {
     history,
     days: await runningMonthByDay(db, scopeId, today),
     periods: await readPeriods(call, { scopeId, projectId, today, months: monthRows, places }),
+    cash: await readCash(call, { projects, stages, today }),
     ...standingsAnswer({ projects, stages, changes, isOneProject: Boolean(projectId) }),
   };
 }

@@ -11,6 +11,7 @@ import { Refusal } from '../http/answers.js';
 import { filesNamed } from '../media/attachments.js';
 import { receiptFollowing } from '../reports/receipts.js';
 import { lineReplacedBy, linesCountedAgain } from './costLines.js';
+import { savePaying } from './paying.js';
 import { readExpense } from './reads.js';
 import { askIfInvoiceRepeats } from './suppliers.js';
 
@@ -40,6 +41,7 @@ export const createExpense = (call) => createOfKind(call, EXPENSE, { create: boo
 
 async function change(call, fields) {
   const values = valuesOf(EXPENSE, fields);
+  if (!fields.attachmentIds && (await savePaying(call, values))) return;
   const before = await findChangeable(call, EXPENSE, values);
   // A bill that leaves its stage leaves that stage's order.
   if (values.stageId && values.stageId !== before.stageId) values.commitmentId ??= null;

@@ -1,16 +1,27 @@
-/** Invoices to the client, each for one stage. */
-import { fieldRules, INVOICE, invoiceChangesSchema, invoiceSchema, pageShape } from '#rules';
+/** Invoices to the client: for work, deposits and released retention, and credit notes on those. */
+import {
+  fieldRules,
+  INVOICE,
+  INVOICE_STANDING,
+  invoiceChangesSchema,
+  invoiceSchema,
+  pageShape,
+} from '#rules';
 
 import { projectListQuery } from '../http/paging.js';
 import { suggestNumber } from './numbers.js';
 import { invoicePdf } from './pdf.js';
 import { listInvoices, readInvoice } from './reads.js';
+import { readStanding } from './standing.js';
 import { changeInvoice, createInvoice, deleteInvoice } from './writes.js';
+
+const { day, id, locale, optional, record } = fieldRules;
 
 export const invoiceRoutes = [
   {
     route: 'POST /invoices',
-    summary: 'Create an invoice, up to what is left of the stage’s contract value',
+    summary:
+      'Create an invoice or a credit note; each line is capped by what is left of its stage’s contract value',
     permission: 'issueInvoices',
     body: invoiceSchema,
     answer: INVOICE,
@@ -20,7 +31,7 @@ export const invoiceRoutes = [
     route: 'GET /invoices',
     summary: 'List invoices, newest first',
     permission: 'seeMoney',
-    query: projectListQuery({ stageId: fieldRules.id() }),
+    query: projectListQuery({ stageId: id() }),
     answer: pageShape(INVOICE),
     read: listInvoices,
   },
@@ -28,8 +39,17 @@ export const invoiceRoutes = [
     route: 'GET /invoices/next-number',
     summary: 'Suggest the next free invoice number',
     permission: 'issueInvoices',
-    query: fieldRules.record({ date: fieldRules.optional(fieldRules.day()) }),
+    query: record({ date: optional(day()) }),
     read: async (call) => ({ number: await suggestNumber(call, call.query.date ?? call.today) }),
+  },
+  {
+    route: 'GET /invoices/standing',
+    summary:
+      'Read the terms and caps of a project’s next invoice, of a credit note on one, or of an edit to `invoiceId`',
+    permission: 'issueInvoices',
+    query: record({ projectId: id(), creditsInvoiceId: optional(id()), invoiceId: optional(id()) }),
+    answer: INVOICE_STANDING,
+    read: readStanding,
   },
   {
     route: 'GET /invoices/:id',
@@ -42,7 +62,7 @@ export const invoiceRoutes = [
     route: 'GET /invoices/:id/pdf',
     summary: 'Download an invoice as a PDF, in the given locale or else the user’s language',
     permission: 'seeMoney',
-    query: fieldRules.record({ locale: fieldRules.optional(fieldRules.locale()) }),
+    query: record({ locale: optional(locale()) }),
     handle: invoicePdf,
   },
   {
@@ -55,7 +75,7 @@ export const invoiceRoutes = [
   },
   {
     route: 'DELETE /invoices/:id',
-    summary: 'Delete an invoice',
+    summary: 'Delete an invoice that has no payments or credit notes',
     permission: 'issueInvoices',
     write: deleteInvoice,
   },

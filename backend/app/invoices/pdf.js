@@ -1,15 +1,18 @@
 /** An invoice as a file to send to the client. */
 import { rowById } from '../access/records.js';
 import { inSnapshot } from '../database/transactions.js';
+import { printedDetails } from './issued.js';
 import { readInvoice } from './reads.js';
+import { standingFor, withParsedParts } from './standing.js';
 
 async function factsOf(call) {
   const { db, member, params, query } = call;
   const invoice = await readInvoice(call, params.id);
+  const standing = await standingFor(call, invoice, invoice);
   return {
-    invoice,
-    project: await rowById(db, 'projects', invoice.projectId),
-    company: await rowById(db, 'companies', member.companyId),
+    invoice: withParsedParts(invoice),
+    details: printedDetails(invoice, standing, invoice.issuedAs),
+    currency: standing.company.currency,
     locale: query.locale ?? (await rowById(db, 'users', member.userId)).language,
   };
 }

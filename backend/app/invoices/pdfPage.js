@@ -1,90 +1,168 @@
-/** Draws an invoice as a plain PDF. PDF's built-in fonts lack ș and ț, so it embeds DejaVu Sans. */
-import { createRequire } from 'node:module';
-import { buffer } from 'node:stream/consumers';
+/** Draws an invoice as a PDF that a client can pay from. */
+import { formatAmount, formatDay, formatPercent, sumRowsOf } from '#rules';
 
-import PDFDocument from 'pdfkit';
-
-import { formatAmount, formatDay } from '#rules';
+import { block, BOLD, endPdf, GAP, GREY, linesOf, row, rule, startPdf, table } from '../pdf/page.js';
 import { wordsIn } from '../words.js';
 
-const fontFile = (name) => createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
-const REGULAR = fontFile('DejaVuSans');
-const BOLD = fontFile('DejaVuSans-Bold');
+const LETTER_CURRENCIES = ['USD', 'CAD'];
+const LABEL_WIDTH = 150;
+const SUM_WIDTH = 150;
+const FIGURE_WIDTH = 90;
+const PERCENT_WIDTH = 62;
+const TABLE_SIZE = 9;
+const MOST_LINES = 8;
 
-const MARGIN = 56;
-const GAP = 12;
-const LABEL_WIDTH = 130;
-const AMOUNT_WIDTH = 180;
-const INK = '#111111';
-const GREY = '#555555';
+const caption = (text) => ({ text, size: TABLE_SIZE, color: GREY });
 
-const bodyWidth = (pdf) => pdf.page.width - 2 * MARGIN;
-
-/** A name is one paragraph, and the font has no glyph for a tab or another control character. */
-const oneLine = (text) => text.normalize().replace(/[\p{Cc}\p{Zl}\p{Zp}]+/gu, ' ');
-
-/** Writes cells side by side, and moves below the tallest. A cell with no `width` takes the room left. */
-function row(pdf, cells) {
-  const room = cells.reduce((left, { width = 0 }) => left - width, bodyWidth(pdf));
-  const inStyle = ({ font = REGULAR, size = 10, color = INK }) =>
-    pdf.font(font).fontSize(size).fillColor(color);
-  const heightOf = (cell) => inStyle(cell).heightOfString(oneLine(cell.text), { width: cell.width ?? room });
-  const height = Math.max(...cells.map(heightOf));
-  if (pdf.y + height > pdf.page.maxY()) pdf.addPage();
-
-  const top = pdf.y;
-  let left = MARGIN;
-  for (const { text, width = room, align, ...style } of cells) {
-    inStyle(style).text(oneLine(text), left, top, { width, align });
-    left += width;
-  }
-  pdf.y = top + height + GAP / 2;
+/** However many breaks were typed, an address or an account stays on its page. */
+function shortBlock(text) {
+  const lines = linesOf(text);
+  return lines.length > MOST_LINES
+    ? [...lines.slice(0, MOST_LINES), lines.slice(MOST_LINES).join(', ')]
+    : lines;
 }
 
-function rule(pdf) {
-  pdf.rect(MARGIN, pdf.y, bodyWidth(pdf), 0.5).fill(GREY);
-  pdf.y += GAP * 0.75;
+function drawParties(pdf, { details: { firm, project }, t }) {
+  const party = (address, taxNumber) => ({
+    text: [...shortBlock(address), ...(taxNumber ? [t('invoicePdf.taxNumber', { taxNumber })] : [])],
+  });
+  const hasClient = project.client || project.clientAddress || project.clientTaxNumber;
+  row(pdf, [caption(t('invoicePdf.from')), caption(hasClient ? t('invoicePdf.client') : '')]);
+  row(
+    pdf,
+    [firm.name, project.client].map((text) => ({ text, font: BOLD })),
+  );
+  row(pdf, [party(firm.address, firm.taxNumber), party(project.clientAddress, project.clientTaxNumber)]);
 }
 
-function amountRow(pdf, text, amount, style) {
+const factRows = (facts) =>
+  facts
+    .filter(([, text]) => text?.length > 0)
+    .map(([label, text]) => [{ text: label, width: LABEL_WIDTH, color: GREY }, { text }]);
+
+function drawFacts(pdf, { invoice, details: { project }, t, day }) {
+  const { corrects, dueDate } = invoice;
+  const facts = [
+    [t('invoicePdf.date'), day(invoice.date)],
+    [t('invoicePdf.dueDate'), dueDate && day(dueDate)],
+    [
+      t('invoicePdf.corrects'),
+      corrects && t('invoicePdf.invoiceOf', { number: corrects.number, date: day(corrects.date) }),
+    ],
+    [t('invoicePdf.project'), project.name],
+    [t('invoicePdf.site'), project.siteAddress],
+  ];
+  block(pdf, factRows(facts));
+}
+
+const figure = (text, width = FIGURE_WIDTH) => ({
+  text,
+  width,
+  align: 'right',
+  size: TABLE_SIZE,
+  fits: true,
+});
+const heading = (text, width = FIGURE_WIDTH) => ({ ...caption(text), width, align: 'right' });
+
+function drawValuation(pdf, { invoice, details, t, amount, percent }) {
+  const head = [
+    caption(t('invoicePdf.stage')),
+    heading(t('invoicePdf.stageValue')),
+    heading(t('invoicePdf.done'), PERCENT_WIDTH),
+    heading(t('invoicePdf.billedBefore')),
+    heading(t('invoicePdf.thisTime')),
+  ];
+  const rows = invoice.lines.map((line) => {
+    const stage = details.stages[line.stageId];
+    return [
+      { text: stage.name, size: TABLE_SIZE },
+      figure(amount(stage.contractValue)),
+      figure(percent(stage.progressPct), PERCENT_WIDTH),
+      figure(amount(stage.billed)),
+      figure(amount(line.amount)),
+    ];
+  });
+  table(pdf, head, rows);
+}
+
+/** A credit note, a deposit and a release value no work. Nor does an invoice whose stage's standing was never kept. */
+function drawItems(pdf, { invoice, details, t, amount }) {
+  const { lines, kind, creditedKind } = invoice;
+  const items =
+    lines.length > 0
+      ? lines.map((line) => [details.stages[line.stageId].name, line.amount])
+      : [[t(`invoicePdf.item.${creditedKind ?? kind}`), invoice.amount]];
+  table(
+    pdf,
+    [
+      caption(lines.length > 0 ? t('invoicePdf.stage') : t('invoicePdf.description')),
+      heading(t('invoicePdf.amount'), SUM_WIDTH),
+    ],
+    items.map(([text, cents]) => [{ text, size: TABLE_SIZE }, figure(amount(cents), SUM_WIDTH)]),
+  );
+}
+
+function drawSums(pdf, { invoice, details: { firm }, t, amount, percent }) {
+  const vatName = firm.vatName || t('invoices.vat');
+  const rows = sumRowsOf(invoice, { withNet: true }).map(({ name, cents, rates, isTotal }) => {
+    const style = { align: 'right', ...(isTotal && { font: BOLD, size: 12 }) };
+    const rate = rates?.map((hundredths) => percent(hundredths / 100)).join(' / ');
+    return [
+      { text: t(`invoices.sums.${name}`, { vatName, rate }), ...style },
+      { text: amount(cents, { withCode: isTotal }), width: SUM_WIDTH, fits: true, ...style },
+    ];
+  });
+  block(pdf, rows);
+  if (!invoice.reverseCharge) return;
+  const rate = percent(invoice.vatHundredths / 100);
+  pdf.y += GAP / 2;
   row(pdf, [
-    { text, ...style },
-    { text: amount, width: AMOUNT_WIDTH, align: 'right', ...style },
+    {
+      text: t(invoice.vatHundredths ? 'invoicePdf.reverseChargeAt' : 'invoicePdf.reverseCharge', {
+        vatName,
+        rate,
+      }),
+    },
   ]);
 }
 
-/** Resolves to the file's bytes. `invoice.amount` is in cents. */
-export function drawInvoice({ invoice, project, company, locale }) {
-  const words = wordsIn(locale)('invoicePdf', { returnObjects: true });
-  const title = `${words.invoice} ${invoice.number}`;
-  const amount = formatAmount(invoice.amount, { locale, currency: company.currency, withCode: true });
-  const info = { Title: title, Author: company.name };
-  const pdf = new PDFDocument({ size: 'A4', margin: MARGIN, font: REGULAR, lang: locale, info });
-
-  row(pdf, [{ text: company.name, font: BOLD, size: 13 }]);
-  pdf.y += 2 * GAP;
-  row(pdf, [{ text: title, font: BOLD, size: 20 }]);
-  if (invoice.status !== 'sent')
-    row(pdf, [{ text: words[invoice.status], font: BOLD, size: 12, color: GREY }]);
+function drawHowToPay(pdf, { invoice, details: { firm }, t }) {
+  if (!firm.bankDetails || invoice.kind === 'credit' || invoice.status === 'paid') return;
   pdf.y += GAP;
-
+  rule(pdf);
   const facts = [
-    [words.date, formatDay(invoice.date, { locale })],
-    [words.client, project.client],
-    [words.project, project.name],
-    [words.site, project.siteAddress],
+    [t('invoicePdf.payTo'), shortBlock(firm.bankDetails)],
+    [t('invoicePdf.reference'), invoice.number],
   ];
-  for (const [label, text] of facts) {
-    if (text) row(pdf, [{ text: label, width: LABEL_WIDTH, color: GREY }, { text }]);
+  block(pdf, factRows(facts));
+}
+
+/** Resolves to the file's bytes. Amounts are in cents, and `details` is what `printedDetails` gives. */
+export function drawInvoice({ invoice, details, currency, locale }) {
+  const t = wordsIn(locale);
+  const sheet = {
+    invoice,
+    details,
+    t,
+    day: (day) => formatDay(day, { locale }),
+    percent: (pct) => formatPercent(pct, { locale, maxDecimals: 2 }),
+    amount: (cents, options) => formatAmount(cents, { locale, currency, ...options }),
+  };
+  const title = t(`invoices.title.${invoice.kind}`, { number: invoice.number });
+  const size = LETTER_CURRENCIES.includes(currency) ? 'LETTER' : 'A4';
+  const pdf = startPdf({ title, author: details.firm.name, locale, size });
+
+  row(pdf, [{ text: title, font: BOLD, size: 20 }]);
+  // An invoice that credit notes alone have settled was never paid.
+  const mark = invoice.status === 'draft' ? 'draft' : invoice.status === 'paid' && invoice.paid > 0 && 'paid';
+  if (mark) row(pdf, [{ text: t(`invoicePdf.${mark}`), font: BOLD, size: 12, color: GREY }]);
+  const isValuation =
+    invoice.kind === 'work' && Object.values(details.stages).every((stage) => 'billed' in stage);
+  for (const draw of [drawParties, drawFacts, isValuation ? drawValuation : drawItems]) {
+    pdf.y += GAP;
+    draw(pdf, sheet);
   }
-  pdf.y += 2 * GAP;
-
-  amountRow(pdf, words.stage, words.amount, { color: GREY });
-  rule(pdf);
-  amountRow(pdf, invoice.stageName, amount);
-  rule(pdf);
-  amountRow(pdf, words.total, amount, { font: BOLD, size: 12 });
-
-  pdf.end();
-  return buffer(pdf);
+  drawSums(pdf, sheet);
+  drawHowToPay(pdf, sheet);
+  return endPdf(pdf, (page, pages) => `${title} · ${t('invoicePdf.page', { page, pages })}`);
 }

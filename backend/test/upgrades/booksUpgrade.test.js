@@ -1,17 +1,12 @@
 /** The upgrade mends the books that release 1.0.0 could leave. That release made the fixture, through its API. */
-import { mkdirSync, renameSync } from 'node:fs';
-import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { afterAll, beforeAll, expect, test } from '@jest/globals';
-import * as tar from 'tar';
 
 import { findDrift } from '../../app/books/recompute.js';
-import { migrate } from '../../app/database/migrations.js';
-import { readSettings } from '../../app/settings.js';
-import { copyTables, tablesOf, withDatabaseAsItIs } from '../../backup/tables.js';
+import { installFormat1 } from '../support/formatOne.js';
 import { clientFor, PASSWORD } from '../support/index.js';
-import { newInstallation, removeInstallations } from '../support/installation.js';
+import { removeInstallations } from '../support/installation.js';
 
 const FIXTURE = fileURLToPath(new URL('../fixtures/format-1-with-flaws.tar.gz', import.meta.url));
 const EMAILS = {
@@ -20,27 +15,10 @@ const EMAILS = {
   ownerOfNothing: '8e93c717-a165-4e63-b249-0171309a5a61@example.test',
 };
 
-/** Copied table by table, so that on PostgreSQL too the migrations meet the old rows. */
-async function installFormat1() {
-  const installation = await newInstallation();
-  const { settings, folder } = installation;
-  const old = readSettings({ DATA_DIR: path.join(folder, 'old') });
-  for (const { dataDir } of [old, settings]) mkdirSync(dataDir);
-  await tar.extract({ file: FIXTURE, cwd: old.dataDir });
-  renameSync(old.mediaDir, settings.mediaDir);
-  await withDatabaseAsItIs(old, (from) =>
-    withDatabaseAsItIs(settings, async (to) => {
-      await migrate(to, { last: '001-records' });
-      await copyTables(await tablesOf(from), { from, to });
-    }),
-  );
-  return installation;
-}
-
 const people = {};
 let installation;
 beforeAll(async () => {
-  installation = await installFormat1();
+  installation = await installFormat1(FIXTURE);
   const { url } = await installation.start();
   for (const [name, email] of Object.entries(EMAILS))
     people[name] = clientFor(

@@ -125,6 +125,9 @@ export const SAMPLES = {
   'PATCH /change-orders/:id': { body: ({ ids }) => ({ projectId: ids.project, attachmentIds: [ids.bill] }) },
   'POST /invoices': { body: (site) => site.invoice({ number: randomUUID() }) },
   'PATCH /invoices/:id': { body: place },
+  'GET /invoices/standing': { query: ({ ids }) => ({ projectId: ids.project }) },
+  'POST /payments': { body: ({ ids }) => ({ invoiceId: ids.invoice, date: today(), amount: 1 }) },
+  'PATCH /payments/:id': { body: ({ ids }) => ({ invoiceId: ids.creditsInvoice, amount: 2 }) },
   'GET /costs/months': { query: ({ ids }) => ({ projectId: ids.project }) },
   'GET /dashboard/breakdown': { query: () => ({ month: today().slice(0, 7) }) },
 

@@ -15,7 +15,7 @@ export const MARKER_RECEIPT = 'feedface-cafe';
 const markerReceiptId = () => MARKER_RECEIPT + randomUUID().slice(MARKER_RECEIPT.length);
 
 export async function gatherPeople(url) {
-  const owner = await foundCompany(url, { name: MARKER_NAME, employerTaxPct: 37.19 });
+  const owner = await foundCompany(url, { name: MARKER_NAME, employerTaxPct: 37.19, bankDetails: '7319.73' });
   const [manager, worker, unassigned, removed, spare] = await Promise.all(
     ['manager', 'field', 'field', 'manager', 'field'].map((role) =>
       hire(owner, role, { displayName: MARKER_NAME }),
@@ -69,7 +69,10 @@ export async function plantSite({ owner, manager, worker, spare, author = worker
     id: marked ? markerReceiptId() : randomUUID(),
   });
   const managersReport = await reportBy(manager, amount, [{ id: photo.mediaId }], receipt.mediaId);
+  const deposit = await manager.post('/invoices', site.invoice({ kind: 'deposit', amount }));
   const ids = {
+    creditsInvoice: deposit.id,
+    payment: (await manager.post('/payments', { invoiceId: deposit.id, date: deposit.date, amount })).id,
     project: site.project.id,
     stage: stageId,
     emptyStage: site.stages[1].id,

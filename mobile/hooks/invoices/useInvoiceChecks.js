@@ -1,6 +1,6 @@
 /** What stands between an invoice and the server, alike for the form and for a tap on a status. */
 import { useTranslation } from 'react-i18next';
-import { billsMore, invoiceCapProblem, invoiceShare, takesStatusBack, toCents } from '#rules';
+import { billsMore, invoiceCapProblem, takesStatusBack, toCents } from '#rules';
 import { useFormat } from '@/context/format';
 import { useSession } from '@/context/session';
 import { confirm } from '@/services/device/confirm';
@@ -10,7 +10,7 @@ import { fetchStage } from '../projects/reads';
 const inCents = (invoice) => invoice && { ...invoice, amount: toCents(invoice.amount) };
 
 function capProblemOn(stage, wanted, stored) {
-  const ownShare = stored?.stageId === stage.id ? invoiceShare(stored).billed : 0;
+  const ownShare = stored?.stageId === stage.id && stored.status !== 'draft' ? stored.amount : 0;
   return invoiceCapProblem({
     amount: wanted.amount,
     contractValue: toCents(stage.contractValue),
