@@ -1,5 +1,5 @@
 /** When spending on a stage or a project calls for an alert. */
-import { scaleHalfUp } from './exact.js';
+import { scaleHalfUp, sumOf } from './exact.js';
 
 export const BUDGET_LEVELS = [80, 100];
 
@@ -12,4 +12,18 @@ export function budgetLevel({ spent, budget }) {
 /** How far a stage's spending is ahead of the budget for the work done. With no budget there is nothing to be ahead of. */
 export function spentAheadOfWork({ spent, budget, progressPct }) {
   return budget > 0 ? spent - scaleHalfUp(budget, progressPct, 100) : 0;
+}
+
+/** Progress is judged by eye, so spending may be this many points of the budget ahead of it. */
+const ON_BUDGET_SLACK_PCT = 2;
+
+/**
+ * Whether spending only reflects the work done, however near the budget it has come. A project's progress goes by
+ * contract value and its spending by budget, so it is also on budget while its `stages` together are.
+ */
+export function isOnBudget({ spent, budget, progressPct }, stages = []) {
+  const byOwnProgress = scaleHalfUp(budget, Math.round(progressPct * 100), 10_000);
+  const byStages = sumOf(stages, (stage) => scaleHalfUp(stage.budget, stage.progressPct, 100));
+  const ahead = spent - Math.max(byOwnProgress, byStages);
+  return spent <= budget && ahead * 100 <= budget * ON_BUDGET_SLACK_PCT;
 }

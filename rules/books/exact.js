@@ -54,3 +54,13 @@ export function percentOf(part, whole) {
 
 /** Adds up `pick(item)` over the items. */
 export const sumOf = (items, pick) => items.reduce((total, item) => total + pick(item), 0);
+
+/**
+ * `part` as a percentage of `whole` for showing beside a threshold, to one decimal, or null when there is no whole.
+ * It reads 5, 80 or 100 only once the amounts are there, and more than 100 as soon as they are past it.
+ */
+export function reachedPct(part, whole) {
+  if (whole === 0) return null;
+  const tenths = Number((BigInt(part) * 1000n) / BigInt(whole));
+  return (tenths === 1000 && part > whole ? 1001 : tenths) / 10;
+}

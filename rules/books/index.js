@@ -1,4 +1,5 @@
 /** The arithmetic of the books. Amounts are whole cents throughout. */
+export * from './attention.js';
 export * from './billing.js';
 export * from './budgets.js';
 export * from './calendar.js';

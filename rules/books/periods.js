@@ -2,12 +2,12 @@
  * The dashboard's months and periods. A history is `[{ month, productionValue, expenses }]`, oldest first, and
  * may leave out empty months.
  */
-import { addMonths, addMonthsToDay, firstDayOf, monthOf, monthsEndingWith } from './calendar.js';
+import { addMonths, addMonthsToDay, firstDayOf, lastDayOf, monthOf, monthsEndingWith } from './calendar.js';
 import { percentOf, sumOf } from './exact.js';
 import { profitFigures } from './figures.js';
 
 export const MONTHS_IN_VIEW = 12;
-export const PERIODS = ['all', 'year', 'twelveMonths', 'month'];
+export const PERIODS = ['all', 'year', 'twelveMonths', 'month', 'lastMonth'];
 
 const LARGEST_GROWTH = 10;
 
@@ -54,10 +54,16 @@ export function periodSpans(today) {
     lastMonth,
     before: { from: firstDayOf(addMonths(firstMonth, -monthsBack)), to: addMonthsToDay(today, -monthsBack) },
   });
+  const [previous, beforeThat] = [addMonths(lastMonth, -1), addMonths(lastMonth, -2)];
   return {
     year: span(`${today.slice(0, 4)}-01`, 12),
     twelveMonths: span(addMonths(lastMonth, 1 - MONTHS_IN_VIEW), MONTHS_IN_VIEW),
     month: span(lastMonth, 1),
+    lastMonth: {
+      firstMonth: previous,
+      lastMonth: previous,
+      before: { from: firstDayOf(beforeThat), to: lastDayOf(beforeThat) },
+    },
   };
 }
 

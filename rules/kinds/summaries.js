@@ -85,6 +85,7 @@ const PERIOD = shape({
   before: optional(shape({ from: DAY, to: DAY, ...PROFIT })),
   categories: listOf(shape({ category: choice(COST_CATEGORIES), amount: AMOUNT })),
   places: listOf(shape({ ...PLACE, amount: AMOUNT })),
+  placeCount: NUMBER,
 });
 
 const ALERT = shape({
@@ -96,6 +97,26 @@ const ALERT = shape({
   budget: AMOUNT,
   since: INSTANT,
   isClosed: FLAG,
+  isOnBudget: FLAG,
+});
+
+/** Each reason has only the facts that its sentence needs. */
+const REASON = shape({
+  reason: TEXT,
+  atStake: AMOUNT,
+  loss: AMOUNT,
+  overrun: AMOUNT,
+  fromPct: PERCENT,
+  toPct: PERCENT,
+  progressPct: PERCENT,
+  timePct: PERCENT,
+  days: NUMBER,
+  date: DAY,
+  count: NUMBER,
+  reportId: ID,
+  authorName: TEXT,
+  note: TEXT,
+  unpricedHours: HOURS,
 });
 
 const MONTHS = listOf(shape({ month: MONTH, ...PROFIT }));
@@ -120,6 +141,9 @@ export const DASHBOARD = shape({
   }),
   billing: shape(BILLING),
   cash: CASH,
+  outlookMonths: listOf(shape({ month: MONTH, profit: AMOUNT, marginPct: PERCENT })),
+  counts: shape({ attention: NUMBER, alerts: NUMBER, pressingAlerts: NUMBER, projects: NUMBER }),
+  attention: listOf(shape({ id: ID, name: TEXT, atStake: AMOUNT, reasons: listOf(REASON) })),
   alerts: listOf(ALERT),
   projects: listOf(
     shape({

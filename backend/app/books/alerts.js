@@ -15,17 +15,32 @@ const selectSpending = (table) =>
 const selectProject = selectSpending('projects');
 const selectStage = selectSpending('stages');
 
-async function settleAlert(call, project, stage) {
-  const scope = stage ?? project;
+/** Stores the level that a project or stage has reached, and gives it if it has risen. */
+async function riseOf({ db, now }, table, scope) {
   const level = budgetLevel(scope);
-  if (level === scope.alertLevel) return;
-  await updateRow(call.db, stage ? 'stages' : 'projects', scope.id, {
-    alertLevel: level,
-    alertAt: level ? call.now : null,
-  });
-  if (level > scope.alertLevel) {
-    await notify(call, { type: 'budget_alert', targetId: scope.id, project, stage, facts: { level } });
+  if (level === scope.alertLevel) return null;
+  await updateRow(db, table, scope.id, { alertLevel: level, alertAt: level ? now : null });
+  return level > scope.alertLevel ? level : null;
+}
+
+async function hasOneStage(db, projectId) {
+  const stages = db.selectFrom('stages').select('id').where('projectId', '=', projectId);
+  return (await stages.limit(2).execute()).length === 1;
+}
+
+/** A project that reaches a level together with its only stage is told of once, by that stage. */
+async function settleProject(call, projectId, stageIds) {
+  const [project] = await selectProject(call.db, { id: projectId });
+  const tell = (level, stage) =>
+    notify(call, { type: 'budget_alert', targetId: (stage ?? project).id, project, stage, facts: { level } });
+  let stageLevel;
+  for (const id of stageIds) {
+    const [stage] = await selectStage(call.db, { id });
+    stageLevel = stage && (await riseOf(call, 'stages', stage));
+    if (stageLevel) await tell(stageLevel, stage);
   }
+  const level = await riseOf(call, 'projects', project);
+  if (level && !(level === stageLevel && (await hasOneStage(call.db, projectId)))) await tell(level);
 }
 
 /** Judges each project and stage whose spending or budget has moved, once, on the outcome of all the changes. */
@@ -38,9 +53,5 @@ export async function settleAlerts(call, tally, changes) {
       if (stageId) stagesByProject.get(projectId).add(stageId);
     }
   }
-  for (const [projectId, stageIds] of stagesByProject) {
-    const [project] = await selectProject(call.db, { id: projectId });
-    for (const id of stageIds) await settleAlert(call, project, ...(await selectStage(call.db, { id })));
-    await settleAlert(call, project);
-  }
+  for (const [projectId, stageIds] of stagesByProject) await settleProject(call, projectId, stageIds);
 }

@@ -12,6 +12,7 @@ import { commitmentsDrawnBy } from './commitments.js';
 import { settleCurrency } from './currency.js';
 import { clearAway } from './deleting.js';
 import { logChanges } from './log.js';
+import { markProjects } from './outlookMonths.js';
 import { placesOf } from './places.js';
 import { settleProgress } from './progress.js';
 import { Tally } from './totals.js';
@@ -67,6 +68,7 @@ export async function changeBooks(call, wanted, { action } = {}) {
   const tally = new Tally(call.company.id);
 
   await hintProjects(call, changes);
+  await markProjects(call, changes);
   for (const change of changes) {
     if (!change.after) await clearAway(call, tally, change);
     await store(call.db, change);

@@ -1,4 +1,5 @@
 /** The drill-down. Every level is read from the same totals, so it adds up to the one above to the cent. */
+import { sql } from 'kysely';
 import orderBy from 'lodash/orderBy.js';
 
 import { firstDayOf, lastDayOf, NO_STAGE } from '#rules';
@@ -10,16 +11,40 @@ import { figuresOf, figuresWithNoStage, hasFigures, placesIn, summedOver, totals
 const figuresInMonth = async (db, scopeId, month) =>
   figuresOf(await totalsOf(db, scopeId, 'month').where('period', '=', month).executeTakeFirst());
 
-/** The projects or stages that moved in the month, worst first. Costs with no stage are a part with no id. */
+/** A bill and its refund add up to nothing, and are still there to be seen. So are progress and its correction. */
+function holdsRecords(month, projectId) {
+  const inMonth = sql`record.date between ${firstDayOf(month)} and ${lastDayOf(month)}`;
+  const [ofCost, ofStage] = projectId
+    ? ['record.stageId', 'stages.id']
+    : ['record.projectId', 'stages.projectId'];
+  return sql`case when exists (select 1 from costs as record where ${sql.ref(ofCost)} = place.id and ${inMonth})
+    or exists (select 1 from stages join progress as record on record."stageId" = stages.id
+      where ${sql.ref(ofStage)} = place.id and ${inMonth} and "fromPct" <> "newPct")
+    then 1 else 0 end`;
+}
+
+const firstCostWithNoStage = (db, { month, projectId }) =>
+  db
+    .selectFrom('costs')
+    .select('id')
+    .where('projectId', '=', projectId)
+    .where((where) => where.between('date', firstDayOf(month), lastDayOf(month)))
+    .where('stageId', 'is', null)
+    .limit(1)
+    .executeTakeFirst();
+
+/** The projects or stages with records in the month, worst first. Costs with no stage are a part with no id. */
 async function partsOf(call, { month, projectId }, totals) {
   const rows = await placesIn(call, projectId)
     .select(['place.id', 'place.name'])
     .select(['production', 'expenses'].map((measure) => summedOver(measure, month, month).as(measure)))
+    .select(holdsRecords(month, projectId).as('hasRecords'))
     .orderBy('place.id')
     .execute();
-  const parts = rows.map((row) => ({ id: row.id, name: row.name, ...figuresOf(row) }));
-  return [...parts, { id: null, name: null, ...figuresWithNoStage(totals, parts) }]
-    .filter(hasFigures)
+  const parts = rows.map((row) => ({ ...row, ...figuresOf(row) }));
+  const hasRecords = projectId && (await firstCostWithNoStage(call.db, { month, projectId }));
+  return [...parts, { id: null, name: null, hasRecords, ...figuresWithNoStage(totals, parts) }]
+    .filter((part) => part.hasRecords || hasFigures(part))
     .sort((a, b) => a.netProfit - b.netProfit);
 }
 

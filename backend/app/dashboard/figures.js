@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 
 import { addUpFigures, profitFigures } from '#rules';
 
+import { groupedBy, rowsIn } from '../database/queries.js';
+
 export const figuresOf = (row) =>
   profitFigures({ productionValue: row?.production ?? 0, expenses: row?.expenses ?? 0 });
 
@@ -25,6 +27,15 @@ export const totalsOf = (db, scopeId, span) =>
     .where('scopeId', '=', scopeId)
     .where('span', '=', span)
     .orderBy('period');
+
+/** Gives a function from the id of a project or stage to its months, as `{ period, production, expenses }`. */
+export async function monthsOfPlaces(db, ids) {
+  const months = db
+    .selectFrom('totals')
+    .select(['scopeId', 'period', 'production', 'expenses'])
+    .where('span', '=', 'month');
+  return groupedBy(await rowsIn(months, 'scopeId', ids), 'scopeId');
+}
 
 /** The level below a scope, as a query: the company's projects, or the project's stages. */
 export function placesIn({ db, member }, projectId) {

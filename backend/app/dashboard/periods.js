@@ -1,10 +1,12 @@
 /** The named periods: their figures, those of the like days before, and where their money went. */
 import { addUpFigures, COST_CATEGORIES, firstDayOf, monthOf, periodSpans, sumOf } from '#rules';
 
-import { figuresOf, placesIn, summedOver, totalsOf } from './figures.js';
+import { figuresOf, totalsOf } from './figures.js';
 
 const largestFirst = (shares) =>
   shares.filter(({ amount }) => amount !== 0).sort((a, b) => b.amount - a.amount);
+
+const isIn = ({ firstMonth, lastMonth }, { period }) => period >= firstMonth && period <= lastMonth;
 
 /** The rows of the days from the first of its month up to `day`. */
 export const daysUpTo = (db, scopeId, day) =>
@@ -20,23 +22,17 @@ async function figuresBefore(db, scopeId, months, { from, to }) {
   return { from, to, ...addUpFigures(rows.map(figuresOf)) };
 }
 
-/** `months` are the scope's monthly totals, and `places` its projects or stages as rows of `withTotals`. */
-export async function readPeriods(call, { scopeId, projectId, today, months, places }) {
-  const spans = Object.entries(periodSpans(today));
-  const spending = await placesIn(call, projectId)
-    .select(['place.id', 'place.name'])
-    .select(spans.map(([name, span]) => summedOver('expenses', span.firstMonth, span.lastMonth).as(name)))
-    .orderBy('place.id')
-    .execute();
-
+/** `months` are the scope's monthly totals, and `places` its projects or stages, each with `spent` and `months`. */
+export async function readPeriods(call, { scopeId, today, months, places }) {
   function periodAnswer({ firstMonth, lastMonth }, shares) {
-    const rows = months.filter(({ period }) => period >= firstMonth && period <= lastMonth);
+    const rows = months.filter((row) => isIn({ firstMonth, lastMonth }, row));
     const figures = addUpFigures(rows.map(figuresOf));
     const withNoStage = {
       id: null,
       name: null,
       amount: figures.expenses - sumOf(shares, ({ amount }) => amount),
     };
+    const largest = largestFirst([...shares, withNoStage]);
     return {
       firstMonth,
       lastMonth,
@@ -44,17 +40,28 @@ export async function readPeriods(call, { scopeId, projectId, today, months, pla
       categories: largestFirst(
         COST_CATEGORIES.map((category) => ({ category, amount: sumOf(rows, (row) => row[category]) })),
       ),
-      places: largestFirst([...shares, withNoStage]),
+      places: largest.slice(0, call.query.most),
+      placeCount: largest.length,
     };
   }
-  const sharesOf = (rows, column) => rows.map((row) => ({ id: row.id, name: row.name, amount: row[column] }));
+  const sharesOf = (spentBy) =>
+    places.map((place) => ({ id: place.id, name: place.name, amount: spentBy(place) }));
 
   const [firstMonth, lastMonth] = [months[0], months.at(-1)].map((row) => row?.period ?? monthOf(today));
   const allTime = { firstMonth, lastMonth };
-  const periods = { all: { ...periodAnswer(allTime, sharesOf(places, 'spent')), before: null } };
-  for (const [name, span] of spans) {
+  const periods = {
+    all: {
+      ...periodAnswer(
+        allTime,
+        sharesOf(({ spent }) => spent),
+      ),
+      before: null,
+    },
+  };
+  for (const [name, span] of Object.entries(periodSpans(today))) {
     const before = await figuresBefore(call.db, scopeId, months, span.before);
-    periods[name] = { ...periodAnswer(span, sharesOf(spending, name)), before };
+    const spentIn = (place) => sumOf(place.months, (row) => (isIn(span, row) ? row.expenses : 0));
+    periods[name] = { ...periodAnswer(span, sharesOf(spentIn)), before };
   }
   return periods;
 }

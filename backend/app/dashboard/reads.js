@@ -2,10 +2,13 @@
 import { addDays, addUpFigures, COST_CATEGORIES, firstDayOf, monthOf, monthWindow } from '#rules';
 
 import { findProject } from '../access/projects.js';
+import { outlookByMonth } from '../books/outlookMonths.js';
 import { withTotals } from '../books/totals.js';
 import { readCash } from '../cash/reads.js';
-import { changesOf } from '../projects/outlook.js';
-import { figuresOf, totalsOf } from './figures.js';
+import { isPressing } from './alerts.js';
+import { readAttention } from './attention.js';
+import { figuresOf, monthsOfPlaces, totalsOf } from './figures.js';
+import { readJob, readJobs } from './jobs.js';
 import { daysUpTo, readPeriods } from './periods.js';
 import { standingsAnswer } from './standings.js';
 
@@ -17,24 +20,46 @@ async function runningMonthByDay(db, scopeId, today) {
   });
 }
 
+async function stagesWithMonths(db, projectId) {
+  const stages = await withTotals(db, 'stages').where('projectId', '=', projectId).orderBy('order').execute();
+  const monthsOf = await monthsOfPlaces(
+    db,
+    stages.map(({ id }) => id),
+  );
+  return stages.map((stage) => ({ ...stage, months: monthsOf(stage.id) }));
+}
+
+/** The lists that grow with the firm: the first `most` of each, or all, and their `counts`. */
+function longLists({ attention, alerts, projects }, most) {
+  return {
+    attention: attention.slice(0, most),
+    alerts: alerts.slice(0, most),
+    projects: projects.slice(0, most),
+    counts: {
+      attention: attention.length,
+      alerts: alerts.length,
+      pressingAlerts: alerts.filter(isPressing).length,
+      projects: projects.length,
+    },
+  };
+}
+
 export async function readDashboard(call) {
   const { db, member, query } = call;
   const { projectId } = query;
   const today = query.today ?? call.today;
   const scopeId = projectId ? (await findProject(call, projectId)).id : member.companyId;
 
-  const inScope = (table, projectColumn) =>
-    withTotals(db, table).where(projectId ? projectColumn : 'companyId', '=', scopeId);
-  const projects = await inScope('projects', 'id').orderBy('createdAt').orderBy('id').execute();
-  const stages = await inScope('stages', 'projectId').orderBy('projectId').orderBy('order').execute();
-  const changes = await changesOf(db, projectId ? 'projectId' : 'companyId', scopeId);
+  const jobs = projectId ? [await readJob(call, projectId)] : await readJobs(call);
 
   // A month whose records were all deleted keeps a row of zeros, and a month may hold invoices alone.
   const holdsWork = (row) => ['production', ...COST_CATEGORIES].some((measure) => row[measure] !== 0);
   const monthRows = (await totalsOf(db, scopeId, 'month').execute()).filter(holdsWork);
   const history = monthRows.map((row) => ({ month: row.period, ...figuresOf(row) }));
   const { earlier, months, later } = monthWindow(history, monthOf(today));
-  const places = projectId ? stages : projects;
+  const places = projectId ? await stagesWithMonths(db, projectId) : jobs;
+  const standings = standingsAnswer(jobs, { isOneProject: Boolean(projectId) });
+  const attention = await readAttention(call, jobs, today);
 
   return {
     today,
@@ -44,8 +69,10 @@ export async function readDashboard(call) {
     later,
     history,
     days: await runningMonthByDay(db, scopeId, today),
-    periods: await readPeriods(call, { scopeId, projectId, today, months: monthRows, places }),
-    cash: await readCash(call, { projects, stages, today }),
-    ...standingsAnswer({ projects, stages, changes, isOneProject: Boolean(projectId) }),
+    cash: await readCash(call, { projects: jobs, today }),
+    periods: await readPeriods(call, { scopeId, today, months: monthRows, places }),
+    ...standings,
+    ...longLists({ ...standings, attention }, query.most),
+    outlookMonths: projectId ? outlookByMonth(jobs[0], jobs[0].said, today) : undefined,
   };
 }

@@ -112,7 +112,7 @@ describe('with several projects', () => {
       leftOut: [],
       billing: { unbilled: '100000.00', unpaid: '0.00' },
       projects: [{ name: 'Done' }],
-      alerts: [{ isClosed: true }, { isClosed: true }],
+      alerts: [{ stageName: 'Works', isClosed: true }],
     });
     expect(dashboard.periods.all.places).toMatchObject([{ name: 'Works', amount: '150000.00' }]);
   });

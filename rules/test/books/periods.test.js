@@ -44,6 +44,11 @@ describe('a period is compared with the like part of the one before', () => {
   test('on an ordinary day', () => {
     expect(periodSpans('2027-03-06')).toEqual({
       year: { firstMonth: '2027-01', lastMonth: '2027-03', before: { from: '2026-01-01', to: '2026-03-06' } },
+      lastMonth: {
+        firstMonth: '2027-02',
+        lastMonth: '2027-02',
+        before: { from: '2027-01-01', to: '2027-01-31' },
+      },
       twelveMonths: {
         firstMonth: '2026-04',
         lastMonth: '2027-03',

@@ -1,0 +1,75 @@
+/**
+ * What a project's outlook said as each month ended. The outlook moves only when the books do, so it is written down
+ * just before a month's first change, under the month of the change before that, and it holds until the next.
+ */
+import { randomUUID } from 'node:crypto';
+
+import { countMonths, monthOf, monthsEndingWith, outlookFigures } from '#rules';
+
+import { prepared, updateRow } from '../database/queries.js';
+import { changesOf, forOutlook } from '../projects/outlook.js';
+import { placesOf } from './places.js';
+import { withTotals } from './totals.js';
+
+const markAgain = prepared((db, $) =>
+  db
+    .updateTable('projects')
+    .set({ changeMark: $.changeMark })
+    .where('id', '=', $.id)
+    .where('changedIn', '>=', $.month)
+    .returning('id'),
+);
+
+export const monthOfLastChange = (project) => project.changedIn ?? monthOf(project.createdAt);
+
+async function writeDown(db, project) {
+  const stages = await withTotals(db, 'stages')
+    .where('projectId', '=', project.id)
+    .orderBy('order')
+    .execute();
+  const outlook = outlookFigures(forOutlook(project, stages, await changesOf(db, 'projectId', project.id)));
+  const marginPct = outlook?.marginPct ?? null;
+  const said = {
+    profit: outlook?.profit ?? null,
+    marginHundredths: marginPct && Math.round(marginPct * 100),
+  };
+  await db
+    .insertInto('outlookMonths')
+    .values({ projectId: project.id, month: monthOfLastChange(project), ...said })
+    .onConflict((conflict) => conflict.columns(['projectId', 'month']).doUpdateSet(said))
+    .execute();
+}
+
+/** Comes before `changes` are stored. Each project gets a new `changeMark`, by which readers know that it has moved. */
+export async function markProjects({ db, today }, changes) {
+  const month = monthOf(today);
+  for (const id of new Set(changes.flatMap(placesOf).map(({ projectId }) => projectId))) {
+    const changeMark = randomUUID();
+    if (!id || (await markAgain(db, { id, month, changeMark })).length > 0) continue;
+    const project = await withTotals(db, 'projects').where('id', '=', id).executeTakeFirst();
+    if (!project) continue;
+    if (monthOfLastChange(project) < month) await writeDown(db, project);
+    await updateRow(db, 'projects', id, { changedIn: month, changeMark });
+  }
+}
+
+export const saidIn = ({ month, profit, marginHundredths }) => ({
+  month,
+  profit,
+  marginPct: marginHundredths && marginHundredths / 100,
+});
+
+/**
+ * `{ month, profit, marginPct }` for each month from the first with a margin. `project` has its `outlook`, and `said`
+ * is what was written down of it, oldest first. An ended project's months stop with its last change.
+ */
+export function outlookByMonth(project, said, today) {
+  const { profit = null, marginPct = null } = project.outlook ?? {};
+  const latest = { month: monthOfLastChange(project), profit, marginPct };
+  const known = [...said, latest];
+  const lastMonth =
+    project.status === 'active' && monthOf(today) > latest.month ? monthOf(today) : latest.month;
+  return monthsEndingWith(lastMonth, countMonths(known[0].month, lastMonth))
+    .map((month) => ({ ...known.findLast((each) => each.month <= month), month }))
+    .filter((each) => each.marginPct !== null);
+}
