@@ -39,10 +39,9 @@ function positionsOf(projects, stages) {
   }));
 }
 
-/** The dashboard's `cash` over these projects, which are rows of `withTotals`, with their `stages`. */
-export async function readCash(call, { projects, stages, today }) {
-  const positions = positionsOf(projects, stages);
-  const total = (figure) => sumOf(positions, (project) => project[figure]);
+/** The dashboard's `cash` over these projects, which are rows of `withTotals`, each with its `billingPosition`. */
+export async function readCash(call, { projects, today }) {
+  const total = (figure) => sumOf(projects, (project) => project[figure]);
   const totalIn = (byProject) => sumOf(projects, ({ id }) => byProject.get(id) ?? 0);
   return {
     unbilled: total('unbilled'),

@@ -2,6 +2,7 @@
 import { monthOf, needsAttention, sumOf } from '#rules';
 
 import { monthOfLastChange } from '../books/outlookMonths.js';
+import { overdueByProject } from '../cash/reads.js';
 import { unseenProblemsOf } from '../reports/problems.js';
 import { totalsOf } from './figures.js';
 
@@ -24,6 +25,7 @@ export async function readAttention(call, jobs, today) {
   const month = monthOf(today);
   const isUnmanned = await unmannedIn(db, member.companyId);
   const problemsOf = await unseenProblemsOf(db, member.companyId);
+  const overdue = await overdueByProject(call, today);
   const firm = await totalsOf(db, member.companyId, 'all').executeTakeFirst();
 
   const withFacts = (job) => ({
@@ -31,6 +33,7 @@ export async function readAttention(call, jobs, today) {
     lastMonthsOutlook: monthOfLastChange(job) >= month && job.said.findLast((said) => said.month < month),
     recentProduction: sumOf(job.months, ({ period, production }) => (period >= month ? production : 0)),
     problems: problemsOf(job.id),
+    overdue: overdue.get(job.id),
     isUnmanned: isUnmanned(job.id),
     isInvoicedHere: firm?.billed > 0,
   });

@@ -126,6 +126,15 @@ test('work is to bill once its month is over, in a firm that writes its invoices
   expect(await reasonsByJob(owner)).toEqual({});
 });
 
+test('an invoice is named from the day after it falls due, also on a job that has ended', async () => {
+  const owner = await foundCompany(server.url);
+  const site = await addSite(owner, { status: 'completed' });
+  await owner.post('/invoices', site.invoice({ date: daysAgo(30), dueDate: now }));
+  expect(await reasonsByJob(owner)).toEqual({});
+  moveTo(daysAgo(-1));
+  expect(await reasonsByJob(owner)).toEqual({ 'Mill Lane': [{ reason: 'overdue', atStake: '1000.00' }] });
+});
+
 test('each month keeps what the outlook said then, and a fall since last month is named', async () => {
   moveTo('2026-03-10');
   const owner = await foundCompany(server.url);
