@@ -75,7 +75,9 @@ export function FormSheet({ form, submitLabel, submitKind, summary, onClose, ...
   useQuestionOnLeaving(form.isDirty && !form.isSubmitting, mayDiscard);
 
   async function close() {
-    if (!form.isSubmitting && (!form.isDirty || (await mayDiscard()))) onClose();
+    if (form.isSubmitting || (form.isDirty && !(await mayDiscard()))) return;
+    form.abandon?.();
+    onClose();
   }
 
   const footer = (

@@ -37,7 +37,7 @@ export function List({ read, items = read.items, renderCard, header, empty, sing
             {header}
           </Stack>
         }
-        ListEmptyComponent={<ReadState read={read}>{() => <EmptyState {...empty} />}</ReadState>}
+        ListEmptyComponent={<ReadState read={read}>{() => empty && <EmptyState {...empty} />}</ReadState>}
         ListFooterComponent={read.isFetchingNextPage ? <ActivityIndicator color={palette.active} /> : null}
         onEndReached={read.loadMore}
         onEndReachedThreshold={1}

@@ -4,6 +4,8 @@ import { useSelector } from '@xstate/react';
 import { createContext, use, useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
+import { projectOfQuery, readAgain } from '@/services/cache/queries';
+import { recordError } from '@/services/crashLog';
 import { scheduleBackgroundSync } from '@/services/device/backgroundSync';
 import { outboxOf } from '@/services/outbox/device';
 import { isOnlyResending, isUnsent, needsAuthor } from '@/services/outbox/items';
@@ -15,12 +17,20 @@ const REFRESH_PAUSE_MS = 300;
 
 const OutboxContext = createContext(null);
 
-/** Reads everything again once the server has answered, also where no socket gets through to say so. */
+/** Reads again what an answer may have changed, also where no socket gets through to say so. */
 function refreshAfterSending(outbox, queryClient) {
   let timer;
-  const subscription = outbox.actor.on('answered', () => {
+  let projectIds = [];
+  function refreshNow() {
+    const touched = [undefined, ...projectIds];
+    projectIds = [];
+    readAgain(queryClient, (query) => touched.includes(projectOfQuery(query)));
+  }
+  const subscription = outbox.actor.on('answered', ({ item }) => {
+    projectIds.push(item?.record.projectId, item?.original?.projectId);
     clearTimeout(timer);
-    timer = setTimeout(() => queryClient.invalidateQueries(), REFRESH_PAUSE_MS);
+    // A report's photos come in a row. A cost has just left the queue, and its row should follow at once.
+    timer = setTimeout(refreshNow, item?.kind === 'report' ? REFRESH_PAUSE_MS : 0);
   });
   return () => {
     clearTimeout(timer);
@@ -39,11 +49,15 @@ function useRestoreToast(outbox) {
 
 /** Goes inside SessionProvider, once there is a sign-in. A user who has lost their company keeps their outbox. */
 export function OutboxProvider({ children }) {
-  const { server, token, userId } = useSession();
+  const { server, token, userId, company, can } = useSession();
   const queryClient = useQueryClient();
   const outbox = useMemo(() => outboxOf({ server, token, userId }), [server, token, userId]);
+  const isFieldWorker = Boolean(company) && !can('seeMoney');
 
   useRestoreToast(outbox);
+  useEffect(() => {
+    if (isFieldWorker) outbox.dropSentCosts().catch((error) => recordError(error, 'outbox'));
+  }, [outbox, isFieldWorker]);
   useEffect(() => refreshAfterSending(outbox, queryClient), [outbox, queryClient]);
   useEffect(() => {
     scheduleBackgroundSync();

@@ -1,4 +1,4 @@
-/** An expense form's attachments. Each is uploaded as it is picked; one that is refused costs none of the others. */
+/** A form's attachments. One that is refused costs none of the others. */
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#rules';
@@ -10,7 +10,8 @@ import { showFirstError } from '@/services/firstError';
 import { newId } from '@/services/ids';
 import { noteUnexpected } from './writes';
 
-export function useAttachments(stored) {
+/** Each is uploaded as it is picked. With the outbox's `deviceFiles`, it waits to go with its record instead. */
+export function useAttachments(stored, deviceFiles) {
   const { t } = useTranslation();
   const session = useSession();
   const errorText = useErrorText();
@@ -32,8 +33,11 @@ export function useAttachments(stored) {
     if (room() === 0) return t('attachments.tooMany', { name, max: LIMITS.attachmentsPerExpense });
     if (size > LIMITS.fileBytes) return t('attachments.tooLarge', { name });
     try {
-      const uploaded = await uploadFile(session, { id: newId(), name, ...upload });
-      keep([...latest.current, uploaded]);
+      const id = newId();
+      const attached = deviceFiles
+        ? { mediaId: id, fileName: name, contentType: upload.mimeType ?? '', picked: upload.file }
+        : await uploadFile(session, { id, name, ...upload });
+      keep([...latest.current, attached]);
     } catch (error) {
       noteUnexpected(error);
       return t('attachments.refused', { name, reason: errorText(error) });
@@ -71,8 +75,19 @@ export function useAttachments(stored) {
     return true;
   }
 
+  /** Moves what was picked to lasting storage, and resolves to the outbox's description of every file. */
+  async function keepOnDevice() {
+    for (const { mediaId: id, picked } of latest.current.filter((file) => file.picked && !file.isKept)) {
+      await deviceFiles.keep({ id, file: picked });
+      const moved = { picked: await deviceFiles.open(id), isKept: true };
+      keep(latest.current.map((file) => (file.mediaId === id ? { ...file, ...moved } : file)));
+    }
+    return latest.current.map((file) => ({ id: file.mediaId, name: file.fileName, mimeType: file.contentType }));
+  }
+
   return {
     files,
+    keepOnDevice,
     refusals,
     outcome,
     isBusy,

@@ -9,7 +9,7 @@ import { useRecordSaver } from './useRecordSaver';
 /**
  * `defaults` names the form's fields, and `record` fills them. `prepare(body, id)` runs before sending: it returns
  * the body to send, or nothing to stay on the form. A record that `isFinal` can't be edited, so one that was
- * retyped after a lost answer is withdrawn and made anew. `around` and `nameOf` are useRecordSaver's.
+ * retyped after a lost answer is withdrawn and made anew. `nameOf` is useRecordSaver's.
  */
 export function useRecordForm({ record, defaults, prepare = (body) => body, isFinal, onSaved, ...options }) {
   const saver = useRecordSaver(options);

@@ -9,11 +9,8 @@ import { createRecordSaver } from '@/services/recordSaver';
 import { showToast } from '@/services/toast';
 import { useWrites } from './writes';
 
-/**
- * `schema` is one record's. `around(request)` may send each POST and PATCH its own way, for instance after a
- * question: `request(flags)` sends it with those flags added. `nameOf(id)` words a stage's or a project's id.
- */
-export function useRecordSaver({ resource, schema, around = (request) => request(), nameOf }) {
+/** `nameOf(id)` words a stage's id. */
+export function useRecordSaver({ resource, schema, nameOf }) {
   const { t } = useTranslation();
   const { currency } = useFormat();
   const queryClient = useQueryClient();
@@ -32,7 +29,7 @@ export function useRecordSaver({ resource, schema, around = (request) => request
     if (method === 'GET') return writes.read(...parts);
     if (!body) return writes.send(method, parts);
     try {
-      const answer = await around((flags) => writes.send(method, parts, { ...body, currency, ...flags }));
+      const answer = await writes.send(method, parts, { ...body, currency });
       tellReplaced(answer);
       return answer;
     } catch (failure) {
@@ -42,12 +39,8 @@ export function useRecordSaver({ resource, schema, around = (request) => request
     }
   }
 
-  const post = (record) => async () => [await send('POST', [], record)];
   return {
-    create: async (record) => (await saver.create(send, [record], post(record)))[0],
-    /** Creates `records` with one `body`, sent to the resource's `verb`. */
-    createAll: (records, verb, body) =>
-      saver.create(send, records, async () => (await send('POST', [verb], body)).items),
+    create: (record) => saver.create(send, record),
     edit: (opened, record) => saver.edit(send, opened, record),
   };
 }

@@ -1,6 +1,6 @@
 /**
- * Saves one form's records. When an answer is lost, the server may or may not hold that try, and the user
- * may retype before the next. The saver remembers such tries, and leaves each record stored once, as last typed.
+ * Saves one form's record. When an answer is lost, the server may or may not hold that try, and the user
+ * may retype before the next. The saver remembers such tries, and leaves the record stored once, as last typed.
  */
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
@@ -11,16 +11,16 @@ function unlessNeverStored(failure) {
   if (failure.kind !== 'refused') throw failure;
 }
 
-/** Each call takes `send(method, parts of the path, body?)`, and resolves to the server's records. */
+/** Each call takes `send(method, parts of the path, body?)`, and resolves to the server's record. */
 export function createRecordSaver() {
   let unanswered = [];
   let lastEdit = null;
 
-  async function trying(records, request) {
+  async function trying(record, request) {
     try {
       return await request();
     } catch (failure) {
-      if (failure.kind !== 'refused') unanswered.push(...records);
+      if (failure.kind !== 'refused') unanswered.push(record);
       throw failure;
     }
   }
@@ -37,24 +37,19 @@ export function createRecordSaver() {
     // Under the same id, a repeat changes nothing and learns again what the first try replaced.
     if (!isEqual([id, edit], lastEdit?.content)) lastEdit = { content: [id, edit], editId: newId() };
     const body = { ...edit, editId: lastEdit.editId };
-    return trying([{ id, ...values }], () => send('PATCH', [id], body));
+    return trying({ id, ...values }, () => send('PATCH', [id], body));
   }
 
   return {
-    /** `post()` sends all of `records`, each of which has its id, and resolves to them as stored. */
-    async create(send, records, post) {
-      const isDropped = ({ id }) => !records.some((record) => record.id === id);
+    async create(send, record) {
+      const isDropped = ({ id }) => id !== record.id;
       for (const id of new Set(unanswered.filter(isDropped).map((tried) => tried.id)))
         await send('DELETE', [id]).catch(unlessNeverStored);
       unanswered = unanswered.filter((tried) => !isDropped(tried));
 
-      const saved = [];
-      for (const [index, stored] of (await trying(records, post)).entries()) {
-        const record = records[index];
-        const seen = { ...record, ...pick(stored, retypedFields(record)) };
-        saved.push((await sendEdit(send, seen, record)) ?? stored);
-      }
-      return saved;
+      const stored = await trying(record, () => send('POST', [], record));
+      const seen = { ...record, ...pick(stored, retypedFields(record)) };
+      return (await sendEdit(send, seen, record)) ?? stored;
     },
 
     /** `opened` is the record as the form began with it. Resolves to null when there was nothing to change. */

@@ -1,4 +1,7 @@
-/** An expense's photos and documents, each `{ mediaId, fileName, contentType, thumbUrl, fullUrl }`, to view and to share. */
+/**
+ * A record's photos and documents, each `{ mediaId, fileName, contentType, thumbUrl, fullUrl }`, to view and to share.
+ * One that has not been uploaded has no addresses, and has its `picked` file if that is at hand.
+ */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasThumbnail } from '#rules';
@@ -16,6 +19,8 @@ import { PhotoStrip } from './PhotoStrip';
 /** The one kind of document that the app can show. The others are handed to another app. */
 const isPdf = ({ contentType }) => contentType === 'application/pdf';
 
+const isShownAsPhoto = (file) => hasThumbnail(file.contentType) && Boolean(file.fullUrl ?? file.picked);
+
 /** With `onRemove(file)`, each has a button that removes it. */
 export function Attachments({ files, onRemove }) {
   const { t } = useTranslation();
@@ -26,16 +31,21 @@ export function Attachments({ files, onRemove }) {
   const named = files.map((file) => {
     const title = file.fileName.replace(/\.[a-z]{3,4}$/i, '') || t('attachments.file');
     // The ending follows the content, whatever the file was called.
-    const name = `${title}.${file.contentType.split('/')[1]}`;
+    const name = file.fullUrl ? `${title}.${file.contentType.split('/')[1]}` : title;
     return { ...file, id: file.mediaId, title, name, path: file.fullUrl, mimeType: file.contentType };
   });
   const photos = named
-    .filter((file) => hasThumbnail(file.contentType))
-    .map((photo) => ({ ...photo, thumb: { path: photo.thumbUrl }, file: { path: photo.fullUrl } }));
-  const documents = named.filter((file) => !hasThumbnail(file.contentType));
+    .filter(isShownAsPhoto)
+    .map((photo) => ({
+      ...photo,
+      thumb: photo.picked ?? { path: photo.thumbUrl },
+      file: photo.picked ?? { path: photo.fullUrl },
+    }));
+  const documents = named.filter((file) => !isShownAsPhoto(file));
+  const open = (file) => (isPdf(file) ? setOpenPdf(file) : share(file));
   const share = (file) =>
     shareServerFile(session, file).catch((error) => showToast({ text: errorText(error), tone: 'error' }));
-  const shareButton = (photo) => (
+  const shareButton = (photo) => photo.fullUrl && (
     <IconButton
       icon="share-outline"
       size="glove"
@@ -55,8 +65,8 @@ export function Attachments({ files, onRemove }) {
               title={file.name}
               label={file.name}
               leading={<Icon name="document-text-outline" />}
-              figure={!isPdf(file) && <Icon name="download-outline" tone="secondary" />}
-              onPress={() => (isPdf(file) ? setOpenPdf(file) : share(file))}
+              figure={file.fullUrl && !isPdf(file) && <Icon name="download-outline" tone="secondary" />}
+              onPress={file.fullUrl && (() => open(file))}
             />
           </Stack>
           {onRemove && (

@@ -1,4 +1,4 @@
-/** Adds photos and PDFs to an expense. Its props come from useAttachments. */
+/** Adds photos and PDFs to a record. Its props come from useAttachments. */
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../Chip';
 import { Field } from '../fields/Field';

@@ -1,11 +1,14 @@
-/** One item of the outbox: its state, its photos, the reason it is held up, and what can be done about it. */
+/** One item of the outbox: its state, its files, the reason it is held up, and what can be done about it. */
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space, target } from '@/constants/sizes';
+import { useCostWords } from '@/context/costWords';
 import { useFormat } from '@/context/format';
 import { useSyncState } from '@/context/outbox';
 import { useReportWords } from '@/context/reportWords';
+import { useOutboxActions } from '@/hooks/reports/useOutboxActions';
 import { hasNews, isOnlyResending } from '@/services/outbox/items';
+import { fileIdsOf } from '@/services/outbox/kinds';
 import { reportOfItem } from '@/services/outbox/views';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -17,24 +20,32 @@ import { SYNC_LOOKS, SyncTag } from './SyncTag';
 
 const INTENT_KEYS = { edit: 'outbox.isEdit', delete: 'outbox.isDeletion' };
 
-/** `onOpen` and `onEdit` are left out for a user who has no company, and so no report pages. */
-export function OutboxCard({ item, onOpen, onEdit, onRetry, onShare, onLeaveOutPhotos, onDiscard }) {
+/** `onOpen` and `onEdit` are left out where the user has no page or form for it. */
+export function OutboxCard({ item, onOpen, onEdit }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const words = useReportWords();
+  const reportWords = useReportWords();
+  const costWords = useCostWords();
+  const act = useOutboxActions();
   const state = useSyncState(item);
-  const { record: report, labels, intent, unsentFileIds, refusedFiles } = item;
+  const { record, labels, intent, unsentFileIds, refusedFiles } = item;
+  const isReport = item.kind === 'report';
+  const news = isReport ? reportWords.news({ item, notices: item.notices }) : costWords.news(item);
+  const cost = !isReport && costWords.summary(item);
+  const title = cost ? cost.title : labels.siteName;
 
-  const total = intent === 'delete' ? 0 : report.photos.length;
+  const total = intent === 'delete' ? 0 : fileIdsOf(item).length;
   const sent = total - unsentFileIds.length - refusedFiles.length;
   const isPartlySent = sent > 0 && sent < total;
   const details = [
-    format.day(report.date),
+    format.day(record.date),
+    cost && labels.siteName,
+    cost && labels.stageName,
     INTENT_KEYS[intent] && t(INTENT_KEYS[intent]),
     item.isResent && t('outbox.isResent'),
-    isPartlySent
+    isReport && isPartlySent
       ? t('outbox.photosSent', { number: sent, total })
-      : total > 0 && t('photos.count', { count: total }),
+      : total > 0 && (isReport ? t('photos.count', { count: total }) : t('attachments.count', { number: total })),
   ];
 
   const isSynced = state === 'synced';
@@ -42,35 +53,36 @@ export function OutboxCard({ item, onOpen, onEdit, onRetry, onShare, onLeaveOutP
   const isChangeable = !isSynced && intent !== 'delete' && !isOnlyResending(item);
   const isIncomplete = state === 'incomplete';
   const actions = [
-    !isSynced && {
+    state === 'asking' && { label: t('costs.saveAnyway'), onPress: () => act.insist(item), kind: 'dark' },
+    !isSynced && state !== 'asking' && {
       label: t('outbox.retry'),
-      onPress: onRetry,
+      onPress: () => act.retry(item),
       kind: state === 'failed' ? 'dark' : 'outline',
     },
     isChangeable && onEdit && { label: t('common.edit'), onPress: onEdit },
-    isChangeable && isStuck && { label: t('outbox.share'), onPress: onShare },
+    isChangeable && isStuck && isReport && { label: t('outbox.share'), onPress: () => act.share(item) },
     isIncomplete && {
-      label: t('outbox.leaveOut', { count: refusedFiles.length }),
-      onPress: onLeaveOutPhotos,
+      label: t(isReport ? 'outbox.leaveOut' : 'attachments.leaveOut', { count: refusedFiles.length }),
+      onPress: () => act.leaveOutFiles(item),
     },
-    isChangeable && !isIncomplete && { label: t('common.discard'), onPress: onDiscard, kind: 'danger' },
-    hasNews(item) && { label: t('common.dismiss'), onPress: onDiscard },
+    isChangeable && !isIncomplete && { label: t('common.discard'), onPress: () => act.discard(item), kind: 'danger' },
+    hasNews(item) && { label: t('common.dismiss'), onPress: () => act.discard(item) },
   ].filter(Boolean);
 
   const Heading = onOpen && intent !== 'delete' ? Touchable : Stack;
   return (
-    <Card fill={SYNC_LOOKS[state].fill} role="group" aria-label={labels.siteName}>
+    <Card fill={SYNC_LOOKS[state].fill} role="group" aria-label={title}>
       <Heading onPress={onOpen} style={styles.heading}>
         <Row spread wrap>
-          <Text variant="strong">{labels.siteName}</Text>
+          <Text variant="strong">{title}</Text>
           <SyncTag state={state} />
         </Row>
         <Text variant="small" tone="secondary">
           {details.filter(Boolean).join(' · ')}
         </Text>
-        <ReportSummary report={reportOfItem(item)} />
+        {cost ? <Text variant="strong">{cost.amount}</Text> : <ReportSummary report={reportOfItem(item)} />}
       </Heading>
-      {words.news({ item, notices: item.notices }).map((line) => (
+      {news.map((line) => (
         <Text key={line} variant="label" tone={isStuck ? 'red' : 'amber'}>
           {line}
         </Text>
@@ -78,7 +90,7 @@ export function OutboxCard({ item, onOpen, onEdit, onRetry, onShare, onLeaveOutP
       {actions.length > 0 && (
         <Row wrap>
           {actions.map((action) => (
-            <Button key={action.label} kind="outline" size="glove" style={styles.action} {...action} />
+            <Button key={action.label} kind="outline" size={isReport ? 'glove' : undefined} style={styles.action} {...action} />
           ))}
         </Row>
       )}

@@ -1,4 +1,4 @@
-/** Where a report stands on its way to the server. */
+/** Where a record stands on its way to the server. */
 import { useTranslation } from 'react-i18next';
 import { Tag } from '../Tag';
 
@@ -7,6 +7,7 @@ export const SYNC_LOOKS = {
   syncing: { labelKey: 'sync.syncing', icon: 'cloud-upload-outline', tone: 'link', fill: 'blue' },
   synced: { labelKey: 'sync.synced', icon: 'checkmark-circle', tone: 'green', fill: 'green' },
   incomplete: { labelKey: 'sync.incomplete', icon: 'image-outline', tone: 'amber', fill: 'orange' },
+  asking: { labelKey: 'sync.asking', icon: 'help-circle', tone: 'amber', fill: 'orange' },
   failed: { labelKey: 'sync.failed', icon: 'refresh', tone: 'red', fill: 'red' },
   refused: { labelKey: 'sync.refused', icon: 'alert-circle', tone: 'red', fill: 'red' },
 };

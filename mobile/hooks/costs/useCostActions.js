@@ -2,16 +2,18 @@
 import { useTranslation } from 'react-i18next';
 import { canChangeRecord } from '#rules';
 import { useFormat } from '@/context/format';
+import { useOutbox } from '@/context/outbox';
 import { useSession } from '@/context/session';
 import { confirm } from '@/services/device/confirm';
-import { useBusyTask, useWrites } from '../writes';
-import { COSTS } from './writes';
+import { useBusyTask } from '../writes';
+import { unsigned } from './useExpenseEntry';
+import { seenOf } from './useQueuedSaver';
 
 export function useCostActions(cost, onDeleted) {
   const { t } = useTranslation();
   const format = useFormat();
   const session = useSession();
-  const writes = useWrites(COSTS[cost.kind] ?? COSTS.expense);
+  const outbox = useOutbox();
   const deleting = useBusyTask();
 
   async function remove() {
@@ -21,7 +23,7 @@ export function useCostActions(cost, onDeleted) {
       confirmLabel: t('common.delete'),
       danger: true,
     });
-    if (isSure && (await deleting.run(() => writes.remove(cost.id)))) onDeleted();
+    if (isSure && (await deleting.run(() => outbox.remove(seenOf(cost.kind, unsigned(cost)))))) onDeleted();
   }
 
   const mayChange = cost.kind === 'cost_line' || canChangeRecord(session, cost.createdBy);

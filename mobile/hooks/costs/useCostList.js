@@ -3,9 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS, monthOf } from '#rules';
 import { useFormat } from '@/context/format';
+import { useOutboxItems } from '@/context/outbox';
 import { useSession } from '@/context/session';
 import { today } from '@/services/clock';
 import { shareServerFile } from '@/services/device/serverFiles';
+import { queuedCostsOf, withoutQueued } from '@/services/outbox/costViews';
 import { showToast } from '@/services/toast';
 import { useProjects } from '../reads';
 import { useDebounced } from '../useDebounced';
@@ -25,19 +27,21 @@ export function useCostList(project, kind) {
   const q = useDebounced(search.trim().slice(0, LIMITS.nameLength));
   const filter = { projectId: project.id, kind, q, ...picked };
   const read = useCosts(filter);
+  const kinds = kind ? ['timesheet', 'crewSheet'] : ['expense', 'timesheet', 'crewSheet'];
+  const queued = queuedCostsOf(useOutboxItems(), { projectId: project.id, kinds });
   const projects = useProjects().items;
   const isFiltered = Object.values(chosen).some(Boolean);
   const clear = () => setChosen(UNFILTERED);
 
   /** A cost that is saved and then not in the list would be entered again. */
   async function tellIfOutOfSight(saved) {
-    const movedTo = projects.find(({ id }) => id === saved[0].projectId && id !== project.id);
+    const movedTo = projects.find(({ id }) => id === saved.projectId && id !== project.id);
     if (movedTo) return showToast({ text: t('costs.moved', { project: movedTo.name }) });
     if (!isFiltered) return;
     // Only the server knows what a search finds, and the list on screen may be from before the save.
-    const month = filter.month ?? monthOf(saved[0].date);
+    const month = filter.month ?? monthOf(saved.date);
     const { items } = await fetchCosts(session.api, { ...filter, month }).catch(() => read);
-    if (saved.some(({ id }) => !items.some((cost) => cost.id === id)))
+    if ((saved.workers ?? [saved]).some(({ id }) => !items.some((cost) => cost.id === id)))
       showToast({ text: t('costs.savedOutOfSight'), onPress: clear });
   }
 
@@ -50,6 +54,8 @@ export function useCostList(project, kind) {
 
   return {
     read,
+    rows: withoutQueued(read.items, queued),
+    queued,
     months: useCostMonths(project.id),
     chosen,
     isFiltered,

@@ -1,15 +1,13 @@
-/** The timesheet form: a day's crew, saved all or nothing, or an edit of the one timesheet in `cost`. */
+/** The timesheet form: a day's crew, saved all or nothing, or an edit of the one timesheet in `cost`, or of a queued `item`. */
 import { useState } from 'react';
-import { crewCost, crewSchema, timesheetSchema, timesheetsOf } from '#rules';
+import { crewCost, crewSchema, timesheetsOf } from '#rules';
 import { useSession } from '@/context/session';
 import { today } from '@/services/clock';
 import { newId } from '@/services/ids';
 import { useStages } from '../reads';
 import { useForm } from '../useForm';
-import { useRecordSaver } from '../useRecordSaver';
 import { useLastCrew } from './reads';
-import { useCostSaving } from './useCostSaving';
-import { COSTS } from './writes';
+import { useQueuedSaver } from './useQueuedSaver';
 
 const rowOf = ({ id = newId(), workerName = '', hours = null, hourlyRate = null, stageId = null }) => ({
   id,
@@ -19,33 +17,33 @@ const rowOf = ({ id = newId(), workerName = '', hours = null, hourlyRate = null,
   stageId,
 });
 
-/** `onSaved` gets the stored timesheets. */
-export function useCrewEntry({ projectId, stageId, cost, onSaved }) {
+function startOf({ projectId, stageId }, record) {
+  if (!record) return { projectId, stageId, date: today(), workers: [rowOf({})] };
+  const workers = record.workers ?? [{ ...record, stageId: null }];
+  return { projectId: record.projectId, stageId: record.stageId, date: record.date, workers: workers.map(rowOf) };
+}
+
+export function useCrewEntry({ projectId, stageId, cost, item, onSaved }) {
+  const record = item?.record ?? cost;
+  const isOne = Boolean(record && !record.workers);
   const { company } = useSession();
   const stages = useStages(projectId).items;
-  const { mayBookLate, ...saving } = useCostSaving({ projectId, isNew: !cost });
-  const saver = useRecordSaver({ resource: COSTS.timesheet, schema: timesheetSchema, ...saving });
+  const saver = useQueuedSaver({ kind: isOne ? 'timesheet' : 'crewSheet', stored: cost, item });
+  const taxPct = cost?.taxPct ?? item?.labels.taxPct ?? company.employerTaxPct;
   // By worker, the rate that the form filled in by itself, which a remembered name may replace.
   const [suggestedRates] = useState(() => new Map());
-  const [defaults] = useState(() => ({
-    projectId,
-    stageId: cost?.stageId ?? stageId,
-    date: cost?.date ?? today(),
-    workers: [rowOf({ ...cost, stageId: null })],
-  }));
+  const [defaults] = useState(() => startOf({ projectId, stageId }, record));
 
-  async function save(crew) {
-    const sheets = timesheetsOf(crew);
-    if (cost) return [(await saver.edit(cost, sheets[0])) ?? cost];
-    return saver.createAll(sheets, 'crew', crew);
+  async function submit(crew) {
+    const withNewIds = { ...crew, workers: crew.workers.map((worker) => ({ ...worker, id: newId() })) };
+    onSaved(await saver.save(isOne ? timesheetsOf(crew)[0] : withNewIds, { labels: { taxPct } }));
   }
 
-  const form = useForm({ schema: crewSchema, defaults, submit: async (crew) => onSaved(await save(crew)) });
+  const form = Object.assign(useForm({ schema: crewSchema, defaults, submit }), { abandon: saver.abandon });
   const { workers, date } = form.values;
   const setWorkers = (change) => form.set('workers', change(form.getValues().workers));
-  const lastCrew = useLastCrew(projectId, cost ? null : date);
+  const lastCrew = useLastCrew(projectId, record ? null : date);
   const isBlank = workers.length === 1 && !workers[0].workerName;
-  const taxPct = cost?.taxPct ?? company.employerTaxPct;
 
   /** A stage that is already chosen stands for the whole crew. Otherwise each goes where they were, if it is open. */
   function repeatLastCrew() {
@@ -61,10 +59,12 @@ export function useCrewEntry({ projectId, stageId, cost, onSaved }) {
 
   return {
     form,
-    mayBookLate,
+    isOne,
+    isEdit: Boolean(record),
+    mayBookLate: saver.mayBookLate,
     taxPct,
     costs: crewCost(workers, taxPct),
-    lastCrew: !cost && isBlank && lastCrew?.workers.length > 0 ? lastCrew : null,
+    lastCrew: !record && isBlank && lastCrew?.workers.length > 0 ? lastCrew : null,
     repeatLastCrew,
     chooseStage(id) {
       if (id === form.getValues().stageId) return;

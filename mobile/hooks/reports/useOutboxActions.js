@@ -59,11 +59,14 @@ export function useOutboxActions() {
         confirmLabel: t('common.discard'),
         danger: true,
       };
-      const ask = { create: confirmDeleting, edit: () => confirm(question) }[isUnsent(item) && item.intent];
-      if (!ask || (await ask())) await store(outbox.discard(item.id));
+      const isNewReport = item.kind === 'report' && item.intent === 'create';
+      const isSure = !isUnsent(item) || (await (isNewReport ? confirmDeleting() : confirm(question)));
+      if (isSure) await store(outbox.discard(item.id));
     },
 
-    leaveOutPhotos: (item) => store(outbox.leaveOutRefusedFiles(item.id)),
+    insist: (item) => store(outbox.insist(item.id)),
+
+    leaveOutFiles: (item) => store(outbox.leaveOutRefusedFiles(item.id)),
 
     /** Resolves to whether the deletion is queued. `stages` are those of the report's site. */
     async remove(report, { siteName, stages }) {

@@ -65,7 +65,7 @@ function filesIn(folder) {
     async keep({ id, file, thumb }) {
       folder().create({ intermediates: true, idempotent: true });
       await new File(file.uri).move(fileOf(id, 'full'), { overwrite: true });
-      await new File(thumb.uri).move(fileOf(id, 'thumb'), { overwrite: true });
+      if (thumb) await new File(thumb.uri).move(fileOf(id, 'thumb'), { overwrite: true });
     },
     async open(id, size = 'full') {
       const file = fileOf(id, size);

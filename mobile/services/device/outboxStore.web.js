@@ -26,9 +26,10 @@ function filesIn(database) {
   return {
     async keep({ id, file, thumb }) {
       // As bytes, because Safari's private windows store no Blobs.
-      const bytes = await Promise.all([file.blob.arrayBuffer(), thumb.blob.arrayBuffer()]);
+      const sizes = thumb ? [file, thumb] : [file];
+      const bytes = await Promise.all(sizes.map(({ blob }) => blob.arrayBuffer()));
       await setMany(
-        SIZES.map((size, index) => [`${id}.${size}`, bytes[index]]),
+        bytes.map((each, index) => [`${id}.${SIZES[index]}`, each]),
         database,
       );
     },

@@ -155,10 +155,9 @@ export const insisted = (item) => changed(item, { isInsisted: true });
 /** What a queued item needs next: `delete`, `create`, `edit`, `file`, `confirm` or `finish`. */
 export function nextStep(item) {
   const [request] = item.requests;
-  const hasFiles = item.unsentFileIds.length > 0;
-  if (request?.type === 'delete') return 'delete';
-  if (hasFiles && (!request || kindOf(item).filesGoFirst)) return 'file';
-  return request?.type ?? (item.isUnconfirmed ? 'confirm' : 'finish');
+  if (request) return request.type === 'edit' && kindOf(item).partsOf ? 'create' : request.type;
+  if (item.unsentFileIds.length > 0) return 'file';
+  return item.isUnconfirmed ? 'confirm' : 'finish';
 }
 
 export const isStored = (item) => item.isStored;

@@ -39,9 +39,9 @@ export const outboxMachine = setup({
       const item = nextItem(context);
       return item ? { currentId: item.id } : { currentId: null, isCheckDue: false };
     }),
-    gotAnswer: enqueueActions(({ enqueue }) => {
+    gotAnswer: enqueueActions(({ context, enqueue }) => {
       enqueue.assign({ misses: 0 });
-      enqueue.emit({ type: 'answered' });
+      enqueue.emit({ type: 'answered', item: context.items.find(({ id }) => id === context.currentId) });
     }),
     missed: assign(({ context }) => ({ misses: context.misses + 1, stalledId: context.currentId })),
     rest: enqueueActions(({ context: { currentId: id, restingIds }, event, enqueue }) => {

@@ -11,6 +11,9 @@ import { createRestores } from './restores.js';
 import { createSender } from './sender.js';
 import { createSentWork } from './sentWork.js';
 
+/** How long a form waits to hear what the server says to its record. */
+const VERDICT_WAIT_MS = 4_000;
+
 export const systemClock = {
   now: () => Date.now(),
   setTimeout: (callback, ms) => setTimeout(callback, ms),
@@ -122,6 +125,23 @@ export function startOutbox({ store, transport, watchConnection, clock = systemC
 
     /** Answers the server's question about an item: it is to be saved all the same. */
     insist: (id) => change(id, Item.insisted),
+
+    /** Resolves to the item once the server has spoken on its text, or it seems that it will not soon. */
+    async verdictOn(id) {
+      const itemIn = ({ context }) => context.items.find((item) => item.id === id);
+      const isOpen = (item) => item?.state === 'queued' && item.attempts === 0 && item.requests.length > 0;
+      const isOver = (snapshot) => snapshot.context.misses > 0 || !isOpen(itemIn(snapshot));
+      await waitFor(actor, isOver, { timeout: VERDICT_WAIT_MS }).catch(() => {});
+      return itemIn(actor.getSnapshot());
+    },
+
+    /** For a user who may no longer see money: the costs that they have sent leave the device. */
+    async dropSentCosts() {
+      await opened();
+      const isCost = (each) => kindOf(each).isMoney;
+      for (const item of queue.list().filter(isCost)) if (!Item.isUnsent(item)) await sender.forget(item);
+      for (const { id } of (await sentWork.all()).filter(isCost)) await sentWork.drop(id);
+    },
 
     /** Tries one item again, or all that wait, now, whatever the device says of its connection. */
     async retry(id) {

@@ -13,8 +13,11 @@ const superseding = (ids) => ids.length > 0 && { supersedes: ids.slice(-LIMITS.s
 const resentFrom = ({ isResent, editedAt }) => isResent && { resentFrom: editedAt };
 
 /** What was saved once is not asked about again. */
-const asking = (item, request) =>
-  kindOf(item).questions.length > 0 && !item.isInsisted && !request.isResent && { askIfRepeated: true };
+function optionsOf(item, request) {
+  const { options, questions } = kindOf(item);
+  const mayAsk = questions.length > 0 && !item.isInsisted && !request.isResent;
+  return { ...options, ...(mayAsk && { askIfRepeated: true }) };
+}
 
 export function createSteps({ queue, sentWork, files, transport, newId }) {
   return {
@@ -23,7 +26,7 @@ export function createSteps({ queue, sentWork, files, transport, newId }) {
       const [request] = item.requests;
       const editIds = union(request.body.supersedes ?? [], idsOf(editsAmong(item.requests)));
       const sent = request.isResent ? request.body : { ...item.record, ...superseding(editIds) };
-      const answer = await transport.create(item, { ...sent, ...asking(item, request) }, signal);
+      const answer = await transport.create(item, { ...sent, ...optionsOf(item, request) }, signal);
       await queue.note(item.id, (now) => Outcome.withCreated(now, { request, sent, answer }));
     },
 
@@ -41,7 +44,7 @@ export function createSteps({ queue, sentWork, files, transport, newId }) {
         editId: request.id,
         ...superseding(withdrawnIds),
         ...resentFrom(request),
-        ...asking(item, request),
+        ...optionsOf(item, request),
       };
       try {
         const answer = await transport.edit(item, body, signal);
@@ -71,7 +74,7 @@ export function createSteps({ queue, sentWork, files, transport, newId }) {
     async file(item, signal) {
       const [fileId] = item.unsentFileIds;
       const described = kindOf(item)
-        .filesOf(item.record)
+        .filesOf(item.record, item.labels)
         .find(({ id }) => id === fileId);
       if (!described || (item.isResent && (await transport.servesFile(fileId, signal))))
         return queue.note(item.id, (now) => Outcome.withFileSent(now, fileId));
@@ -87,7 +90,7 @@ export function createSteps({ queue, sentWork, files, transport, newId }) {
       try {
         await transport.upload(described, file, signal);
       } catch (failure) {
-        if (FILE_REFUSALS.includes(failure.status) && !kindOf(item).filesGoFirst)
+        if (FILE_REFUSALS.includes(failure.status))
           return queue.note(item.id, (now) =>
             Outcome.withFileRefused(now, fileId, Outcome.reasonOf(failure)),
           );

@@ -3,15 +3,16 @@
  *
  * - `path`: where it is created; `<path>/<id>` reads, edits and deletes it
  * - `recordOf(answer)`: the server's copy as the outbox holds it
- * - `filesOf(record)`: its files, as `{ id, mimeType, name? }`
+ * - `filesOf(record, labels)`: its files, as `{ id, mimeType, name? }`
  * - `withoutFiles(record, ids)`: the changes that take those files off it
  *
  * And where the default does not fit:
  *
- * - `filesGoFirst`: the server refuses a record that names a file which it does not hold
+ * - `options`: what each POST and PATCH says beside the record
+ * - `isMoney`: only the office may see it
  * - `arrivedFileIds(answer)`: the files that need no upload
  * - `questions`: the codes of the 409s that `askIfRepeated` brings, which wait for the author's answer
- * - `partsOf(record)`: for a sheet whose one POST makes several records, their addresses. Its edits go only with it
+ * - `partsOf(record)`: for a sheet whose one POST makes several records, their addresses. An edit is a new POST
  * - `stamp(record, { now, waiting })`: what a record gains when it is queued behind those that are `waiting`
  * - `editOf(before, changes)`: the edit that makes these changes, or null
  * - `labelsOf(answer, labels)`: the item's labels, with the names that the server's copy brings
@@ -19,11 +20,11 @@
  *   server's `record` may take, or null
  */
 import { editBetween } from '../../../../rules/index.js';
+import { commitment, crewSheet, expense, timesheet } from './costs.js';
 import { report } from './report.js';
 
 const DEFAULTS = {
   filesOf: () => [],
-  filesGoFirst: false,
   arrivedFileIds: () => [],
   questions: [],
   stamp: (record) => record,
@@ -32,7 +33,7 @@ const DEFAULTS = {
   givesWayTo: {},
 };
 
-export const KINDS = { report };
+export const KINDS = { report, expense, timesheet, crewSheet, commitment };
 
 export const kindOf = ({ kind }) => ({ ...DEFAULTS, ...KINDS[kind] });
 

@@ -10,6 +10,7 @@ import { CostListHeader } from './CostListHeader';
 import { CostSheet } from './CostSheet';
 import { CrewSheet } from './CrewSheet';
 import { ExpenseSheet } from './ExpenseSheet';
+import { QueuedCosts, QueuedEntrySheet } from './QueuedCosts';
 
 /** The stage to offer in a new record: the one filtered on, or the only open one. */
 function likelyStageId(stages, filteredId) {
@@ -21,7 +22,7 @@ export function CostList({ project, navigation, kind, addLabel, emptyText }) {
   const { t } = useTranslation();
   const view = useCostList(project, kind);
   const stages = useStages(project.id).items;
-  const [{ cost: opened, isEditing }, setOpen] = useState({});
+  const [{ cost: opened, item, isEditing }, setOpen] = useState({});
   // A form keeps the record that it began with; the read-only sheet follows the list.
   const cost = isEditing ? opened : view.read.items.find(({ id }) => id === opened?.id);
   const close = () => setOpen({});
@@ -43,9 +44,16 @@ export function CostList({ project, navigation, kind, addLabel, emptyText }) {
       };
   const isBare = !view.isFiltered && view.read.items.length === 0;
 
-  function closeSaved(costs) {
+  const header = (!isBare || view.queued.length > 0) && (
+    <>
+      {!isBare && <CostListHeader view={view} stages={stages} withCategories={!kind} />}
+      {!isEditing && <QueuedCosts items={view.queued} onEdit={(queued) => setOpen({ item: queued })} />}
+    </>
+  );
+
+  function closeSaved(record) {
     close();
-    view.tellIfOutOfSight(costs);
+    if (record) view.tellIfOutOfSight(record);
   }
 
   function openReport() {
@@ -57,11 +65,13 @@ export function CostList({ project, navigation, kind, addLabel, emptyText }) {
     <>
       <List
         read={view.read}
-        header={!isBare && <CostListHeader view={view} stages={stages} withCategories={!kind} />}
-        empty={empty}
-        renderCard={(item) => <CostRow cost={item} onPress={() => setOpen({ cost: item })} />}
+        items={view.rows}
+        header={header}
+        empty={view.queued.length === 0 && empty}
+        renderCard={(row) => <CostRow cost={row} onPress={() => setOpen({ cost: row })} />}
       />
       <AddButton label={addLabel} onPress={add} />
+      {item && <QueuedEntrySheet item={item} onSaved={closeSaved} onClose={close} />}
       {isEditing ? (
         <EntrySheet
           projectId={project.id}

@@ -77,7 +77,7 @@ export function CrewSheet({ stages, onClose, ...start }) {
 
   return (
     <FormSheet
-      title={start.cost ? t('timesheet.edit') : t('timesheet.add')}
+      title={crew.isEdit ? t('timesheet.edit') : t('timesheet.add')}
       summary={!isTextLarge && summary}
       form={form}
       onClose={onClose}
@@ -94,13 +94,13 @@ export function CrewSheet({ stages, onClose, ...start }) {
       )}
       <PlaceFields
         projectId={form.values.projectId}
-        project={start.cost && form.field('projectId')}
+        project={crew.isOne && form.field('projectId')}
         stage={{ ...form.field('stageId'), onChange: crew.chooseStage }}
         mayBookLate={crew.mayBookLate}
       />
       <DateField label={t('terms.date')} max={today()} {...form.field('date')} />
       {workers.map((worker, index) => workerCard({ t, crew, stages }, worker, index))}
-      {!start.cost && workers.length < WORKERS_PER_CREW && (
+      {!crew.isOne && workers.length < WORKERS_PER_CREW && (
         <Button
           kind="outline"
           icon="person-add-outline"

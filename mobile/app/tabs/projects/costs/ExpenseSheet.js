@@ -18,7 +18,8 @@ export function ExpenseSheet({ onClose, ...start }) {
   const { t } = useTranslation();
   const { form, attachments, mayBookLate } = useExpenseEntry(start);
   const isLine = start.cost?.kind === 'cost_line';
-  const title = isLine ? t('expense.convert') : start.cost ? t('expense.edit') : t('expense.add');
+  const isEdit = start.cost?.kind === 'expense' || Boolean(start.item);
+  const title = isLine ? t('expense.convert') : isEdit ? t('expense.edit') : t('expense.add');
   const isWaiting = form.isSubmitting && attachments.isBusy;
   const categories = EXPENSE_CATEGORIES.map((value) => ({ value, label: t(`categories.${value}`) }));
 
@@ -33,7 +34,7 @@ export function ExpenseSheet({ onClose, ...start }) {
       <AmountField label={t('terms.amount')} hint={t('terms.withoutVat')} {...form.field('amount')} />
       <PlaceFields
         projectId={form.values.projectId}
-        project={start.cost?.kind === 'expense' && form.field('projectId')}
+        project={isEdit && form.field('projectId')}
         stage={form.field('stageId')}
         mayBookLate={mayBookLate}
       />
@@ -47,7 +48,7 @@ export function ExpenseSheet({ onClose, ...start }) {
       />
       <DateField label={t('terms.date')} max={today()} {...form.field('date')} />
       <TextField label={t('expense.description')} {...form.field('description')} />
-      {!isLine && (
+      {!isLine && !start.item?.record.costLineId && (
         <CheckField
           label={t('expense.isRefund')}
           hint={t('expense.refundHint')}
