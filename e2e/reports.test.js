@@ -296,7 +296,7 @@ test('a worker who was removed meanwhile still reaches the refused report, and c
   await owner.delete(`/members/${worker.memberId}`);
   await page.context().setOffline(false);
 
-  await tap(page, /Unsent reports/);
+  await tap(page, /Unsent work/);
   await see(page, 'Refused');
   await tap(page, 'Share as text');
   await see(page, /has been copied/);

@@ -42,7 +42,10 @@ export function useCostWords() {
       message: items.map(hoursLine).join('\n'),
     }),
   };
-  const question = ({ code, details }) => ({ ...questions[code](details), confirmLabel: t('costs.saveAnyway') });
+  const question = ({ code, details }) => ({
+    ...questions[code](details),
+    confirmLabel: t('costs.saveAnyway'),
+  });
 
   function holdUp({ state, reason, attempts }) {
     if (state === 'asking') return question(reason).message;
@@ -68,7 +71,11 @@ export function useCostWords() {
 
   return {
     question,
-    lateQuestion: { title: t('costs.lateTitle'), message: t('costs.late'), confirmLabel: t('costs.bookLate') },
+    lateQuestion: {
+      title: t('costs.lateTitle'),
+      message: t('costs.late'),
+      confirmLabel: t('costs.bookLate'),
+    },
 
     /** `{ title, amount }` */
     summary(item) {

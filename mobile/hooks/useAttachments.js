@@ -82,7 +82,11 @@ export function useAttachments(stored, deviceFiles) {
       const moved = { picked: await deviceFiles.open(id), isKept: true };
       keep(latest.current.map((file) => (file.mediaId === id ? { ...file, ...moved } : file)));
     }
-    return latest.current.map((file) => ({ id: file.mediaId, name: file.fileName, mimeType: file.contentType }));
+    return latest.current.map((file) => ({
+      id: file.mediaId,
+      name: file.fileName,
+      mimeType: file.contentType,
+    }));
   }
 
   return {

@@ -140,7 +140,7 @@ test('a worker sees no company figures, and is warned of unsent reports on signi
   expect(screen.queryByText('Employer tax')).toBeNull();
 
   await tap('Sign out');
-  expect(await answerDialog('Cancel')).toMatchObject({ title: '2 reports are not sent yet' });
+  expect(await answerDialog('Cancel')).toMatchObject({ title: '2 entries are not sent yet' });
   expect(storedSession().token).toBe(worker.token);
   await tap('Sign out');
   await answerDialog('Sign out anyway');

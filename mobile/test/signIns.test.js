@@ -54,7 +54,7 @@ test('a sign-in that ends while a report waits leads to sign-in, which counts it
   await owner.post(`/members/${worker.memberId}/sign-out`);
   await app.setSignal(true);
 
-  const waiting = /^You were signed out. 1 report is waiting on this device/;
+  const waiting = /^You were signed out. 1 entry is waiting on this device/;
   await see(waiting);
   expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
   await app.reopen();

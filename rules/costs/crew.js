@@ -22,9 +22,11 @@ const worker = timesheetSchema
   .pick(['id', 'workerName', 'hours', 'hourlyRate', 'dayRate'])
   .shape({ stageId: optional(id()) });
 
+/** `replaces` names the timesheets of its earlier versions, which are deleted in the same step. */
 export const crewSchema = record({
   ...timesheetSchema.pick(['projectId', 'stageId', 'date', 'currency', 'askIfRepeated', 'reopenStage'])
     .fields,
+  replaces: list(id(), 10 * WORKERS_PER_CREW).optional(),
   workers: checked(
     list(worker, WORKERS_PER_CREW, (each) => each.id),
     (workers) => workers.length === 0 && { code: 'required' },

@@ -1,6 +1,6 @@
 /** A daily report from the site. */
 import { CURRENCIES } from '../records/choices.js';
-import { changesSchemaOf, declare, RESENT_FROM, schemaOf, shape, SUPERSEDES } from '../records/declare.js';
+import { changesSchemaOf, declare, schemaOf, shape, SUPERSEDES } from '../records/declare.js';
 import * as rules from '../records/fieldRules.js';
 import { LIMITS } from '../records/limits.js';
 import {
@@ -127,6 +127,3 @@ export const reportChangesSchema = changesSchemaOf(REPORT, {
   ...TYPED_IN,
   revision: rules.optional(rules.between(1, 2 ** 31, 0)),
 });
-
-/** `author` is the id of the user whose report it is, for one that has not arrived. */
-export const reportDeletionSchema = rules.record({ author: rules.optional(rules.id()), ...RESENT_FROM });

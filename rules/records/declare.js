@@ -33,7 +33,10 @@ export const rulesOf = (fields) => mapValues(fields, ({ rule }) => rule);
 export const SUPERSEDES = { supersedes: rules.list(rules.id(), LIMITS.supersededEdits).optional() };
 
 /** For an edit or a deletion that is sent again after a restore: when it was first made. It yields to later edits. */
-export const RESENT_FROM = { resentFrom: rules.optional(rules.instant()) };
+const RESENT_FROM = { resentFrom: rules.optional(rules.instant()) };
+
+/** The query of a deletion. `author` is the id of the user whose record it is, for one that has not arrived. */
+export const deletionSchema = rules.record({ author: rules.optional(rules.id()), ...RESENT_FROM });
 
 /** The schema that creates a record. `options` are yup rules for what a request may say beside its fields. */
 export function schemaOf({ sent }, options) {

@@ -4,6 +4,7 @@ import {
   COMMITMENT_STATUSES,
   commitmentChangesSchema,
   commitmentSchema,
+  deletionSchema,
   fieldRules,
   pageShape,
 } from '#rules';
@@ -48,6 +49,7 @@ export const commitmentRoutes = [
     route: 'DELETE /commitments/:id',
     summary: 'Delete an order or a subcontract; its bills stay',
     permission: 'logCosts',
+    query: deletionSchema,
     write: deleteCommitment,
   },
 ];

@@ -4,8 +4,9 @@ import { COMMITMENT, commitmentChangesSchema, EXPENSE } from '#rules';
 import { findOpenStageOf } from '../access/projects.js';
 import { newRecord } from '../access/records.js';
 import { changeBooks } from '../books/change.js';
+import { deleteOfKind } from '../books/deletions.js';
 import { editOnce } from '../books/edits.js';
-import { createOfKind, findChangeable, findOfKind, refuseUnlessAuthor, valuesOf } from '../books/records.js';
+import { createOfKind, findOfKind, refuseUnlessAuthor, valuesOf } from '../books/records.js';
 import { changesFrom } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 import { filesNamed } from '../media/attachments.js';
@@ -40,9 +41,9 @@ export const changeCommitment = (call) =>
   editOnce(call, COMMITMENT, { schema: commitmentChangesSchema, change, read: readCommitment });
 
 /** Its bills stay, as ordinary expenses. */
-export async function deleteCommitment(call) {
-  const before = await findChangeable(call, COMMITMENT);
-  const bills = await billsOf(call.db, before);
-  const released = bills.map((bill) => ({ kind: EXPENSE, before: bill, values: { commitmentId: null } }));
-  await changeBooks(call, [{ kind: COMMITMENT, before }, ...released]);
-}
+export const deleteCommitment = (call) =>
+  deleteOfKind(call, COMMITMENT, async (before) => {
+    const bills = await billsOf(call.db, before);
+    const released = bills.map((bill) => ({ kind: EXPENSE, before: bill, values: { commitmentId: null } }));
+    await changeBooks(call, [{ kind: COMMITMENT, before }, ...released]);
+  });

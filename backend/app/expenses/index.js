@@ -1,6 +1,7 @@
 /** Expenses: materials, supplier invoices and other costs, with their attachments. */
 import {
   COST_ITEM,
+  deletionSchema,
   EXPENSE,
   expenseChangesSchema,
   expenseSchema,
@@ -52,6 +53,7 @@ export const expenseRoutes = [
     route: 'DELETE /expenses/:id',
     summary: 'Delete an expense',
     permission: 'logCosts',
+    query: deletionSchema,
     write: deleteExpense,
   },
   {

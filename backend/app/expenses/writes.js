@@ -4,6 +4,7 @@ import { EXPENSE, expenseChangesSchema } from '#rules';
 import { newRecord, rowById } from '../access/records.js';
 import { withFiles } from '../books/attached.js';
 import { changeBooks } from '../books/change.js';
+import { deleteOfKind } from '../books/deletions.js';
 import { editOnce } from '../books/edits.js';
 import { namesOfNew } from '../books/names.js';
 import { createOfKind, findChangeable, findStageToBook, valuesOf } from '../books/records.js';
@@ -54,8 +55,8 @@ async function change(call, fields) {
 export const changeExpense = (call) =>
   editOnce(call, EXPENSE, { schema: expenseChangesSchema, change, read: readExpense });
 
-export async function deleteExpense(call) {
-  const before = await findChangeable(call, EXPENSE);
-  const lines = await linesCountedAgain(call, (where) => where('line.expenseId', '=', before.id));
-  await changeBooks(call, [{ kind: EXPENSE, before }, ...lines]);
-}
+export const deleteExpense = (call) =>
+  deleteOfKind(call, EXPENSE, async (before) => {
+    const lines = await linesCountedAgain(call, (where) => where('line.expenseId', '=', before.id));
+    await changeBooks(call, [{ kind: EXPENSE, before }, ...lines]);
+  });

@@ -1,5 +1,5 @@
 /** Daily reports, with their progress, crew, cost lines and photos. */
-import { pageShape, REPORT, reportChangesSchema, reportDeletionSchema, reportSchema } from '#rules';
+import { deletionSchema, pageShape, REPORT, reportChangesSchema, reportSchema } from '#rules';
 
 import { projectListQuery } from '../http/paging.js';
 import { markSeen } from './problems.js';
@@ -49,7 +49,7 @@ export const reportRoutes = [
     route: 'DELETE /reports/:id',
     summary: 'Delete a report, even one that has not arrived yet',
     permission: 'submitReports',
-    query: reportDeletionSchema,
+    query: deletionSchema,
     write: deleteReport,
   },
 ];

@@ -1,12 +1,13 @@
 /** Submitting, editing and deleting a report, each in one transaction with all that follows from it. */
 import { randomUUID } from 'node:crypto';
 
-import { canChangeRecord, firstLineOf, REPORT, reportChangesSchema, toRow } from '#rules';
+import { firstLineOf, REPORT, reportChangesSchema, toRow } from '#rules';
 
 import { findInProject, findProject } from '../access/projects.js';
-import { deletionsOf, keepDeleted, newRecord, rowById } from '../access/records.js';
+import { newRecord, rowById } from '../access/records.js';
 import { changeBooks } from '../books/change.js';
-import { editOnce, touchedSince } from '../books/edits.js';
+import { deleteAbsent, refuseIfEditedSince } from '../books/deletions.js';
+import { editOnce } from '../books/edits.js';
 import { createOfKind, refuseUnlessAuthor, valuesOf } from '../books/records.js';
 import { updateRow } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
@@ -99,24 +100,12 @@ async function change(call, fields) {
 export const changeReport = (call) =>
   editOnce(call, REPORT, { schema: reportChangesSchema, change, read: readReport });
 
-/** The report may still be on its way, or this may be a repeat. Either way it must end up deleted. */
-async function deleteAbsent(call, id) {
-  const earlier = (await deletionsOf(call.db, id)).find((deletion) => deletion.arrived);
-  const { author: authorId } = call.query;
-  // Only a deletion in its author's name keeps the report out.
-  const author = authorId && canChangeRecord(call.member, authorId) && { createdBy: authorId };
-  if (!earlier) await keepDeleted(call.db, { ...newRecord(call, id), ...author }, { arrived: 0 });
-  else if (earlier.companyId !== call.company.id) throw new Refusal('not_found');
-}
-
 export async function deleteReport(call) {
   const { db, params } = call;
   if (!(await rowById(db, 'reports', params.id))) return deleteAbsent(call, params.id);
   const stored = await findInProject(call, 'reports', params.id);
   refuseUnlessAuthor(call, stored);
-  const { resentFrom } = call.query;
-  if (resentFrom && (await touchedSince(call, resentFrom)).length > 0)
-    throw new Refusal('stale_edit', { details: { revision: stored.revision } });
+  await refuseIfEditedSince(call, { revision: stored.revision });
 
   const none = { progress: [], crew: [], costs: [] };
   const lines = await lineChanges(call, { stored, report: stored, ...none, isDeleted: true });

@@ -1,6 +1,7 @@
 /** Timesheets: a worker's hours at a rate, costed with the employer tax. */
 import {
   crewSchema,
+  deletionSchema,
   fieldRules,
   LAST_CREW,
   pageShape,
@@ -53,6 +54,7 @@ export const timesheetRoutes = [
     route: 'DELETE /timesheets/:id',
     summary: 'Delete a timesheet',
     permission: 'logCosts',
+    query: deletionSchema,
     write: deleteTimesheet,
   },
   {

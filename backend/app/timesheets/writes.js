@@ -1,12 +1,20 @@
 /** Logging, editing and deleting timesheets, one at a time or a crew's day at once. */
 import { searchKey, TIMESHEET, timesheetChangesSchema, timesheetsOf, toWire } from '#rules';
 
-import { findRepeat, newRecord } from '../access/records.js';
+import { findRepeat, newRecord, rowById } from '../access/records.js';
 import { changeBooks } from '../books/change.js';
 import { refuseOtherCurrency } from '../books/currency.js';
+import { deleteAbsent, deleteOfKind } from '../books/deletions.js';
 import { editOnce } from '../books/edits.js';
 import { namesOfNew, withNames } from '../books/names.js';
-import { createOfKind, findChangeable, findOfKind, findStageToBook, valuesOf } from '../books/records.js';
+import {
+  createOfKind,
+  findChangeable,
+  findOfKind,
+  findStageToBook,
+  refuseUnlessAuthor,
+  valuesOf,
+} from '../books/records.js';
 import { changesFrom, rowsIn } from '../database/queries.js';
 import { created, Refusal } from '../http/answers.js';
 import { askIfHoursRepeat } from './bookedHours.js';
@@ -34,12 +42,34 @@ async function bookOne(call) {
 export const createTimesheet = (call) =>
   createOfKind(call, TIMESHEET, { create: bookOne, read: readTimesheet });
 
-/** Workers whose id is already stored are left as they are, so the sheet can be sent again. */
+/** The timesheets of a sheet's earlier versions go, whether or not they have arrived. */
+async function dropReplaced(call) {
+  const changes = [];
+  for (const id of call.body.replaces ?? []) {
+    if (await rowById(call.db, 'costs', id)) {
+      const before = await findOfKind(call, TIMESHEET, id, 'replaces');
+      refuseUnlessAuthor(call, before);
+      if (before.reportId) throw new Refusal('not_found', { field: 'replaces' });
+      await findStageToBook(call, before);
+      changes.push({ kind: TIMESHEET, before });
+    } else await deleteAbsent(call, id);
+  }
+  if (changes.length > 0) await changeBooks(call, changes);
+}
+
+const isKnown = (call, { id }) =>
+  findRepeat(call, 'costs', id, 'timesheet').catch((refusal) => {
+    if (refusal.code !== 'deleted') throw refusal;
+    return true;
+  });
+
+/** Workers whose id is already stored, or has been deleted, are left as they are, so the sheet can be sent again. */
 export async function createCrew(call) {
+  await dropReplaced(call);
   const sheets = timesheetsOf(call.body).map((sheet) => ({ ...sheet, id: newRecord(call, sheet.id).id }));
   const fresh = [];
   for (const [index, sheet] of sheets.entries()) {
-    if (await findRepeat(call, 'costs', sheet.id, 'timesheet')) continue;
+    if (await isKnown(call, sheet)) continue;
     refuseOtherCurrency(call, TIMESHEET);
     const stage = await findStageToBook(call, sheet).catch((refusal) => {
       const isOwnStage = refusal.field === 'stageId' && call.body.workers[index].stageId;
@@ -51,7 +81,9 @@ export async function createCrew(call) {
 
   const ids = sheets.map((sheet) => sheet.id);
   const stored = await rowsIn(withNames(call.db, 'costs'), 'costs.id', ids);
-  const answer = { items: ids.map((id) => withLabourCost(stored.find((row) => row.id === id))), next: null };
+  if (stored.length === 0) throw new Refusal('deleted');
+  const inOrder = ids.flatMap((id) => stored.filter((row) => row.id === id));
+  const answer = { items: inOrder.map(withLabourCost), next: null };
   return fresh.length > 0 ? created(answer) : answer;
 }
 
@@ -83,6 +115,4 @@ async function change(call, fields) {
 export const changeTimesheet = (call) =>
   editOnce(call, TIMESHEET, { schema: timesheetChangesSchema, change, read: readTimesheet });
 
-export async function deleteTimesheet(call) {
-  await save(call, await findChangeable(call, TIMESHEET));
-}
+export const deleteTimesheet = (call) => deleteOfKind(call, TIMESHEET, (before) => save(call, before));

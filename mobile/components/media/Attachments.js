@@ -34,26 +34,25 @@ export function Attachments({ files, onRemove }) {
     const name = file.fullUrl ? `${title}.${file.contentType.split('/')[1]}` : title;
     return { ...file, id: file.mediaId, title, name, path: file.fullUrl, mimeType: file.contentType };
   });
-  const photos = named
-    .filter(isShownAsPhoto)
-    .map((photo) => ({
-      ...photo,
-      thumb: photo.picked ?? { path: photo.thumbUrl },
-      file: photo.picked ?? { path: photo.fullUrl },
-    }));
+  const photos = named.filter(isShownAsPhoto).map((photo) => ({
+    ...photo,
+    thumb: photo.picked ?? { path: photo.thumbUrl },
+    file: photo.picked ?? { path: photo.fullUrl },
+  }));
   const documents = named.filter((file) => !isShownAsPhoto(file));
   const open = (file) => (isPdf(file) ? setOpenPdf(file) : share(file));
   const share = (file) =>
     shareServerFile(session, file).catch((error) => showToast({ text: errorText(error), tone: 'error' }));
-  const shareButton = (photo) => photo.fullUrl && (
-    <IconButton
-      icon="share-outline"
-      size="glove"
-      tone="onDark"
-      label={t('common.share')}
-      onPress={() => share(photo)}
-    />
-  );
+  const shareButton = (photo) =>
+    photo.fullUrl && (
+      <IconButton
+        icon="share-outline"
+        size="glove"
+        tone="onDark"
+        label={t('common.share')}
+        onPress={() => share(photo)}
+      />
+    );
 
   return (
     <Stack gap="sm">

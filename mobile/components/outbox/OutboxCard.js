@@ -45,7 +45,8 @@ export function OutboxCard({ item, onOpen, onEdit }) {
     item.isResent && t('outbox.isResent'),
     isReport && isPartlySent
       ? t('outbox.photosSent', { number: sent, total })
-      : total > 0 && (isReport ? t('photos.count', { count: total }) : t('attachments.count', { number: total })),
+      : total > 0 &&
+        (isReport ? t('photos.count', { count: total }) : t('attachments.count', { number: total })),
   ];
 
   const isSynced = state === 'synced';
@@ -54,18 +55,20 @@ export function OutboxCard({ item, onOpen, onEdit }) {
   const isIncomplete = state === 'incomplete';
   const actions = [
     state === 'asking' && { label: t('costs.saveAnyway'), onPress: () => act.insist(item), kind: 'dark' },
-    !isSynced && state !== 'asking' && {
-      label: t('outbox.retry'),
-      onPress: () => act.retry(item),
-      kind: state === 'failed' ? 'dark' : 'outline',
-    },
+    !isSynced &&
+      state !== 'asking' && {
+        label: t('outbox.retry'),
+        onPress: () => act.retry(item),
+        kind: state === 'failed' ? 'dark' : 'outline',
+      },
     isChangeable && onEdit && { label: t('common.edit'), onPress: onEdit },
     isChangeable && isStuck && isReport && { label: t('outbox.share'), onPress: () => act.share(item) },
     isIncomplete && {
       label: t(isReport ? 'outbox.leaveOut' : 'attachments.leaveOut', { count: refusedFiles.length }),
       onPress: () => act.leaveOutFiles(item),
     },
-    isChangeable && !isIncomplete && { label: t('common.discard'), onPress: () => act.discard(item), kind: 'danger' },
+    isChangeable &&
+      !isIncomplete && { label: t('common.discard'), onPress: () => act.discard(item), kind: 'danger' },
     hasNews(item) && { label: t('common.dismiss'), onPress: () => act.discard(item) },
   ].filter(Boolean);
 
@@ -90,7 +93,13 @@ export function OutboxCard({ item, onOpen, onEdit }) {
       {actions.length > 0 && (
         <Row wrap>
           {actions.map((action) => (
-            <Button key={action.label} kind="outline" size={isReport ? 'glove' : undefined} style={styles.action} {...action} />
+            <Button
+              key={action.label}
+              kind="outline"
+              size={isReport ? 'glove' : undefined}
+              style={styles.action}
+              {...action}
+            />
           ))}
         </Row>
       )}

@@ -20,7 +20,12 @@ const rowOf = ({ id = newId(), workerName = '', hours = null, hourlyRate = null,
 function startOf({ projectId, stageId }, record) {
   if (!record) return { projectId, stageId, date: today(), workers: [rowOf({})] };
   const workers = record.workers ?? [{ ...record, stageId: null }];
-  return { projectId: record.projectId, stageId: record.stageId, date: record.date, workers: workers.map(rowOf) };
+  return {
+    projectId: record.projectId,
+    stageId: record.stageId,
+    date: record.date,
+    workers: workers.map(rowOf),
+  };
 }
 
 export function useCrewEntry({ projectId, stageId, cost, item, onSaved }) {

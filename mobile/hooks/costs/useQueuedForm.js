@@ -19,7 +19,15 @@ function filesOf({ attachmentIds = [], attachments = [] }, item) {
  * `defaults` names the form's fields, and the `stored` record or the outbox `item` fills them. `prepare(body)` gives
  * the body to save. `onSaved` gets the record, or nothing while it is still queued. Other options are useForm's.
  */
-export function useQueuedForm({ kind, stored, item, defaults, prepare = (body) => body, onSaved, ...options }) {
+export function useQueuedForm({
+  kind,
+  stored,
+  item,
+  defaults,
+  prepare = (body) => body,
+  onSaved,
+  ...options
+}) {
   const record = item?.record ?? stored;
   const saver = useQueuedSaver({ kind, stored, item });
   const attachments = useAttachments(filesOf(record ?? {}, item), useOutbox().store.files);

@@ -19,7 +19,12 @@ import { placeLabelsOf } from './places';
 export const seenOf = (kind, stored) => ({
   kind,
   record: kindOf({ kind }).recordOf(stored),
-  labels: { authorId: stored.createdBy, siteName: stored.projectName, stageName: stored.stageName, taxPct: stored.taxPct },
+  labels: {
+    authorId: stored.createdBy,
+    siteName: stored.projectName,
+    stageName: stored.stageName,
+    taxPct: stored.taxPct,
+  },
 });
 
 /** The form edits the server's `stored` record, or an outbox `item`, or with neither makes a new one. */
@@ -73,7 +78,8 @@ export function useQueuedSaver({ kind, stored, item }) {
 
     /** For a form that is closed after a refusal. An item that was there before it stays. */
     abandon() {
-      if (queued.current && !item) outbox.discard(queued.current.id).catch((error) => recordError(error, 'outbox'));
+      if (queued.current && !item)
+        outbox.discard(queued.current.id).catch((error) => recordError(error, 'outbox'));
     },
   };
 }

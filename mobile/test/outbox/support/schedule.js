@@ -4,6 +4,7 @@ import { today } from '../../../../backend/test/support/index.js';
 import { addDays, fromCents, localDay } from '../../../../rules/index.js';
 import { awaitsRecord, idsOf, isOnlyResending, isUnsent } from '../../../services/outbox/items.js';
 import { reportOfItem, storedFormOf } from '../../../services/outbox/views.js';
+import { insist, seeded } from './chance.js';
 import { createHistory } from './history.js';
 import { wires } from './phone.js';
 
@@ -11,33 +12,12 @@ const ACTS = 12;
 const DAY_MS = 86_400_000;
 const SKEWS_MS = [0, 0, 0, 0, -400 * DAY_MS, -3_600_000, 3_600_000, 30 * DAY_MS];
 
-function seeded(seed) {
-  let state = (seed * 2654435761) % 2 ** 32;
-  const next = () => (state = (state * 1664525 + 1013904223) % 2 ** 32) / 2 ** 32;
-  const below = (count) => Math.floor(next() * count);
-  return { below, chance: (odds) => next() < odds, pick: (list) => list[below(list.length)] };
-}
-
 /** The ids of the edits that a phone would send for the first time if it started now. */
 const unansweredOn = (phone) =>
   [...phone.disk.items.values()]
     .flatMap((text) => JSON.parse(text).requests)
     .filter(({ type, isResent }) => type === 'edit' && !isResent)
     .map(({ id }) => id);
-
-/** An author who saw the app die, or heard that it could not save, does the same again unless it `isDone`. */
-async function insist(phone, act, isDone = () => false) {
-  do {
-    if (!phone.isAlive || phone.isSignedOut) phone.start();
-    try {
-      await act();
-      return;
-    } catch (error) {
-      if (phone.isAlive && !phone.isFull) throw error;
-      phone.isFull = false;
-    }
-  } while (!isDone());
-}
 
 /** Gives what the verdict needs: `{ sites, phones, reports, history, mayLosePhotos }`. */
 export async function play(firm, seed, count) {

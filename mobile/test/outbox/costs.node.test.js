@@ -1,30 +1,12 @@
-/** The queue knows no kinds: given adapters for an expense and a crew sheet, it carries them to the real routes. */
-import { beforeAll, beforeEach, expect, test } from '@jest/globals';
+/** Expenses and crew sheets in the outbox, against the real routes. */
+import { beforeEach, expect, test } from '@jest/globals';
 import { randomUUID } from 'node:crypto';
 import { today } from '../../../backend/test/support/index.js';
-import { KINDS } from '../../services/outbox/kinds/index.js';
 import { wires } from './support/phone.js';
 import { firm, phone, setUpScene, site, syncAll } from './support/scene.js';
 
 setUpScene();
 
-beforeAll(() => {
-  KINDS.expense ??= {
-    path: '/expenses',
-    recordOf: ({ id, amount, invoiceNo, attachmentIds }) => ({ id, amount, invoiceNo, attachmentIds }),
-    filesOf: ({ attachmentIds }) => attachmentIds.map((id) => ({ id, mimeType: 'image/jpeg' })),
-    withoutFiles: ({ attachmentIds }, ids) => ({
-      attachmentIds: attachmentIds.filter((id) => !ids.includes(id)),
-    }),
-    filesGoFirst: true,
-    questions: ['invoice_repeated'],
-  };
-  KINDS.crew ??= {
-    path: '/timesheets/crew',
-    partsOf: ({ workers }) => workers.map(({ id }) => `/timesheets/${id}`),
-    questions: ['hours_repeated'],
-  };
-});
 beforeEach(() => void phone.start(firm.owner));
 
 async function submit(kind, fields) {
@@ -41,7 +23,7 @@ async function submit(kind, fields) {
 }
 const bill = (fields) => ({ category: 'material', amount: '100.00', attachmentIds: [], ...fields });
 
-test('files can go before their record, which is edited and sent again after a restore', async () => {
+test('an expense with its photo is edited, and sent again after a restore', async () => {
   const restore = await firm.server.saveMoment();
   const attachmentIds = [site.takePhoto(phone).id];
   const { id } = await submit('expense', bill({ attachmentIds }));
@@ -49,7 +31,10 @@ test('files can go before their record, which is edited and sent again after a r
   await phone.run();
   await restore();
   await phone.start().run();
-  expect(await firm.owner.get(`/expenses/${id}`)).toMatchObject({ amount: '90.00', attachmentIds });
+  expect(await firm.owner.get(`/expenses/${id}`)).toMatchObject({
+    amount: '90.00',
+    attachments: [{ mediaId: attachmentIds[0] }],
+  });
 });
 
 test('a question waits in the outbox for its answer', async () => {
@@ -73,12 +58,24 @@ test('one request can make several records, and discarding it deletes them all',
     hourlyRate: '10.00',
   }));
   phone.wire = wires.answerLost;
-  const { id } = await submit('crew', { workers });
+  const { id } = await submit('crewSheet', { workers });
   expect(await site.expenses()).toBe('24.00');
   await phone.outbox.discard(id);
   await syncAll();
   expect([phone.unsent(), await site.expenses()]).toEqual([[], '0.00']);
 
-  const again = await submit('crew', { workers: [{ ...workers[0], id: randomUUID() }] });
+  const again = await submit('crewSheet', { workers: [{ ...workers[0], id: randomUUID() }] });
   expect([phone.item(again.id).state, await site.expenses()]).toEqual(['synced', '12.00']);
+});
+
+test('what a manager has sent of the costs leaves the device with their role, and reports stay', async () => {
+  await submit('expense', bill({ amount: '4321.09', attachmentIds: [site.takePhoto(phone).id] }));
+  const report = await site.submit(phone, { pct: 10 });
+  await phone.run();
+  const onDisk = () => [...phone.disk.items.values(), ...phone.disk.sent.values()].join();
+  expect(onDisk()).toContain('4321.09');
+
+  await phone.outbox.dropSentCosts();
+  expect(onDisk()).not.toContain('4321.09');
+  expect([onDisk(), phone.disk.photos.size]).toEqual([expect.stringContaining(report.id), 0]);
 });
