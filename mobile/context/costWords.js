@@ -83,7 +83,7 @@ export function useCostWords() {
       const names = workers?.map((worker) => worker.workerName).join(', ');
       return {
         title: supplier ?? description ?? workerName ?? names ?? t(`categories.${category}`),
-        amount: format.cents(centsOf(item), { currency }),
+        amount: format.cents(centsOf(item), currency && { currency }),
       };
     },
 

@@ -1,5 +1,5 @@
 /** The log of changes, on a phone. */
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { LANGUAGES } from '#rules';
 import { LogEntryCard } from '@/app/tabs/projects/log/LogEntryCard';
 import { FormatProvider } from '@/context/format';
@@ -41,7 +41,7 @@ test('takes no room until something is changed, and then says who changed what o
     await tap(card);
     await tap('Log of changes');
     await see(sentence);
-    expect(screen.getAllByText(/ changed /)).toHaveLength(1);
+    await waitFor(() => expect(screen.getAllByText(/ changed /).length).toBe(1));
   }
 });
 

@@ -77,7 +77,7 @@ export class File extends Entry {
       expect([uploadType, fieldName]).toEqual([UploadType.MULTIPART, 'file']);
       const [form, formHeaders] = uploadForm(fs.readFileSync(this.path), {
         id: parameters.id,
-        name: this.name,
+        name: parameters.fileName ?? this.name,
         type: mimeType,
       });
       const answer = await clientFor(url).send('POST', '', form, { ...formHeaders, ...headers });
