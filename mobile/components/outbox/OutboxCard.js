@@ -6,7 +6,6 @@ import { useCostWords } from '@/context/costWords';
 import { useFormat } from '@/context/format';
 import { useSyncState } from '@/context/outbox';
 import { useReportWords } from '@/context/reportWords';
-import { useOutboxActions } from '@/hooks/reports/useOutboxActions';
 import { hasNews, isOnlyResending } from '@/services/outbox/items';
 import { fileIdsOf } from '@/services/outbox/kinds';
 import { reportOfItem } from '@/services/outbox/views';
@@ -20,13 +19,12 @@ import { SYNC_LOOKS, SyncTag } from './SyncTag';
 
 const INTENT_KEYS = { edit: 'outbox.isEdit', delete: 'outbox.isDeletion' };
 
-/** `onOpen` and `onEdit` are left out where the user has no page or form for it. */
-export function OutboxCard({ item, onOpen, onEdit }) {
+/** `act` comes from useOutboxActions. `onOpen` and `onEdit` are left out where the user has no page or form for it. */
+export function OutboxCard({ item, act, onOpen, onEdit }) {
   const { t } = useTranslation();
   const format = useFormat();
   const reportWords = useReportWords();
   const costWords = useCostWords();
-  const act = useOutboxActions();
   const state = useSyncState(item);
   const { record, labels, intent, unsentFileIds, refusedFiles } = item;
   const isReport = item.kind === 'report';

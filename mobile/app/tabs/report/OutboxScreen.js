@@ -34,7 +34,7 @@ export function OutboxScreen({ navigation }) {
         read={read}
         header={items.some(({ state }) => state === 'queued') && <Notice text={t('outbox.explanation')} />}
         empty={{ icon: 'cloud-done-outline', text: t('outbox.empty') }}
-        renderCard={(item) => <OutboxCard item={item} {...linksOf(item)} />}
+        renderCard={(item) => <OutboxCard item={item} act={actions} {...linksOf(item)} />}
       />
       {edited && <QueuedEntrySheet item={edited} onSaved={close} onClose={close} />}
     </Screen>

@@ -4,6 +4,7 @@ import { Stack } from '@/components/Layout';
 import { OutboxCard } from '@/components/outbox/OutboxCard';
 import { Text } from '@/components/Text';
 import { useStages } from '@/hooks/reads';
+import { useOutboxActions } from '@/hooks/reports/useOutboxActions';
 import { CrewSheet } from './CrewSheet';
 import { ExpenseSheet } from './ExpenseSheet';
 
@@ -19,6 +20,7 @@ export function QueuedEntrySheet({ item, ...props }) {
 
 export function QueuedCosts({ items, onEdit }) {
   const { t } = useTranslation();
+  const actions = useOutboxActions();
   if (items.length === 0) return null;
   return (
     <Stack gap="sm">
@@ -28,7 +30,7 @@ export function QueuedCosts({ items, onEdit }) {
         </Text>
       )}
       {items.map((item) => (
-        <OutboxCard key={item.id} item={item} onEdit={() => onEdit(item)} />
+        <OutboxCard key={item.id} item={item} act={actions} onEdit={() => onEdit(item)} />
       ))}
     </Stack>
   );
