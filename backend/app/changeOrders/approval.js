@@ -1,5 +1,5 @@
 /** What approving a change order, or undoing that, does to its stage and its project. */
-import { approvedPartOf, fromCents, LIMITS, PROJECT, STAGE } from '#rules';
+import { approvedPartOf, fromCents, LIMITS, PROJECT, STAGE, sumOf } from '#rules';
 
 import { refuseIfFinalized } from '../access/projects.js';
 import { withTotals } from '../books/totals.js';
@@ -33,4 +33,17 @@ export async function repricings(db, before, after) {
   const stage = await rowOf('stages', stageId);
   refuseIfFinalized(stage, 'status');
   return [repriced(STAGE, stage, moved), repriced(PROJECT, await rowOf('projects', projectId), moved)];
+}
+
+/** A figure that is typed in includes the approved changes. Below them, no approval could be taken back. */
+export async function refuseBelowApproved(db, place, values) {
+  const figures = Object.keys(FIELD_OF).filter((figure) => values[figure] !== undefined);
+  if (figures.length === 0) return;
+  const approved = await db
+    .selectFrom('changeOrders')
+    .select(['price', 'cost'])
+    .where((where) => where.and({ ...place, status: 'approved' }))
+    .execute();
+  const field = figures.find((figure) => values[figure] < sumOf(approved, (row) => row[FIELD_OF[figure]]));
+  if (field) throw new Refusal('change_below_zero', { field });
 }

@@ -13,13 +13,19 @@ import { addStage, removeStage } from '../stages/writes.js';
 import { repricings } from './approval.js';
 import { readChangeOrder } from './reads.js';
 
+const ACTION_OF = { approved: 'approved', rejected: 'rejected', pending: 'reopened' };
+
+/** Each change of status is logged, and so is an approval from the start, which moves figures that were there before. */
+function actionOf(before, { status }) {
+  return (before ? before.status !== status : status === 'approved') && ACTION_OF[status];
+}
+
 async function save(call, { before, values, files }) {
   const order = { ...before, ...values };
   const approvedOn = order.status === 'approved' ? (order.approvedOn ?? call.today) : null;
   const following = await repricings(call.db, before, { ...order, approvedOn });
   const change = { kind: CHANGE_ORDER, before, values: { ...values, approvedOn }, files };
-  // One that is approved from the start moves figures that were there before it.
-  await changeBooks(call, [change, ...following], { action: !before && following.length > 0 && 'approved' });
+  await changeBooks(call, [change, ...following], { action: actionOf(before, order) });
 }
 
 async function create(call) {

@@ -7,6 +7,7 @@ import { changeBooks } from '../books/change.js';
 import { projectHasOthersRecords } from '../books/deleting.js';
 import { editOnce } from '../books/edits.js';
 import { createOfKind, valuesOf } from '../books/records.js';
+import { refuseBelowApproved } from '../changeOrders/approval.js';
 import { insertRows, rowsIn } from '../database/queries.js';
 import { linesCountedAgain } from '../expenses/costLines.js';
 import { hintProject } from '../hints.js';
@@ -40,6 +41,7 @@ async function change(call, fields) {
   const values = valuesOf(PROJECT, fields);
   if (endsBeforeStart({ ...before, ...values }))
     throw new Refusal('end_before_start', { field: 'plannedEnd' });
+  await refuseBelowApproved(call.db, { projectId: before.id }, values);
   await changeBooks(call, [{ kind: PROJECT, before, values }]);
   if (fields.assignedUserIds) await assign(call, before.id, fields.assignedUserIds);
 }

@@ -7,6 +7,7 @@ import { changeBooks } from '../books/change.js';
 import { stageHasRecords } from '../books/deleting.js';
 import { editOnce } from '../books/edits.js';
 import { createOfKind, findOfKind, valuesOf } from '../books/records.js';
+import { refuseBelowApproved } from '../changeOrders/approval.js';
 import { changesFrom } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 import { readStage } from './reads.js';
@@ -65,6 +66,7 @@ async function change(call, fields) {
   const values = changesFrom(before, valuesOf(STAGE, { ...fields, order: fields.order ?? before.order }));
   const figure = amountColumnsOf(STAGE).find((name) => name in values);
   if (figure) refuseIfFinalized(before, figure);
+  await refuseBelowApproved(call.db, { stageId: before.id }, values);
   if ('order' in values) await makeRoom(call.db, before.projectId, { from: before.order, to: values.order });
   // Giving the same figure again says that it still holds.
   if (fields.expectedCost && before.status === 'open') values.expectedCost ??= before.expectedCost;

@@ -174,6 +174,24 @@ describe('a change order', () => {
     await manager.patch(route, { title: 'Wider footings' });
   });
 
+  test('keeps a typed budget or contract value from falling below what it added', async () => {
+    const { stageId } = await manager.post('/change-orders', firm.changeOrder({ status: 'approved' }));
+    for (const path of [`/stages/${stageId}`, `/projects/${firm.project.id}`]) {
+      for (const [field, least] of Object.entries({ contractValue: 8000, budget: 6000 })) {
+        await expectRefusal(manager.patch(path, { [field]: least - 1 }), 422, 'change_below_zero', { field });
+        await manager.patch(path, { [field]: least });
+      }
+    }
+  });
+
+  test('has each change of its status logged, once', async () => {
+    const { id } = await manager.post('/change-orders', firm.changeOrder());
+    for (const status of ['rejected', 'rejected', 'approved', 'pending'])
+      await manager.patch(`/change-orders/${id}`, { status });
+    const actions = (await owner.all('/audit-log')).map(({ action }) => action);
+    expect(actions).toEqual(['reopened', 'approved', 'rejected']);
+  });
+
   test('names its own stage, and takes it along unless something is on it', async () => {
     const stageNames = async () => (await owner.all('/stages')).map(({ name }) => name).slice(2);
     const orders = [];
