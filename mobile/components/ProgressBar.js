@@ -1,12 +1,15 @@
-/** A bar from 0 to 100. `label` says what it measures, for screen readers. */
+/** A bar from 0 to 100. `label` says what it measures, for screen readers. `promised` extends it in a lighter shade. */
 import { StyleSheet, View } from 'react-native';
 import { palette } from '@/constants/palette';
 import { BAR_HEIGHT } from '@/constants/sizes';
 import { useFormat } from '@/context/format';
 
-export function ProgressBar({ percent, label, tone = 'active' }) {
+const withinBar = (percent) => Math.min(100, Math.max(0, percent));
+
+export function ProgressBar({ percent, promised = 0, label, tone = 'active' }) {
   const format = useFormat();
-  const shown = Math.min(100, Math.max(0, percent));
+  const shown = withinBar(percent);
+  const upTo = (end) => ({ width: `${withinBar(end)}%`, backgroundColor: palette[tone] });
   return (
     <View
       accessible
@@ -18,7 +21,8 @@ export function ProgressBar({ percent, label, tone = 'active' }) {
       aria-valuetext={format.percent(percent)}
       style={styles.track}
     >
-      <View style={[styles.filled, { width: `${shown}%`, backgroundColor: palette[tone] }]} />
+      {promised > 0 && <View style={[styles.filled, styles.promised, upTo(percent + promised)]} />}
+      <View style={[styles.filled, upTo(percent)]} />
     </View>
   );
 }
@@ -31,4 +35,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   filled: { height: '100%', borderRadius: BAR_HEIGHT / 2 },
+  promised: { position: 'absolute', opacity: 0.4 },
 });

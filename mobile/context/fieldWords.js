@@ -7,14 +7,18 @@ import { useFormat } from './format';
 /** What each field of a record is called, here and in the log. */
 export const FIELD_LABELS = {
   amount: 'terms.amount',
+  approvedOn: 'changes.approvedOn',
   attachmentIds: 'attachments.title',
   budget: 'terms.budget',
   category: 'expense.category',
   client: 'projects.client',
+  commitmentId: 'orders.one',
   contractValue: 'terms.contractValue',
+  cost: 'changes.cost',
   date: 'terms.date',
   description: 'expense.description',
   email: 'auth.email',
+  expectedCost: 'ownFigure.label',
   hourlyRate: 'timesheet.hourlyRate',
   hours: 'timesheet.hours',
   invoiceNo: 'expense.invoiceNo',
@@ -28,15 +32,20 @@ export const FIELD_LABELS = {
   order: 'stages.order',
   photos: 'report.photos',
   plannedEnd: 'projects.plannedEnd',
+  price: 'changes.price',
   projectId: 'terms.project',
   siteAddress: 'projects.siteAddress',
   stageId: 'terms.stage',
   startDate: 'projects.startDate',
   status: 'invoices.statusLabel',
   supplier: 'expense.supplier',
+  title: 'changes.name',
   weather: 'report.weather',
   workerName: 'timesheet.worker',
 };
+
+/** The groups of labels that name a `status`. No value is in two of them. */
+export const STATUS_GROUPS = ['invoices.status.', 'projects.status.', 'changes.status.', 'orders.status.'];
 
 /** Returns `wordField({ name, rule, value })`, for a field as `fieldsOf` gives it. */
 export function useFieldWords() {
@@ -48,7 +57,7 @@ export function useFieldWords() {
     if (value.typed) return value.typed;
     if (isAmount({ rule })) return format.amount(value);
     if (name === 'category') return t(`categories.${value}`);
-    if (name === 'status') return t([`invoices.status.${value}`, `projects.status.${value}`]);
+    if (name === 'status') return t(STATUS_GROUPS.map((group) => group + value));
     if (typeof value === 'boolean') return value ? t('log.yes') : t('log.no');
     if (typeof value === 'number') return format.number(value, { maxDecimals: 4 });
     return isDay(value) ? format.day(value) : value;

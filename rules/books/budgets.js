@@ -1,4 +1,5 @@
-/** When spending on a stage or a project calls for an alert. */
+/** Spending and orders against a budget, and when they call for an alert. */
+import { daysBetween } from './calendar.js';
 import { scaleHalfUp, sumOf } from './exact.js';
 
 export const BUDGET_LEVELS = [80, 100];
@@ -26,4 +27,15 @@ export function isOnBudget({ spent, budget, progressPct }, stages = []) {
   const byStages = sumOf(stages, (stage) => scaleHalfUp(stage.budget, stage.progressPct, 100));
   const ahead = spent - Math.max(byOwnProgress, byStages);
   return spent <= budget && ahead * 100 <= budget * ON_BUDGET_SLACK_PCT;
+}
+
+/** What is really left: below 0, spending and open orders together are over the budget. */
+export const budgetLeft = ({ budget, spent, committed }) => budget - spent - committed;
+
+export const EXPECTED_COST_FRESH_DAYS = 30;
+
+/** Why a manager's own figure for a stage needs another look: `overtaken`, `old`, or null. */
+export function expectedCostDoubt({ expectedCost, expectedOn, spent, committed }, today) {
+  if (spent + committed > expectedCost) return 'overtaken';
+  return daysBetween(expectedOn, today) > EXPECTED_COST_FRESH_DAYS ? 'old' : null;
 }

@@ -4,7 +4,7 @@
  */
 import { useTranslation } from 'react-i18next';
 import { isDay } from '#rules';
-import { FIELD_LABELS } from '@/context/fieldWords';
+import { FIELD_LABELS, STATUS_GROUPS } from '@/context/fieldWords';
 import { useFormat } from '@/context/format';
 
 const EFFECT_LABELS = {
@@ -12,12 +12,13 @@ const EFFECT_LABELS = {
   budget: 'terms.budget',
   productionValue: 'terms.productionValue',
   expenses: 'terms.expenses',
+  committed: 'budget.committed',
   billed: 'terms.billed',
   unpaid: 'log.fields.unpaid',
 };
 
 /** The groups of labels that name the values of a field with a closed list. */
-const CHOICE_GROUPS = ['invoices.status.', 'projects.status.', 'categories.', 'weather.'];
+const CHOICE_GROUPS = [...STATUS_GROUPS, 'categories.', 'weather.'];
 
 const isAmount = (value) => typeof value === 'string' && /^-?\d+\.\d\d$/.test(value);
 const isBlank = (value) => (value ?? '') === '';
@@ -55,10 +56,12 @@ export function useLogWords(entry) {
   const who = { actor: entry.actorName ?? t('log.upgrade'), label: entry.label ?? '' };
   // A report's and an expense's label is optional, so their sentences leave it to the line below.
   const isLabelApart = ['report', 'expense'].includes(recordType);
-  // Projects and stages are every manager's, whoever typed them in.
+  // Projects, stages and change orders are every manager's, whoever typed them in.
   const isOthers =
-    !['project', 'stage'].includes(recordType) && entry.authorName && entry.authorName !== who.actor;
-  const hasAmountChanged = changes.some(({ field }) => field === 'amount');
+    !['project', 'stage', 'change_order'].includes(recordType) &&
+    entry.authorName &&
+    entry.authorName !== who.actor;
+  const hasAmountChanged = changes.some(({ field }) => ['amount', 'price'].includes(field));
   return {
     title: t([`log.did.${recordType}.${action}`, `log.did.${recordType}.edited`, 'log.did.other'], who),
     about: [

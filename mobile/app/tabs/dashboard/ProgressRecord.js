@@ -1,4 +1,4 @@
-/** One step in a stage's progress, by a report or by finalizing, and the production value that it added. */
+/** One step in a stage's worth, by a report, by finalizing or by an approved change order, and the production value that it added. */
 import { useTranslation } from 'react-i18next';
 import { Amount } from '@/components/Amount';
 import { Button } from '@/components/Button';
@@ -8,9 +8,10 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/context/format';
 
-function useWords({ fromPct, newPct, reportId, date }) {
+function useWords({ fromPct, newPct, reportId, changeTitle, date }) {
   const { t } = useTranslation();
   const format = useFormat();
+  if (changeTitle) return { step: changeTitle, source: t('changes.onStage.approved'), day: format.day(date) };
   return {
     step: `${format.percent(fromPct)} → ${format.percent(newPct)}`,
     source: reportId ? t('dashboard.drill.report') : t('terms.finalized'),
@@ -55,9 +56,10 @@ export function ProgressSheet({ entry, onOpenReport, onClose }) {
       </Card>
       <Stack>
         <Fact label={t('terms.date')}>{day}</Fact>
-        <Fact label={t('terms.progress')}>{step}</Fact>
+        <Fact label={entry.changeTitle ? t('changes.name') : t('terms.progress')}>{step}</Fact>
         {Boolean(entry.authorName) && <Fact label={t('costs.enteredBy')}>{entry.authorName}</Fact>}
       </Stack>
+      {Boolean(entry.changeTitle) && <Text>{t('changes.revalues')}</Text>}
       {Boolean(entry.notes) && <Text>{entry.notes}</Text>}
     </Sheet>
   );

@@ -1,10 +1,15 @@
-/** Spent and remaining over a bar that turns red at the budget. Without a budget it shows only what is spent. */
+/**
+ * Spent and remaining over a bar that turns red at the budget. Open orders extend the bar in a lighter shade, and
+ * come off what is left. Without a budget it shows only what is spent and committed.
+ */
 import { useTranslation } from 'react-i18next';
-import { toCents } from '#rules';
+import { budgetLeft } from '#rules';
 import { Amount } from '@/components/Amount';
+import { AmountFact } from '@/components/AmountFact';
 import { Row, Stack } from '@/components/Layout';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
+import { spendingOf } from '@/hooks/projects/spending';
 
 function Side({ label, cents, align, tone }) {
   return (
@@ -17,27 +22,37 @@ function Side({ label, cents, align, tone }) {
   );
 }
 
-export function BudgetBar({ spent, budget }) {
+/** What is left of a budget, or by how much it is passed, as `{ label, cents, tone }`. */
+export function useRemainder(spending) {
   const { t } = useTranslation();
-  const [used, allowed] = [toCents(spent), toCents(budget)];
-  const left = allowed - used;
-  const remainder = left < 0 ? { label: t('budget.over'), tone: 'red' } : { label: t('budget.remaining') };
+  const left = budgetLeft(spending);
+  const hasOrders = spending.committed > 0;
+  if (spending.budget === 0) return { label: t('budget.none') };
+  if (left >= 0) return { label: hasOrders ? t('budget.left') : t('budget.remaining'), cents: left };
+  return { label: hasOrders ? t('budget.overWithOrders') : t('budget.over'), cents: -left, tone: 'red' };
+}
+
+/** Takes a stage's `budget`, `spent` and `committed`. */
+export function BudgetBar(amounts) {
+  const { t } = useTranslation();
+  const spending = spendingOf(amounts);
+  const { budget, spent, committed } = spending;
+  const isUsedUp = spent >= budget || budgetLeft(spending) < 0;
   return (
     <Stack gap="sm">
       <Row gap="md" align="flex-end">
-        <Side label={t('budget.spent')} cents={used} />
-        <Side
-          align="right"
-          {...(allowed > 0 ? { ...remainder, cents: Math.abs(left) } : { label: t('budget.none') })}
-        />
+        <Side label={t('budget.spent')} cents={spent} />
+        <Side align="right" {...useRemainder(spending)} />
       </Row>
-      {allowed > 0 && (
+      {budget > 0 && (
         <ProgressBar
           label={t('budget.used')}
-          percent={(used / allowed) * 100}
-          tone={left > 0 ? 'green' : 'red'}
+          percent={(spent / budget) * 100}
+          promised={(committed / budget) * 100}
+          tone={isUsedUp ? 'red' : 'green'}
         />
       )}
+      {committed > 0 && <AmountFact variant="label" label={t('budget.committed')} cents={committed} />}
     </Stack>
   );
 }

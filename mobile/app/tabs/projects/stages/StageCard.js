@@ -7,8 +7,9 @@ import { Text } from '@/components/Text';
 import { useFormat } from '@/context/format';
 import { BillingFacts } from '../invoices/BillingFacts';
 import { BudgetBar } from './BudgetBar';
+import { StageFlags } from './StageFlags';
 
-export function StageCard({ stage, withMoney, ...props }) {
+export function StageCard({ stage, changes, withMoney, ...props }) {
   const { t } = useTranslation();
   const format = useFormat();
   const figure = <Text variant="subfigure">{format.percent(stage.progressPct)}</Text>;
@@ -19,7 +20,8 @@ export function StageCard({ stage, withMoney, ...props }) {
       {stage.isQueued && <Tag icon="cloud-upload" tone="amber" label={t('report.includesQueued')} />}
       {withMoney && (
         <>
-          <BudgetBar spent={stage.spent} budget={stage.budget} />
+          <StageFlags stage={stage} changes={changes} />
+          <BudgetBar {...stage} />
           <BillingFacts {...stage} />
         </>
       )}

@@ -11,9 +11,12 @@ import { Sheet } from '@/components/Sheet';
 import { useFormat } from '@/context/format';
 import { useSession } from '@/context/session';
 import { useStageDeletion } from '@/hooks/projects/writes';
+import { StageChanges } from '../changes/StageChanges';
 import { BillingFacts } from '../invoices/BillingFacts';
 import { LogButton } from '../log/LogButton';
+import { CommittedFacts } from './CommittedFacts';
 import { FinalizeSheet } from './FinalizeSheet';
+import { OwnFigure } from './OwnFigure';
 import { ReopenSheet } from './ReopenSheet';
 import { StageSheet } from './StageSheet';
 
@@ -24,7 +27,7 @@ const AMOUNTS = {
   spent: 'budget.spent',
 };
 
-export function StageDetailsSheet({ stage, stages, onClose }) {
+export function StageDetailsSheet({ stage, stages, changes, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { can } = useSession();
@@ -56,14 +59,17 @@ export function StageDetailsSheet({ stage, stages, onClose }) {
               <Amount value={stage[name]} />
             </Fact>
           ))}
+        {can('seeMoney') && <CommittedFacts stage={stage} />}
       </Card>
       {can('seeMoney') && (
         <Card>
           <BillingFacts {...stage} />
         </Card>
       )}
+      <StageChanges changes={changes} />
       {!isFinalized && can('editProjects') && (
         <Stack gap="sm">
+          <OwnFigure stage={stage} />
           <Button label={t('stages.edit')} disabled={isDeleting} onPress={() => setTask('edit')} />
           <Button
             kind="outline"
@@ -78,7 +84,7 @@ export function StageDetailsSheet({ stage, stages, onClose }) {
         <Button kind="outline" label={t('stages.reopen')} onPress={() => setTask('reopen')} />
       )}
       {task === 'edit' && <StageSheet projectId={stage.projectId} stages={stages} {...sheet} />}
-      {task === 'finalize' && <FinalizeSheet {...sheet} />}
+      {task === 'finalize' && <FinalizeSheet changes={changes} {...sheet} />}
       {task === 'reopen' && <ReopenSheet {...sheet} />}
     </Sheet>
   );

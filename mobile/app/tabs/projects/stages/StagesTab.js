@@ -6,8 +6,11 @@ import { SearchField } from '@/components/fields/SearchField';
 import { List } from '@/components/List';
 import { pastelAt } from '@/constants/palette';
 import { useSession } from '@/context/session';
+import { useChangeOrders } from '@/hooks/changes/reads';
 import { useStagesWithQueued } from '@/hooks/reports/reads';
 import { searchIn } from '@/services/search';
+import { ChangesEntry } from '../changes/ChangesEntry';
+import { ChangesSheet } from '../changes/ChangesSheet';
 import { StageCard } from './StageCard';
 import { StageDetailsSheet } from './StageDetailsSheet';
 import { StageSheet } from './StageSheet';
@@ -19,6 +22,9 @@ export function StagesTab({ project, navigation, route }) {
   const stages = read.items;
   const [search, setSearch] = useState('');
   const [isAdding, setAdding] = useState(false);
+  const changes = useChangeOrders(project.id).items;
+  const changesOf = ({ id }) => changes.filter(({ stageId }) => stageId === id);
+  const [showsChanges, showChanges] = useState(false);
   const opened = stages.find(({ id }) => id === route.params?.stageId);
   const open = (stageId) => navigation.setParams({ stageId });
   const add = () => setAdding(true);
@@ -28,8 +34,11 @@ export function StagesTab({ project, navigation, route }) {
     setSearch('');
   }
 
-  const header = stages.length > 0 && (
-    <SearchField label={t('stages.search')} value={search} onChange={setSearch} />
+  const searchField = <SearchField label={t('stages.search')} value={search} onChange={setSearch} />;
+  const header = can('editProjects') ? (
+    <ChangesEntry changes={changes} search={searchField} onOpen={() => showChanges(true)} />
+  ) : (
+    searchField
   );
   const guidance = can('editProjects')
     ? { text: t('stages.empty'), actionLabel: t('stages.new'), onAction: add }
@@ -40,11 +49,12 @@ export function StagesTab({ project, navigation, route }) {
       <List
         read={read}
         items={searchIn(stages, search, (stage) => stage.name)}
-        header={header}
+        header={stages.length > 0 && header}
         empty={stages.length > 0 ? { text: t('common.noMatches') } : { icon: 'layers-outline', ...guidance }}
         renderCard={(stage, index) => (
           <StageCard
             stage={stage}
+            changes={changesOf(stage)}
             withMoney={can('seeMoney')}
             fill={stage.status === 'finalized' ? 'grey' : pastelAt(index)}
             onPress={() => open(stage.id)}
@@ -60,7 +70,15 @@ export function StagesTab({ project, navigation, route }) {
           onClose={() => setAdding(false)}
         />
       )}
-      {opened && <StageDetailsSheet stage={opened} stages={stages} onClose={() => open(undefined)} />}
+      {showsChanges && <ChangesSheet project={project} stages={stages} onClose={() => showChanges(false)} />}
+      {opened && (
+        <StageDetailsSheet
+          stage={opened}
+          stages={stages}
+          changes={changesOf(opened)}
+          onClose={() => open(undefined)}
+        />
+      )}
     </>
   );
 }
