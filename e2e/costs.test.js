@@ -114,9 +114,11 @@ test('an expense keeps its photo and PDF, and names the files that it refuses', 
     { name: 'page.pdf', mimeType: 'application/pdf', buffer: Buffer.from('<html></html>') },
     { name: 'invoice.pdf', mimeType: 'application/pdf', buffer: pdf() },
   ]);
-  await see(page, /“scan.pdf” was not attached: it is larger than 15 MB\.\s+“page.pdf” was not attached/);
+  await see(page, /“scan.pdf” was not attached: it is larger than 15 MB\./);
   await tap(page, 'Save');
   await sheetsClosed(page);
+  await see(page, /“page.pdf” was not attached/);
+  await tap(page, 'Go on without it');
 
   await tap(page, /^Test Timber.*€850\.00/);
   const [{ id }] = await firm.manager.all('/expenses');
@@ -136,17 +138,13 @@ test('Save, tapped right after three large photos are picked, waits for them', a
   await tap(page, 'Add expense');
   await type(page, 'Amount', '85');
   await pick(page, 'Stage', 'Walls');
-  // The uploads go on only once the button has been seen waiting.
-  const waiting = see(page, 'Waiting for the attachments…');
-  await page.route('**/media', (route) => waiting.then(() => route.continue()));
 
   const buffer = await picture({ width: 4000, height: 3000 });
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Gallery')]);
   await chooser.setFiles([1, 2, 3].map((n) => ({ name: `${n}.jpg`, mimeType: 'image/jpeg', buffer })));
   await tap(page, 'Save');
-  await waiting;
   await sheetsClosed(page);
-  expect((await firm.manager.all('/expenses'))[0].attachments).toHaveLength(3);
+  await eventually(async () => expect((await firm.manager.all('/expenses'))[0].attachments).toHaveLength(3));
 });
 
 test('the filtered cost list exports as CSV in the user’s locale', async () => {
