@@ -4,14 +4,16 @@ import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { LANGUAGES } from '#rules';
-import { labels } from '@/locales';
+import { bundled, fetchLabels } from '@/locales/load';
 import { preferences } from './device/preferences';
 
 const deviceLanguage = () =>
   getLocales().find(({ languageCode }) => LANGUAGES.includes(languageCode))?.languageCode ?? 'en';
 
 i18next.use(initReactI18next).init({
-  resources: Object.fromEntries(LANGUAGES.map((language) => [language, { translation: labels[language] }])),
+  resources: Object.fromEntries(
+    Object.entries(bundled).map(([language, translation]) => [language, { translation }]),
+  ),
   lng: deviceLanguage(),
   fallbackLng: 'en',
   initAsync: false,
@@ -19,12 +21,21 @@ i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+async function speak(language) {
+  if (!i18next.hasResourceBundle(language, 'translation'))
+    await fetchLabels(language).then(
+      (labels) => i18next.addResourceBundle(language, 'translation', labels),
+      () => {},
+    );
+  await i18next.changeLanguage(language);
+}
+
 export async function loadLanguage() {
-  await i18next.changeLanguage((await preferences.read('language')) ?? deviceLanguage());
+  await speak((await preferences.read('language')) ?? deviceLanguage());
 }
 
 export async function chooseLanguage(language) {
-  await i18next.changeLanguage(language);
+  await speak(language);
   await preferences.write('language', language);
 }
 

@@ -6,40 +6,48 @@ import { ReadState } from '@/components/States';
 import { tabLayout } from '@/components/tabLayout';
 import { useSession } from '@/context/session';
 import { useProject } from '@/hooks/reads';
-import { ExpensesTab } from './costs/ExpensesTab';
-import { TimesheetsTab } from './costs/TimesheetsTab';
-import { InvoicesTab } from './invoices/InvoicesTab';
-import { OverviewTab } from './overview/OverviewTab';
+import { officeScreen } from '../../office';
 import { ProjectActions } from './ProjectActions';
 import { ReportsTab } from './reports/ReportsTab';
 import { StagesTab } from './stages/StagesTab';
 import { TabStrip } from './TabStrip';
-import { ProjectTeamTab } from './team/ProjectTeamTab';
 
 export const projectTabs = [
-  { name: 'Overview', path: 'overview', labelKey: 'tabs.overview', Tab: OverviewTab, permission: 'seeMoney' },
+  {
+    name: 'Overview',
+    path: 'overview',
+    labelKey: 'tabs.overview',
+    Tab: officeScreen('OverviewTab'),
+    permission: 'seeMoney',
+  },
   { name: 'Stages', path: 'stages', labelKey: 'tabs.stages', Tab: StagesTab, permission: 'readProjects' },
   { name: 'Reports', path: 'reports', labelKey: 'tabs.reports', Tab: ReportsTab, permission: 'readProjects' },
-  { name: 'Expenses', path: 'expenses', labelKey: 'tabs.expenses', Tab: ExpensesTab, permission: 'logCosts' },
+  {
+    name: 'Expenses',
+    path: 'expenses',
+    labelKey: 'tabs.expenses',
+    Tab: officeScreen('ExpensesTab'),
+    permission: 'logCosts',
+  },
   {
     name: 'Timesheets',
     path: 'timesheets',
     labelKey: 'tabs.timesheets',
-    Tab: TimesheetsTab,
+    Tab: officeScreen('TimesheetsTab'),
     permission: 'logCosts',
   },
   {
     name: 'Invoices',
     path: 'invoices',
     labelKey: 'tabs.invoices',
-    Tab: InvoicesTab,
+    Tab: officeScreen('InvoicesTab'),
     permission: 'issueInvoices',
   },
   {
     name: 'ProjectTeam',
     path: 'team',
     labelKey: 'tabs.team',
-    Tab: ProjectTeamTab,
+    Tab: officeScreen('ProjectTeamTab'),
     permission: 'editProjects',
   },
 ];

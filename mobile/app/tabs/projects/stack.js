@@ -1,5 +1,5 @@
 /** The Projects tab, and the pages that belong with it. */
-import { TeamPage } from '../team/TeamPage';
+import { OfficeAhead, officeScreen } from '../../office';
 import { ProjectPage, projectTabs } from './ProjectPage';
 import { ProjectsList } from './ProjectsList';
 
@@ -9,8 +9,9 @@ export const projectsTab = {
   labelKey: 'tabs.projects',
   icon: 'building',
   Home: ProjectsList,
+  Companion: OfficeAhead,
   pages: [
     { name: 'Project', path: 'projects/:projectId', component: ProjectPage, tabs: projectTabs },
-    { name: 'Team', path: 'team', component: TeamPage, permission: 'seeTeam' },
+    { name: 'Team', path: 'team', component: officeScreen('TeamPage'), permission: 'seeTeam' },
   ],
 };

@@ -9,7 +9,9 @@ import { useOutboxIsOpen, useOutboxItems } from '@/context/outbox';
 import { useSession } from '@/context/session';
 import { useOutboxActions } from '@/hooks/reports/useOutboxActions';
 import { isUnsent, needsAuthor } from '@/services/outbox/items';
-import { QueuedEntrySheet } from '../projects/costs/QueuedCosts';
+import { officeScreen } from '../../office';
+
+const QueuedEntrySheet = officeScreen('QueuedEntrySheet');
 
 const rankOf = (item) => (needsAuthor(item) ? 0 : isUnsent(item) ? 1 : 2);
 

@@ -1,0 +1,8 @@
+/** What only the office opens. Nothing else imports these, so that a browser gets them as one later file. */
+export { ExpensesTab } from '../tabs/projects/costs/ExpensesTab';
+export { QueuedEntrySheet } from '../tabs/projects/costs/QueuedCosts';
+export { TimesheetsTab } from '../tabs/projects/costs/TimesheetsTab';
+export { InvoicesTab } from '../tabs/projects/invoices/InvoicesTab';
+export { OverviewTab } from '../tabs/projects/overview/OverviewTab';
+export { ProjectTeamTab } from '../tabs/projects/team/ProjectTeamTab';
+export { TeamPage } from '../tabs/team/TeamPage';
