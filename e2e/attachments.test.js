@@ -67,6 +67,7 @@ test('a receipt stays legible, a heavy photo is shrunk, and a PDF is offered as 
   await tap(page, 'Save');
   await sheetsClosed(page);
 
+  await eventually(async () => expect((await manager.all('/expenses'))[0].attachments).toHaveLength(5));
   const [{ attachmentIds }] = await manager.all('/expenses');
   const [receipt, heavy, xml, heic] = await Promise.all(
     attachmentIds.map((id) => manager.get(`/media/${id}`)),

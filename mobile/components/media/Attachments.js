@@ -19,7 +19,8 @@ import { PhotoStrip } from './PhotoStrip';
 /** The one kind of document that the app can show. The others are handed to another app. */
 const isPdf = ({ contentType }) => contentType === 'application/pdf';
 
-const isShownAsPhoto = (file) => hasThumbnail(file.contentType) && Boolean(file.fullUrl ?? file.picked);
+const isAtHand = (file) => Boolean(file.fullUrl ?? file.picked);
+const isShownAsPhoto = (file) => hasThumbnail(file.contentType) && isAtHand(file);
 
 /** With `onRemove(file)`, each has a button that removes it. */
 export function Attachments({ files, onRemove }) {
@@ -31,7 +32,7 @@ export function Attachments({ files, onRemove }) {
   const named = files.map((file) => {
     const title = file.fileName.replace(/\.[a-z]{3,4}$/i, '') || t('attachments.file');
     // The ending follows the content, whatever the file was called.
-    const name = file.fullUrl ? `${title}.${file.contentType.split('/')[1]}` : title;
+    const name = file.fullUrl ? `${title}.${file.contentType.split('/')[1]}` : file.fileName || title;
     return { ...file, id: file.mediaId, title, name, path: file.fullUrl, mimeType: file.contentType };
   });
   const photos = named.filter(isShownAsPhoto).map((photo) => ({
@@ -64,8 +65,8 @@ export function Attachments({ files, onRemove }) {
               title={file.name}
               label={file.name}
               leading={<Icon name="document-text-outline" />}
-              figure={file.fullUrl && !isPdf(file) && <Icon name="download-outline" tone="secondary" />}
-              onPress={file.fullUrl && (() => open(file))}
+              figure={isAtHand(file) && !isPdf(file) && <Icon name="download-outline" tone="secondary" />}
+              onPress={isAtHand(file) ? () => open(file) : undefined}
             />
           </Stack>
           {onRemove && (

@@ -1,4 +1,4 @@
-/** A PDF from the server, `{ path, name, title }`, in a sheet with a button that shares it. */
+/** A PDF from the server or just `picked`, `{ path, name, title }`, in a sheet with a button that shares it. */
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '@/context/errorText';
@@ -9,18 +9,18 @@ import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { EmptyState, Loading } from '../States';
 
-function Pages({ path, name }) {
+function Pages({ path, name, picked }) {
   const { t } = useTranslation();
   const { server, token } = useSession();
   const errorText = useErrorText();
   const [{ uri, error, isUnreadable }, setState] = useState({});
 
   useEffect(() => {
-    fetchServerFile({ server, token }, { path, name }).then(
+    fetchServerFile({ server, token }, { path, name, picked, mimeType: 'application/pdf' }).then(
       (local) => setState({ uri: local }),
       (failure) => setState({ error: failure }),
     );
-  }, [server, token, path, name]);
+  }, [server, token, path, name, picked]);
 
   if (error) return <EmptyState icon="cloud-offline-outline" text={errorText(error)} />;
   if (isUnreadable) return <EmptyState icon="document-text-outline" text={t('attachments.cannotShow')} />;
@@ -46,7 +46,7 @@ export function PdfSheet({ file, onShare, onClose }) {
   const share = <Button kind="outline" icon="share-outline" label={t('common.share')} onPress={onShare} />;
   return (
     <Sheet tall title={file.title} footer={share} onClose={onClose}>
-      <Pages path={file.path} name={file.name} />
+      <Pages path={file.path} name={file.name} picked={file.picked} />
     </Sheet>
   );
 }

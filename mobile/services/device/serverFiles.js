@@ -9,8 +9,9 @@ const folder = () => new Directory(Paths.cache, 'downloads');
 
 onCacheWiped(() => folder().exists && folder().delete());
 
-/** Resolves to a local address of the file at `path`. It is streamed to disk, however large. */
-export async function fetchServerFile({ server, token }, { path, name }) {
+/** Resolves to a local address of the file at `path`, or of one just `picked`. It is streamed to disk, however large. */
+export async function fetchServerFile({ server, token }, { path, name, picked }) {
+  if (picked) return picked.uri;
   folder().create({ idempotent: true });
   const options = { headers: { Authorization: `Bearer ${token}` }, idempotent: true };
   try {

@@ -4,8 +4,9 @@ import { clientFor } from '../session';
 
 const KEEP_FOR_DOWNLOAD_MS = 60_000;
 
-/** Resolves to a blob address of the file at `path`. A long export may take more than the usual timeout. */
-export async function fetchServerFile(session, { path }) {
+/** Resolves to a blob address of the file at `path`, or of one just `picked`. An export may outlast the usual timeout. */
+export async function fetchServerFile(session, { path, picked, mimeType }) {
+  if (picked) return URL.createObjectURL(new Blob([picked.blob], { type: mimeType }));
   return URL.createObjectURL(await clientFor(session).get(path, { responseType: 'blob', timeout: 0 }));
 }
 
