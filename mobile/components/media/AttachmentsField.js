@@ -1,4 +1,4 @@
-/** Adds photos and PDFs to a record. Its props come from useAttachments. */
+/** Adds photos and PDFs to a record. Its props, but for `label`, come from useAttachments. */
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../Chip';
 import { Field } from '../fields/Field';
@@ -8,16 +8,16 @@ import { Notice } from '../Notice';
 import { Attachments } from './Attachments';
 import { PickOutcome } from './PickOutcome';
 
-export function AttachmentsField({ files, error, refusals, outcome, isBusy, isFull, add, remove }) {
+export function AttachmentsField({ label, files, error, refusals, outcome, isBusy, isFull, add, remove }) {
   const { t } = useTranslation();
   const isShort = refusals.length > 0 || outcome?.unreadable > 0 || outcome?.overLimit > 0;
   const shortfall = useRedField(isShort);
-  const source = (from, icon, label) => (
-    <Chip role="button" icon={icon} label={label} disabled={isBusy || isFull} onPress={() => add(from)} />
+  const source = (from, icon, name) => (
+    <Chip role="button" icon={icon} label={name} disabled={isBusy || isFull} onPress={() => add(from)} />
   );
   return (
     <Field
-      label={t('attachments.title')}
+      label={label ?? t('attachments.title')}
       hint={isBusy ? t('attachments.uploading') : t('attachments.hint')}
       error={error}
     >

@@ -1,4 +1,4 @@
-/** The expense form: a new expense, an edit of `cost` or of a queued `item`, or a report's cost line being turned into one. */
+/** The expense form: a new expense, perhaps a bill of `order`, an edit of `cost` or of a queued `item`, or a report's cost line being turned into one. */
 import { expenseSchema } from '#rules';
 import { today } from '@/services/clock';
 import { useQueuedForm } from './useQueuedForm';
@@ -6,12 +6,13 @@ import { useQueuedForm } from './useQueuedForm';
 /** The cost list signs a refund's amount; the record has `isRefund` for that. */
 export const unsigned = (cost) => ({ ...cost, amount: cost.amount.replace('-', '') });
 
-function startOf({ projectId, stageId, cost }) {
+function startOf({ projectId, stageId, cost, order }) {
   const defaults = {
     projectId,
     stageId,
     category: 'material',
     supplier: null,
+    commitmentId: null,
     invoiceNo: null,
     description: null,
     date: today(),
@@ -19,6 +20,10 @@ function startOf({ projectId, stageId, cost }) {
     isRefund: false,
     attachmentIds: [],
   };
+  if (order) {
+    const ofOrder = { commitmentId: order.id, stageId: order.stageId, supplier: order.supplier };
+    return { defaults: { ...defaults, ...ofOrder, category: 'supplier_invoice' } };
+  }
   if (!cost) return { defaults };
   if (cost.kind === 'expense') return { defaults, stored: unsigned(cost) };
   const { id: costLineId, description, date, amount } = cost;
@@ -26,6 +31,9 @@ function startOf({ projectId, stageId, cost }) {
   return { defaults: { ...defaults, ...fromLine, category: 'supplier_invoice' } };
 }
 
+/** `saved` is the expense as it stood, if the form edits one. */
 export function useExpenseEntry({ item, onSaved, ...start }) {
-  return useQueuedForm({ kind: 'expense', schema: expenseSchema, item, onSaved, ...startOf(start) });
+  const { defaults, stored } = startOf(start);
+  const entry = useQueuedForm({ kind: 'expense', schema: expenseSchema, item, onSaved, defaults, stored });
+  return { ...entry, saved: item?.record ?? stored };
 }

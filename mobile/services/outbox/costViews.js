@@ -1,7 +1,7 @@
 /** Which of the outbox's items a project's list of costs shows, and which of its rows they stand for. */
 import { idsOf, isOnlyResending, isUnsent, needsAuthor } from './items.js';
 
-const isAhead = (item) => isUnsent(item) && item.requests.length > 0 && !isOnlyResending(item);
+export const isAhead = (item) => isUnsent(item) && item.requests.length > 0 && !isOnlyResending(item);
 
 const isOf = ({ record, original }, projectId) => [record.projectId, original?.projectId].includes(projectId);
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddButton } from '@/components/Button';
 import { CostRow } from '@/components/costs/CostRow';
+import { Row } from '@/components/Layout';
 import { List } from '@/components/List';
 import { useCostList } from '@/hooks/costs/useCostList';
 import { useStages } from '@/hooks/reads';
@@ -18,7 +19,8 @@ function likelyStageId(stages, filteredId) {
   return (open.length === 1 ? open[0] : open.find(({ id }) => id === filteredId))?.id ?? null;
 }
 
-export function CostList({ project, navigation, kind, addLabel, emptyText }) {
+/** `above` heads the list. `besideSearch` is a small control, which stays when there is nothing to search. */
+export function CostList({ project, navigation, kind, addLabel, emptyText, above, besideSearch }) {
   const { t } = useTranslation();
   const view = useCostList(project, kind);
   const stages = useStages(project.id).items;
@@ -44,9 +46,13 @@ export function CostList({ project, navigation, kind, addLabel, emptyText }) {
       };
   const isBare = !view.isFiltered && view.read.items.length === 0;
 
-  const header = (!isBare || view.queued.length > 0) && (
+  const header = (!isBare || view.queued.length > 0 || above || besideSearch) && (
     <>
-      {!isBare && <CostListHeader view={view} stages={stages} withCategories={!kind} />}
+      {above}
+      {isBare && besideSearch && <Row>{besideSearch}</Row>}
+      {!isBare && (
+        <CostListHeader view={view} stages={stages} withCategories={!kind} besideSearch={besideSearch} />
+      )}
       {!isEditing && <QueuedCosts items={view.queued} onEdit={(queued) => setOpen({ item: queued })} />}
     </>
   );

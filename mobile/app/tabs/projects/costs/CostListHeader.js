@@ -37,7 +37,7 @@ function FilterChip({ title, allLabel, options, value, onChange }) {
   );
 }
 
-export function CostListHeader({ view, stages, withCategories }) {
+export function CostListHeader({ view, stages, withCategories, besideSearch }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { total, isPlaceholderData } = view.read;
@@ -69,10 +69,15 @@ export function CostListHeader({ view, stages, withCategories }) {
         )}
       </Card>
       <Stack>
-        <SearchField
-          label={withCategories ? t('costs.search') : t('timesheet.search')}
-          {...filter('search')}
-        />
+        <Row>
+          <Stack grow>
+            <SearchField
+              label={withCategories ? t('costs.search') : t('timesheet.search')}
+              {...filter('search')}
+            />
+          </Stack>
+          {besideSearch}
+        </Row>
         <Row wrap>
           <FilterChip
             title={t('terms.stage')}

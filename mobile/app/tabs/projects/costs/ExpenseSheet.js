@@ -11,12 +11,13 @@ import { AttachmentsField } from '@/components/media/AttachmentsField';
 import { Notice } from '@/components/Notice';
 import { useExpenseEntry } from '@/hooks/costs/useExpenseEntry';
 import { today } from '@/services/clock';
+import { DrawDownField } from '../orders/DrawDownField';
 import { NameField } from './NameField';
 import { PlaceFields } from './PlaceFields';
 
 export function ExpenseSheet({ onClose, ...start }) {
   const { t } = useTranslation();
-  const { form, attachments, mayBookLate } = useExpenseEntry(start);
+  const { form, attachments, mayBookLate, saved } = useExpenseEntry(start);
   const isLine = start.cost?.kind === 'cost_line';
   const isEdit = start.cost?.kind === 'expense' || Boolean(start.item);
   const title = isLine ? t('expense.convert') : isEdit ? t('expense.edit') : t('expense.add');
@@ -40,6 +41,7 @@ export function ExpenseSheet({ onClose, ...start }) {
       />
       <ChipsField label={t('expense.category')} options={categories} {...form.field('category')} />
       <NameField list="suppliers" label={t('expense.supplier')} {...form.field('supplier')} />
+      <DrawDownField form={form} saved={saved} error={form.field('commitmentId').error} />
       <TextField
         label={t('expense.invoiceNo')}
         autoCapitalize="characters"

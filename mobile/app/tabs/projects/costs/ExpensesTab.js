@@ -1,15 +1,29 @@
-/** The project's whole cost list: expenses, timesheets and the reports' cost lines. */
+/** The project's whole cost list: expenses, timesheets and the reports' cost lines. Its orders open from here. */
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/Chip';
+import { useOrders } from '@/hooks/orders/reads';
+import { OrdersCard } from '../orders/OrdersCard';
+import { OrdersSheet } from '../orders/OrdersSheet';
 import { CostList } from './CostList';
 
 export function ExpensesTab({ project, navigation }) {
   const { t } = useTranslation();
+  const orders = useOrders(project.id);
+  const [showsOrders, showOrders] = useState(false);
+  const open = () => showOrders(true);
+  const hasOrders = orders.rows.length + orders.queued.length > 0;
   return (
-    <CostList
-      project={project}
-      navigation={navigation}
-      addLabel={t('expense.add')}
-      emptyText={t('expense.empty')}
-    />
+    <>
+      <CostList
+        project={project}
+        navigation={navigation}
+        addLabel={t('expense.add')}
+        emptyText={t('expense.empty')}
+        above={hasOrders && <OrdersCard orders={orders} onPress={open} />}
+        besideSearch={!hasOrders && <Chip role="button" label={t('orders.short')} onPress={open} />}
+      />
+      {showsOrders && <OrdersSheet project={project} onClose={() => showOrders(false)} />}
+    </>
   );
 }

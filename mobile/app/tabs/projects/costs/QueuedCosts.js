@@ -5,10 +5,11 @@ import { OutboxCard } from '@/components/outbox/OutboxCard';
 import { Text } from '@/components/Text';
 import { useStages } from '@/hooks/reads';
 import { useOutboxActions } from '@/hooks/reports/useOutboxActions';
+import { OrderSheet } from '../orders/OrderSheet';
 import { CrewSheet } from './CrewSheet';
 import { ExpenseSheet } from './ExpenseSheet';
 
-const SHEETS = { expense: ExpenseSheet, timesheet: CrewSheet, crewSheet: CrewSheet };
+const SHEETS = { expense: ExpenseSheet, timesheet: CrewSheet, crewSheet: CrewSheet, commitment: OrderSheet };
 
 /** The form that corrects a cost in the outbox. */
 export function QueuedEntrySheet({ item, ...props }) {
