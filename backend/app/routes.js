@@ -10,6 +10,7 @@ import { crewRoutes } from './crew/index.js';
 import { dashboardRoutes } from './dashboard/index.js';
 import { expenseRoutes } from './expenses/index.js';
 import { healthRoutes } from './health.js';
+import { importRoutes } from './imports/index.js';
 import { invoiceRoutes } from './invoices/index.js';
 import { logRoutes } from './log/index.js';
 import { mediaRoutes } from './media/index.js';
@@ -45,6 +46,7 @@ export const ROUTES = withDescription([
   ...paymentRoutes,
   ...cashRoutes,
   ...costRoutes,
+  ...importRoutes,
   ...dashboardRoutes,
   ...notificationRoutes,
   ...logRoutes,

@@ -17,12 +17,15 @@ export const addUpFigures = (parts) =>
     expenses: sumOf(parts, (part) => part.expenses),
   });
 
-/** The `count` months that end with `lastMonth`, empty ones included, and the sums before and after them. */
-export function monthWindow(history, lastMonth, count = MONTHS_IN_VIEW) {
+/**
+ * The `count` months that end with `lastMonth`, empty ones included, and the sums before and after them. Imported
+ * `opening` figures are in no month, and come before them all.
+ */
+export function monthWindow(history, lastMonth, count = MONTHS_IN_VIEW, opening = addUpFigures([])) {
   const months = monthsEndingWith(lastMonth, count);
   const sumWhere = (isWanted) => addUpFigures(history.filter(({ month }) => isWanted(month)));
   return {
-    earlier: sumWhere((month) => month < months[0]),
+    earlier: addUpFigures([opening, sumWhere((month) => month < months[0])]),
     months: months.map((month) => ({ month, ...sumWhere((each) => each === month) })),
     later: sumWhere((month) => month > lastMonth),
   };

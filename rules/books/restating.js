@@ -2,7 +2,7 @@
 import { productionValue } from './figures.js';
 
 /**
- * `history` is `[{ month, progressPct }]`, oldest first, with the progress at each month's end. Gives the months
+ * `history` is `[{ month, progressPct }]`, oldest first, with the progress at each month's end, or no month for an opening figure. Gives the months
  * whose production value differs between the two contract values, as `{ month, before, after }`.
  */
 export function restatedMonths(history, valueBefore, valueAfter) {
@@ -15,5 +15,5 @@ export function restatedMonths(history, valueBefore, valueAfter) {
       before: producedIn(index, valueBefore),
       after: producedIn(index, valueAfter),
     }))
-    .filter(({ before, after }) => before !== after);
+    .filter(({ month, before, after }) => month && before !== after);
 }

@@ -3,6 +3,7 @@ import { CHANGE_ORDER } from './changeOrder.js';
 import { COMMITMENT } from './commitment.js';
 import { CREW_MEMBER } from './crewMember.js';
 import { EXPENSE } from './expense.js';
+import { IMPORT, OPENING_BILL } from './import.js';
 import { INVOICE, INVOICE_LINE } from './invoice.js';
 import { PAYMENT } from './payment.js';
 import { PROJECT } from './project.js';
@@ -19,6 +20,7 @@ export * from './company.js';
 export * from './costList.js';
 export * from './crewMember.js';
 export * from './expense.js';
+export * from './import.js';
 export * from './invoice.js';
 export * from './logEntry.js';
 export * from './notification.js';
@@ -46,4 +48,6 @@ export const KINDS = [
   INVOICE,
   INVOICE_LINE,
   PAYMENT,
+  IMPORT,
+  OPENING_BILL,
 ];

@@ -19,7 +19,7 @@ import { COST, COST_COLUMNS, searchTextOf, STAGE_NAME } from './common.js';
 import { TIMESHEET } from './timesheet.js';
 
 /**
- * A step in a stage's progress, made by a report or by finalizing. Its row's `id` is the report's, and `production`
+ * A step in a stage's progress, made by a report, by finalizing or by an import. Its row's `id` is the report's, and `production`
  * is what it adds to the step before.
  */
 export const PROGRESS = declare({
@@ -30,9 +30,13 @@ export const PROGRESS = declare({
   sent: { stageId: STAGE_ID, newPct: PROGRESS_PCT },
   kept: { id: { ...ID, column: 'lineId' }, reportId: optional(ID), fromPct: PROGRESS_PCT },
   shown: STAGE_NAME,
-  hidden: ['id', 'date', 'createdAt', 'production'],
+  hidden: ['id', 'date', 'createdAt', 'production', 'importId', 'isOpening'],
   seenByWorkers: ['id', 'reportId', 'stageId', 'stageName', 'stageStatus', 'fromPct', 'newPct'],
-  derive: (row) => ({ fromPct: row.fromPct ?? 0, production: row.production ?? 0 }),
+  derive: (row) => ({
+    fromPct: row.fromPct ?? 0,
+    production: row.production ?? 0,
+    isOpening: row.isOpening ?? 0,
+  }),
   share: ({ production }) => ({ production }),
 });
 

@@ -52,7 +52,7 @@ export const STAGE = declare({
     overbilled: AMOUNT,
     ...REPLACED,
   },
-  hidden: ['companyId', 'createdBy', 'createdAt', 'alertAt'],
+  hidden: ['companyId', 'createdBy', 'createdAt', 'alertAt', 'importId'],
   seenByWorkers: [
     'id',
     'projectId',
@@ -68,8 +68,8 @@ export const STAGE = declare({
   label: (row) => row.name,
 });
 
-/** Where a stage stood at the end of a month in which it moved. */
-export const STAGE_MONTH = shape({ month: MONTH, progressPct: PROGRESS_PCT });
+/** Where a stage stood at the end of a month in which it moved. Its opening figure has no month. */
+export const STAGE_MONTH = shape({ month: optional(MONTH), progressPct: PROGRESS_PCT });
 
 export const stageSchema = schemaOf(STAGE, TYPED_IN);
 export const stageChangesSchema = changesSchemaOf(STAGE, TYPED_IN);

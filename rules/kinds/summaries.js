@@ -124,6 +124,7 @@ const MONTHS = listOf(shape({ month: MONTH, ...PROFIT }));
 export const DASHBOARD = shape({
   today: DAY,
   totals: shape(PROFIT),
+  opening: shape(PROFIT),
   earlier: shape(PROFIT),
   months: MONTHS,
   later: shape(PROFIT),

@@ -109,6 +109,20 @@ export const ERRORS = {
   refund_over_overpaid: broken('The refund is more than was overpaid.', ['max']),
   payment_fixed: broken('Only a payment’s date and amount can be changed.'),
 
+  sheet_xls: broken('This is a workbook in the old .xls format. Save it as .xlsx or CSV.'),
+  sheet_pdf: broken('This is a PDF. Use the spreadsheet that it was made from, or paste its cells.'),
+  sheet_protected: broken('This workbook is protected by a password. Save a copy without one.'),
+  sheet_unreadable: broken('This file is damaged, or is neither an .xlsx workbook nor CSV.'),
+  sheet_broken_quotes: broken('A quotation mark in this file is never closed.'),
+  sheet_too_large: reason(413, 'This file unpacks to more than the server can read. Save the rows alone.'),
+  import_too_many_rows: reason(413, 'An import has too many rows. Split the file.'),
+  import_unanswered: broken('The preview has questions that are still open.'),
+  import_built_on: broken('A stage of this import has later records, so the import cannot be undone.'),
+  import_edited: reason(
+    409,
+    'Records of this import have been edited. Send `edited=remove` to undo it anyway.',
+  ),
+
   file_unsupported: broken('A file must be a whole JPEG, PNG, WebP, HEIC, PDF or XML document.'),
   file_too_large: reason(413, 'The file is too large.'),
   picture_too_large: reason(413, 'The picture has too many pixels.'),

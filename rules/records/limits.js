@@ -29,6 +29,12 @@ export const LIMITS = {
   attachmentsPerExpense: 10,
   supersededEdits: 100,
 
+  importRows: 20_000,
+  // With headings, totals and empty rows.
+  sheetRows: 100_000,
+  unpackedSheetBytes: 32 * MIB,
+  importJsonBytes: 12 * MIB,
+
   jsonBytes: MIB,
   accountJsonBytes: 8192,
   fileBytes: 15 * MIB,

@@ -1,4 +1,6 @@
 /** Budget alerts. A project or stage holds the level it has reached, and managers are told when that rises. */
+import maxBy from 'lodash/maxBy.js';
+
 import { budgetLevel } from '#rules';
 
 import { prepared, updateRow } from '../database/queries.js';
@@ -28,23 +30,25 @@ async function hasOneStage(db, projectId) {
   return (await stages.limit(2).execute()).length === 1;
 }
 
-/** A project that reaches a level together with its only stage is told of once, by that stage. */
+/** A project that reaches a level together with its only stage is told of once, by that stage. Gives what to tell. */
 async function settleProject(call, projectId, stageIds) {
   const [project] = await selectProject(call.db, { id: projectId });
+  const due = [];
   const tell = (level, stage) =>
-    notify(call, { type: 'budget_alert', targetId: (stage ?? project).id, project, stage, facts: { level } });
+    due.push({ type: 'budget_alert', targetId: (stage ?? project).id, project, stage, facts: { level } });
   let stageLevel;
   for (const id of stageIds) {
     const [stage] = await selectStage(call.db, { id });
     stageLevel = stage && (await riseOf(call, 'stages', stage));
-    if (stageLevel) await tell(stageLevel, stage);
+    if (stageLevel) tell(stageLevel, stage);
   }
   const level = await riseOf(call, 'projects', project);
-  if (level && !(level === stageLevel && (await hasOneStage(call.db, projectId)))) await tell(level);
+  if (level && !(level === stageLevel && (await hasOneStage(call.db, projectId)))) tell(level);
+  return due;
 }
 
 /** Judges each project and stage whose spending or budget has moved, once, on the outcome of all the changes. */
-export async function settleAlerts(call, tally, changes) {
+export async function settleAlerts(call, tally, changes, { isBulk }) {
   const stagesByProject = new Map();
   for (const change of changes) {
     for (const { projectId, stageId } of placesOf(change)) {
@@ -53,5 +57,10 @@ export async function settleAlerts(call, tally, changes) {
       if (stageId) stagesByProject.get(projectId).add(stageId);
     }
   }
-  for (const [projectId, stageIds] of stagesByProject) await settleProject(call, projectId, stageIds);
+  const due = [];
+  for (const [projectId, stageIds] of stagesByProject)
+    due.push(...(await settleProject(call, projectId, stageIds)));
+  // Of many, the gravest is told, and a project's comes before its stages'.
+  const gravest = maxBy(due.toReversed(), 'facts.level');
+  for (const alert of isBulk && gravest ? [gravest] : due) await notify(call, alert);
 }

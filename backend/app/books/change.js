@@ -1,9 +1,6 @@
 /** The one way to change the books. Totals, progress, files, alerts, the currency's lock and the log follow from it. */
-import memoize from 'lodash/memoize.js';
-
 import { completeRow } from '#rules';
 
-import { changesFrom, prepared } from '../database/queries.js';
 import { hintManagers, hintProject } from '../hints.js';
 import { saveAttachments } from '../media/attachments.js';
 import { releaseFiles } from '../media/claims.js';
@@ -15,26 +12,13 @@ import { logChanges } from './log.js';
 import { markProjects } from './outlookMonths.js';
 import { placesOf } from './places.js';
 import { settleProgress } from './progress.js';
+import { runsOf, store, touchingFiles } from './storing.js';
 import { Tally } from './totals.js';
-
-const insertionOf = memoize(({ table, columns }) =>
-  prepared((db, $) =>
-    db.insertInto(table).values(Object.fromEntries(columns.map((name) => [name, $[name]]))),
-  ),
-);
 
 const withOutcome = (change) => ({
   ...change,
   after: change.values && completeRow(change.kind, change.values, change.before),
 });
-
-async function store(db, { kind, before, after }) {
-  if (!before) return insertionOf(kind)(db, after);
-  const isRow = (where) => where.and(kind.key.map((column) => where(column, '=', before[column])));
-  if (!after) return db.deleteFrom(kind.table).where(isRow).execute();
-  const changed = changesFrom(before, after);
-  return Object.keys(changed).length > 0 && db.updateTable(kind.table).set(changed).where(isRow).execute();
-}
 
 function countShares(tally, change) {
   const { kind, before } = change;
@@ -60,8 +44,9 @@ async function hintProjects(call, changes) {
  * delete one. `files` replaces its attachments, and a step of progress names its `stage`. The first change is what
  * the log's entry is about; `action` names an entry that is no plain edit or deletion. A change that
  * `isUnlisted` shows in the entry's effects alone. Callers check who may.
+ * One that `isBulk` raises one notification at most, and its entry does not list its rows.
  */
-export async function changeBooks(call, wanted, { action } = {}) {
+export async function changeBooks(call, wanted, { action, isBulk } = {}) {
   if (wanted.length === 0) return [];
   const asked = wanted.map(withOutcome);
   const changes = [...asked, ...(await commitmentsDrawnBy(call.db, asked)).map(withOutcome)];
@@ -69,11 +54,12 @@ export async function changeBooks(call, wanted, { action } = {}) {
 
   await hintProjects(call, changes);
   await markProjects(call, changes);
-  for (const change of changes) {
-    if (!change.after) await clearAway(call, tally, change);
-    await store(call.db, change);
-    if (change.kind.files) change.filesBefore = await saveAttachments(call, change);
-    countShares(tally, change);
+  for (const run of runsOf(changes)) {
+    if (!run[0].after) await clearAway(call, tally, run);
+    await store(call.db, run);
+    for (const change of await touchingFiles(call.db, run))
+      change.filesBefore = await saveAttachments(call, change);
+    for (const change of run) countShares(tally, change);
   }
   // Only now, since a file may have gone from one of these records to another.
   await releaseFiles(
@@ -83,7 +69,7 @@ export async function changeBooks(call, wanted, { action } = {}) {
   await settleProgress(call.db, tally, changes);
   await tally.save(call.db);
   await settleCurrency(call, changes);
-  await settleAlerts(call, tally, changes);
-  await logChanges(call, tally, changes, action);
+  await settleAlerts(call, tally, changes, { isBulk });
+  await logChanges(call, tally, changes, { action, isBulk });
   return asked.map(({ after }) => after);
 }

@@ -3,9 +3,10 @@ import { sql } from 'kysely';
 
 import { KINDS, PROJECT, STAGE } from '#rules';
 
-import { keepDeleted } from '../access/records.js';
+import { batchesOf, rowsIn } from '../database/queries.js';
 import { detachAllOf } from '../media/attachments.js';
 import { releaseFiles } from '../media/claims.js';
+import { idsIn } from './storing.js';
 
 const tablesOf = (isWanted) => [...new Set(KINDS.filter(isWanted).map((kind) => kind.table))];
 
@@ -30,17 +31,21 @@ export const projectHasOthersRecords = ({ db, member }, projectId) =>
     (where) => where('projectId', '=', projectId).and('createdBy', '!=', member.userId),
   );
 
+/** Remembers the ids of these records, so that a create that is sent again cannot bring one back. */
+function keepAllDeleted(db, records, name = sql.lit(null).as('name')) {
+  return db
+    .insertInto('deletions')
+    .columns(['id', 'createdBy', 'companyId', 'arrived', 'name'])
+    .expression(records.select(['id', 'createdBy', 'companyId', sql.lit(1).as('arrived'), name]))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
 /** The database removes the project's records with it. */
 async function clearProject(call, tally, { id: projectId }) {
   const { db } = call;
   for (const table of tablesOf((kind) => kind.columns.includes('projectId'))) {
-    const records = db.selectFrom(table).where('projectId', '=', projectId);
-    await db
-      .insertInto('deletions')
-      .columns(['id', 'createdBy', 'companyId', 'arrived'])
-      .expression(records.select(['id', 'createdBy', 'companyId', sql.lit(1).as('arrived')]))
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+    await keepAllDeleted(db, db.selectFrom(table).where('projectId', '=', projectId));
   }
   await releaseFiles(call, await detachAllOf(call, 'projectId', projectId));
 
@@ -50,9 +55,20 @@ async function clearProject(call, tally, { id: projectId }) {
   await db.deleteFrom('totals').where('scopeId', 'in', stageIds).execute();
 }
 
-/** Comes just before the row itself is deleted. A stage's name is kept for the reports that are still to arrive. */
-export async function clearAway(call, tally, { kind, before }) {
+/** Comes just before a run of rows is deleted. A stage's name is kept for the reports that are still to arrive. */
+export async function clearAway(call, tally, run) {
+  const { db } = call;
+  const [{ kind, before }] = run;
   if (kind === PROJECT) await clearProject(call, tally, before);
-  if (kind === STAGE) await call.db.deleteFrom('totals').where('scopeId', '=', before.id).execute();
-  if (!kind.isLine) await keepDeleted(call.db, before, { name: kind === STAGE ? before.name : null });
+  if (kind === STAGE) {
+    await rowsIn(db.deleteFrom('totals'), 'scopeId', idsIn(run));
+    tally.forget(idsIn(run));
+  }
+  if (kind.isLine) return;
+  for (const ids of batchesOf(idsIn(run)))
+    await keepAllDeleted(
+      db,
+      db.selectFrom(kind.table).where('id', 'in', ids),
+      kind === STAGE ? 'name' : undefined,
+    );
 }

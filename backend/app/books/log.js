@@ -65,13 +65,16 @@ function effectsOn(tally, scopeId, { before, after }) {
   );
 }
 
-export async function logChanges(call, tally, changes, action) {
+export async function logChanges(call, tally, changes, { action, isBulk }) {
   const { db, company, member } = call;
   const [subject] = changes;
   const { kind, before, after } = subject;
   if (!before && !action) return;
 
-  const differences = await differencesOf(db, changes);
+  const differences = await differencesOf(
+    db,
+    isBulk ? changes.filter((each) => each === subject || each.kind === PROJECT) : changes,
+  );
   const movesMoney = tally.rows.length > 0 || differences.some(({ type }) => type === 'amount');
   const isOthers =
     kind.isAuthored && before?.createdBy !== member.userId && (!after || differences.length > 0);

@@ -1,13 +1,14 @@
 /** Where in the books a change falls. */
 import { PROJECT, STAGE } from '#rules';
 
-/** `{ row, projectId, stageId, date }` for the row before the change and for the row after it, where there is one. */
+/** `{ row, projectId, stageId, date, isOpening }` for the row before the change and for the row after it, where there is one. */
 export function placesOf({ kind, stage, before, after }) {
   return [before, after].filter(Boolean).map((row) => ({
     row,
     projectId: kind === PROJECT ? row.id : (stage ?? row).projectId,
     stageId: kind === STAGE ? row.id : row.stageId,
     date: kind.countsOn?.(row) ?? row.date,
+    isOpening: row.isOpening,
   }));
 }
 

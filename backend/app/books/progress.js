@@ -44,6 +44,7 @@ function updateStep(db, step, values) {
 
 async function settleStage(db, tally, stageId, day) {
   const stage = await rowById(db, 'stages', stageId);
+  if (!stage) return;
   const approvals = await selectApprovalsFrom(db, { stageId, day });
   const [earlier] = await selectLastBefore(db, { stageId, day });
   const reported = await selectFrom(db, { stageId, day });
@@ -59,7 +60,7 @@ async function settleStage(db, tally, stageId, day) {
     if (production === step.production && fromPct === (step.fromPct ?? fromPct)) continue;
     await updateStep(db, step, { fromPct, production });
     tally.add(
-      { projectId: stage.projectId, stageId, date: step.date },
+      { projectId: stage.projectId, stageId, date: step.date, isOpening: step.isOpening },
       { production: production - step.production },
     );
   }

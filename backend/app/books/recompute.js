@@ -9,6 +9,7 @@ import {
   INVOICE,
   invoiceSign,
   openAmountOf,
+  OPENING_BILL,
   productionValue,
   progressOn,
   settlementOf,
@@ -24,7 +25,9 @@ const ofCompany = (db, table, companyId) => db.selectFrom(table).where('companyI
 
 async function stagesWithEntries(db, companyId) {
   const stages = await withTotals(db, 'stages').where('companyId', '=', companyId).execute();
-  const entries = db.selectFrom('progress').select(['stageId', 'date', 'createdAt', 'id', 'newPct']);
+  const entries = db
+    .selectFrom('progress')
+    .select(['stageId', 'date', 'createdAt', 'id', 'newPct', 'isOpening']);
   const stageIds = stages.map((stage) => stage.id);
   const entriesOf = groupedBy(await rowsIn(entries, 'stageId', stageIds), 'stageId');
   return stages.map((stage) => ({ ...stage, entries: entriesOf(stage.id).sort(compareProgress) }));
@@ -60,9 +63,18 @@ async function addInvoices(tally, db, companyId) {
 function addProduction(tally, { id: stageId, projectId, contractValue, entries }, approvals) {
   const pctAtEndOf = new Map(entries.map(({ date, newPct }) => [date, newPct]));
   const days = new Set([...pctAtEndOf.keys(), ...approvals.map((order) => order.approvedOn)]);
+  const opening = entries.find(({ isOpening }) => isOpening);
   let [worth, progressPct] = [0, 0];
   for (const date of [...days].sort()) {
     const approvedLater = sumOf(approvals, (order) => (order.approvedOn > date ? order.price : 0));
+    // An opening figure comes after its day's approvals and before its reports.
+    if (opening?.date === date) {
+      const worthAt = (pct) =>
+        productionValue({ contractValue: contractValue - approvedLater, progressPct: pct });
+      const production = worthAt(opening.newPct) - worthAt(progressPct);
+      tally.add({ projectId, stageId, date, isOpening: true }, { production });
+      worth += production;
+    }
     progressPct = pctAtEndOf.get(date) ?? progressPct;
     const production = productionValue({ contractValue: contractValue - approvedLater, progressPct }) - worth;
     tally.add({ projectId, stageId, date }, { production });
@@ -79,11 +91,12 @@ export async function recomputeTotals(db, companyId) {
     .where('expenseId', 'is', null)
     .select([
       ...place,
+      'isOpening',
       'kind',
       'category',
       sql`sum(case when "isRefund" = 1 then -amount else amount end)`.as('counted'),
     ])
-    .groupBy([...place, 'kind', 'category']);
+    .groupBy([...place, 'isOpening', 'kind', 'category']);
   for (const group of await costs.execute()) tally.add(group, EXPENSE.share(group));
 
   const unpriced = ofCompany(db, 'costs', companyId).where('isUnpriced', '=', 1);
@@ -97,6 +110,9 @@ export async function recomputeTotals(db, companyId) {
     tally.add(bill, { payable: signedAmount(bill) });
 
   await addInvoices(tally, db, companyId);
+
+  for (const bill of await ofCompany(db, 'openingBills', companyId).selectAll().execute())
+    tally.add(bill, OPENING_BILL.share(bill));
 
   for (const commitment of await commitmentsWithBills(db, companyId))
     tally.add(commitment, COMMITMENT.share({ ...commitment, open: openAmountOf(commitment) }));

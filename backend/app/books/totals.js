@@ -1,6 +1,7 @@
 /**
  * The running totals, kept in the transaction of each write so that no reader has to add up records.
  * A company and a project have a row for all time, each month and each day; a stage for all time and each month.
+ * Imported opening figures are in no month and no day: they have rows of their own, by the day as of which they stand.
  */
 import { sql } from 'kysely';
 import memoize from 'lodash/memoize.js';
@@ -51,7 +52,7 @@ const additionOf = memoize((rowCount) =>
   }),
 );
 
-const keyOf = (scopeId, period) => `${scopeId} ${period}`;
+const keyOf = ({ scopeId, span, period }) => `${scopeId} ${span} ${period}`;
 
 /** Gathers changes to one company's totals, so that each row is written once. */
 export class Tally {
@@ -62,26 +63,36 @@ export class Tally {
   }
 
   /** Adds `amounts`, by measure, to every total in which a record of this place and date counts. */
-  add({ projectId, stageId, date }, amounts, sign = 1) {
+  add({ projectId, stageId, date, isOpening }, amounts, sign = 1) {
     for (const measure in amounts)
       if (!(measure in NO_TOTALS)) throw new Error(`${measure} is not a measure.`);
     for (const scopeId of [this.companyId, projectId, stageId].filter(Boolean)) {
       this.addToRow({ scopeId, span: 'all', period: '' }, amounts, sign);
+      if (isOpening) {
+        this.addToRow({ scopeId, span: 'opening', period: date }, amounts, sign);
+        continue;
+      }
       this.addToRow({ scopeId, span: 'month', period: monthOf(date) }, amounts, sign);
       if (scopeId !== stageId) this.addToRow({ scopeId, span: 'day', period: date }, amounts, sign);
     }
   }
 
   addToRow({ scopeId, span, period }, amounts, sign = 1) {
-    const key = keyOf(scopeId, period);
+    const key = keyOf({ scopeId, span, period });
     if (!this.#rows.has(key)) this.#rows.set(key, { scopeId, span, period, ...NO_TOTALS });
     const row = this.#rows.get(key);
     for (const measure of MEASURES) if (amounts[measure]) row[measure] += sign * amounts[measure];
   }
 
+  /** Drops what has been gathered for stages that are being deleted. */
+  forget(scopeIds) {
+    const gone = new Set(scopeIds);
+    for (const [key, { scopeId }] of this.#rows) if (gone.has(scopeId)) this.#rows.delete(key);
+  }
+
   /** How far the all-time totals of a company, project or stage move. */
   allTimeOf(scopeId) {
-    return this.#rows.get(keyOf(scopeId, '')) ?? NO_TOTALS;
+    return this.#rows.get(keyOf({ scopeId, span: 'all', period: '' })) ?? NO_TOTALS;
   }
 
   get rows() {
@@ -90,7 +101,7 @@ export class Tally {
 
   /** Far larger totals would no longer be exact. One that is past the limit already can still be brought back. */
   #refuseIfTooLarge(total) {
-    const added = this.#rows.get(keyOf(total.scopeId, total.period));
+    const added = this.#rows.get(keyOf(total));
     const grows = (measure) =>
       Math.abs(total[measure]) > LIMITS.totalCents && total[measure] * added[measure] > 0;
     if (MEASURES.some(grows))

@@ -55,6 +55,7 @@ export async function listMonths(call) {
     .selectFrom('costs')
     .select('date')
     .where('projectId', '=', id)
+    .where('isOpening', '=', 0)
     .orderBy('date', 'desc')
     .limit(1);
   const items = [];

@@ -57,6 +57,7 @@ export async function costScope(call) {
       hasNoStage && where('costs.category', 'in', Object.values(CATEGORY_OF_KIND)),
       kind && where('costs.kind', '=', kind),
       month && inMonth(where),
+      month && where('costs.isOpening', '=', 0),
       ...categories.map((each) => each && where('costs.category', '=', each)),
       ...terms.map((term) => matches(where, term)),
     ];

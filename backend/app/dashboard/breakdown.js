@@ -13,7 +13,7 @@ const figuresInMonth = async (db, scopeId, month) =>
 
 /** A bill and its refund add up to nothing, and are still there to be seen. So are progress and its correction. */
 function holdsRecords(month, projectId) {
-  const inMonth = sql`record.date between ${firstDayOf(month)} and ${lastDayOf(month)}`;
+  const inMonth = sql`record.date between ${firstDayOf(month)} and ${lastDayOf(month)} and record."isOpening" = 0`;
   const [ofCost, ofStage] = projectId
     ? ['record.stageId', 'stages.id']
     : ['record.projectId', 'stages.projectId'];
@@ -59,6 +59,7 @@ function progressOf(db, { month, stageId }) {
     .where('stageId', '=', stageId)
     .where('progress.date', '>=', firstDayOf(month))
     .where('progress.date', '<=', lastDayOf(month))
+    .where('progress.isOpening', '=', 0)
     .whereRef('fromPct', '!=', 'newPct')
     .orderBy('progress.date', 'desc')
     .orderBy('progress.createdAt', 'desc')

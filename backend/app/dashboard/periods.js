@@ -23,9 +23,9 @@ async function figuresBefore(db, scopeId, months, { from, to }) {
 }
 
 /** `months` are the scope's monthly totals, and `places` its projects or stages, each with `spent` and `months`. */
-export async function readPeriods(call, { scopeId, today, months, places }) {
-  function periodAnswer({ firstMonth, lastMonth }, shares) {
-    const rows = months.filter((row) => isIn({ firstMonth, lastMonth }, row));
+export async function readPeriods(call, { scopeId, today, months, openingRows, places }) {
+  function periodAnswer({ firstMonth, lastMonth }, shares, earlier = []) {
+    const rows = [...earlier, ...months.filter((row) => isIn({ firstMonth, lastMonth }, row))];
     const figures = addUpFigures(rows.map(figuresOf));
     const withNoStage = {
       id: null,
@@ -54,6 +54,7 @@ export async function readPeriods(call, { scopeId, today, months, places }) {
       ...periodAnswer(
         allTime,
         sharesOf(({ spent }) => spent),
+        openingRows,
       ),
       before: null,
     },

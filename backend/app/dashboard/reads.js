@@ -1,5 +1,13 @@
 /** One answer that fills the whole dashboard, its earlier years included. */
-import { addDays, addUpFigures, COST_CATEGORIES, firstDayOf, monthOf, monthWindow } from '#rules';
+import {
+  addDays,
+  addUpFigures,
+  COST_CATEGORIES,
+  firstDayOf,
+  monthOf,
+  MONTHS_IN_VIEW,
+  monthWindow,
+} from '#rules';
 
 import { findProject } from '../access/projects.js';
 import { outlookByMonth } from '../books/outlookMonths.js';
@@ -56,21 +64,24 @@ export async function readDashboard(call) {
   const holdsWork = (row) => ['production', ...COST_CATEGORIES].some((measure) => row[measure] !== 0);
   const monthRows = (await totalsOf(db, scopeId, 'month').execute()).filter(holdsWork);
   const history = monthRows.map((row) => ({ month: row.period, ...figuresOf(row) }));
-  const { earlier, months, later } = monthWindow(history, monthOf(today));
+  const openingRows = await totalsOf(db, scopeId, 'opening').execute();
+  const opening = addUpFigures(openingRows.map(figuresOf));
+  const { earlier, months, later } = monthWindow(history, monthOf(today), MONTHS_IN_VIEW, opening);
   const places = projectId ? await stagesWithMonths(db, projectId) : jobs;
   const standings = standingsAnswer(jobs, { isOneProject: Boolean(projectId) });
   const attention = await readAttention(call, jobs, today);
 
   return {
     today,
-    totals: addUpFigures(history),
+    totals: addUpFigures([opening, ...history]),
+    opening,
     earlier,
     months,
     later,
     history,
     days: await runningMonthByDay(db, scopeId, today),
     cash: await readCash(call, { projects: jobs, today }),
-    periods: await readPeriods(call, { scopeId, today, months: monthRows, places }),
+    periods: await readPeriods(call, { scopeId, today, months: monthRows, openingRows, places }),
     ...standings,
     ...longLists({ ...standings, attention }, query.most),
     outlookMonths: projectId ? outlookByMonth(jobs[0], jobs[0].said, today) : undefined,

@@ -167,7 +167,7 @@ export async function mountRoutes(app, declarations) {
       url,
       config: { permission: declaration.permission },
       // Anyone can sign up, so what needs no company takes no body that is costly to parse.
-      bodyLimit: PERMISSIONS[declaration.permission] ? undefined : LIMITS.accountJsonBytes,
+      bodyLimit: PERMISSIONS[declaration.permission] ? declaration.bodyLimit : LIMITS.accountJsonBytes,
       onRequest: gate(declaration, app.services, countRequest),
       handler: handler(declaration, app.services),
     });

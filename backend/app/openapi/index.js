@@ -1,5 +1,5 @@
 /** The OpenAPI description, generated from the same declarations that mount and validate the routes. */
-import { ERRORS, KINDS, PERMISSIONS } from '#rules';
+import { ERRORS, IMPORT_KINDS, KINDS, PERMISSIONS } from '#rules';
 
 import { VERSION } from '../version.js';
 import { answerSchemaOf, isRequired, jsonSchemaOf, recordSchemaOf } from './schemas.js';
@@ -42,6 +42,22 @@ const UPLOAD = {
   },
 };
 
+const SHEET = {
+  'multipart/form-data': {
+    schema: {
+      type: 'object',
+      required: ['kind', 'file'],
+      properties: {
+        kind: { ...TEXT, enum: IMPORT_KINDS },
+        locale: TEXT,
+        projectId: UUID,
+        choices: { ...TEXT, contentMediaType: 'application/json' },
+        file: { ...TEXT, contentMediaType: 'application/octet-stream' },
+      },
+    },
+  },
+};
+
 function whoMay(permission) {
   if (permission === 'anyone') return 'Needs no sign-in.';
   if (permission === 'signedIn') return 'For anyone who is signed in.';
@@ -66,6 +82,7 @@ function parametersOf(url, query) {
 
 function requestBodyOf({ route, body }) {
   if (route === 'POST /media') return { required: true, content: UPLOAD };
+  if (route === 'POST /imports/preview') return { required: true, content: SHEET };
   return body && { required: true, content: json(jsonSchemaOf(body.describe())) };
 }
 

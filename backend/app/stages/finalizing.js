@@ -37,7 +37,10 @@ export async function finalizeStage(call) {
 
 /** The steps to 100% that finalizing has added since the stage's last report. */
 async function finalizingSteps(db, stage) {
-  return takeWhile(await stepsOf(db, stage.id, 'desc').execute(), (step) => !step.reportId);
+  return takeWhile(
+    await stepsOf(db, stage.id, 'desc').execute(),
+    (step) => !step.reportId && !step.isOpening,
+  );
 }
 
 /** The stage stays at 100% until a later report, unless finalizing it was a mistake: then it is as last reported. */

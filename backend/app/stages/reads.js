@@ -29,7 +29,11 @@ export async function listStages(call) {
 export async function listStageMonths(call) {
   const { id } = await findInProject(call, 'stages', call.params.id);
   const steps = await stepsOf(call.db, id).execute();
-  const ends = [...new Map(steps.map(({ date, newPct }) => [monthOf(date), newPct]))];
+  // The steps on either side of an opening figure stay apart, so that it belongs to neither's month.
+  const monthAt = (index) => (steps[index]?.isOpening ? null : steps[index] && monthOf(steps[index].date));
+  const ends = steps.flatMap(({ newPct }, at) =>
+    monthAt(at) === monthAt(at + 1) ? [] : [[monthAt(at), newPct]],
+  );
   const moved = ends.filter(([, pct], index) => pct !== (ends[index - 1]?.[1] ?? 0));
   return { items: moved.map(([month, progressPct]) => ({ month, progressPct })), next: null };
 }

@@ -16,6 +16,18 @@ export function uploadForm(
   return [body, { 'content-type': `multipart/form-data; boundary=${boundary}` }];
 }
 
+/** The body and headers of a preview, for `send('POST', '/imports/preview', ...sheetForm(content, fields))`. */
+export function sheetForm(content, fields) {
+  const boundary = randomUUID();
+  const part = (field) => `--${boundary}\r\nContent-Disposition: form-data; ${field}\r\n\r\n`;
+  const texts = Object.entries(fields).map(([name, value]) => `${part(`name="${name}"`)}${value}\r\n`);
+  const pieces = [...texts, part('name="file"; filename="sheet"'), content, `\r\n--${boundary}--\r\n`];
+  return [
+    Buffer.concat(pieces.map((piece) => Buffer.from(piece))),
+    { 'content-type': `multipart/form-data; boundary=${boundary}` },
+  ];
+}
+
 /**
  * `send(method, path, body, headers)` gives `{ status, body, headers }` whatever the status; what is not JSON is a
  * Buffer, both ways. `get`, `post`, `patch`, `delete` and `upload` give the body, and on a refusal throw an error

@@ -13,7 +13,7 @@
  */
 import { randomUUID } from 'node:crypto';
 
-import { PASSWORD, pdf, today, uploadForm } from '../support/index.js';
+import { PASSWORD, pdf, sheetForm, today, uploadForm } from '../support/index.js';
 
 const newEmail = () => `${randomUUID()}@example.test`;
 const priced = { name: 'New', contractValue: 10, budget: 10 };
@@ -128,6 +128,16 @@ export const SAMPLES = {
   'GET /invoices/standing': { query: ({ ids }) => ({ projectId: ids.project }) },
   'POST /payments': { body: ({ ids }) => ({ invoiceId: ids.invoice, date: today(), amount: 1 }) },
   'PATCH /payments/:id': { body: ({ ids }) => ({ invoiceId: ids.creditsInvoice, amount: 2 }) },
+  'POST /imports/preview': { form: () => sheetForm('Roof\t100', { kind: 'stages' }) },
+  'POST /imports': {
+    body: (site) => ({
+      id: randomUUID(),
+      ...place(site),
+      kind: 'costs',
+      rows: [{ date: today(), amount: 10, stageId: site.ids.stage }],
+    }),
+  },
+  'PATCH /opening-bills/:id': { body: () => ({ amount: 10 }) },
   'GET /costs/months': { query: ({ ids }) => ({ projectId: ids.project }) },
   'GET /dashboard/breakdown': { query: () => ({ month: today().slice(0, 7) }) },
 

@@ -70,7 +70,15 @@ export async function plantSite({ owner, manager, worker, spare, author = worker
   });
   const managersReport = await reportBy(manager, amount, [{ id: photo.mediaId }], receipt.mediaId);
   const deposit = await manager.post('/invoices', site.invoice({ kind: 'deposit', amount }));
+  const imported = await manager.post('/imports', {
+    projectId: site.project.id,
+    kind: 'stages',
+    fileName: name,
+    rows: [{ ...priced, progressPct: 10, spent: amount, billed: amount }],
+  });
   const ids = {
+    import: imported.id,
+    'opening-bill': (await manager.get(`/opening-bills?projectId=${site.project.id}`)).items[0].id,
     creditsInvoice: deposit.id,
     payment: (await manager.post('/payments', { invoiceId: deposit.id, date: deposit.date, amount })).id,
     project: site.project.id,

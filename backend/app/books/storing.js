@@ -1,0 +1,63 @@
+/** Writes the rows of a change to the books. Like changes that follow one another share their statements. */
+import memoize from 'lodash/memoize.js';
+
+import { PROJECT } from '#rules';
+
+import { batchesOf, changesFrom, prepared, rowsIn } from '../database/queries.js';
+
+/** Few enough for SQLite to keep the statement prepared. */
+const ROWS_PER_INSERTION = 32;
+
+const insertionsOf = memoize(({ table, columns }) =>
+  memoize((rowCount) =>
+    prepared((db, $) => {
+      const rowAt = (at) =>
+        Object.fromEntries(columns.map((name, index) => [name, $[at * columns.length + index]]));
+      return db.insertInto(table).values(Array.from({ length: rowCount }, (_, at) => rowAt(at)));
+    }),
+  ),
+);
+
+const goesById = ({ kind, after }) => !after && kind !== PROJECT && kind.key.length === 1;
+const isLike = (a, b) => a.kind === b.kind && ((!a.before && !b.before) || (goesById(a) && goesById(b)));
+
+/** The changes in their order, as runs of additions of one kind, runs of its deletions, and single others. */
+export function runsOf(changes) {
+  const runs = [];
+  for (const change of changes) {
+    if (runs.length > 0 && isLike(runs.at(-1)[0], change)) runs.at(-1).push(change);
+    else runs.push([change]);
+  }
+  return runs;
+}
+
+export const idsIn = (run) => run.map(({ before }) => before.id);
+
+async function insert(db, kind, run) {
+  for (const batch of batchesOf(run, ROWS_PER_INSERTION)) {
+    const values = [];
+    for (const { after } of batch) for (const column of kind.columns) values.push(after[column]);
+    await insertionsOf(kind)(batch.length)(db, values);
+  }
+}
+
+export async function store(db, run) {
+  const [{ kind, before, after }] = run;
+  if (!before) return insert(db, kind, run);
+  if (goesById(run[0])) return rowsIn(db.deleteFrom(kind.table), 'id', idsIn(run));
+  const isRow = (where) => where.and(kind.key.map((column) => where(column, '=', before[column])));
+  if (!after) return db.deleteFrom(kind.table).where(isRow).execute();
+  const changed = changesFrom(before, after);
+  return Object.keys(changed).length > 0 && db.updateTable(kind.table).set(changed).where(isRow).execute();
+}
+
+/** Those of a run whose attachments may have to change. */
+export async function touchingFiles(db, run) {
+  const [{ kind, before, after }] = run;
+  if (!kind.files) return [];
+  if (!before) return run.filter(({ files }) => files);
+  if (after || run.length === 1) return run;
+  const attached = await rowsIn(db.selectFrom('attachments').select('ownerId'), 'ownerId', idsIn(run));
+  const ownerIds = new Set(attached.map(({ ownerId }) => ownerId));
+  return run.filter((change) => change.files || ownerIds.has(change.before.id));
+}
