@@ -234,7 +234,7 @@ test('a report moves the open dashboard by itself, and deleting the chosen proje
 
   await worker.post('/reports', report({ progress: [{ stageId: stages[1].id, newPct: 50 }] }));
   await see(card(page, 'productionValue'), '€45,000.00');
-  await see(page.getByTestId('forecast'), '100% margin at completion');
+  await see(page.getByTestId('forecast'), '20% margin at completion');
   await see(page, 'Last report today');
 
   await owner.delete(`/projects/${project.id}?confirmName=Mill%20Lane`);

@@ -1,66 +1,73 @@
 /** Why the margin at this pace and the outlook's are far apart. */
+import maxBy from 'lodash/maxBy.js';
+
 import { sumOf } from '../books/index.js';
 import { atPct, shareOf } from './shares.js';
 
 /** Margins that are no more points apart than this need no word. */
 const CLOSE_POINTS = 3;
 
+const budgetOf = (stage) => stage.planned + stage.approvedCost;
+const earnedOf = (stage) => stage.earned + atPct(stage.approvedCost, stage.progressPct);
+const aheadOf = (stage) => stage.spent + stage.cover - earnedOf(stage);
+const overOf = (stage) => stage.projected - budgetOf(stage);
+
+/** What a stage does to part the two, as a reason and the amount that its sentence names. */
+function reasonOf(stage, effect) {
+  const [ahead, over] = [aheadOf(stage), overOf(stage)];
+  if (stage.unpaidAs) return ['unpaid_changes', over];
+  if (effect > 0 && ahead > 0) {
+    if (stage.progressPct === 0) return ['not_begun', ahead];
+    return [stage.progressPct === 100 ? 'overrun_so_far' : 'spent_ahead', ahead];
+  }
+  if (effect < 0 && stage.basis === 'orders' && over > 0) return ['orders', over];
+  if (stage.expectedCost !== null && !stage.finalized) return ['expected', over];
+  if (effect < 0 && stage.pendingCost > 0) return ['unpaid_changes', stage.pendingCost];
+  if (effect < 0 && ahead < 0) return [stage.finalized ? 'saving_so_far' : 'bills_to_come', ahead];
+  return [null, 0];
+}
+
 /**
- * Each cause has the `amount` that its sentence names, and its `effect`: how far it puts the cost at this pace above
- * the outlook's. The pace stretches whatever is spent over the whole contract, and knows nothing else.
+ * Each cause's `effect` is how far it puts the cost at this pace above the outlook's. The pace stretches whatever is
+ * spent over the whole contract, and knows nothing else.
  */
-function causesOf({ stages, plannedCost, reserve }, { contractValue, production, unstagedSpent }) {
+function causesOf(
+  { stages, reserve, unstagedWork, unstagedCost },
+  { contractValue, production, unstagedSpent },
+) {
   const stretched = (cents) => shareOf(cents, contractValue, production);
-  const total = (isCounted, pick) => sumOf(stages.filter(isCounted), pick);
-  const earnedOf = (stage) => stage.earned + atPct(stage.approvedCost, stage.progressPct);
-  const aheadOf = (stage) => stage.spent + stage.cover - earnedOf(stage);
-  const overOf = (stage) => stage.projected - stage.planned - stage.approvedCost;
-  const effectOf = (stage) => stretched(aheadOf(stage)) - overOf(stage);
+  const causes = new Map();
+  function add(reason, amount, effect) {
+    const cause = causes.get(reason) ?? { reason, amount: 0, effect: 0 };
+    causes.set(reason, { reason, amount: cause.amount + amount, effect: cause.effect + effect });
+  }
 
-  /** Stages whose spending so far misleads the pace. */
-  const spending = (reason, isCounted) => ({
-    reason,
-    amount: Math.abs(total(isCounted, aheadOf)),
-    effect: total(isCounted, effectOf),
-  });
-  /** Stages of which the outlook knows more than their spending shows. */
-  const known = (reason, isCounted) => ({
-    reason,
-    amount: Math.abs(total(isCounted, overOf)),
-    effect: total(isCounted, effectOf),
-  });
-  const isOrdered = (stage) => stage.basis === 'orders' && overOf(stage) > 0;
-  const isPlain = (stage) => !stage.unpaidAs && !isOrdered(stage) && stage.basis !== 'expected';
-  const isAhead = (stage) => !stage.unpaidAs && aheadOf(stage) > 0 && effectOf(stage) > 0;
-  const isBehind = (stage) => isPlain(stage) && aheadOf(stage) < 0;
-  const pending = total(
-    (stage) => !stage.unpaidAs,
-    (stage) => stage.pendingCost,
-  );
+  for (const stage of stages) {
+    const effect = stretched(aheadOf(stage)) - overOf(stage);
+    add(...reasonOf(stage, effect), effect);
+  }
   const uncovered = unstagedSpent - sumOf(stages, (stage) => stage.cover);
-  const mix = stretched(sumOf(stages, earnedOf)) + reserve - plannedCost;
+  const unstagedEffect = stretched(uncovered) - unstagedCost;
+  if (unstagedEffect < 0 && reserve > 0) add('reserve', reserve, unstagedEffect);
+  else add('no_stage', uncovered, unstagedEffect);
 
-  return [
-    spending('not_begun', (stage) => isAhead(stage) && stage.progressPct === 0),
-    spending('spent_ahead', (stage) => isAhead(stage) && stage.progressPct > 0 && stage.progressPct < 100),
-    spending('overrun_so_far', (stage) => isAhead(stage) && stage.progressPct === 100),
-    spending('bills_to_come', (stage) => isBehind(stage) && !stage.finalized),
-    spending('saving_so_far', (stage) => isBehind(stage) && stage.finalized),
-    known('orders', (stage) => !stage.unpaidAs && !isAhead(stage) && isOrdered(stage)),
-    known('unpaid_changes', (stage) => stage.unpaidAs),
-    known('expected', (stage) => !stage.unpaidAs && !isAhead(stage) && stage.basis === 'expected'),
-    { reason: 'unpaid_changes', amount: pending, effect: -pending },
-    { reason: 'no_stage', amount: uncovered, effect: uncovered > 0 ? stretched(uncovered) - reserve : 0 },
-    { reason: 'reserve', amount: reserve, effect: uncovered > 0 ? 0 : -reserve },
-    { reason: mix > 0 ? 'richer_work_left' : 'leaner_work_left', amount: Math.abs(mix), effect: mix },
-  ];
+  const mix = stretched(sumOf(stages, earnedOf)) - sumOf(stages, budgetOf) - unstagedWork;
+  const isPastContract = sumOf(stages, (stage) => stage.contractValue + stage.price) > contractValue;
+  if (mix < 0 && isPastContract) add('past_contract', mix, mix);
+  else add(mix > 0 ? 'richer_work_left' : 'leaner_work_left', mix, mix);
+  return [...causes.values()];
 }
 
 /** The cause that does most to part the two, as `{ reason, amount }`, or null when they are close. */
 export function paceGapOf(projection, project, pace) {
   const gap = pace ? pace.projectedCost - projection.projectedCost : 0;
   if (Math.abs(gap) * 100 <= project.contractValue * CLOSE_POINTS) return null;
-  const side = Math.sign(gap);
-  const [{ reason, amount }] = causesOf(projection, project).sort((a, b) => (b.effect - a.effect) * side);
-  return { reason, amount };
+  const causes = causesOf(projection, project).filter(
+    ({ amount, effect }) => amount !== 0 && effect * gap > 0,
+  );
+  const { reason, amount } = maxBy(causes, ({ effect }) => Math.abs(effect)) ?? {
+    reason: 'by_stage',
+    amount: gap,
+  };
+  return { reason, amount: Math.abs(amount) };
 }

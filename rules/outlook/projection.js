@@ -50,7 +50,7 @@ export function projectCosts(project, tuning) {
 export function settledCosts(project) {
   const plan = planProject(project);
   for (const stage of plan.stages)
-    Object.assign(stage, { projected: stage.spent + stage.committed, basis: 'finalized', toCome: 0 });
+    Object.assign(stage, { projected: stage.spent + stage.committed, basis: 'ended', toCome: 0 });
   const unstagedCost = project.unstagedSpent;
   const projectedCost = sumOf(plan.stages, (stage) => stage.projected) + unstagedCost;
   return { ...plan, reserve: plan.reserve + plan.unstagedWork, unstagedWork: 0, unstagedCost, projectedCost };

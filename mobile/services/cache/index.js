@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 import { cacheFile } from '../device/cacheFile';
 import { watchConnection } from '../device/network';
 import { createStore } from '../store';
-import { projectOfQuery } from './queries';
+import { holdsOldFigures, projectOfQuery } from './queries';
 
 /** Raise this when an answer's shape changes: an older copy is then dropped and fetched again. */
 const CACHE_FORMAT = 1;
@@ -99,6 +99,7 @@ export async function openCache({ server, userId }) {
 
   // An unreadable copy has been removed by then, and the reads fetch it again.
   await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => {});
+  queryClient.removeQueries({ predicate: holdsOldFigures });
   for (const query of queryClient.getQueryCache().getAll()) {
     query.setState({ status: 'success', fetchStatus: 'idle', error: null, isInvalidated: true });
   }

@@ -42,6 +42,14 @@ export function projectOfQuery({ queryKey: [path, params], state }) {
   return params?.projectId ?? path.match(/^\/projects\/([^/]+)/)?.[1] ?? state.data?.projectId;
 }
 
+/**
+ * A dashboard or an Overview as release 1.0.0 stored it. These go on their own, since a new cache format would also
+ * take the sites and stages that a phone needs to report offline.
+ */
+export function holdsOldFigures({ queryKey: [path], state: { data } }) {
+  return path === '/dashboard' ? !data.outlook : path.endsWith('/overview') && !data.pendingChanges;
+}
+
 /** Refreshes the reads that `predicate` picks, or all. */
 export async function readAgain(queryClient, predicate) {
   const touched = new Set(queryClient.getQueryCache().findAll({ predicate }));

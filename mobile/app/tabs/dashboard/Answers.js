@@ -41,7 +41,7 @@ export function Answers({
   const { t } = useTranslation();
   const [openMonth, setOpenMonth] = useState(null);
   const [isCreating, setCreating] = useState(false);
-  const { history, runningMonth, today, projects, alerts, forecast, leftOut, billing } = dashboard;
+  const { history, runningMonth, today, projects, alerts, billing } = dashboard;
   const period = dashboard.periods[periodKey];
   const periodName = t(`dashboard.periods.${periodKey}`);
   const onOpen = ({ id }) => onOpenProject(id);
@@ -64,7 +64,7 @@ export function Answers({
 
   const cards = {
     trend: <TrendPanel history={history} runningMonth={runningMonth} onOpenMonth={setOpenMonth} />,
-    forecast: <ForecastSummary forecast={forecast} leftOut={leftOut} onOpen={onOpen} />,
+    forecast: <ForecastSummary dashboard={dashboard} onOpen={onOpen} />,
     alerts: <AlertsPanel alerts={alerts} onOpen={({ projectId }) => onOpenProject(projectId)} />,
     ranking: <RankingPanel projects={projects} today={today} onOpen={onOpen} />,
     spending: (

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { FORECAST_MIN_PROGRESS_PCT, toCents } from '#rules';
+import { FORECAST_MIN_PROGRESS_PCT, outlookOddities, toCents } from '#rules';
 import { Amount } from '@/components/Amount';
 import { Card, Fact } from '@/components/Card';
 import { LineRow } from '@/components/charts/LineRow';
@@ -61,38 +61,50 @@ function LeftOut({ projects, onOpen }) {
   );
 }
 
-export function ForecastSummary({ forecast, leftOut, onOpen }) {
+/** An ended project is counted only when it is the chosen one, and then this is its result. */
+export function ForecastSummary({ dashboard: { outlook, projects }, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const fill = !forecast ? 'grey' : toCents(forecast.profit) < 0 ? 'red' : 'green';
+  const hasFigures = outlook.projectCount > 0;
+  const isResult = hasFigures && projects.length === 1 && projects[0].outlook.isResult;
+  const counted = projects.filter((project) => project.outlook?.isResult === isResult);
+  const oddities = counted
+    .flatMap((project) => outlookOddities(project).map((cause) => ({ project, cause })))
+    .slice(0, MOST_NAMED);
+  const fill = !hasFigures ? 'grey' : toCents(outlook.profit) < 0 ? 'red' : 'green';
   return (
     <Card fill={fill} testID="forecast">
       <Stack gap="none">
-        <Text variant="heading">{t('dashboard.forecast.title')}</Text>
-        {forecast ? (
-          <>
-            <Amount value={forecast.profit} variant="figure" profit />
-            <Text variant="label">
-              {t('dashboard.forecast.margin', { margin: format.percent(forecast.marginPct) })}
-            </Text>
-          </>
+        <Text variant="heading">{isResult ? t('outlook.result') : t('outlook.profit')}</Text>
+        {hasFigures ? (
+          <Amount value={outlook.profit} variant="figure" profit />
         ) : (
           <Text variant="small" tone="secondary">
-            {t('dashboard.forecast.notYet', { progress: format.percent(FORECAST_MIN_PROGRESS_PCT) })}
+            {t('outlook.firmNotYet', { progress: format.percent(FORECAST_MIN_PROGRESS_PCT) })}
+          </Text>
+        )}
+        {outlook.marginPct !== null && (
+          <Text variant="label">
+            {t('dashboard.forecast.margin', { margin: format.percent(outlook.marginPct) })}
           </Text>
         )}
       </Stack>
-      {forecast && (
+      {hasFigures && (
         <Stack gap="xs">
-          <Fact label={t('terms.contractValue')}>
-            <Amount value={forecast.contractValue} variant="small" />
+          <Fact label={isResult ? t('terms.productionValue') : t('terms.contractValue')}>
+            <Amount value={outlook.contractValue} variant="small" />
           </Fact>
-          <Fact label={t('forecast.projectedCost')}>
-            <Amount value={forecast.projectedCost} variant="small" />
+          <Fact label={isResult ? t('outlook.resultCost') : t('outlook.finalCost')}>
+            <Amount value={outlook.projectedCost} variant="small" />
           </Fact>
         </Stack>
       )}
-      {leftOut.length > 0 && <LeftOut projects={leftOut} onOpen={onOpen} />}
+      {oddities.map(({ project: { id, name }, cause }) => (
+        <Text key={`${id} ${cause}`} variant="caption" tone="amber">
+          {t('outlook.oddProject', { name, cause: t(`outlook.odd.${cause}`) })}
+        </Text>
+      ))}
+      {outlook.leftOut.length > 0 && <LeftOut projects={outlook.leftOut} onOpen={onOpen} />}
     </Card>
   );
 }

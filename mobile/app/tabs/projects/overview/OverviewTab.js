@@ -12,7 +12,7 @@ import { useStages } from '@/hooks/reads';
 import { DrillDownSheet } from '../../dashboard/DrillDownSheet';
 import { BillingFacts } from '../invoices/BillingFacts';
 import { CoursePanel } from './CoursePanel';
-import { ForecastCard } from './ForecastCard';
+import { MoneyPanel } from './MoneyPanel';
 import { OutlookCard } from './OutlookCard';
 import { StageBudgets } from './StageBudgets';
 import { StandingCard } from './StandingCard';
@@ -28,7 +28,8 @@ export function OverviewTab({ project, navigation }) {
 
   function renderCards(overview) {
     const cards = {
-      forecast: <ForecastCard overview={overview} />,
+      outlook: <OutlookCard overview={overview} onOpenStage={openStage} />,
+      money: <MoneyPanel overview={overview} />,
       course: (
         <ReadState read={monthsRead}>
           {({ history, runningMonth }) => (
@@ -41,7 +42,6 @@ export function OverviewTab({ project, navigation }) {
           )}
         </ReadState>
       ),
-      outlook: <OutlookCard overview={overview} onOpenStage={openStage} />,
       stages: (
         <ReadState read={stagesRead}>
           {(stages) => <StageBudgets stages={stages} onOpen={openStage} />}
@@ -57,7 +57,7 @@ export function OverviewTab({ project, navigation }) {
       <>
         <StandingCard overview={overview} />
         <FigureCards period={figuresIn(overview)} />
-        <TwoColumns cards={cards} left={['course', 'stages']} />
+        <TwoColumns cards={cards} left={['money', 'course', 'stages']} />
       </>
     );
   }
