@@ -1,15 +1,33 @@
-/** Invoices and their numbers. */
+/** Invoices, their numbers, and what they are reckoned against. */
 import { keepPreviousData } from '@tanstack/react-query';
+import { INVOICE_STANDING, toRow } from '#rules';
 import { useSession } from '@/context/session';
 import { usePages, useRead } from '../reads';
 
 const NEXT_NUMBER = '/invoices/next-number';
+const STANDING = '/invoices/standing';
 
 export const useInvoices = (projectId) => usePages('/invoices', { projectId });
+
+/** An invoice that a list on screen has as `listed`, and that is otherwise read alone. Nothing once it is deleted. */
+export function useInvoice(id, listed) {
+  const { data, error } = useRead(`/invoices/${id}`, {}, { enabled: !listed, transient: true, gcTime: 0 });
+  return listed ?? (error?.kind === 'refused' ? undefined : data);
+}
 
 /** The invoice as the server holds it at this moment, or null if it holds none. */
 export const fetchInvoice = (api, id) =>
   api.get(`/invoices/${id}`).catch((error) => (error.status === 404 ? null : Promise.reject(error)));
+
+const inCents = (standing) => toRow(INVOICE_STANDING, standing);
+
+/** For `{ projectId, invoiceId?, creditsInvoiceId? }`, in cents. Only a new invoice's is worth keeping. */
+export function useStanding(params) {
+  const isBrief = Boolean(params.invoiceId ?? params.creditsInvoiceId);
+  return useRead(STANDING, params, { select: inCents, ...(isBrief && { transient: true, gcTime: 0 }) });
+}
+
+export const fetchStanding = async (api, params) => inCents(await api.get(STANDING, { params }));
 
 /**
  * The number of a new invoice dated `date`. After a try under `triedId` whose answer was lost, the next free one

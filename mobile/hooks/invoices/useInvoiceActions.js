@@ -2,6 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/context/format';
 import { useSession } from '@/context/session';
+import { today } from '@/services/clock';
 import { shareServerFile } from '@/services/device/serverFiles';
 import { useConfirmedTask } from '../useConfirmedTask';
 import { useSavingChoice } from '../useSavingChoice';
@@ -22,7 +23,7 @@ export function useInvoiceActions(invoice) {
   const { ask, isBusy: isDeleting } = useConfirmedTask();
   const pdf = {
     path: pdfPathOf(id, locale),
-    name: `${t('invoices.named', { number })}.pdf`,
+    name: `${t(`invoices.title.${invoice.kind}`, { number })}.pdf`,
     mimeType: 'application/pdf',
   };
   const deleting = {
@@ -36,7 +37,7 @@ export function useInvoiceActions(invoice) {
     // A colleague may have moved it on since this screen was read.
     if (stored.status !== invoice.status && !(await agreesTo(status, stored))) return;
     await refuseOverCap({ ...stored, status }, stored);
-    await invoices.edit(id, { status });
+    await invoices.edit(id, { status, paidOn: today() });
   }
 
   async function setStatus(status) {

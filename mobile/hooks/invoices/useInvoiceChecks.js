@@ -1,23 +1,11 @@
 /** What stands between an invoice and the server, alike for the form and for a tap on a status. */
 import { useTranslation } from 'react-i18next';
-import { billsMore, invoiceCapProblem, takesStatusBack, toCents } from '#rules';
+import { INVOICE, invoiceCapProblem, lineBillsMore, productionValue, takesStatusBack, toRow } from '#rules';
 import { useFormat } from '@/context/format';
 import { useSession } from '@/context/session';
 import { confirm } from '@/services/device/confirm';
 import { RequestFailure } from '@/services/http';
-import { fetchStage } from '../projects/reads';
-
-const inCents = (invoice) => invoice && { ...invoice, amount: toCents(invoice.amount) };
-
-function capProblemOn(stage, wanted, stored) {
-  const ownShare = stored?.stageId === stage.id && stored.status !== 'draft' ? stored.amount : 0;
-  return invoiceCapProblem({
-    amount: wanted.amount,
-    contractValue: toCents(stage.contractValue),
-    productionValue: toCents(stage.productionValue),
-    billed: toCents(stage.billed) - ownShare,
-  });
-}
+import { fetchStanding } from './reads';
 
 export function useInvoiceChecks() {
   const { t } = useTranslation();
@@ -27,24 +15,33 @@ export function useInvoiceChecks() {
   /** Resolves to whether `invoice` may get this status, asking first if that takes it back. */
   async function agreesTo(status, invoice) {
     if (!takesStatusBack(invoice.status, status)) return true;
-    const facts = { number: invoice.number, amount: format.amount(invoice.amount) };
+    const mark = invoice.payments.findLast(({ isMark }) => isMark);
+    const amount = format.amount(((status === 'sent' && mark) || invoice).amount);
+    const wording = status === 'draft' && invoice.kind !== 'work' ? 'otherMessage' : 'message';
     return confirm({
-      title: t(`invoices.backTo.${status}.title`, facts),
-      message: t(`invoices.backTo.${status}.message`, facts),
+      title: t(`invoices.backTo.${status}.title`, { number: invoice.number }),
+      message: t(`invoices.backTo.${status}.${wording}`, { amount }),
       confirmLabel: t(`invoices.backTo.${status}.confirm`),
       danger: true,
     });
   }
 
   /**
-   * The app stops an invoice at the stage's unbilled work, and the server only at its contract value. So this asks
-   * for the stage anew: the copy on screen may lack a colleague's invoice. `stored` is null for a new invoice.
+   * The app stops a line at its stage's unbilled work, and the server only at its contract value. So this asks for
+   * the stages anew: the copy on screen may lack a colleague's invoice. `stored` is null for a new invoice.
    */
   async function refuseOverCap(wanted, stored) {
-    if (!billsMore(inCents(wanted), inCents(stored))) return;
-    const stage = await fetchStage(api, wanted.stageId);
-    const problem = capProblemOn(stage, inCents(wanted), inCents(stored));
-    if (problem) throw new RequestFailure('refused', problem);
+    const [invoice, before] = [wanted, stored].map((each) => toRow(INVOICE, each));
+    const raised = invoice.lines?.filter((line) => lineBillsMore(line, invoice, before));
+    if (invoice.kind !== 'work' || raised.length === 0) return;
+    const { stages } = await fetchStanding(api, { projectId: invoice.projectId, invoiceId: stored?.id });
+    for (const { stageId, amount } of raised) {
+      const stage = stages.find(({ id }) => id === stageId);
+      const problem =
+        stage && invoiceCapProblem({ ...stage, amount, productionValue: productionValue(stage) });
+      if (problem)
+        throw new RequestFailure('refused', { ...problem, details: { ...problem.details, stageId } });
+    }
   }
 
   return { agreesTo, refuseOverCap };

@@ -1,4 +1,6 @@
-/** Changing invoices. */
+/** Changing invoices and their payments. */
 import { FIGURES } from '@/services/cache/figures';
 
 export const INVOICES = { path: '/invoices', refreshes: FIGURES };
+
+export const PAYMENTS = { path: '/payments', refreshes: [...FIGURES, INVOICES.path] };

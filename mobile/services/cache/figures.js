@@ -1,2 +1,11 @@
 /** The reads that move with any amount or progress. `/me` holds the currency's lock. */
-export const FIGURES = ['/projects', '/stages', '/dashboard', '/audit-log', '/notifications', '/me'];
+export const FIGURES = [
+  '/projects',
+  '/stages',
+  '/dashboard',
+  '/cash',
+  '/invoices/standing',
+  '/audit-log',
+  '/notifications',
+  '/me',
+];

@@ -1,19 +1,20 @@
-/** Draft, sent or paid. With `forwardOnly` the earlier ones can't be chosen, but keep their places. */
+/** Draft, sent or paid; nobody pays a credit note. Those that are `isClosed` can't be chosen, but keep their places. */
 import { useTranslation } from 'react-i18next';
-import { INVOICE_STATUSES, takesStatusBack } from '#rules';
+import { INVOICE_STATUSES } from '#rules';
 import { ChipsField } from '@/components/fields/ChipsField';
 
-export function InvoiceStatusField({ forwardOnly, disabled, ...props }) {
+export function InvoiceStatusField({ kind, isClosed, ...props }) {
   const { t } = useTranslation();
-  const options = INVOICE_STATUSES.map((value) => ({
+  const options = INVOICE_STATUSES.filter((value) => kind !== 'credit' || value !== 'paid').map((value) => ({
     value,
     label: t(`invoices.status.${value}`),
-    disabled: disabled || (forwardOnly && takesStatusBack(props.value, value)),
+    disabled: Boolean(isClosed?.(value)),
   }));
+  const draftHint = kind === 'work' ? t('invoices.draftHint') : t('invoices.otherDraftHint');
   return (
     <ChipsField
       label={t('invoices.statusLabel')}
-      hint={props.value === 'draft' ? t('invoices.draftHint') : undefined}
+      hint={props.value === 'draft' ? draftHint : undefined}
       options={options}
       {...props}
     />

@@ -2,26 +2,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddButton } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { List } from '@/components/List';
 import { pastelAt } from '@/constants/palette';
-import { useOverview } from '@/hooks/dashboard/reads';
 import { useInvoices } from '@/hooks/invoices/reads';
 import { useStages } from '@/hooks/reads';
-import { BillingFacts } from './BillingFacts';
+import { BillingHeader } from './BillingHeader';
 import { InvoiceCard } from './InvoiceCard';
 import { InvoiceDetailsSheet } from './InvoiceDetailsSheet';
 import { InvoiceSheet } from './InvoiceSheet';
+import { TermsSheet } from './TermsSheets';
+
+const ONE_STAGE = { kind: 'work' };
 
 export function InvoicesTab({ project, navigation }) {
   const { t } = useTranslation();
   const read = useInvoices(project.id);
-  const overview = useOverview(project.id).data;
   const { items: stages, isSuccess: hasReadStages } = useStages(project.id);
-  const [isCreating, setCreating] = useState(false);
-  const [openedId, setOpenedId] = useState(null);
-  const opened = read.items.find(({ id }) => id === openedId);
-  const create = () => setCreating(true);
+  const [{ start, openedId, showsTerms }, show] = useState({});
+  const close = () => show({});
+  const begin = (wanted) => show({ start: wanted });
+  const create = () => begin(ONE_STAGE);
 
   const guidance =
     hasReadStages && stages.length === 0
@@ -30,33 +30,42 @@ export function InvoicesTab({ project, navigation }) {
           actionLabel: t('invoices.toStages'),
           onAction: () => navigation.navigate('Stages'),
         }
-      : { text: t('invoices.empty'), actionLabel: t('invoices.new'), onAction: create };
+      : { text: t('invoices.empty'), actionLabel: t('invoices.start.work'), onAction: create };
 
   return (
     <>
       <List
         read={read}
         header={
-          overview && (
-            <Card fill="white">
-              <BillingFacts {...overview} />
-            </Card>
-          )
+          <BillingHeader
+            projectId={project.id}
+            onStart={begin}
+            onOpenTerms={() => show({ showsTerms: true })}
+          />
         }
         empty={{ icon: 'receipt-outline', ...guidance }}
         renderCard={(invoice, index) => (
           <InvoiceCard
             invoice={invoice}
             fill={invoice.status === 'draft' ? 'grey' : pastelAt(index)}
-            onPress={() => setOpenedId(invoice.id)}
+            onPress={() => show({ openedId: invoice.id })}
           />
         )}
       />
-      {stages.length > 0 && <AddButton label={t('invoices.new')} onPress={create} />}
-      {isCreating && (
-        <InvoiceSheet projectId={project.id} stages={stages} onClose={() => setCreating(false)} />
+      {stages.length > 0 && <AddButton label={t('invoices.start.work')} onPress={create} />}
+      {start && (
+        <InvoiceSheet
+          {...start}
+          projectId={project.id}
+          onClose={close}
+          // One-stage invoices are often typed in a row. The others are made to be sent.
+          onSaved={({ id }) => show(start === ONE_STAGE ? {} : { openedId: id })}
+        />
       )}
-      {opened && <InvoiceDetailsSheet invoice={opened} stages={stages} onClose={() => setOpenedId(null)} />}
+      {openedId && <InvoiceDetailsSheet key={openedId} id={openedId} among={read.items} onClose={close} />}
+      {showsTerms && (
+        <TermsSheet project={project} onDeposit={() => begin({ kind: 'deposit' })} onClose={close} />
+      )}
     </>
   );
 }
