@@ -8,12 +8,14 @@ import { companyRoutes } from './company/index.js';
 import { costRoutes } from './costs/index.js';
 import { crewRoutes } from './crew/index.js';
 import { dashboardRoutes } from './dashboard/index.js';
+import { diaryRoutes } from './diary/index.js';
 import { expenseRoutes } from './expenses/index.js';
 import { healthRoutes } from './health.js';
 import { importRoutes } from './imports/index.js';
 import { invoiceRoutes } from './invoices/index.js';
 import { logRoutes } from './log/index.js';
 import { mediaRoutes } from './media/index.js';
+import { monthEndRoutes } from './monthEnd/index.js';
 import { notificationRoutes } from './notifications/index.js';
 import { withDescription } from './openapi/index.js';
 import { paymentRoutes } from './payments/index.js';
@@ -35,6 +37,7 @@ export const ROUTES = withDescription([
   ...projectRoutes,
   ...stageRoutes,
   ...reportRoutes,
+  ...diaryRoutes,
   ...progressRoutes,
   ...mediaRoutes,
   ...expenseRoutes,
@@ -48,6 +51,7 @@ export const ROUTES = withDescription([
   ...costRoutes,
   ...importRoutes,
   ...dashboardRoutes,
+  ...monthEndRoutes,
   ...notificationRoutes,
   ...logRoutes,
 ]);

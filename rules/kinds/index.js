@@ -23,6 +23,7 @@ export * from './expense.js';
 export * from './import.js';
 export * from './invoice.js';
 export * from './logEntry.js';
+export * from './monthEnd.js';
 export * from './notification.js';
 export * from './payment.js';
 export * from './project.js';

@@ -18,7 +18,7 @@ import {
   TEXT,
   withDefault,
 } from '../records/types.js';
-import { REPLACED, TYPED_IN } from './common.js';
+import { REPLACED, searchTextOf, TYPED_IN } from './common.js';
 import { COST_LINE, CREW_LINE, PHOTO, PROGRESS } from './reportLines.js';
 
 const idOf = (line) => line.id;
@@ -85,7 +85,7 @@ export const REPORT = declare({
     notices: listOf(NOTICE),
     ...REPLACED,
   },
-  hidden: ['companyId', 'notices', 'isProblemUnseen'],
+  hidden: ['companyId', 'notices', 'isProblemUnseen', 'searchText'],
   seenByWorkers: [
     'id',
     'projectId',
@@ -112,7 +112,10 @@ export const REPORT = declare({
   ],
   seenByAuthor: ['costs', 'replaced', 'editedAt'],
   files: { field: 'photos', seenBy: 'site' },
-  derive: (row) => ({ isProblemUnseen: row.problem && !row.problemSeenAt ? 1 : null }),
+  derive: (row) => ({
+    isProblemUnseen: row.problem && !row.problemSeenAt ? 1 : null,
+    searchText: searchTextOf(REPORT, row),
+  }),
 });
 
 export const reportSchema = schemaOf(REPORT, {

@@ -25,6 +25,8 @@ export const ERRORS = {
   date_out_of_range: broken('This date is out of range.'),
   date_in_future: broken('This date is in the future.'),
   end_before_start: broken('The planned end is before the start.'),
+  range_backwards: broken('The last day is before the first.'),
+  month_too_large: broken('This month has too many costs for one workbook. Export them as CSV.'),
   email_invalid: broken('This is not an email address.'),
   code_incomplete: broken('A code has six characters.'),
   unreadable_request: broken('The request could not be read.'),

@@ -1,5 +1,6 @@
 /** What a record may hold, who may touch it, and the words for refusing it. */
 export * from './accountSchemas.js';
+export * from './dayRange.js';
 export * from './declare.js';
 export * from './edits.js';
 export * from './errorCodes.js';

@@ -26,9 +26,9 @@ export const costRoutes = [
   },
   {
     route: 'GET /costs/months',
-    summary: 'List the months in which a project has costs, newest first',
+    summary: 'List the months in which a project, or the company, has costs, newest first',
     permission: 'seeMoney',
-    query: record({ projectId: id() }),
+    query: record({ projectId: optional(id()) }),
     read: listMonths,
   },
 ];

@@ -1,7 +1,7 @@
 /** The costs as they are listed: expenses, timesheets and cost lines, each with a `title`. */
 import { firstDayOf, monthOf } from '#rules';
 
-import { findProject } from '../access/projects.js';
+import { listScope } from '../access/projects.js';
 import { withFiles } from '../books/attached.js';
 import { withNames } from '../books/names.js';
 import { inSnapshot } from '../database/transactions.js';
@@ -50,11 +50,10 @@ export function listCosts(call) {
 
 /** Steps from each month to the one before through the date index, whatever lies between. */
 export async function listMonths(call) {
-  const { id } = await findProject(call, call.query.projectId);
   const latest = call.db
     .selectFrom('costs')
     .select('date')
-    .where('projectId', '=', id)
+    .where(await listScope(call, 'costs'))
     .where('isOpening', '=', 0)
     .orderBy('date', 'desc')
     .limit(1);

@@ -18,6 +18,7 @@ import { headerOf, readPicture, shrinkIfWhole } from './shrinking.js';
 const MAX_DECODING_BYTES = 150 * 1024 * 1024;
 // A JPEG shrinks as it is read, which makes it several times quicker than the others.
 const LIGHT = { bytes: 12 * 1024 * 1024, pixels: { jpeg: 13_000_000, png: 3_000_000, webp: 3_000_000 } };
+const THUMBNAIL = { edge: LIMITS.thumbnailEdgePx, quality: LIMITS.photoQuality * 100 };
 const SHRINK_PROCESS = fileURLToPath(new URL('shrinkProcess.js', import.meta.url));
 const SHRINK_PATIENCE_MS = 60_000;
 
@@ -51,8 +52,8 @@ async function shrinkApart(job) {
 }
 
 /** A JPEG of the picture, upright. While it waits for a turn, none of it is in memory. */
-export async function thumbnailOf(file, contentType) {
-  const job = { file, contentType, edge: LIMITS.thumbnailEdgePx, quality: LIMITS.photoQuality * 100 };
+export async function thumbnailOf(file, contentType, size = THUMBNAIL) {
+  const job = { file, contentType, ...size };
   const ofLightPicture = await inLightTurn(async () => {
     const content = await readPicture(job);
     return (await weigh(content)) ? shrinkIfWhole(content, job) : null;

@@ -106,18 +106,22 @@ export function table(pdf, head, rows) {
   rule(pdf);
 }
 
+export function footer(pdf, text) {
+  const cell = { text, size: FOOTER_SIZE, color: GREY };
+  // With a height, pdfkit writes in the margin without turning the page.
+  inStyle(pdf, cell).text(textOf(cell), MARGIN, pdf.page.maxY() + GAP, {
+    width: bodyWidth(pdf),
+    height: MARGIN - GAP,
+    align: 'right',
+  });
+}
+
 /** Resolves to the file's bytes. With more than one page, each ends with `footerOf(page, pages)`. */
 export function endPdf(pdf, footerOf) {
   const { count } = pdf.bufferedPageRange();
   for (let index = 0; count > 1 && index < count; index += 1) {
-    const cell = { text: footerOf(index + 1, count), size: FOOTER_SIZE, color: GREY };
     pdf.switchToPage(index);
-    // With a height, pdfkit writes in the margin without turning the page.
-    inStyle(pdf, cell).text(textOf(cell), MARGIN, pdf.page.maxY() + GAP, {
-      width: bodyWidth(pdf),
-      height: MARGIN - GAP,
-      align: 'right',
-    });
+    footer(pdf, footerOf(index + 1, count));
   }
   pdf.end();
   return buffer(pdf);

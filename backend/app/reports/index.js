@@ -2,8 +2,10 @@
 import { deletionSchema, pageShape, REPORT, reportChangesSchema, reportSchema } from '#rules';
 
 import { projectListQuery } from '../http/paging.js';
+import { reportFilters } from './filters.js';
+import { listReports } from './list.js';
 import { markSeen } from './problems.js';
-import { listReports, readReport } from './reads.js';
+import { readReport } from './reads.js';
 import { changeReport, createReport, deleteReport } from './writes.js';
 
 export const reportRoutes = [
@@ -17,11 +19,12 @@ export const reportRoutes = [
   },
   {
     route: 'GET /reports',
-    summary: 'List reports, newest first; a field worker gets colleagues’ without their cost lines',
+    summary:
+      'List reports, newest first; `q` searches notes, sites and authors, and a field worker gets colleagues’ without their cost lines',
     permission: 'readProjects',
-    query: projectListQuery(),
+    query: projectListQuery(reportFilters),
     answer: pageShape(REPORT),
-    read: listReports,
+    handle: listReports,
   },
   {
     route: 'GET /reports/:id',

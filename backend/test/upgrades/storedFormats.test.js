@@ -26,6 +26,7 @@ describe.each(readdirSync(FORMATS))('%s', (name) => {
     const { url } = await installation.start();
     const owner = clientFor(url, (await clientFor(url).post('/auth/login', signIn)).token);
     expect(await readEveryRecord(owner)).toMatchObject(answers);
+    expect(await owner.all('/reports?q=sant+sapat')).toHaveLength(1);
     await owner.post('/expenses', (await addSite(owner)).expense());
     expect(await installation.withDatabase(findDrift)).toEqual([]);
   }

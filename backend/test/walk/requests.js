@@ -1,4 +1,5 @@
 /** Turns a registered route and its sample into requests on a planted site. */
+import { pagesOfPdf } from '../support/printed.js';
 import { SAMPLES } from './samples.js';
 
 export function sampleFor({ route, body }) {
@@ -32,8 +33,11 @@ export function requestsFor(declaration, site) {
   return requests;
 }
 
-export function send(person, { method, path, query, body, form, headers }) {
-  return person.send(method, `${path}?${new URLSearchParams(query)}`, form ?? body, headers);
+/** A diary's text is packed in its file, so its `body` is what it prints. */
+export async function send(person, { method, path, query, body, form, headers }) {
+  const answer = await person.send(method, `${path}?${new URLSearchParams(query)}`, form ?? body, headers);
+  const isDiary = path.endsWith('diary.pdf') && answer.status === 200;
+  return isDiary ? { ...answer, body: await pagesOfPdf(answer.body) } : answer;
 }
 
 export const namesRecordOf = ({ path, query, body }, site) =>

@@ -73,6 +73,14 @@ test('the search finds what it looks for in a manager’s answers', async () => 
   expect(ROUTES.map(({ route }) => route)).toEqual(expect.arrayContaining(Object.keys(SAMPLES)));
 });
 
+test('the diary is searched as it is printed, with the crew that has the marker rates', async () => {
+  const request = { method: 'GET', path: `/projects/${site.ids.project}/diary.pdf`, query: {} };
+  const text = textOf(await send(people.owner, request));
+  expect(text).toMatch(new RegExp(`Crew and hours ${MARKER_NAME}`));
+  expectNoLeak('worker', text);
+  expect(text).not.toContain(OWN_AMOUNT);
+});
+
 describe('each caller gets through or is refused, and learns nothing more', () => {
   test.each(table(ROUTES))('%s', async (route, declaration) => {
     const sample = sampleFor(declaration);

@@ -95,6 +95,8 @@ export const SAMPLES = {
   'PATCH /reports/:id': { who: 'members', body: reportLines },
   'DELETE /reports/:id': { who: 'members' },
   'POST /reports/:id/seen': {},
+  'GET /reports/:id/diary.pdf': { who: 'members', id: 'managersReport' },
+  'GET /projects/:id/diary.pdf': { who: 'members' },
   'GET /progress': { who: 'members', query: ({ ids }) => ({ projectId: ids.project }) },
 
   'POST /media': { who: 'members', form: () => uploadForm(pdf()) },
@@ -139,6 +141,8 @@ export const SAMPLES = {
   },
   'PATCH /opening-bills/:id': { body: () => ({ amount: 10 }) },
   'GET /costs/months': { query: ({ ids }) => ({ projectId: ids.project }) },
+  'GET /month-end': { query: () => ({ month: today().slice(0, 7) }) },
+  'GET /month-end.xlsx': { query: () => ({ month: today().slice(0, 7) }) },
   'GET /dashboard/breakdown': { query: () => ({ month: today().slice(0, 7) }) },
 
   'GET /notifications': { who: 'members' },
