@@ -77,14 +77,17 @@ export async function* slicesOf(query, { keys }, { size, cursor }) {
   const lastOfSlice = sortedBy(query.select(keys), { keys })
     .limit(1)
     .offset(size - 1);
-  let start = cursor && compared(keys, '<', readCursor(cursor, keys));
+  // PostgreSQL sees no range in two comparisons of rows, and would scan the table for each slice. The first key shows it one.
+  const bound = (operator, values) =>
+    sql`(${compared(keys, operator, values)} and ${sql.ref(keys[0])} ${sql.raw(operator[0])}= ${values[0]})`;
+  let start = cursor && bound('<', readCursor(cursor, keys));
   for (;;) {
     const last = await (start ? lastOfSlice.where(start) : lastOfSlice).executeTakeFirst();
     const values = last && keys.map((key) => last[columnOf(key)]);
-    const bounds = [start, last && compared(keys, '>=', values)].filter(Boolean);
+    const bounds = [start, last && bound('>=', values)].filter(Boolean);
     yield (where) => where.and(bounds);
     if (!last) return;
-    start = compared(keys, '<', values);
+    start = bound('<', values);
     await letOthersRun();
   }
 }
