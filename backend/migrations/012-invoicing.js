@@ -35,6 +35,7 @@ const TABLES = {
       vat: NO_CENTS,
       due: 'bigint',
       paid: 'bigint',
+      refunded: NO_CENTS,
       credited: NO_CENTS,
       outstanding: 'bigint',
       overpaid: NO_CENTS,

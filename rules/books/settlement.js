@@ -10,10 +10,14 @@ export function dueDateAfter(date, days) {
   return dueDate < LIMITS.lastDay ? dueDate : LIMITS.lastDay;
 }
 
+/** What the client has still to pay on an invoice, and below 0 what is theirs to get back. */
+export const restOf = ({ due, paid, credited, refunded = 0 }) => due - paid - credited + refunded;
+
 /** An invoice is paid once payments and credits cover what is due. What they come to beyond that is `overpaid`. */
-export function settlementOf({ kind, status, due, paid, credited }) {
+export function settlementOf(invoice) {
+  const { kind, status } = invoice;
   if (status === 'draft' || kind === 'credit') return { status, outstanding: 0, overpaid: 0 };
-  const rest = due - paid - credited;
+  const rest = restOf(invoice);
   return {
     status: rest > 0 ? 'sent' : 'paid',
     outstanding: Math.max(0, rest),

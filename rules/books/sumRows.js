@@ -16,7 +16,7 @@ export function sumRowsOf(invoice, { withNet } = {}) {
     vatOnRetention,
     retentionParts = [],
   } = invoice;
-  const { paid = 0, credited = 0, outstanding, overpaid } = invoice;
+  const { paid = 0, credited = 0, refunded = 0, outstanding, overpaid } = invoice;
   const releasedRates =
     subjectOf(invoice) === 'release' ? retentionParts.map((part) => part.vatHundredths) : [];
   const rates = releasedRates.length > 1 ? releasedRates : [invoice.vatHundredths];
@@ -35,12 +35,13 @@ export function sumRowsOf(invoice, { withNet } = {}) {
   const settled = [
     credited > 0 && { name: 'credited', cents: -credited },
     paid > 0 && { name: 'paid', cents: -paid },
+    refunded > 0 && { name: 'refunded', cents: refunded },
     {
       ...(overpaid > 0 ? { name: 'overpaid', cents: overpaid } : { name: 'outstanding', cents: outstanding }),
       isTotal: true,
     },
   ].filter(Boolean);
-  const isPartSettled = credited > 0 || (paid > 0 && paid !== due);
+  const isPartSettled = credited > 0 || refunded > 0 || (paid > 0 && paid !== due);
   return [
     ...(withNet || steps.length > 0 ? [{ name: 'net', cents: amount }, ...steps] : []),
     { name: kind === 'credit' ? 'creditTotal' : 'due', cents: due, isTotal: !isPartSettled },

@@ -77,6 +77,7 @@ export const INVOICE = declare({
     vat: AMOUNT,
     due: AMOUNT,
     paid: AMOUNT,
+    refunded: AMOUNT,
     credited: AMOUNT,
     outstanding: AMOUNT,
     overpaid: AMOUNT,

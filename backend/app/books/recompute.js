@@ -53,7 +53,10 @@ async function addInvoices(tally, db, companyId) {
   for (const invoice of issued) {
     const paid = sumOf(paymentsOf(invoice.id), signedAmount);
     const credited = sumOf(creditsOf(invoice.id), ({ due }) => due);
-    tally.add(invoice, INVOICE.share({ ...invoice, ...settlementOf({ ...invoice, paid, credited }) }));
+    tally.add(
+      invoice,
+      INVOICE.share({ ...invoice, ...settlementOf({ ...invoice, paid, refunded: 0, credited }) }),
+    );
     for (const { stageId, amount } of linesOf(invoice.id))
       tally.add({ ...invoice, stageId }, { billed: invoiceSign(invoice) * amount });
   }

@@ -63,7 +63,7 @@ export async function saveInvoice(call, request) {
   const columns = {
     ...columnsOf(invoice, stored, standing),
     ...(values.number && (await takeNumber(call, values.number, invoice.id))),
-    ...(mark && { paid: paidAfter(invoice, mark) }),
+    ...(mark && paidAfter(invoice, mark)),
   };
   const following = [mark, standing.corrected && creditedChange(standing.corrected, invoice, stored)];
   const [saved] = await changeBooks(call, [

@@ -1,5 +1,5 @@
 /** How an invoice comes to be paid: by the payment that marking it records, and by its credit notes. */
-import { INVOICE, isLocked, PAYMENT, signedAmount } from '#rules';
+import { INVOICE, isLocked, PAYMENT, restOf } from '#rules';
 
 import { newRecord } from '../access/records.js';
 import { Refusal } from '../http/answers.js';
@@ -20,7 +20,7 @@ function newMark(call, { id, projectId }, amount) {
  * rest, and taking that back removes it. While that is its only payment, it follows the amount due.
  */
 export function markChange(call, invoice, stored) {
-  const rest = invoice.due - invoice.paid - invoice.credited;
+  const rest = restOf(invoice);
   if (stored?.status !== 'paid')
     return invoice.status === 'paid' && rest > 0 ? newMark(call, invoice, rest) : null;
 
@@ -32,13 +32,18 @@ export function markChange(call, invoice, stored) {
   return isLocked(stored) ? null : paymentChange(mark, { amount: invoice.due });
 }
 
-const signedOf = (payment) => (payment ? signedAmount(payment) : 0);
-
-/** What an invoice has been paid once this change is made to one of its payments. */
+/**
+ * An invoice's `paid` or `refunded` once this change is made to one of its payments. A refund rests on what was
+ * paid on it, and on what its credit notes gave back of a release.
+ */
 export function paidAfter(invoice, { before, values }) {
-  const paid = invoice.paid - signedOf(before) + signedOf(values && { ...before, ...values });
-  if (paid < 0) throw new Refusal('refund_relied_on');
-  return paid;
+  const after = values && { ...before, ...values };
+  const moved = (after?.amount ?? 0) - (before?.amount ?? 0);
+  if ((after ?? before).isRefund) return { refunded: invoice.refunded + moved };
+  const paid = invoice.paid + moved;
+  if (moved < 0 && invoice.refunded > paid + Math.max(0, invoice.credited - invoice.due))
+    throw new Refusal('refund_relied_on');
+  return { paid };
 }
 
 /** The change to the invoice that a credit note corrects, when the note goes from `stored` to `note`. */

@@ -50,6 +50,7 @@ async function create(call) {
     dueDate: dueDateAfter(asked.date, terms.paymentDays),
     creditedKind: corrected?.kind ?? null,
     paid: 0,
+    refunded: 0,
     credited: 0,
     ...asked,
     number: asked.number ?? (await suggestNumber(call, asked.date)),

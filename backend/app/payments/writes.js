@@ -14,7 +14,7 @@ function save(call, invoice, change, action) {
   const { before, values } = change;
   const problem = values && paymentProblem({ ...before, ...values }, invoice, before);
   if (problem) throw new Refusal(problem.code, problem);
-  const settled = { kind: INVOICE, before: invoice, values: { paid: paidAfter(invoice, change) } };
+  const settled = { kind: INVOICE, before: invoice, values: paidAfter(invoice, change) };
   return changeBooks(call, [settled, { kind: PAYMENT, ...change }], { action });
 }
 

@@ -311,9 +311,23 @@ describe('payments', () => {
     expect(await read(invoice)).toMatchObject({ outstanding: '0.00', overpaid: '200.00' });
     await atMost(pay(invoice, 201, { isRefund: true }), 'refund_over_overpaid', '200.00');
     await pay(invoice, 200, { isRefund: true });
-    expect(await read(invoice)).toMatchObject({ status: 'paid', paid: '800.00', overpaid: '0.00' });
+    expect(await read(invoice)).toMatchObject({
+      status: 'paid',
+      paid: '1000.00',
+      refunded: '200.00',
+      overpaid: '0.00',
+    });
     await refused(owner.delete(`/payments/${payment.id}`), 'refund_relied_on');
   });
+});
+
+test('retention that was paid on its release is refunded on the invoice that is credited', async () => {
+  const { issue, bill, pay, credit, read } = await billingFirm({ retentionPct: 10 });
+  const work = await bill([1000], { status: 'paid' });
+  await issue({ kind: 'release', amount: 100, status: 'paid' });
+  await credit(work, { amount: 1000 });
+  await pay(work, 1000, { isRefund: true });
+  expect(await read(work)).toMatchObject({ paid: '900.00', refunded: '1000.00', overpaid: '0.00' });
 });
 
 test('racing valuations, recoveries, releases, credit notes and payments pass no cap', async () => {

@@ -124,7 +124,7 @@ test('at the end of any job, all that was due is the net billed plus its VAT, an
       outstanding: nothing,
     });
     expect(totalOf(invoices, 'due')).toBe(contract + totalOf(invoices, 'vat'));
-    expect(totalOf(invoices, 'paid')).toBe(totalOf(invoices, 'due'));
+    expect(totalOf(invoices, 'paid') - totalOf(invoices, 'refunded')).toBe(totalOf(invoices, 'due'));
     expect(invoices.flatMap(({ vat, due, retention }) => [vat, due, retention]).join()).not.toContain('-');
     // With one rate throughout, the VAT is that of the whole contract, to half a cent for each invoice.
     if (acts.some(({ verb }) => verb === 'rate')) return;
