@@ -14,6 +14,7 @@ import { authPages, pagesAfterEndedSignIn } from './auth/stack';
 import { linkingFor } from './linking';
 import { onboardingPages } from './onboarding/stack';
 import { features, MainTabs } from './tabs/MainTabs';
+import { WithSideBar } from './tabs/SideBar';
 
 const Stack = createNativeStackNavigator();
 
@@ -28,11 +29,11 @@ const THEME = {
 };
 const KEEP_PAGE_TITLE = { enabled: false };
 
-function Pages({ pages, children }) {
+function Pages({ pages, layout, children }) {
   return (
     <NavigationContainer theme={THEME} linking={linkingFor(pages)} documentTitle={KEEP_PAGE_TITLE}>
       <OverlayHost>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator layout={layout} screenOptions={{ headerShown: false }}>
           {pages.map(({ name, component }) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))}
@@ -52,7 +53,7 @@ function CompanyApp() {
     ...tabs.flatMap((tab) => tab.pages ?? []),
   ];
   return (
-    <Pages pages={pages.filter(isAllowed)}>
+    <Pages pages={pages.filter(isAllowed)} layout={(props) => <WithSideBar tabs={tabs} {...props} />}>
       {tabs.map(({ name, Companion }) => Companion && <Companion key={name} />)}
     </Pages>
   );

@@ -1,8 +1,8 @@
 /** The app's buttons: the pill, the bare icon, and the round one that adds. */
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette } from '@/constants/palette';
-import { lifted, radius, space, target } from '@/constants/sizes';
+import { radius, space, target } from '@/constants/sizes';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -42,16 +42,23 @@ export function IconButton({ icon, tone, size = 'normal', style, ...props }) {
   );
 }
 
-/** Floats bottom right. `aboveTabBar` is for a main tab, where the bar already clears the home indicator. */
+/**
+ * Stands bottom right in a strip of its own, where it covers no row's amount. `aboveTabBar` is for a main tab, where
+ * the bar already clears the home indicator.
+ */
 export function AddButton({ aboveTabBar, ...props }) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <Touchable
-      style={[styles.round, styles.add, { bottom: space.xl + (aboveTabBar ? 0 : bottom) }]}
-      {...props}
-    >
-      <Icon name="add" size="large" tone="onDark" />
-    </Touchable>
+    <View style={[styles.strip, { paddingBottom: space.xs + (aboveTabBar ? 0 : bottom) }]}>
+      <Touchable style={styles.add} {...props}>
+        <Text variant="label" tone="green" align="right" numberOfLines={2} aria-hidden>
+          {props.label}
+        </Text>
+        <View style={[styles.round, styles.disc]}>
+          <Icon name="add" size="large" tone="onDark" />
+        </View>
+      </Touchable>
+    </View>
   );
 }
 
@@ -68,12 +75,13 @@ const styles = StyleSheet.create({
   },
   plain: { paddingHorizontal: space.sm },
   round: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
-  add: {
-    position: 'absolute',
-    right: space.xl,
-    width: target.glove,
-    height: target.glove,
-    backgroundColor: palette.green,
-    ...lifted,
+  strip: {
+    alignItems: 'flex-end',
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
   },
+  add: { flexDirection: 'row', alignItems: 'center', gap: space.md, maxWidth: '100%' },
+  disc: { width: target.glove, height: target.glove, backgroundColor: palette.green },
 });

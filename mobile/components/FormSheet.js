@@ -6,6 +6,7 @@ import { useTypedText } from '@/context/fieldWords';
 import { confirm } from '@/services/device/confirm';
 import { countTypedForm, lostTyping } from '@/services/typedForms';
 import { Button } from './Button';
+import { useIsDesk } from './Layout';
 import { Notice } from './Notice';
 import { Sheet } from './Sheet';
 
@@ -57,9 +58,13 @@ function useWatchOverTyping(form, title) {
   return () => (isDiscarded.current = true);
 }
 
-/** `summary` stands above the button, for a live total. */
-export function FormSheet({ form, submitLabel, submitKind, summary, onClose, ...props }) {
+/**
+ * `summary` stands above the button, for a live total. At a desk Enter saves, and with `beforeSave` there is also
+ * "Save and add another", or Ctrl+Enter: `beforeSave` then gets the values to go on from, and otherwise null.
+ */
+export function FormSheet({ form, submitLabel, submitKind, summary, beforeSave, onClose, ...props }) {
   const { t } = useTranslation();
+  const isDesk = useIsDesk();
   const noteDiscarded = useWatchOverTyping(form, props.title);
 
   async function mayDiscard() {
@@ -80,11 +85,26 @@ export function FormSheet({ form, submitLabel, submitKind, summary, onClose, ...
     onClose();
   }
 
+  function save({ addsAnother }) {
+    if (form.isSubmitting) return undefined;
+    beforeSave?.(addsAnother ? form.getValues() : null);
+    return form.submit();
+  }
+  const saveOnEnter = ({ nativeEvent: { ctrlKey, metaKey } }) => save({ addsAnother: ctrlKey || metaKey });
+
   const footer = (
     <>
       {summary}
-      <SubmitButton form={form} label={submitLabel} kind={submitKind} />
+      <SubmitButton form={form} label={submitLabel} kind={submitKind} onPress={() => save({})} />
+      {isDesk && beforeSave && (
+        <Button
+          kind="outline"
+          label={t('common.saveAndAddAnother')}
+          disabled={form.isSubmitting}
+          onPress={() => save({ addsAnother: true })}
+        />
+      )}
     </>
   );
-  return <Sheet onClose={close} footer={footer} {...props} />;
+  return <Sheet onClose={close} onEnter={isDesk ? saveOnEnter : undefined} footer={footer} {...props} />;
 }

@@ -6,6 +6,9 @@ import { useTextScale } from './useTextScale';
 
 export const useIsWide = () => useWindowDimensions().width >= width.tablet;
 
+/** Room for navigation at the side, tables, and a record beside its list. Larger text needs as much more. */
+export const useIsDesk = () => useWindowDimensions().width >= width.desk * Math.max(1, useTextScale());
+
 /** Text so large that a phone has no room for two things side by side. */
 export const useIsTextLarge = () => useTextScale() >= 1.5;
 
@@ -26,6 +29,9 @@ export const Row = ({ gap = 'sm', spread, wrap, align = 'center', style, ...prop
     {...props}
   />
 );
+
+/** Holds a List and its sheets, so that one that is `beside` has the list to its left. */
+export const Split = ({ children }) => <View style={[styles.row, styles.grow]}>{children}</View>;
 
 /** Equal columns on a tablet, one stack on a phone. `always` keeps short fields side by side on a phone too. */
 export function Columns({ gap = 'lg', always, children }) {

@@ -6,17 +6,21 @@ import { palette } from '@/constants/palette';
 import { space, target, width } from '@/constants/sizes';
 import { IconButton } from './Button';
 import { HeaderTitle } from './HeaderTitle';
-import { Row } from './Layout';
+import { Row, useIsDesk } from './Layout';
 
-/** `narrow` centres a form's header over a narrow Page. Without a `title` or `onBack` there is no header. */
-export function Screen({ title, subtitle, onBack, actions, fill = 'page', narrow, children }) {
+/**
+ * `narrow` centres a form's header over a narrow Page, and `wide` lets it follow a table to the edges of a desk.
+ * Without a `title` or `onBack` there is no header.
+ */
+export function Screen({ title, subtitle, onBack, actions, fill = 'page', narrow, wide, children }) {
   const { t } = useTranslation();
   const { top, left, right } = useSafeAreaInsets();
+  const isFull = useIsDesk() && wide;
   const frame = { backgroundColor: palette[fill], paddingTop: top, paddingLeft: left, paddingRight: right };
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, frame]}>
       {Boolean(title || onBack) && (
-        <Row gap="xs" style={[styles.header, { maxWidth: narrow ? width.form : width.page }]}>
+        <Row gap="xs" style={[styles.header, !isFull && { maxWidth: narrow ? width.form : width.page }]}>
           {onBack && (
             <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} style={styles.back} />
           )}

@@ -23,7 +23,7 @@ export const palette = {
   amber: '#8A4B00',
 };
 
-/** Card fills. */
+/** Card fills. On a record grey is not begun, blue under way, green done, orange to be watched, and red trouble. */
 export const pastels = {
   blue: '#E3F2FD',
   green: '#E8F5E9',
@@ -38,7 +38,7 @@ export const pastels = {
 // Red is left out of the rotation: on a building site's books it must mean trouble.
 const ROTATION = ['blue', 'green', 'orange', 'purple'];
 
-/** The fill of the card at `index` in a list. */
+/** The fill at `index` among choices and people, which have no status to show. */
 export const pastelAt = (index) => ROTATION[index % ROTATION.length];
 
 export const chartColors = ['#4E8CFF', '#FF595E', '#6A4C93', '#FFCA3A', '#8AC926', '#1982C4'];

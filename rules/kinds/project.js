@@ -1,6 +1,6 @@
 /** A job site with its contract. */
 import { PROJECT_STATUSES } from '../records/choices.js';
-import { changesSchemaOf, declare, schemaOf } from '../records/declare.js';
+import { changesSchemaOf, declare, schemaOf, shape } from '../records/declare.js';
 import { checked } from '../records/fieldRules.js';
 import { LIMITS } from '../records/limits.js';
 import {
@@ -28,6 +28,13 @@ const END_DAY = {
   rule: checked(DAY.rule, (_, { parent }) => endsBeforeStart(parent) && { code: 'end_before_start' }),
 };
 
+const OUTLOOK_IN_BRIEF = shape({
+  isResult: FLAG,
+  profit: AMOUNT,
+  marginPct: optional(PERCENT),
+  headingOverBudget: FLAG,
+});
+
 export const PROJECT = declare({
   name: 'project',
   table: 'projects',
@@ -44,7 +51,13 @@ export const PROJECT = declare({
     ...PROJECT_TERMS,
   },
   kept: { id: ID, companyId: ID, createdAt: INSTANT, lastReportDate: optional(DAY) },
-  shown: { progressPct: PERCENT, stageCount: NUMBER, hasOthersRecords: FLAG, ...REPLACED },
+  shown: {
+    progressPct: PERCENT,
+    stageCount: NUMBER,
+    hasOthersRecords: FLAG,
+    outlook: optional(OUTLOOK_IN_BRIEF),
+    ...REPLACED,
+  },
   hidden: ['createdBy', 'alertLevel', 'alertAt'],
   seenByWorkers: [
     'id',

@@ -27,7 +27,8 @@ export const projectRoutes = [
   },
   {
     route: 'GET /projects',
-    summary: 'List projects, newest first; a field worker gets the assigned ones, without amounts',
+    summary:
+      'List projects, newest first, each with its outlook; a field worker gets the assigned ones, without amounts',
     permission: 'readProjects',
     query: listQuery({ status: choice(PROJECT_STATUSES) }),
     answer: pageShape(PROJECT),

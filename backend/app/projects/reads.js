@@ -3,6 +3,7 @@ import { can, projectProgressPct } from '#rules';
 
 import { assignedProjects, findProject } from '../access/projects.js';
 import { projectHasOthersRecords } from '../books/deleting.js';
+import { readJobs } from '../dashboard/jobs.js';
 import { groupedBy, rowsIn } from '../database/queries.js';
 import { pageOf } from '../http/paging.js';
 
@@ -36,10 +37,18 @@ export async function readProjectToManage(call) {
     : project;
 }
 
+async function withOutlooks(call, projects) {
+  if (!can(call.member.role, 'seeMoney')) return projects;
+  const outlooks = new Map((await readJobs(call)).map(({ id, outlook }) => [id, outlook]));
+  return projects.map((project) => ({ ...project, outlook: outlooks.get(project.id) }));
+}
+
 export function listProjects(call) {
   const { db, member, query } = call;
   let projects = db.selectFrom('projects').selectAll().where('companyId', '=', member.companyId);
   if (!can(member.role, 'seeAllProjects')) projects = projects.where('id', 'in', assignedProjects(call));
   if (query.status) projects = projects.where('status', '=', query.status);
-  return pageOf(projects, query, { keys: ['createdAt', 'id'] }, (rows) => withStagesAndWorkers(db, rows));
+  return pageOf(projects, query, { keys: ['createdAt', 'id'] }, async (rows) =>
+    withOutlooks(call, await withStagesAndWorkers(db, rows)),
+  );
 }

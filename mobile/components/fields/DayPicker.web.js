@@ -2,7 +2,7 @@
  * A day's box with the browser's calendar. A date input is written in the browser's language, not the app's,
  * so it lies unseen over the box and shows itself only while it is typed in.
  */
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { StyleSheet, unstable_createElement as createElement, View } from 'react-native-web';
 import { isDay } from '#rules';
 import { palette } from '@/constants/palette';
@@ -10,11 +10,13 @@ import { radius, space } from '@/constants/sizes';
 import { type } from '@/constants/type';
 import { useFormat } from '@/context/format';
 import { Icon } from '../Icon';
+import { OnEnter } from '../OnEnter';
 import { Text } from '../Text';
 import { boxStyle } from './Field';
 
 export function DayPicker({ label, value, onChange, min, max, placeholder, size, error }) {
   const format = useFormat();
+  const onEnter = use(OnEnter);
   const [isFocused, setFocused] = useState(false);
   const [isTyping, setTyping] = useState(false);
   return (
@@ -33,7 +35,11 @@ export function DayPicker({ label, value, onChange, min, max, placeholder, size,
         onChange: (event) => onChange(event.target.value || null),
         // Safari before 16 has no such call, and opens its calendar by itself.
         onClick: (event) => event.target.showPicker?.(),
-        onKeyDown: () => setTyping(true),
+        onKeyDown(event) {
+          if (event.key !== 'Enter' || !onEnter) return setTyping(true);
+          event.preventDefault();
+          return onEnter(event);
+        },
         onFocus: () => setFocused(true),
         onBlur() {
           setFocused(false);

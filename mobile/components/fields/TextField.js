@@ -1,12 +1,14 @@
 /** A text field. `leading` and `trailing` stand inside its box; other props go to the TextInput. */
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { palette } from '@/constants/palette';
 import { space, target } from '@/constants/sizes';
 import { type } from '@/constants/type';
+import { OnEnter } from '../OnEnter';
 import { boxStyle, Field } from './Field';
 
 export function TextField({ label, hint, error, value, onChange, size, leading, trailing, style, ...props }) {
+  const onEnter = use(OnEnter);
   const [isFocused, setFocused] = useState(false);
   // In a sheet on iOS the form's value comes one render late, and the old one would send the caret to the end.
   const [justTyped, setJustTyped] = useState(null);
@@ -25,6 +27,7 @@ export function TextField({ label, hint, error, value, onChange, size, leading, 
             onChange(text);
           }}
           placeholderTextColor={palette.placeholder}
+          {...(onEnter && { onSubmitEditing: onEnter, blurOnSubmit: false })}
           {...props}
           style={[styles.input, props.multiline && styles.multiline, style]}
           onFocus={(event) => {

@@ -17,8 +17,8 @@ const rowOf = ({ id = newId(), workerName = '', hours = null, hourlyRate = null,
   stageId,
 });
 
-function startOf({ projectId, stageId }, record) {
-  if (!record) return { projectId, stageId, date: today(), workers: [rowOf({})] };
+function startOf({ projectId, stageId, date = today() }, record) {
+  if (!record) return { projectId, stageId, date, workers: [rowOf({})] };
   const workers = record.workers ?? [{ ...record, stageId: null }];
   return {
     projectId: record.projectId,
@@ -28,7 +28,7 @@ function startOf({ projectId, stageId }, record) {
   };
 }
 
-export function useCrewEntry({ projectId, stageId, cost, item, onSaved }) {
+export function useCrewEntry({ projectId, stageId, cost, item, previous, onSaved }) {
   const record = item?.record ?? cost;
   const isOne = Boolean(record && !record.workers);
   const { company } = useSession();
@@ -37,7 +37,7 @@ export function useCrewEntry({ projectId, stageId, cost, item, onSaved }) {
   const taxPct = cost?.taxPct ?? item?.labels.taxPct ?? company.employerTaxPct;
   // By worker, the rate that the form filled in by itself, which a remembered name may replace.
   const [suggestedRates] = useState(() => new Map());
-  const [defaults] = useState(() => startOf({ projectId, stageId }, record));
+  const [defaults] = useState(() => startOf(previous ?? { projectId, stageId }, record));
 
   async function submit(crew) {
     const withNewIds = { ...crew, workers: crew.workers.map((worker) => ({ ...worker, id: newId() })) };

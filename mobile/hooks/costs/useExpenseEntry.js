@@ -1,4 +1,5 @@
 /** The expense form: a new expense, perhaps a bill of `order`, an edit of `cost` or of a queued `item`, or a report's cost line being turned into one. */
+import pick from 'lodash/pick.js';
 import { expenseSchema } from '#rules';
 import { today } from '@/services/clock';
 import { useQueuedForm } from './useQueuedForm';
@@ -6,7 +7,7 @@ import { useQueuedForm } from './useQueuedForm';
 /** The cost list signs a refund's amount; the record has `isRefund` for that. */
 export const unsigned = (cost) => ({ ...cost, amount: cost.amount.replace('-', '') });
 
-function startOf({ projectId, stageId, cost, order }) {
+function startOf({ projectId, stageId, cost, order, previous }) {
   const defaults = {
     projectId,
     stageId,
@@ -24,7 +25,7 @@ function startOf({ projectId, stageId, cost, order }) {
     const ofOrder = { commitmentId: order.id, stageId: order.stageId, supplier: order.supplier };
     return { defaults: { ...defaults, ...ofOrder, category: 'supplier_invoice' } };
   }
-  if (!cost) return { defaults };
+  if (!cost) return { defaults: { ...defaults, ...pick(previous, ['stageId', 'category', 'date']) } };
   if (cost.kind === 'expense') return { defaults, stored: unsigned(cost) };
   const { id: costLineId, description, date, amount } = cost;
   const fromLine = { costLineId, description, date, amount, stageId: cost.stageId ?? stageId };

@@ -85,6 +85,7 @@ export function ProjectPage({ route, navigation }) {
   const project = read.data;
   return (
     <Screen
+      wide
       title={project?.name}
       subtitle={project?.client}
       onBack={navigation.goBack}

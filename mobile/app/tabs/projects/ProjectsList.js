@@ -1,17 +1,17 @@
 /** The company's projects; for a field worker, those they are assigned to. */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AddButton } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { SearchField } from '@/components/fields/SearchField';
-import { Row } from '@/components/Layout';
+import { Row, Stack } from '@/components/Layout';
 import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
-import { pastelAt } from '@/constants/palette';
+import { width } from '@/constants/sizes';
 import { useSession } from '@/context/session';
 import { useProjectList } from '@/hooks/projects/useProjectList';
-import { ProjectCard } from './ProjectCard';
+import { fillOfProject, ProjectCard } from './ProjectCard';
 import { ProjectSheet } from './ProjectSheet';
+import { useProjectTable } from './useProjectTable';
 
 export function ProjectsList({ navigation }) {
   const { t } = useTranslation();
@@ -19,22 +19,24 @@ export function ProjectsList({ navigation }) {
   const list = useProjectList();
   const [isCreating, setCreating] = useState(false);
   const create = () => setCreating(true);
+  const open = ({ id }) => navigation.navigate('Project', { projectId: id });
+  const table = useProjectTable(list.items);
 
   const header = (list.read.items.length > 0 || list.isSearching) && (
-    <>
-      <SearchField label={t('projects.search')} value={list.search} onChange={list.setSearch} />
+    <Row wrap gap="md">
+      <Stack grow style={{ minWidth: width.search }}>
+        <SearchField label={t('projects.search')} value={list.search} onChange={list.setSearch} />
+      </Stack>
       {list.archivedCount > 0 && !list.isSearching && (
-        <Row>
-          <Chip
-            role="checkbox"
-            icon="archive-outline"
-            label={t('projects.archive', { number: list.archivedCount })}
-            chosen={list.showsArchive}
-            onPress={list.toggleArchive}
-          />
-        </Row>
+        <Chip
+          role="checkbox"
+          icon="archive-outline"
+          label={t('projects.archive', { number: list.archivedCount })}
+          chosen={list.showsArchive}
+          onPress={list.toggleArchive}
+        />
       )}
-    </>
+    </Row>
   );
 
   function guidance() {
@@ -53,21 +55,16 @@ export function ProjectsList({ navigation }) {
   }
 
   return (
-    <Screen title={t('tabs.projects')}>
+    <Screen wide title={t('tabs.projects')}>
       <List
         read={list.read}
         items={list.items}
         header={header}
         empty={guidance()}
-        renderCard={(project, index) => (
-          <ProjectCard
-            project={project}
-            fill={project.status === 'active' ? pastelAt(index) : 'grey'}
-            onPress={() => navigation.navigate('Project', { projectId: project.id })}
-          />
-        )}
+        add={canCreate && { label: t('projects.new'), aboveTabBar: true, onPress: create }}
+        table={{ ...table, fillOf: fillOfProject, onOpen: open }}
+        renderCard={(project) => <ProjectCard project={project} onPress={() => open(project)} />}
       />
-      {canCreate && <AddButton aboveTabBar label={t('projects.new')} onPress={create} />}
       {isCreating && <ProjectSheet onCreated={list.clearFilters} onClose={() => setCreating(false)} />}
     </Screen>
   );

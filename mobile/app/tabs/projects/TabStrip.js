@@ -1,6 +1,7 @@
 /** A row of tabs that scrolls sideways and keeps the active one in view. */
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsDesk } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { palette } from '@/constants/palette';
@@ -9,6 +10,7 @@ import { space, target, width } from '@/constants/sizes';
 export function TabStrip({ labels, activeIndex, onSelect }) {
   const scroller = useRef(null);
   const [widths, setWidths] = useState([]);
+  const isDesk = useIsDesk();
   const half = useWindowDimensions().width / 2;
   const middle = widths.slice(0, activeIndex).reduce((sum, each) => sum + each, 0) + widths[activeIndex] / 2;
 
@@ -26,7 +28,7 @@ export function TabStrip({ labels, activeIndex, onSelect }) {
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
-        style={styles.tabs}
+        style={[styles.tabs, !isDesk && styles.centred]}
       >
         {labels.map((label, index) => (
           <Touchable
@@ -51,11 +53,11 @@ export function TabStrip({ labels, activeIndex, onSelect }) {
 const styles = StyleSheet.create({
   strip: {
     alignItems: 'center',
-    marginBottom: space.xs,
     borderBottomWidth: 1,
     borderColor: palette.hairline,
   },
-  tabs: { width: '100%', maxWidth: width.page },
+  tabs: { width: '100%' },
+  centred: { maxWidth: width.page },
   tab: {
     justifyContent: 'center',
     minHeight: target.normal,

@@ -12,6 +12,12 @@ export const projectsTab = {
   Companion: OfficeAhead,
   pages: [
     { name: 'Project', path: 'projects/:projectId', component: ProjectPage, tabs: projectTabs },
-    { name: 'Team', path: 'team', component: officeScreen('TeamPage'), permission: 'seeTeam' },
+    {
+      name: 'Team',
+      path: 'team',
+      component: officeScreen('TeamPage'),
+      permission: 'seeTeam',
+      under: 'Settings',
+    },
   ],
 };

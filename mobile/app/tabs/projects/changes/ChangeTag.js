@@ -1,19 +1,14 @@
-/** A change order's status. `onStage` words it for the card of its stage. */
+/** A change order's status. */
 import { useTranslation } from 'react-i18next';
 import { Tag } from '@/components/Tag';
 
-const LOOKS = {
+export const CHANGE_LOOKS = {
   pending: { tone: 'amber', icon: 'hourglass' },
   approved: { tone: 'green', icon: 'checkmark-circle' },
   rejected: { tone: 'secondary', icon: 'close-circle' },
 };
 
-export function ChangeTag({ status, onStage }) {
+export function ChangeTag({ status }) {
   const { t } = useTranslation();
-  return (
-    <Tag
-      label={onStage ? t(`changes.onStage.${status}`) : t(`changes.status.${status}`)}
-      {...LOOKS[status]}
-    />
-  );
+  return <Tag label={t(`changes.status.${status}`)} {...CHANGE_LOOKS[status]} />;
 }

@@ -5,7 +5,7 @@ import { AmountFact } from '@/components/AmountFact';
 import { RecordCard } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
-import { Row, Stack } from '@/components/Layout';
+import { Row, Stack, useIsDesk } from '@/components/Layout';
 
 const LABELS = { approved: 'changes.status.approved', pending: 'changes.atRisk' };
 
@@ -17,16 +17,20 @@ export function ChangesEntry({ changes, search, onOpen }) {
     const cents = sumOf(counted, ({ price }) => toCents(price));
     return counted.length > 0 ? <AmountFact key={status} signed label={t(labelKey)} cents={cents} /> : [];
   });
+  // At a desk the card would cost the table four rows.
+  const isDesk = useIsDesk();
+  const hasCard = changes.length > 0 && !isDesk;
   return (
     <Stack>
-      {changes.length > 0 && (
+      {hasCard && (
         <RecordCard fill="white" title={title} figure={<Icon name="chevron-forward" />} onPress={onOpen}>
           {totals.length > 0 && <Stack gap="xs">{totals}</Stack>}
         </RecordCard>
       )}
-      <Row>
+      <Row gap="md">
         <Stack grow>{search}</Stack>
-        {changes.length === 0 && <Chip role="button" label={title} onPress={onOpen} />}
+        {isDesk && totals.length > 0 && <Stack gap="none">{totals}</Stack>}
+        {!hasCard && <Chip role="button" label={title} onPress={onOpen} />}
       </Row>
     </Stack>
   );

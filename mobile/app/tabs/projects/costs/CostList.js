@@ -1,17 +1,18 @@
 /** A searchable list of a project's costs with its total, and the sheets that add, show and edit one. */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AddButton } from '@/components/Button';
 import { CostRow } from '@/components/costs/CostRow';
-import { Row } from '@/components/Layout';
+import { Row, Split } from '@/components/Layout';
 import { List } from '@/components/List';
 import { useCostList } from '@/hooks/costs/useCostList';
+import { usePile } from '@/hooks/costs/usePile';
 import { useStages } from '@/hooks/reads';
 import { CostListHeader } from './CostListHeader';
 import { CostSheet } from './CostSheet';
 import { CrewSheet } from './CrewSheet';
 import { ExpenseSheet } from './ExpenseSheet';
 import { QueuedCosts, QueuedEntrySheet } from './QueuedCosts';
+import { useCostColumns } from './useCostColumns';
 
 /** The stage to offer in a new record: the one filtered on, or the only open one. */
 function likelyStageId(stages, filteredId) {
@@ -24,11 +25,17 @@ export function CostList({ project, navigation, kind, addLabel, emptyText, above
   const { t } = useTranslation();
   const view = useCostList(project, kind);
   const stages = useStages(project.id).items;
+  const columns = useCostColumns(kind, view.read.total);
+  const pile = usePile();
   const [{ cost: opened, item, isEditing }, setOpen] = useState({});
   // A form keeps the record that it began with; the read-only sheet follows the list.
   const cost = isEditing ? opened : view.read.items.find(({ id }) => id === opened?.id);
-  const close = () => setOpen({});
   const add = () => setOpen({ isEditing: true });
+
+  function close() {
+    pile.end();
+    setOpen({});
+  }
 
   const EntrySheet = (cost?.kind ?? kind) === 'timesheet' ? CrewSheet : ExpenseSheet;
   const empty = view.isFiltered
@@ -46,19 +53,21 @@ export function CostList({ project, navigation, kind, addLabel, emptyText, above
       };
   const isBare = !view.isFiltered && view.read.items.length === 0;
 
-  const header = (!isBare || view.queued.length > 0 || above || besideSearch) && (
+  const header = (!isBare || above || besideSearch) && (
     <>
       {above}
       {isBare && besideSearch && <Row>{besideSearch}</Row>}
       {!isBare && (
         <CostListHeader view={view} stages={stages} withCategories={!kind} besideSearch={besideSearch} />
       )}
-      {!isEditing && <QueuedCosts items={view.queued} onEdit={(queued) => setOpen({ item: queued })} />}
     </>
+  );
+  const queued = view.queued.length > 0 && !isEditing && (
+    <QueuedCosts items={view.queued} onEdit={(chosen) => setOpen({ item: chosen })} />
   );
 
   function closeSaved(record) {
-    close();
+    if (!pile.goOn()) close();
     if (record) view.tellIfOutOfSight(record);
   }
 
@@ -68,28 +77,40 @@ export function CostList({ project, navigation, kind, addLabel, emptyText, above
   }
 
   return (
-    <>
+    <Split>
       <List
         read={view.read}
         items={view.rows}
         header={header}
+        notices={queued}
         empty={view.queued.length === 0 && empty}
+        add={{ label: addLabel, onPress: add }}
+        table={{
+          label: kind ? t('tabs.timesheets') : t('tabs.expenses'),
+          columns,
+          totalLabel: view.isFiltered ? t('costs.filteredTotal') : t('terms.total'),
+          openedId: cost?.id,
+          onOpen: (row) => setOpen({ cost: row }),
+        }}
         renderCard={(row) => <CostRow cost={row} onPress={() => setOpen({ cost: row })} />}
       />
-      <AddButton label={addLabel} onPress={add} />
       {item && <QueuedEntrySheet item={item} onSaved={closeSaved} onClose={close} />}
       {isEditing ? (
         <EntrySheet
+          key={pile.count}
           projectId={project.id}
           stageId={likelyStageId(stages, view.chosen.stageId)}
           stages={stages}
           cost={cost}
+          previous={pile.previous}
+          beforeSave={cost ? undefined : pile.beforeSave}
           onSaved={closeSaved}
           onClose={close}
         />
       ) : (
         cost && (
           <CostSheet
+            key={cost.id}
             cost={cost}
             onEdit={() => setOpen({ cost, isEditing: true })}
             onOpenReport={openReport}
@@ -97,6 +118,6 @@ export function CostList({ project, navigation, kind, addLabel, emptyText, above
           />
         )
       )}
-    </>
+    </Split>
   );
 }

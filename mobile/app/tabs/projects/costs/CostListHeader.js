@@ -7,9 +7,10 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { SearchField } from '@/components/fields/SearchField';
-import { Columns, Row, Stack } from '@/components/Layout';
+import { Columns, Row, Stack, useIsDesk } from '@/components/Layout';
 import { PickerSheet } from '@/components/PickerSheet';
 import { Text } from '@/components/Text';
+import { width } from '@/constants/sizes';
 import { useFormat } from '@/context/format';
 
 function FilterChip({ title, allLabel, options, value, onChange }) {
@@ -40,6 +41,7 @@ function FilterChip({ title, allLabel, options, value, onChange }) {
 export function CostListHeader({ view, stages, withCategories, besideSearch }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isDesk = useIsDesk();
   const { total, isPlaceholderData } = view.read;
   const filter = (name) => ({
     value: view.chosen[name],
@@ -51,18 +53,62 @@ export function CostListHeader({ view, stages, withCategories, besideSearch }) {
   const categories = COST_CATEGORIES.map((value) => ({ value, label: t(`categories.${value}`) }));
   const months = view.months.map((value) => ({ value, label: format.month(value, { withYear: true }) }));
 
+  const exporter = (
+    <Button
+      kind="outline"
+      icon="share-outline"
+      label={t('costs.export')}
+      busy={view.isExporting}
+      onPress={view.exportCsv}
+    />
+  );
+  const search = (
+    <SearchField label={withCategories ? t('costs.search') : t('timesheet.search')} {...filter('search')} />
+  );
+  const chips = (
+    <>
+      <FilterChip
+        title={t('terms.stage')}
+        allLabel={t('costs.allStages')}
+        options={[...noStage, ...stageOptions]}
+        {...filter('stageId')}
+      />
+      {withCategories && (
+        <FilterChip
+          title={t('expense.category')}
+          allLabel={t('costs.allCategories')}
+          options={categories}
+          {...filter('category')}
+        />
+      )}
+      <FilterChip
+        title={t('costs.month')}
+        allLabel={t('costs.allMonths')}
+        options={months}
+        {...filter('month')}
+      />
+    </>
+  );
+
+  // A table has the total in its last row.
+  if (isDesk) {
+    return (
+      <Row wrap>
+        <Stack grow style={{ minWidth: width.search }}>
+          {search}
+        </Stack>
+        {chips}
+        {besideSearch}
+        {exporter}
+      </Row>
+    );
+  }
   return (
     <Columns gap="md">
       <Card fill="aqua">
         <Row spread wrap>
           <Text variant="label">{view.isFiltered ? t('costs.filteredTotal') : t('terms.total')}</Text>
-          <Button
-            kind="outline"
-            icon="share-outline"
-            label={t('costs.export')}
-            busy={view.isExporting}
-            onPress={view.exportCsv}
-          />
+          {exporter}
         </Row>
         {total !== undefined && (
           <Amount value={total} variant="figure" tone={isPlaceholderData ? 'secondary' : 'ink'} />
@@ -70,36 +116,10 @@ export function CostListHeader({ view, stages, withCategories, besideSearch }) {
       </Card>
       <Stack>
         <Row>
-          <Stack grow>
-            <SearchField
-              label={withCategories ? t('costs.search') : t('timesheet.search')}
-              {...filter('search')}
-            />
-          </Stack>
+          <Stack grow>{search}</Stack>
           {besideSearch}
         </Row>
-        <Row wrap>
-          <FilterChip
-            title={t('terms.stage')}
-            allLabel={t('costs.allStages')}
-            options={[...noStage, ...stageOptions]}
-            {...filter('stageId')}
-          />
-          {withCategories && (
-            <FilterChip
-              title={t('expense.category')}
-              allLabel={t('costs.allCategories')}
-              options={categories}
-              {...filter('category')}
-            />
-          )}
-          <FilterChip
-            title={t('costs.month')}
-            allLabel={t('costs.allMonths')}
-            options={months}
-            {...filter('month')}
-          />
-        </Row>
+        <Row wrap>{chips}</Row>
       </Stack>
     </Columns>
   );

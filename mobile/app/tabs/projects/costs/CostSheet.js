@@ -28,5 +28,5 @@ export function CostSheet({ cost, onEdit, onOpenReport, onClose }) {
   );
   // A cost line is changed in its report, and logged there.
   const history = <LogButton recordId={isLine ? cost.reportId : cost.id} subtitle={cost.title} />;
-  return <CostRecordSheet cost={cost} actions={history} footer={footer} onClose={onClose} />;
+  return <CostRecordSheet beside cost={cost} actions={history} footer={footer} onClose={onClose} />;
 }

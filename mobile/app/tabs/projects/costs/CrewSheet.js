@@ -53,7 +53,7 @@ function workerCard({ t, crew, stages }, worker, index) {
   );
 }
 
-export function CrewSheet({ stages, onClose, ...start }) {
+export function CrewSheet({ stages, beforeSave, onClose, ...start }) {
   const { t } = useTranslation();
   const format = useFormat();
   const crew = useCrewEntry(start);
@@ -80,6 +80,7 @@ export function CrewSheet({ stages, onClose, ...start }) {
       title={crew.isEdit ? t('timesheet.edit') : t('timesheet.add')}
       summary={!isTextLarge && summary}
       form={form}
+      beforeSave={beforeSave}
       onClose={onClose}
     >
       {lastCrew && (

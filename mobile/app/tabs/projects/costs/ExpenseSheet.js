@@ -7,6 +7,7 @@ import { ChipsField } from '@/components/fields/ChipsField';
 import { DateField } from '@/components/fields/DateField';
 import { TextField } from '@/components/fields/TextField';
 import { FormSheet } from '@/components/FormSheet';
+import { useIsDesk } from '@/components/Layout';
 import { AttachmentsField } from '@/components/media/AttachmentsField';
 import { Notice } from '@/components/Notice';
 import { useExpenseEntry } from '@/hooks/costs/useExpenseEntry';
@@ -15,9 +16,10 @@ import { DrawDownField } from '../orders/DrawDownField';
 import { NameField } from './NameField';
 import { PlaceFields } from './PlaceFields';
 
-export function ExpenseSheet({ onClose, ...start }) {
+export function ExpenseSheet({ beforeSave, onClose, ...start }) {
   const { t } = useTranslation();
   const { form, attachments, mayBookLate, saved } = useExpenseEntry(start);
+  const isDesk = useIsDesk();
   const isLine = start.cost?.kind === 'cost_line';
   const isEdit = start.cost?.kind === 'expense' || Boolean(start.item);
   const title = isLine ? t('expense.convert') : isEdit ? t('expense.edit') : t('expense.add');
@@ -29,10 +31,16 @@ export function ExpenseSheet({ onClose, ...start }) {
       title={title}
       form={form}
       submitLabel={isWaiting ? t('attachments.waiting') : undefined}
+      beforeSave={beforeSave}
       onClose={onClose}
     >
       {isLine && <Notice text={t('expense.convertHint')} />}
-      <AmountField label={t('terms.amount')} hint={t('terms.withoutVat')} {...form.field('amount')} />
+      <AmountField
+        autoFocus={isDesk}
+        label={t('terms.amount')}
+        hint={t('terms.withoutVat')}
+        {...form.field('amount')}
+      />
       <PlaceFields
         projectId={form.values.projectId}
         project={isEdit && form.field('projectId')}

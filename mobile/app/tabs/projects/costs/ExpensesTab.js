@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/Chip';
+import { useIsDesk } from '@/components/Layout';
 import { useOrders } from '@/hooks/orders/reads';
 import { OrdersCard } from '../orders/OrdersCard';
 import { OrdersSheet } from '../orders/OrdersSheet';
@@ -12,7 +13,9 @@ export function ExpensesTab({ project, navigation }) {
   const orders = useOrders(project.id);
   const [showsOrders, showOrders] = useState(false);
   const open = () => showOrders(true);
-  const hasOrders = orders.rows.length + orders.queued.length > 0;
+  // At a desk the card would cost the table four rows, so it is kept for orders that have yet to be sent.
+  const isDesk = useIsDesk();
+  const hasCard = orders.queued.length > 0 || (orders.rows.length > 0 && !isDesk);
   return (
     <>
       <CostList
@@ -20,8 +23,8 @@ export function ExpensesTab({ project, navigation }) {
         navigation={navigation}
         addLabel={t('expense.add')}
         emptyText={t('expense.empty')}
-        above={hasOrders && <OrdersCard orders={orders} onPress={open} />}
-        besideSearch={!hasOrders && <Chip role="button" label={t('orders.short')} onPress={open} />}
+        above={hasCard && <OrdersCard orders={orders} onPress={open} />}
+        besideSearch={!hasCard && <Chip role="button" label={t('orders.short')} onPress={open} />}
       />
       {showsOrders && <OrdersSheet project={project} onClose={() => showOrders(false)} />}
     </>

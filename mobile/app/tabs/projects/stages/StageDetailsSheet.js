@@ -38,6 +38,7 @@ export function StageDetailsSheet({ stage, stages, changes, onClose }) {
 
   return (
     <Sheet
+      beside
       title={stage.name}
       actions={<LogButton recordId={stage.id} subtitle={stage.name} />}
       layoutKey={stage.status}

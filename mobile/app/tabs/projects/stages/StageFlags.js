@@ -4,21 +4,28 @@ import { CHANGE_STATUSES } from '#rules';
 import { Row } from '@/components/Layout';
 import { Tag } from '@/components/Tag';
 import { doubtAbout } from '@/hooks/projects/useOwnFigure';
-import { ChangeTag } from '../changes/ChangeTag';
+import { CHANGE_LOOKS } from '../changes/ChangeTag';
 
-export function StageFlags({ stage, changes = [] }) {
-  const { t } = useTranslation();
+/** Each flag as a Tag's props. */
+export function flagsOf(t, stage, changes = []) {
   const doubt = doubtAbout(stage);
   // A rejected change of price leaves a stage of the contract as it was.
   const telling = changes.filter(({ status, hasOwnStage }) => hasOwnStage || status !== 'rejected');
   const statuses = CHANGE_STATUSES.filter((status) => telling.some((change) => change.status === status));
-  if (!doubt && statuses.length === 0) return null;
+  return [
+    ...statuses.map((status) => ({ label: t(`changes.onStage.${status}`), ...CHANGE_LOOKS[status] })),
+    ...(doubt ? [{ label: t(`ownFigure.tags.${doubt}`), tone: 'amber', icon: 'warning' }] : []),
+  ];
+}
+
+export function StageFlags({ stage, changes }) {
+  const flags = flagsOf(useTranslation().t, stage, changes);
+  if (flags.length === 0) return null;
   return (
     <Row wrap gap="xs">
-      {statuses.map((status) => (
-        <ChangeTag key={status} onStage status={status} />
+      {flags.map((flag) => (
+        <Tag key={flag.label} {...flag} />
       ))}
-      {doubt && <Tag icon="warning" tone="amber" label={t(`ownFigure.tags.${doubt}`)} />}
     </Row>
   );
 }

@@ -1,19 +1,19 @@
 /** A project's stages in their order. The open one is named in the route, so that a notification can lead to it. */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AddButton } from '@/components/Button';
 import { SearchField } from '@/components/fields/SearchField';
+import { Split } from '@/components/Layout';
 import { List } from '@/components/List';
-import { pastelAt } from '@/constants/palette';
 import { useSession } from '@/context/session';
 import { useChangeOrders } from '@/hooks/changes/reads';
 import { useStagesWithQueued } from '@/hooks/reports/reads';
 import { searchIn } from '@/services/search';
 import { ChangesEntry } from '../changes/ChangesEntry';
 import { ChangesSheet } from '../changes/ChangesSheet';
-import { StageCard } from './StageCard';
+import { fillOfStage, StageCard } from './StageCard';
 import { StageDetailsSheet } from './StageDetailsSheet';
 import { StageSheet } from './StageSheet';
+import { useStageColumns } from './useStageColumns';
 
 export function StagesTab({ project, navigation, route }) {
   const { t } = useTranslation();
@@ -27,6 +27,7 @@ export function StagesTab({ project, navigation, route }) {
   const [showsChanges, showChanges] = useState(false);
   const opened = stages.find(({ id }) => id === route.params?.stageId);
   const open = (stageId) => navigation.setParams({ stageId });
+  const columns = useStageColumns(stages, changesOf);
   const add = () => setAdding(true);
 
   function showAdded() {
@@ -43,25 +44,36 @@ export function StagesTab({ project, navigation, route }) {
   const guidance = can('editProjects')
     ? { text: t('stages.empty'), actionLabel: t('stages.new'), onAction: add }
     : { text: t('stages.noneYet') };
+  const finalized = {
+    holds: ({ status }) => status === 'finalized',
+    label: (number) => t('stages.folded', { number }),
+  };
 
   return (
-    <>
+    <Split>
       <List
         read={read}
         items={searchIn(stages, search, (stage) => stage.name)}
         header={stages.length > 0 && header}
         empty={stages.length > 0 ? { text: t('common.noMatches') } : { icon: 'layers-outline', ...guidance }}
-        renderCard={(stage, index) => (
+        add={can('editProjects') && { label: t('stages.new'), onPress: add }}
+        table={{
+          label: t('tabs.stages'),
+          columns,
+          fold: !search && finalized,
+          fillOf: fillOfStage,
+          openedId: opened?.id,
+          onOpen: ({ id }) => open(id),
+        }}
+        renderCard={(stage) => (
           <StageCard
             stage={stage}
             changes={changesOf(stage)}
             withMoney={can('seeMoney')}
-            fill={stage.status === 'finalized' ? 'grey' : pastelAt(index)}
             onPress={() => open(stage.id)}
           />
         )}
       />
-      {can('editProjects') && <AddButton label={t('stages.new')} onPress={add} />}
       {isAdding && (
         <StageSheet
           projectId={project.id}
@@ -73,12 +85,13 @@ export function StagesTab({ project, navigation, route }) {
       {showsChanges && <ChangesSheet project={project} stages={stages} onClose={() => showChanges(false)} />}
       {opened && (
         <StageDetailsSheet
+          key={opened.id}
           stage={opened}
           stages={stages}
           changes={changesOf(opened)}
           onClose={() => open(undefined)}
         />
       )}
-    </>
+    </Split>
   );
 }
