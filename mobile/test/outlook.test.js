@@ -1,5 +1,7 @@
 /** The one answer on a project's Overview, and the firm's on the dashboard. */
-import { screen, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { openCache } from '@/services/cache';
+import { cacheFile } from '@/services/device/cacheFile';
 import { buildFirm, see, setUpApp, tap } from './support';
 
 const app = setUpApp();
@@ -78,4 +80,22 @@ test('a margin of 100%, progress past 100% and a negative cost each come with th
 
   await owner.post('/expenses', expense({ amount: 500, isRefund: true }));
   await see(/^The cost is negative because refunds exceed/);
+});
+
+test('figures cached without an outlook are dropped, and the sites stay for working offline', async () => {
+  const session = { server: app.url, userId: 'ion' };
+  const before = await openCache(session);
+  before.queryClient.setQueryData(['/dashboard', {}, 'one'], { forecast: null });
+  before.queryClient.setQueryData(['/projects/mill/overview', {}, 'one'], { outlook: null });
+  before.queryClient.setQueryData(['/projects', {}, 'all'], [{ id: 'mill' }]);
+  await waitFor(async () => expect(await cacheFile.read()).toContain('"id":"mill"'));
+  before.close();
+
+  const after = await openCache(session);
+  const kept = after.queryClient
+    .getQueryCache()
+    .getAll()
+    .map(({ queryKey: [path] }) => path);
+  after.close();
+  expect(kept).toEqual(['/projects']);
 });

@@ -5,9 +5,10 @@ import { toCents } from '#rules';
 import { Amount } from '@/components/Amount';
 import { Button } from '@/components/Button';
 import { Fact } from '@/components/Card';
+import { Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/context/format';
-import { Remark } from './Remark';
+import { RemarkRow } from './Remark';
 
 const FIRST_MISSING = 3;
 
@@ -18,7 +19,7 @@ export function Explanation({ outlook, onOpenStage }) {
   const { drivers, missingCosts, budgetDifference, headingOverBudget } = outlook;
 
   const remark = (key, mark, { stageId, stageName }, amount) => (
-    <Remark
+    <RemarkRow
       key={`${key} ${stageId}`}
       mark={mark}
       text={t(key, { stage: stageName, amount: format.cents(Math.abs(toCents(amount))) })}
@@ -39,11 +40,17 @@ export function Explanation({ outlook, onOpenStage }) {
           <Amount value={budgetDifference} signed tone={headingOverBudget ? 'red' : 'ink'} />
         </Fact>
       )}
-      {drivers.map(driverRemark)}
-      {missingCosts.length > 0 && <Text variant="label">{t('outlook.missingTitle')}</Text>}
-      {missingCosts
-        .slice(0, showsAll ? undefined : FIRST_MISSING)
-        .map((stage) => remark('outlook.missing', 'doubt', stage, stage.amount))}
+      {drivers.length > 0 && <Stack gap="none">{drivers.map(driverRemark)}</Stack>}
+      {missingCosts.length > 0 && (
+        <>
+          <Text variant="label">{t('outlook.missingTitle')}</Text>
+          <Stack gap="none">
+            {missingCosts
+              .slice(0, showsAll ? undefined : FIRST_MISSING)
+              .map((stage) => remark('outlook.missing', 'doubt', stage, stage.amount))}
+          </Stack>
+        </>
+      )}
       {!showsAll && missingCosts.length > FIRST_MISSING && (
         <Button
           kind="plain"

@@ -1,10 +1,11 @@
-/** One sentence of the outlook, with a mark for which way it points. With `onPress` it is a button. */
-import { StyleSheet } from 'react-native';
+/** One sentence of the outlook, with a mark for which way it points. */
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Layout';
+import { Row, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { target } from '@/constants/sizes';
+import { palette } from '@/constants/palette';
+import { space, target } from '@/constants/sizes';
 
 const MARKS = {
   over: { name: 'arrow-up', tone: 'red' },
@@ -12,19 +13,34 @@ const MARKS = {
   doubt: { name: 'help-circle-outline', tone: 'amber' },
 };
 
-export function Remark({ mark, text, onPress }) {
-  const line = (
-    <Row align="flex-start">
-      <Icon {...MARKS[mark]} />
+export const Remark = ({ mark, text, children }) => (
+  <Row>
+    <Icon {...MARKS[mark]} />
+    <Stack grow>
       <Text variant="small">{text}</Text>
-    </Row>
-  );
-  if (!onPress) return line;
+    </Stack>
+    {children}
+  </Row>
+);
+
+/** A remark as a row of a list. With `onPress` it is a button. */
+export function RemarkRow({ mark, text, onPress }) {
+  const Box = onPress ? Touchable : View;
   return (
-    <Touchable label={text} style={styles.tappable} onPress={onPress}>
-      {line}
-    </Touchable>
+    <Box style={styles.row} {...(onPress && { onPress, label: text })}>
+      <Remark mark={mark} text={text}>
+        {onPress && <Icon name="chevron-forward" size="small" tone="secondary" />}
+      </Remark>
+    </Box>
   );
 }
 
-const styles = StyleSheet.create({ tappable: { minHeight: target.normal, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  row: {
+    minHeight: target.normal,
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderTopColor: palette.track,
+  },
+});
