@@ -53,11 +53,21 @@ export function createClient({ server, token, onSignedOut, onAnswer, ...options 
     validateStatus: null,
     ...options,
   });
+  // By address, the last answer that came with an ETag. No cache may keep these, so the client asks by itself.
+  const tagged = new Map();
+  client.interceptors.request.use((request) => {
+    request.known = tagged.get(client.getUri(request));
+    if (request.known) request.headers['If-None-Match'] = request.known.etag;
+    return request;
+  });
   client.interceptors.response.use(
-    async ({ status, headers, data }) => {
-      const { 'content-type': contentType, 'x-records-epoch': epoch, date } = headers;
+    async ({ status, headers, data, config }) => {
+      const { 'content-type': contentType, 'x-records-epoch': epoch, date, etag } = headers;
       if (epoch && epoch !== epochStore.get()) epochStore.set(epoch);
       onAnswer?.({ status, epoch, date });
+      if (status === 304 && config.known) return config.known.data;
+      if (status === 200 && etag && contentType?.includes('json'))
+        tagged.set(client.getUri(config), { etag, data });
       // A refused download arrives as a blob too.
       const body =
         contentType?.includes('json') && data instanceof Blob ? JSON.parse(await data.text()) : data;

@@ -18,6 +18,7 @@ export const dashboardRoutes = [
       most: optional(between(1, LIMITS.maxPageSize, 0)),
     }),
     answer: DASHBOARD,
+    revalidates: true,
     read: readDashboard,
   },
   {

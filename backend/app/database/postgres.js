@@ -2,6 +2,8 @@
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
 
+import { statementNames } from './queries.js';
+
 const { INT8, NUMERIC } = pg.types.builtins;
 const CONNECT_TIMEOUT_MS = 15_000;
 
@@ -10,8 +12,16 @@ const types = {
     [INT8, NUMERIC].includes(type) ? Number : pg.types.getTypeParser(type, format),
 };
 
+class Client extends pg.Client {
+  query(text, values, ...more) {
+    const name = statementNames.get(text);
+    return name ? super.query({ name, text, values }) : super.query(text, values, ...more);
+  }
+}
+
 export function openPostgres(connectionString, logError) {
   const pool = new pg.Pool({
+    Client,
     connectionString,
     types,
     keepAlive: true,

@@ -10,6 +10,9 @@ export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAd
 export const isDuplicateKey = (error) =>
   ['23505', 'SQLITE_CONSTRAINT_PRIMARYKEY', 'SQLITE_CONSTRAINT_UNIQUE'].includes(error.code);
 
+/** By its SQL, the name under which PostgreSQL keeps the plan of a `prepared` query. */
+export const statementNames = new Map();
+
 /**
  * A query on a busy path, turned into SQL once: that takes Kysely longer than SQLite takes to run it.
  * `build(db, $)` puts `$.name` where a value goes. The result is `(db, values) => rows`.
@@ -24,6 +27,7 @@ export function prepared(build) {
         (value) => typeof value === 'string' && value[0] === SLOT && value.slice(1),
       );
       byDialect.set(adapter, { query, names });
+      if (!statementNames.has(query.sql)) statementNames.set(query.sql, `s${statementNames.size}`);
     }
     const { query, names } = byDialect.get(adapter);
     const parameters = names.map((name, index) => (name ? (values[name] ?? null) : query.parameters[index]));

@@ -8,8 +8,11 @@
  *   handle(call)  runs in no transaction, for streams and for callers with no company. It changes records
  *                 through `writeInCompany` or `writeInAccount`, which look at the caller again.
  * It gives the answer's body, an `Answer`, or nothing for a 204. With an `answer`, one of the shared declarations,
- * the body is given as it is stored, and the caller gets only the declared fields that they may see.
+ * the body is given as it is stored, and the caller gets only the declared fields that they may see. A read
+ * that `revalidates` has an ETag.
  */
+import compress from '@fastify/compress';
+import etag from '@fastify/etag';
 import rateLimit from '@fastify/rate-limit';
 
 import { can, fieldRules, LIMITS, PERMISSIONS, toWire, utcDay, validate } from '#rules';
@@ -30,6 +33,9 @@ const API_HEADERS = {
   'content-security-policy': "default-src 'none'; sandbox",
   'x-content-type-options': 'nosniff',
 };
+
+// The quickest level already gives nine tenths of the saving.
+const COMPRESSION = { global: false, encodings: ['gzip'], zlibOptions: { level: 1 } };
 
 /** The input as the schema tidies it, or a refusal for its first fault. */
 export function accepted(schema, input, today) {
@@ -154,22 +160,31 @@ export async function mountRoutes(app, declarations) {
   });
   app.decorateRequest('member', null);
   await app.register(rateLimit, { global: false });
+  await app.register(compress, COMPRESSION);
   const countRequest = app.createRateLimit({
     max: app.services.settings.requestsPerMinute,
     timeWindow: 60_000,
     keyGenerator: (request) => request.member?.userId ?? networkAddressOf(request),
   });
 
-  for (const declaration of declarations) {
+  function mount(scope, declaration) {
     const [method, url] = declaration.route.split(' ');
-    app.route({
+    scope.route({
       method,
       url,
       config: { permission: declaration.permission },
       // Anyone can sign up, so what needs no company takes no body that is costly to parse.
       bodyLimit: PERMISSIONS[declaration.permission] ? declaration.bodyLimit : LIMITS.accountJsonBytes,
+      ...(method === 'GET' && declaration.answer && { compress: {} }),
       onRequest: gate(declaration, app.services, countRequest),
       handler: handler(declaration, app.services),
     });
   }
+
+  for (const declaration of declarations.filter(({ revalidates }) => !revalidates)) mount(app, declaration);
+  await app.register(async (scope) => {
+    await scope.register(etag, { weak: true });
+    for (const declaration of declarations.filter(({ revalidates }) => revalidates))
+      mount(scope, declaration);
+  });
 }
