@@ -1,6 +1,7 @@
 /** One change order, with the client's sign-off and what can be done with it. */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toCents } from '#rules';
 import { Button } from '@/components/Button';
 import { Fact } from '@/components/Card';
 import { Columns, Stack } from '@/components/Layout';
@@ -25,6 +26,8 @@ export function ChangeDetailsSheet({ change, onClose }) {
   const { status } = change;
   const isLocked = change.stageStatus === 'finalized';
   const isApproved = status === 'approved';
+  // The outlook counts on no saving before it is agreed.
+  const meaning = status === 'pending' && toCents(change.cost) <= 0 ? 'awaited' : status;
 
   const button = (name, kind, label, onPress = () => setStatus(name)) => (
     <Button kind={kind} label={label} busy={saving === name} disabled={Boolean(saving)} onPress={onPress} />
@@ -57,7 +60,7 @@ export function ChangeDetailsSheet({ change, onClose }) {
       <Stack gap="sm">
         <ChangeTag status={status} />
         <Text variant="small" tone="secondary">
-          {t(`changes.means.${status}`)}
+          {t(`changes.means.${meaning}`)}
         </Text>
       </Stack>
       <ChangeFigures price={change.price} cost={change.cost} />
