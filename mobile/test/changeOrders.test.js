@@ -2,6 +2,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { addDays } from '#rules';
+import { ProgressRow } from '@/app/tabs/dashboard/ProgressRecord';
 import { StagesTab } from '@/app/tabs/projects/stages/StagesTab';
 import * as clock from '@/services/clock';
 import { pdf } from '../../backend/test/support/files';
@@ -80,6 +81,19 @@ test('an omission is typed with no minus key, or with one, and keeps its sign th
   await press('Delete');
   await answerDialog('Delete');
   await holds(footings, { contractValue: '10000.00', budget: '8000.00' });
+});
+
+test('the drill-down names the approval that gave finished work its worth', async () => {
+  const { id, stageId } = await firm.manager.post('/change-orders', firm.changeOrder());
+  await firm.worker.post(
+    '/reports',
+    firm.report({ date: '2026-01-10', progress: [{ stageId, newPct: 50 }] }),
+  );
+  await firm.manager.patch(`/change-orders/${id}`, { status: 'approved', approvedOn: '2026-02-03' });
+  const place = new URLSearchParams({ month: '2026-02', projectId: firm.project.id, stageId });
+  const { progress } = await firm.manager.get(`/dashboard/breakdown?${place}`);
+  await mountTab(() => <ProgressRow entry={progress[0]} />, firm.project, firm.manager);
+  for (const words of ['Porch', 'Approved change order', '€4,000.00']) await see(words);
 });
 
 test('a foreman sees a change order’s stage, and no sign of the order or its amounts', async () => {

@@ -18,7 +18,7 @@ import {
 } from '#rules';
 
 import { findDrift } from '../../app/books/recompute.js';
-import { addSite, foundCompany, startStandIn } from '../support/index.js';
+import { addSite, foundCompany, hire, startStandIn } from '../support/index.js';
 import { serverForTests } from '../support/suite.js';
 
 const server = serverForTests();
@@ -89,6 +89,7 @@ const steps = fc.array(
       step('delete', kind),
     ]),
     { arbitrary: step('edit', 'stages', fc.record({ contractValue: amount, budget: amount })), weight: 3 },
+    step('edit', 'stages', fc.record({ expectedCost: fc.option(amount) })),
     step('finalize', 'stages'),
     step('reopen', 'stages'),
   ),
@@ -178,12 +179,20 @@ async function expectSoundOutlook(owner, { id }) {
   expect(outlook).toMatchObject((await owner.get(`/dashboard?projectId=${id}`)).projects[0].outlook);
 }
 
+/** Every amount goes out as a decimal string, and the worker has entered none. */
+async function expectNoMoneyFor(worker) {
+  expect((await worker.all('/stages')).length).toBeGreaterThanOrEqual(STAGES.length);
+  for (const path of ['/projects', '/stages', '/reports', '/notifications'])
+    expect(JSON.stringify(await worker.all(path))).not.toMatch(/"-?\d+\.\d\d"|committed|expected|outlook/);
+}
+
 test('back-dated, edited and deleted records, orders, approvals and reversals leave the totals right', async () => {
   const owner = await foundCompany(server.url);
+  const worker = await hire(owner, 'field');
   const property = fc.asyncProperty(steps, async (script) => {
     const sites = [];
     for (let count = 0; count < 2; count++) {
-      const site = await addSite(owner, { budget: 2000, stages: STAGES });
+      const site = await addSite(owner, { budget: 2000, stages: STAGES, assignedUserIds: [worker.user.id] });
       sites.push({
         ...site,
         reports: [],
@@ -199,6 +208,7 @@ test('back-dated, edited and deleted records, orders, approvals and reversals le
       expect(await findDrift(server.db)).toEqual([]);
       expect(await storedMonths(owner.company.id)).toEqual(await monthsByDefinition(owner));
       for (const { project } of sites) await expectSoundOutlook(owner, project);
+      await expectNoMoneyFor(worker);
     } finally {
       for (const { project } of sites)
         await owner.delete(`/projects/${project.id}?confirmName=${project.name}`);
