@@ -16,6 +16,7 @@ export const FIELD_LABELS = {
   contractValue: 'terms.contractValue',
   cost: 'changes.cost',
   date: 'terms.date',
+  dayRate: 'crew.dayRate',
   description: 'expense.description',
   email: 'auth.email',
   expectedCost: 'ownFigure.label',
@@ -33,7 +34,9 @@ export const FIELD_LABELS = {
   photos: 'report.photos',
   plannedEnd: 'projects.plannedEnd',
   price: 'changes.price',
+  problem: 'problem.tick',
   projectId: 'terms.project',
+  receiptId: 'receipt.title',
   siteAddress: 'projects.siteAddress',
   stageId: 'terms.stage',
   startDate: 'projects.startDate',
@@ -67,12 +70,15 @@ export function useFieldWords() {
 }
 
 /**
- * Returns `typedText(fields)`, a line for each, fit for someone who may no longer see the firm's money. An hourly
+ * Returns `typedText(fields)`, a line for each, fit for someone who may no longer see the firm's money. A
  * rate is left out, since it is mostly filled in from earlier timesheets. A password has no label here.
  */
 export function useTypedText() {
   const wordField = useFieldWords();
   const isText = ({ name, rule, value }) =>
-    value && FIELD_LABELS[name] && name !== 'hourlyRate' && rule.meta()?.format !== 'uuid';
+    value &&
+    FIELD_LABELS[name] &&
+    !['hourlyRate', 'dayRate'].includes(name) &&
+    rule.meta()?.format !== 'uuid';
   return (fields) => fields.filter(isText).map(wordField).join('\n');
 }

@@ -1,5 +1,6 @@
 /** The parts of a report in the reader's words, alike on a card, on its page and in shared text. */
 import { useTranslation } from 'react-i18next';
+import { HOUR_DECIMALS, searchKey, sumOf } from '#rules';
 import { MAX_ATTEMPTS } from '@/services/outbox/items';
 import { useErrorText } from './errorText';
 import { useFormat } from './format';
@@ -25,6 +26,7 @@ const FIELD_KEYS = {
   projectId: 'terms.project',
   date: 'terms.date',
   notes: 'report.notes',
+  problem: 'problem.tick',
   weather: 'report.weather',
 };
 
@@ -35,6 +37,8 @@ export function useReportWords() {
   const stage = ({ stageName }) => stageName ?? t('report.removedStage');
   // Other programs may send any text as the weather.
   const weather = (kind) => (Object.hasOwn(WEATHER_ICONS, kind) ? t(`weather.${kind}`) : kind);
+  const inHours = (hours) => ({ hours: format.number(hours, { maxDecimals: HOUR_DECIMALS }) });
+  const hours = (count) => t('crew.hours', inHours(count));
   const stageKnownTo = (item, { stageId, stageName }) =>
     stage({ stageName: stageName ?? item?.labels.stages[stageId]?.name });
 
@@ -59,7 +63,7 @@ export function useReportWords() {
   function replaced(item, { field, line, value }) {
     const [name, part] = field.split('.');
     const what = line
-      ? (line.description ?? stageKnownTo(item, line))
+      ? (line.description ?? line.workerName ?? stageKnownTo(item, line))
       : t(FIELD_KEYS[name] ?? 'location.title');
     if (line && !part && value === null) return t('outbox.broughtBack', { what });
     const amount = () => format.amount(line.amount, { currency: item.record.currency });
@@ -70,6 +74,9 @@ export function useReportWords() {
       weather: () => weather(value),
       progress: percent,
       'progress.newPct': percent,
+      crew: () => hours(line.hours),
+      'crew.hours': () => hours(value),
+      'crew.stageId': () => stageKnownTo(item, line),
       costs: amount,
       'costs.amount': amount,
       'costs.description': () => value,
@@ -83,7 +90,7 @@ export function useReportWords() {
   function tell(item, each) {
     if (each.code === 'replaced') return replaced(item, each);
     if (each.code === 'not_deleted') return whyNotDeleted(item, each.reason);
-    const key = NOTICE_KEYS[each.code];
+    const key = each.list === 'crew' ? 'report.hoursMoved' : NOTICE_KEYS[each.code];
     return key && t(key, { stage: stageKnownTo(item, each), description: each.description });
   }
 
@@ -100,6 +107,15 @@ export function useReportWords() {
   return {
     stage,
     weather,
+    hours,
+    /** The `hours` of a label, in the reader's figures. */
+    inHours,
+    /** "5 workers · 40 h". Someone who is split over two stages counts once. */
+    crew: (lines) =>
+      t('crew.summary', {
+        count: new Set(lines.map(({ workerName }) => searchKey(workerName))).size,
+        ...inHours(sumOf(lines, (line) => (Number.isFinite(line.hours) ? line.hours : 0))),
+      }),
     change: ({ fromPct, newPct }) =>
       [fromPct, newPct]
         .filter(Number.isFinite)

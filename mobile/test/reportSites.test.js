@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { picker } from 'expo-image-picker';
 import { chooseLanguage } from '@/services/i18n';
 import { addSite, answerDialog, pick, see, seeNo, tap, type } from './support';
-import { chooseSite, editReport, shows, startsAt, submit } from './support/reportForm';
+import { chooseSite, editReport, showAllStages, shows, startsAt, submit } from './support/reportForm';
 import { setUpReporting, snapshot } from './support/reports';
 
 const app = setUpReporting();
@@ -26,7 +26,7 @@ async function openTwoSites(prepare) {
     },
   });
   if (screen.queryByLabelText('Oak Villa, change site')) await chooseSite('Oak Villa', 'Mill Lane');
-  await see('Walls');
+  await see('Foundations');
   const atVilla = (expected) =>
     waitFor(async () =>
       expect(await firm.owner.all(`/reports?projectId=${villa.project.id}`)).toMatchObject(expected),
@@ -43,7 +43,7 @@ async function addCost(description, amount, stageName) {
 
 test('each site keeps its own draft, through a restart, and a late photo joins the one it was taken for', async () => {
   const { worker, arrived, atVilla } = await openTwoSites();
-  await type('Walls: progress in percent', '30');
+  await type('Foundations: progress in percent', '30');
   await type('Notes', 'Lintels in');
   await addCost('Crane', '500');
   let finishPicking;
@@ -74,7 +74,7 @@ test('a draft begun on the wrong site is moved, without its stages, and the othe
   await chooseSite('Mill Lane', 'Oak Villa');
   await type('Notes', 'Begun here');
   await chooseSite('Oak Villa', 'Mill Lane');
-  await tap('Walls: +5%');
+  await tap('Foundations: +5%');
   await addCost('Tiles', '70', 'Walls');
   await tap('Move to another site');
   await tap('Oak Villa', 'radio');
@@ -95,6 +95,7 @@ test.each(['queued', 'sent'])(
     await see('Roof');
     await chooseSite('Oak Villa', 'Mill Lane');
     if (state === 'queued') await app.setSignal(false);
+    await showAllStages();
     await tap('Walls: +5%');
     await type('Notes', 'Wrong gate');
     await addCost('Tiles', '70', 'Walls');
@@ -118,6 +119,7 @@ test('stages finalized or deleted under an open form block nothing, and the form
   const { owner, stages, arrived } = await app.openForm({
     stages: ['Walls', 'Roof', 'Porch'].map((name) => ({ name })),
   });
+  await showAllStages();
   await type('Walls: progress in percent', '');
   await type('Roof: progress in percent', '45');
   await type('Porch: progress in percent', '');

@@ -26,5 +26,9 @@ export function labourCost({ hours, hourlyRate, dayRate = null, taxPct }) {
 /** A day rate by the hour, to be shown. No cost is worked out from it. */
 export const hourlyShareOf = (dayRate) => divideHalfUp(BigInt(dayRate), HOURS_PER_DAY);
 
+/** The cents of an amount that includes VAT, without it: 240.00 at 20% is 200.00. */
+export const netOfVat = (cents, vatPct) =>
+  scaleHalfUp(cents, UNITS_PER_HUNDRED_PCT, UNITS_PER_HUNDRED_PCT + toUnits(vatPct, TAX_DECIMALS));
+
 /** A refund is entered as a positive amount and subtracted. */
 export const signedAmount = ({ amount, isRefund }) => (isRefund ? 0 - amount : amount);

@@ -65,7 +65,7 @@ const UPLOAD = {
   fullUrl: TEXT,
 };
 
-const RECEIPT = shape(UPLOAD, Object.keys(UPLOAD));
+const RECEIPT = shape({ ...UPLOAD, contentType: optional(TEXT) }, [...Object.keys(UPLOAD), 'contentType']);
 
 /** While `expenseId` names the expense that has taken its place, it is not counted. */
 export const COST_LINE = declare({

@@ -33,6 +33,8 @@ function noticesOf(report, costs, member) {
   );
 }
 
+const costOf = (crew) => (crew.length > 0 ? sumOf(crew, (line) => line.counted) : undefined);
+
 export async function withLines({ db, member }, reports) {
   const valuesOf = (column) => reports.map((report) => report[column]);
   const linesIn = (query) => rowsIn(query, 'reportId', valuesOf('id'));
@@ -65,7 +67,7 @@ export async function withLines({ db, member }, reports) {
     currency,
     progress: progressOf(report.id),
     crew: crewOf(report.id),
-    crewCost: sumOf(crewOf(report.id), (line) => line.counted),
+    crewCost: costOf(crewOf(report.id)),
     costs: costsOf(report.id),
     photos: filesOf(report.id).map(photoOf),
     notices: noticesOf(report, costsOf(report.id), member),

@@ -6,7 +6,8 @@ import { Refusal } from '../http/answers.js';
 import { attachmentsOf } from '../media/attachments.js';
 import { uploadOf } from '../media/reads.js';
 
-export const withReceipt = (line, [file]) => (file ? { ...line, receipt: uploadOf(file) } : line);
+export const withReceipt = (line, [file]) =>
+  file ? { ...line, receipt: { ...uploadOf(file), contentType: file.contentType } } : line;
 
 const filesOf = async (db, record) => (await attachmentsOf(db, [record]))(record.id);
 

@@ -32,7 +32,7 @@ test('only its line’s author and the managers can fetch it or know of it', asy
   const { worker, manager, report } = firm;
   const line = costLine();
   const sent = await send([line]);
-  expect(sent.costs[0].receipt).toEqual({ uploadState: 'pending' });
+  expect(sent.costs[0].receipt).toEqual({ uploadState: 'pending', contentType: null });
   await upload(line);
   const { costs, photos } = await manager.get(`/reports/${sent.id}`);
   expect([costs[0].receipt.fullUrl, photos]).toEqual([`/media/${line.receiptId}`, []]);

@@ -9,6 +9,7 @@ import { Attachments } from '../media/Attachments';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { LabourFacts } from './LabourFacts';
+import { LineReceipt } from './LineReceipt';
 
 export function CostRecordSheet({ cost, ...props }) {
   const { t } = useTranslation();
@@ -17,6 +18,7 @@ export function CostRecordSheet({ cost, ...props }) {
 
   const isTimesheet = cost.kind === 'timesheet';
   const category = t(`categories.${cost.category}`);
+  const hourlyRate = () => (cost.isUnpriced ? t('crew.noRate') : format.amount(cost.hourlyRate));
   const facts = [
     [t('terms.date'), format.day(cost.date)],
     [t('terms.stage'), cost.stageName ?? t('terms.noStage')],
@@ -24,7 +26,8 @@ export function CostRecordSheet({ cost, ...props }) {
     [t('expense.invoiceNo'), cost.invoiceNo],
     [t('expense.description'), cost.supplier && cost.description],
     [t('timesheet.hours'), isTimesheet && format.number(cost.hours, { maxDecimals: 4 })],
-    [t('timesheet.hourlyRate'), isTimesheet && format.amount(cost.hourlyRate)],
+    [t('timesheet.hourlyRate'), isTimesheet && !cost.dayRate && hourlyRate()],
+    [t('crew.dayRate'), cost.dayRate && format.amount(cost.dayRate)],
     [t('costs.enteredBy'), cost.authorName],
   ].filter(([, value]) => value);
 
@@ -47,6 +50,7 @@ export function CostRecordSheet({ cost, ...props }) {
         ))}
       </Stack>
       {cost.attachments?.length > 0 && <Attachments files={cost.attachments} />}
+      <LineReceipt line={cost} />
     </Sheet>
   );
 }

@@ -16,8 +16,13 @@ const FILLS = {
 };
 
 /** How a timesheet's cost comes about. */
-function labourSum(t, format, { hours, hourlyRate, taxPct }) {
-  const wage = t('timesheet.hoursAtRate', { hours: format.number(hours), rate: format.amount(hourlyRate) });
+function labourSum(t, format, { hours, hourlyRate, dayRate, isUnpriced, taxPct }) {
+  const worked = { hours: format.number(hours) };
+  if (isUnpriced) return `${t('crew.hours', worked)} · ${t('crew.noRate')}`;
+  const wage = t(dayRate ? 'crew.hoursAtDayRate' : 'timesheet.hoursAtRate', {
+    ...worked,
+    rate: format.amount(dayRate ?? hourlyRate),
+  });
   if (taxPct === 0) return wage;
   return t('timesheet.plusTax', { wage, pct: format.percent(taxPct, { maxDecimals: 2 }) });
 }

@@ -6,7 +6,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { Field } from './Field';
 
-export function CheckField({ label, hint, error, value, onChange, disabled }) {
+export function CheckField({ label, hint, error, value, onChange, disabled, size = 'normal' }) {
   return (
     <Field hint={hint} error={error}>
       <Touchable
@@ -14,7 +14,7 @@ export function CheckField({ label, hint, error, value, onChange, disabled }) {
         label={label}
         aria-checked={Boolean(value)}
         disabled={disabled}
-        style={styles.row}
+        style={[styles.row, { minHeight: target[size] }]}
         onPress={() => onChange(!value)}
       >
         <Icon
@@ -29,5 +29,5 @@ export function CheckField({ label, hint, error, value, onChange, disabled }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: target.normal },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

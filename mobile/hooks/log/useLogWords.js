@@ -56,9 +56,9 @@ export function useLogWords(entry) {
   const who = { actor: entry.actorName ?? t('log.upgrade'), label: entry.label ?? '' };
   // A report's and an expense's label is optional, so their sentences leave it to the line below.
   const isLabelApart = ['report', 'expense'].includes(recordType);
-  // Projects, stages and change orders are every manager's, whoever typed them in.
+  // Projects, stages, change orders and the crew list are every manager's, whoever typed them in.
   const isOthers =
-    !['project', 'stage', 'change_order'].includes(recordType) &&
+    !['project', 'stage', 'change_order', 'crew_member'].includes(recordType) &&
     entry.authorName &&
     entry.authorName !== who.actor;
   const hasAmountChanged = changes.some(({ field }) => ['amount', 'price'].includes(field));

@@ -8,11 +8,19 @@ function budgetAlert(t, { level, projectName, stageName }) {
   };
 }
 
+function reportSubmitted(t, { actorName, projectName, problem, note, repeatedNames }) {
+  const lines = [
+    note ? t('problem.saidBy', { actorName, note }) : t('feed.reportBy', { actorName, projectName }),
+    repeatedNames && t('feed.repeatedNames', { names: repeatedNames.join(', ') }),
+  ];
+  return {
+    title: problem ? t('problem.onSite', { projectName }) : t('feed.reportSubmitted'),
+    text: lines.filter(Boolean).join('\n'),
+  };
+}
+
 const WORDING = {
-  report_submitted: (t, { actorName, projectName }) => ({
-    title: t('feed.reportSubmitted'),
-    text: t('feed.reportBy', { actorName, projectName }),
-  }),
+  report_submitted: reportSubmitted,
   stage_finalized: (t, { actorName, stageName, projectName }) => ({
     title: t('feed.stageFinalized'),
     text: t('feed.finalizedBy', { actorName, stageName, projectName }),

@@ -1,8 +1,9 @@
-/** Reads each site's stages, recent progress and reports while there is a signal, for when there is none. */
+/** Reads each site's stages, recent progress, last crew and reports while there is a signal, for when there is none. */
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useSession } from '@/context/session';
 import { allQuery } from '@/services/cache/queries';
+import { crewListQuery, siteHoursQuery } from '../crew/reads';
 import { stageListOf, useProjects } from '../reads';
 import { progressQuery, reportsQuery } from './reads';
 
@@ -36,6 +37,10 @@ export function useFetchAhead() {
         // As a pair, because a history that is older than its stages is of little use.
         if (!queries.some((query) => isDue(query, site))) continue;
         for (const query of queries) if (isCurrent) await queryClient.fetchQuery(query);
+      }
+      for (const site of sites) {
+        for (const query of [siteHoursQuery(api, site.id), crewListQuery(api)])
+          if (isCurrent && isDue(query, site)) await queryClient.fetchQuery(query);
       }
       for (const site of sites) {
         const query = reportsQuery(api, site.id);

@@ -42,6 +42,10 @@ export function useOutboxActions() {
       `${item.labels.siteName} · ${format.day(report.date)} · ${report.authorName}`,
       ...report.progress.map((line) => `${words.stage(line)}: ${words.change(line)}`),
       report.weather && `${t('report.weather')}: ${words.weather(report.weather)}`,
+      ...report.crew.map((line) =>
+        [line.workerName, words.hours(line.hours), line.stageName].filter(Boolean).join(' · '),
+      ),
+      report.problem && t('problem.tick'),
       report.notes,
       ...report.costs.map((line) => `${line.description}: ${amount(line.amount)}`),
       report.lat !== null && words.coordinates(report),

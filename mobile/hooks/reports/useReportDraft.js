@@ -27,6 +27,7 @@ const SECTION_KEYS = {
   projectId: 'report.chooseSite',
   date: 'terms.date',
   progress: 'terms.progress',
+  crew: 'crew.whoWasHere',
   notes: 'report.notes',
   costs: 'report.costs',
 };
@@ -77,14 +78,14 @@ export function useReportDraft({ stored: asStored, site, fixOn, whenEmpty, save 
     photos.clearOutcome();
   }
 
-  function labelsOf({ progress, costs }) {
+  function labelsOf({ progress, crew, costs }) {
     const known = draft.base?.labels.stages ?? {};
     const stageLabel = (id) => {
       const stage = stages.items.find((each) => each.id === id);
       const fromPct = stage?.status === 'open' ? stage.startPct : null;
       return { name: (stage ?? known[id])?.name ?? null, fromPct: fromPct ?? known[id]?.fromPct ?? null };
     };
-    const stageIds = [...progress, ...costs].map(({ stageId }) => stageId).filter(Boolean);
+    const stageIds = [...progress, ...crew, ...costs].map(({ stageId }) => stageId).filter(Boolean);
     return {
       authorId: user.id,
       authorName: user.displayName,
@@ -178,6 +179,7 @@ export function useReportDraft({ stored: asStored, site, fixOn, whenEmpty, save 
     isSubmitting,
     isUnsaved: stored.isUnsaved,
     errorOf,
+    edit,
     clearMessages,
     submit,
     discard,
@@ -193,9 +195,12 @@ export function useReportDraft({ stored: asStored, site, fixOn, whenEmpty, save 
     addCost: () =>
       changeCosts('costs', (lines) => [
         ...lines,
-        { id: newId(), stageId: null, description: '', amount: null },
+        { id: newId(), stageId: null, description: '', amount: null, receiptId: null },
       ]),
-    removeCost: (id) => changeCosts('costs', (lines) => lines.filter((line) => line.id !== id)),
+    async removeCost({ id, receiptId }) {
+      await changeCosts('costs', (lines) => lines.filter((line) => line.id !== id));
+      if (receiptId) await photos.remove({ id: receiptId });
+    },
     costField: (line, name) => ({
       value: line[name],
       error: errorOf(`costs.${line.id}.${name}`),

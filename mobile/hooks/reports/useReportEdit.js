@@ -22,18 +22,18 @@ export function useEditDraft(report, siteName) {
 function useLocks(report, item) {
   const isOnServer = !item || (isStored(item) && !isGone(item));
   const hasUnsentEdit = item?.original && item.state !== 'synced';
-  const { projectId, progress, costs = [] } = hasUnsentEdit ? item.original : report;
+  const { projectId, progress, crew = [], costs = [] } = hasUnsentEdit ? item.original : report;
   const finalized = useStages(projectId).items.filter(({ status }) => isOnServer && status === 'finalized');
   const isOn = (stage) => (line) => line.stageId === stage.id;
-  const stages = finalized.filter((stage) => [...progress, ...costs].some(isOn(stage)));
+  const stages = finalized.filter((stage) => [...progress, ...crew, ...costs].some(isOn(stage)));
   const convertedCostIds = (report.costs ?? []).filter(({ expenseId }) => expenseId).map(({ id }) => id);
   return {
     stageNames: stages.map(({ name }) => name),
     isPinned: stages.length > 0,
     convertedCostIds,
-    costIds: [
+    lineIds: [
       ...convertedCostIds,
-      ...stages.flatMap((stage) => costs.filter(isOn(stage)).map(({ id }) => id)),
+      ...stages.flatMap((stage) => [...crew, ...costs].filter(isOn(stage)).map(({ id }) => id)),
     ],
   };
 }

@@ -4,6 +4,7 @@ import { useFormat } from '@/context/format';
 import { useReportWords } from '@/context/reportWords';
 import { today } from '@/services/clock';
 import { confirm } from '@/services/device/confirm';
+import { presentCrew } from '@/services/outbox/draftCrew';
 import { changedLines, doubtsAbout } from '@/services/outbox/draftProgress';
 
 /** Each question resolves to whether to go on. */
@@ -50,6 +51,7 @@ export function useReportQuestions() {
     mayMove(draft, site) {
       const losses = [
         changedLines(draft).length > 0 && t('report.moveDropsProgress'),
+        presentCrew(draft).some(({ stageId }) => stageId) && t('report.moveClearsCrew'),
         draft.costs.some(({ stageId }) => stageId) && t('report.moveClearsStages'),
       ];
       return ask(t('report.moveTitle', { name: site.name }), losses.filter(Boolean), t('report.moveDraft'));

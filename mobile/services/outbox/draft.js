@@ -1,8 +1,10 @@
 /**
  * A report while it is being written, as pure functions. It belongs to one site. Its figures are as their fields hand
- * them over, so they may be blank or unreadable. draftProgress.js explains `progress`, and editDraft.js `base`.
+ * them over, so they may be blank or unreadable. draftProgress.js explains `progress`, draftCrew.js `crew`, and
+ * editDraft.js `base`.
  */
 import { reportSchema, validate } from '../../../rules/index.js';
+import { presentCrew } from './draftCrew.js';
 import { changedLines, holdsProgress, progressByStage } from './draftProgress.js';
 
 export const DRAFT_FORMAT = 2;
@@ -16,16 +18,20 @@ export const blankDraft = (id) => ({
   date: null,
   isDayPicked: false,
   notes: '',
+  problem: false,
   weather: null,
   progress: {},
+  crew: [],
   costs: [],
   // What the amounts were typed in, and by line those typed in a currency that the company has since left.
   currency: null,
   formerAmounts: {},
   photos: [],
-  // The photos whose files belong to this draft, and go with it.
+  // The photos and receipts whose files belong to this draft, and go with it.
   ownPhotoIds: [],
   isPickerOpen: false,
+  // The cost line whose receipt the picker was opened for.
+  receiptFor: null,
   isTouched: false,
 });
 
@@ -44,38 +50,49 @@ export function inCurrency(draft, currency) {
 }
 
 export const filledCosts = ({ costs }) =>
-  costs.filter(({ description, amount }) => description.trim() !== '' || amount !== null);
+  costs.filter(
+    ({ description, amount, receiptId }) => description.trim() !== '' || amount !== null || receiptId,
+  );
 
 /** Whether a draft, or a report, says anything. */
 export function hasContent(draft) {
-  const { notes, weather, photos } = draft;
-  return Boolean(
-    notes.trim() || weather || photos.length || changedLines(draft).length || filledCosts(draft).length,
-  );
+  const { notes, problem, weather, photos } = draft;
+  const lists = [photos, changedLines(draft), presentCrew(draft), filledCosts(draft)];
+  return Boolean(notes.trim() || problem || weather) || lists.some((lines) => lines.length > 0);
 }
+
+const blankLists = { progress: [], crew: [], costs: [] };
 
 /** Stages belong to a site, so nothing that names one comes along. An edit that is moved back gets its own again. */
 export function movedTo(draft, site) {
-  const home = draft.base?.record.projectId === site.id ? draft.base.record : { progress: [], costs: [] };
-  const stageOf = (line) => home.costs.find(({ id }) => id === line.id)?.stageId ?? null;
+  const home = draft.base?.record.projectId === site.id ? draft.base.record : blankLists;
+  const withStages = (list) =>
+    draft[list].map((line) => ({
+      ...line,
+      stageId: home[list].find(({ id }) => id === line.id)?.stageId ?? null,
+    }));
   return {
     projectId: site.id,
     siteName: site.name,
     progress: progressByStage(home.progress),
-    costs: draft.costs.map((line) => ({ ...line, stageId: stageOf(line) })),
+    crew: withStages('crew'),
+    costs: withStages('costs'),
   };
 }
 
 /** What is left of a draft once it is `submitted`: here, in another tab, or just before the app was killed. */
 export function leftAfter(draft, submitted, newId) {
-  const sentIds = new Set([...submitted.costs, ...submitted.photos].map(({ id }) => id));
+  const { crew = [], costs, photos } = submitted;
+  const sentIds = new Set([...crew, ...costs, ...photos].flatMap(({ id, receiptId }) => [id, receiptId]));
   const unsentProgress = changedLines(draft).filter((line) => !holdsProgress(submitted, line));
   return {
     ...draft,
     id: newId(),
     notes: draft.notes.trim() === submitted.notes ? '' : draft.notes,
+    problem: draft.problem && !submitted.problem,
     weather: draft.weather === submitted.weather ? null : draft.weather,
     progress: progressByStage(unsentProgress.map((line) => ({ ...line, id: newId() }))),
+    crew: presentCrew(draft).filter(({ id }) => !sentIds.has(id)),
     costs: draft.costs.filter(({ id }) => !sentIds.has(id)),
     photos: draft.photos.filter(({ id }) => !sentIds.has(id)),
     ownPhotoIds: draft.ownPhotoIds.filter((id) => !sentIds.has(id)),
@@ -88,13 +105,21 @@ export function leftAfter(draft, submitted, newId) {
  * and `costs.<id>.amount`, so that an error stays with its line.
  */
 export function readDraft(draft, { today, ...given }) {
-  const { notes, weather, photos } = draft;
-  const costs = filledCosts(draft);
-  const { value, errors } = validate(reportSchema, { ...given, notes, weather, costs, photos }, { today });
+  const { notes, problem, weather, photos } = draft;
+  const [crew, costs] = [presentCrew(draft), filledCosts(draft)];
+  const { value, errors } = validate(
+    reportSchema,
+    { ...given, notes, problem, weather, crew, costs, photos },
+    { today },
+  );
   if (!errors) return { report: value };
 
-  const keys = { progress: given.progress.map(({ stageId }) => stageId), costs: costs.map(({ id }) => id) };
+  const keys = {
+    progress: given.progress.map(({ stageId }) => stageId),
+    crew: crew.map(({ id }) => id),
+    costs: costs.map(({ id }) => id),
+  };
   const placeOf = (field) =>
-    field.replace(/^(progress|costs)\[(\d+)]/, (_, list, index) => `${list}.${keys[list][index]}`);
+    field.replace(/^(progress|crew|costs)\[(\d+)]/, (_, list, index) => `${list}.${keys[list][index]}`);
   return { errors: Object.fromEntries(errors.map((error) => [placeOf(error.field), error])) };
 }

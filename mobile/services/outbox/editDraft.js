@@ -5,28 +5,42 @@
 import isEqual from 'lodash/isEqual.js';
 import { editBetween } from '../../../rules/index.js';
 import { blankDraft, filledCosts } from './draft.js';
+import { presentCrew } from './draftCrew.js';
 import { allLines, changedLines, progressByStage } from './draftProgress.js';
+import { fileIdsOf } from './kinds/index.js';
 
-const VALUES = ['projectId', 'date', 'currency', 'notes', 'weather'];
+const VALUES = ['projectId', 'date', 'currency', 'notes', 'problem', 'weather'];
 /** What tells a list's lines apart, and what can be changed in one. */
 const LISTS = {
   progress: { key: 'stageId', fields: ['newPct'] },
-  costs: { key: 'id', fields: ['stageId', 'description', 'amount'] },
+  crew: { key: 'id', fields: ['workerName', 'stageId', 'hours', 'isAway'] },
+  costs: { key: 'id', fields: ['stageId', 'description', 'amount', 'receiptId'] },
   photos: { key: 'id', fields: [] },
 };
 
 export const editDraftId = (reportId) => `edit-${reportId}`;
 
 export function draftOfEdit(base) {
-  const { id, projectId, date, currency, notes, weather, progress, costs, photos } = base.record;
+  const { id, projectId, date, currency, notes, problem, weather, progress, crew, costs, photos } =
+    base.record;
   const draft = { ...blankDraft(editDraftId(id)), isDayPicked: true, progress: progressByStage(progress) };
-  return { ...draft, base, projectId, date, currency, notes, weather, costs, photos };
+  return { ...draft, base, projectId, date, currency, notes, problem, weather, crew, costs, photos };
 }
 
 export function isChanged(draft) {
-  const { projectId, date, notes, weather, photos } = draft;
+  const { projectId, date, notes, problem, weather, photos } = draft;
   const progress = changedLines(draft).map(({ stageId, newPct }) => ({ stageId, newPct }));
-  const own = { projectId, date, notes, weather, progress, costs: filledCosts(draft), photos };
+  const own = {
+    projectId,
+    date,
+    notes,
+    problem,
+    weather,
+    progress,
+    crew: presentCrew(draft),
+    costs: filledCosts(draft),
+    photos,
+  };
   return editBetween(draft.base.record, own) !== null;
 }
 
@@ -49,7 +63,8 @@ function followLines(lists, { key, fields }, lockedKeys) {
   return [0, 1].map((side) => pairs.map((pair) => pair[side]).filter(Boolean));
 }
 
-const stageIdsOf = ({ progress, costs }) => [...progress, ...costs].map(({ stageId }) => stageId);
+const stageIdsOf = ({ progress, crew, costs }) =>
+  [...progress, ...crew, ...costs].map(({ stageId }) => stageId);
 
 /** The stages of the site that the report has left, whether its author or a colleague moved it. */
 function stagesLeft(projectId, own, latest) {
@@ -58,26 +73,29 @@ function stagesLeft(projectId, own, latest) {
 }
 
 /**
- * The draft laid over `latest`, the report as it is now. `locks` has the `costIds` that can no longer be changed, and
+ * The draft laid over `latest`, the report as it is now. `locks` has the `lineIds` that can no longer be changed, and
  * `isPinned` when neither can the report's site and day.
  */
 export function caughtUp(draft, latest, locks) {
-  const { projectId, date, lat, lng, gpsAccuracyM, photos } = latest.record;
+  const { projectId, date, lat, lng, gpsAccuracyM } = latest.record;
   const reports = [draft.base.record, { ...draft, progress: allLines(draft) }, latest.record];
   const pinned = locks.isPinned && { projectId, date };
   const [seen, own] = followFields(reports, VALUES).map((each) => ({ ...each, ...pinned }));
   for (const [list, shape] of Object.entries(LISTS)) {
     const versions = reports.map((report) => report[list]);
-    [seen[list], own[list]] = followLines(versions, shape, list === 'costs' ? locks.costIds : []);
+    [seen[list], own[list]] = followLines(versions, shape, locks.lineIds);
   }
 
   const left = stagesLeft(own.projectId, reports[1], latest.record);
+  const onThisSite = (line) => (left.includes(line.stageId) ? { ...line, stageId: null } : line);
+  const queuedIds = fileIdsOf(latest);
   return {
     ...own,
     base: { ...latest, record: { ...seen, lat, lng, gpsAccuracyM } },
     progress: progressByStage(own.progress.filter(({ stageId }) => !left.includes(stageId))),
-    costs: own.costs.map((line) => (left.includes(line.stageId) ? { ...line, stageId: null } : line)),
+    crew: own.crew.map(onThisSite),
+    costs: own.costs.map(onThisSite),
     // The app may have been killed between queueing an edit and clearing its draft.
-    ownPhotoIds: draft.ownPhotoIds.filter((id) => !photos.some((photo) => photo.id === id)),
+    ownPhotoIds: draft.ownPhotoIds.filter((id) => !queuedIds.includes(id)),
   };
 }

@@ -20,9 +20,17 @@ function optionsOf(item, request) {
 }
 
 export function createSteps({ queue, sentWork, files, transport, newId }) {
+  /** A server of release 1.0.0 names no epoch. The step is taken again once it is known to be a later one. */
+  async function waitForNewerServer(signal) {
+    await transport.greet(signal);
+    if (!transport.lastAnswer().epoch) throw new RequestFailure('busy', { code: 'server_outdated' });
+  }
+
   return {
     /** A new record goes with its edits worked in, so that the office never sees what its author has corrected. */
     async create(item, signal) {
+      if (!transport.lastAnswer().epoch && kindOf(item).needsNewerServer(item.record))
+        return waitForNewerServer(signal);
       const [request] = item.requests;
       const editIds = union(request.body.supersedes ?? [], idsOf(editsAmong(item.requests)));
       const sent = request.isResent ? request.body : { ...item.record, ...superseding(editIds) };
@@ -32,11 +40,7 @@ export function createSteps({ queue, sentWork, files, transport, newId }) {
 
     async edit(item, signal) {
       // A server of release 1.0.0 would take the touched lines for the whole list.
-      if (!transport.lastAnswer().epoch) {
-        await transport.greet(signal);
-        if (!transport.lastAnswer().epoch) throw new RequestFailure('busy', { code: 'server_outdated' });
-        return;
-      }
+      if (!transport.lastAnswer().epoch) return waitForNewerServer(signal);
       const [request] = item.requests;
       const withdrawnIds = union(await sentWork.withdrawnIdsOf(item.record.id), item.withdrawnIds);
       const body = {

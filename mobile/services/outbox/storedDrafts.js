@@ -1,6 +1,7 @@
 /** Reads the drafts on the device, bringing those of an earlier format up to date. A later format is left alone. */
 import { blankDraft, DRAFT_FORMAT } from './draft.js';
 import { allLines, progressByStage } from './draftProgress.js';
+import { completed } from './kinds/report.js';
 
 /** A format 1 draft kept, out of sight, the progress typed for other sites. Each of those gets a draft of its own. */
 function fromFormat1({ base, ...draft }) {
@@ -31,6 +32,13 @@ function fromFormat1({ base, ...draft }) {
   return [...others, own];
 }
 
+/** A draft that was begun before reports had a crew, a problem and receipts has none of them. */
+function withEveryField(draft) {
+  if (!draft.progress) return draft;
+  const base = draft.base && { base: { ...draft.base, record: completed(draft.base.record) } };
+  return { ...completed(draft), ...base };
+}
+
 export async function readDrafts(store, onError) {
   const stored = await store.drafts.all();
   const upgraded = stored.filter(({ format }) => format === 1).flatMap(fromFormat1);
@@ -42,5 +50,5 @@ export async function readDrafts(store, onError) {
     onError(error);
   }
   const drafts = [...upgraded, ...stored.filter(({ format }) => format === DRAFT_FORMAT)];
-  return [...new Map(drafts.map((draft) => [draft.id, draft])).values()];
+  return [...new Map(drafts.map((draft) => [draft.id, withEveryField(draft)])).values()];
 }

@@ -2,7 +2,7 @@
 import { compareProgress } from '../../../rules/index.js';
 import { withEdits } from './edits.js';
 import { holdsFile, isUnsent } from './items.js';
-import { report as reportKind } from './kinds/report.js';
+import { completed, report as reportKind } from './kinds/report.js';
 
 const NO_STAGE = { name: null, fromPct: null };
 
@@ -17,9 +17,9 @@ const isCaughtUp = (stored, item) =>
 export function reportOfItem(item, stored) {
   const { record, revision, labels, notices } = item;
   const own = { ...record, revision, notices, authorId: labels.authorId, authorName: labels.authorName };
-  const report = isCaughtUp(stored, item) ? withEdits(stored, item.requests) : own;
+  const report = completed(isCaughtUp(stored, item) ? withEdits(stored, item.requests) : own);
 
-  const storedLines = [...(stored?.progress ?? []), ...(stored?.costs ?? [])];
+  const storedLines = ['progress', 'crew', 'costs'].flatMap((list) => stored?.[list] ?? []);
   function withStage(line) {
     const label = labels.stages[line.stageId] ?? NO_STAGE;
     const { stageName = label.name, stageStatus } =
@@ -32,8 +32,11 @@ export function reportOfItem(item, stored) {
       fromPct: labels.stages[line.stageId]?.fromPct ?? null,
       ...withStage(line),
     })),
-    costs: (report.costs ?? []).map(withStage),
-    // A photo with no state is looked for on this device.
+    crew: report.crew.map(withStage),
+    // A receipt or a photo with no state is looked for on this device.
+    costs: report.costs.map(({ receipt, ...line }) =>
+      withStage(receipt && !holdsFile(item, line.receiptId) ? { ...line, receipt } : line),
+    ),
     photos: report.photos.map(({ uploadState, ...photo }) =>
       uploadState && !holdsFile(item, photo.id) ? { ...photo, uploadState } : photo,
     ),
@@ -52,9 +55,11 @@ export const storedFormOf = (shown, siteName) => ({
  * The names of the finalized stages that a sent report has lines on, which keep it from being deleted. The
  * site's `stages`, where they are at hand, are read more often than the report.
  */
-export function finalizedStagesOf({ revision, progress, costs = [] }, stages = []) {
+export function finalizedStagesOf({ revision, progress, crew = [], costs = [] }, stages = []) {
   const statusOf = (line) => stages.find(({ id }) => id === line.stageId)?.status ?? line.stageStatus;
-  const locked = revision ? [...progress, ...costs].filter((line) => statusOf(line) === 'finalized') : [];
+  const locked = revision
+    ? [...progress, ...crew, ...costs].filter((line) => statusOf(line) === 'finalized')
+    : [];
   return [...new Set(locked.map(({ stageName }) => stageName))];
 }
 

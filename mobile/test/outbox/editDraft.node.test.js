@@ -17,12 +17,14 @@ const REPORT = {
   weather: null,
   progress: [walls],
   costs: [sand, lime],
+  problem: false,
+  crew: [],
   photos: [],
 };
 
 const formOf = (changes) => ({ kind: 'report', record: { ...REPORT, ...changes }, labels: {} });
 const untouched = draftOfEdit(formOf());
-const meet = (mine, theirs) => caughtUp({ ...untouched, ...mine }, formOf(theirs), { costIds: [] });
+const meet = (mine, theirs) => caughtUp({ ...untouched, ...mine }, formOf(theirs), { lineIds: [] });
 
 function editOf(draft) {
   const { projectId, date, notes, costs } = draft;

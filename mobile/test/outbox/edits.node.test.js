@@ -127,6 +127,11 @@ describe('an edit', () => {
     await site.edit(phone, id, withAmount(costs, '800.00'));
     await phone.run(60);
     expect([phone.item(id).reason.code, sent('PATCH', '/reports')]).toEqual(['server_outdated', []]);
+
+    // Such a server would also drop a crew without a word.
+    const withCrew = await site.submit(phone, { crew: [{ workerName: 'Ion', hours: 8 }] });
+    await phone.run(60);
+    expect(phone.item(withCrew.id)).toMatchObject({ isStored: false, reason: { code: 'server_outdated' } });
   });
 });
 

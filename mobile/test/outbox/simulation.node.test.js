@@ -20,6 +20,8 @@ const MUST_OCCUR = [
   'backDated',
   'moves',
   'restores',
+  'crews',
+  'receipts',
 ];
 
 async function playAndJudge(firm, seed, count) {

@@ -11,6 +11,8 @@ import { see, tap } from '.';
 
 export const submit = () => tap('Submit report');
 
+export const showAllStages = () => tap(/^More stages/);
+
 export const daysAgo = (count) => addDays(today(), -count);
 
 export async function chooseDay(day) {

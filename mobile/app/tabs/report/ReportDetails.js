@@ -12,7 +12,10 @@ import { pastelAt } from '@/constants/palette';
 import { tabularFigures } from '@/constants/type';
 import { useFormat } from '@/context/format';
 import { useReportWords } from '@/context/reportWords';
+import { CrewLines } from './CrewLines';
 import { LocationCard } from './LocationCard';
+import { ProblemNotice } from './ProblemNotice';
+import { Receipt } from './Receipt';
 
 function ProgressLines({ lines }) {
   const words = useReportWords();
@@ -42,7 +45,9 @@ function CostLines({ lines, currency }) {
           {format.amount(line.amount, { currency })}
         </FitText>
       }
-    />
+    >
+      {Boolean(line.receiptId) && <Receipt line={line} />}
+    </RecordCard>
   ));
 }
 
@@ -50,8 +55,9 @@ export function ReportDetails({ report, item, syncState, photoFiles }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useReportWords();
-  const { date, authorName, weather, notes, progress, costs = [], photos, notices } = report;
+  const { date, authorName, weather, notes, progress, crew = [], costs = [], photos, notices } = report;
   const awaited = photos.filter(({ uploadState }) => uploadState === 'pending').length;
+  const isUnsent = Boolean(syncState) && syncState !== 'synced';
   const isStuck = syncState === 'failed' || syncState === 'refused';
   return (
     <Columns gap="xl">
@@ -63,6 +69,7 @@ export function ReportDetails({ report, item, syncState, photoFiles }) {
             {syncState && <SyncTag state={syncState} />}
           </Row>
         </Card>
+        {report.problem && <ProblemNotice report={report} isUnsent={isUnsent} />}
         {words.news({ item, notices }).map((line) => (
           <Notice key={line} kind={isStuck ? 'error' : 'warning'} text={line} />
         ))}
@@ -76,6 +83,7 @@ export function ReportDetails({ report, item, syncState, photoFiles }) {
             <Text selectable>{notes}</Text>
           </Section>
         )}
+        {crew.length > 0 && <CrewLines crew={crew} cost={!isUnsent && report.crewCost} />}
       </Stack>
       <Stack gap="lg">
         {photos.length > 0 && (

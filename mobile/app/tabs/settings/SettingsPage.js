@@ -40,6 +40,13 @@ function CompanySection({ opens, navigation }) {
       />
       <SettingRow
         fill="green"
+        icon="hammer-outline"
+        title={t('crew.list')}
+        detail={t('crew.listDetail')}
+        onPress={() => navigation.navigate('CrewList')}
+      />
+      <SettingRow
+        fill="green"
         icon={company.currencyLocked ? 'lock-closed-outline' : 'cash-outline'}
         title={t('currency.title')}
         detail={currencyName(company.currency)}

@@ -1,5 +1,6 @@
-/** The Settings tab and its currency page. */
+/** The Settings tab with its currency page and the crew list. */
 import { Arrival } from './Arrival';
+import { CrewListScreen } from './crew/CrewListScreen';
 import { CurrencyPage } from './CurrencyPage';
 import { SettingsPage } from './SettingsPage';
 
@@ -10,5 +11,8 @@ export const settingsTab = {
   icon: 'cog',
   Home: SettingsPage,
   Companion: Arrival,
-  pages: [{ name: 'Currency', path: 'settings/currency', component: CurrencyPage, permission: 'seeMoney' }],
+  pages: [
+    { name: 'CrewList', path: 'settings/crew', component: CrewListScreen, permission: 'editCrew' },
+    { name: 'Currency', path: 'settings/currency', component: CurrencyPage, permission: 'seeMoney' },
+  ],
 };

@@ -11,6 +11,7 @@
  * - `options`: what each POST and PATCH says beside the record
  * - `isMoney`: only the office may see it
  * - `arrivedFileIds(answer)`: the files that need no upload
+ * - `needsNewerServer(record)`: it holds something that a server of release 1.0.0 would drop without a word
  * - `questions`: the codes of the 409s that `askIfRepeated` brings, which wait for the author's answer
  * - `partsOf(record)`: for a sheet whose one POST makes several records, their addresses. An edit is a new POST
  * - `stamp(record, { now, waiting })`: what a record gains when it is queued behind those that are `waiting`
@@ -26,6 +27,7 @@ import { report } from './report.js';
 const DEFAULTS = {
   filesOf: () => [],
   arrivedFileIds: () => [],
+  needsNewerServer: () => false,
   questions: [],
   stamp: (record) => record,
   editOf: editBetween,

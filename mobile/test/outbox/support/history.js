@@ -4,14 +4,19 @@
  */
 
 /** A report's values by key: `notes`, `costs/<line>/amount`, and `costs/<line>` for a line's being there. */
-export function valuesOf({ projectId, date, notes, weather, progress, costs, photos }) {
+export function valuesOf({ projectId, date, notes, weather, progress, crew = [], costs, photos }) {
   return new Map([
     ...Object.entries({ projectId, date, notes, weather }),
     ...progress.map(({ stageId, newPct }) => [`progress/${stageId}/newPct`, newPct]),
-    ...costs.flatMap(({ id, amount, description }) => [
+    ...crew.flatMap(({ id, hours }) => [
+      [`crew/${id}`, true],
+      [`crew/${id}/hours`, hours],
+    ]),
+    ...costs.flatMap(({ id, amount, description, receiptId = null }) => [
       [`costs/${id}`, true],
       [`costs/${id}/amount`, amount],
       [`costs/${id}/description`, description],
+      [`costs/${id}/receiptId`, receiptId],
     ]),
     ...photos.map(({ id }) => [`photos/${id}`, true]),
   ]);

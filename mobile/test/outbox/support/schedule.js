@@ -65,7 +65,17 @@ export async function play(firm, seed, count) {
     stageId,
     description: `Cost ${++serial}`,
     amount: fromCents(serial * 1000 + random.below(1000)),
+    receiptId: null,
   });
+
+  const someHours = () => (100 + ++serial) / 100;
+  const someWorker = (stageId) => ({
+    id: randomUUID(),
+    workerName: random.pick(['Ion', 'Ana', 'New']),
+    stageId,
+    hours: someHours(),
+  });
+  const someReceipt = (phone) => (count('receipts'), { receiptId: site.takePhoto(phone).id });
 
   async function submit(phone) {
     const record = {
@@ -74,7 +84,11 @@ export async function play(firm, seed, count) {
         pct: ++serial,
         photos: random.pick([0, 0, 1, 2]),
       }),
-      costs: Array.from({ length: random.below(3) }, () => someCost(site.stageIds[0])),
+      crew: Array.from({ length: random.below(3) }, () => someWorker(site.stageIds[0])),
+      costs: Array.from({ length: random.below(3) }, () => ({
+        ...someCost(site.stageIds[0]),
+        ...(random.chance(0.3) && someReceipt(phone)),
+      })),
     };
     reports.push({ id: record.id, phone, cached: new Map() });
     history.wrote(phone, { after: record });
@@ -101,18 +115,22 @@ export async function play(firm, seed, count) {
     ({ progress }) => ({ progress: inOne(progress, { newPct: ++serial }) }),
     ({ costs }) => ({ costs: inOne(costs, { amount: someCost().amount }) }),
     ({ costs }) => ({ costs: inOne(costs, { description: someCost().description }) }),
+    ({ crew }) => ({ crew: inOne(crew, { hours: someHours() }) }),
   ];
   const rewrites = [
+    ({ crew }) => (count('crews'), { crew: [...crew.slice(random.below(2)), someWorker(null)] }),
+    ({ costs }, { phone }) => ({ costs: inOne(costs, someReceipt(phone)) }),
     ({ costs }) => ({ costs: [...costs.slice(random.below(2)), someCost(null)] }),
     ({ photos }, { phone }) => ({ photos: [...photos.slice(1), site.takePhoto(phone)] }),
     () => (count('backDated'), { date: addDays(today(), -20 - ++serial) }),
   ];
-  function move({ costs }, entry) {
+  function move({ crew, costs }, entry) {
     if (entry.wasMoved) return {};
     entry.wasMoved = count('moves') > 0;
     return {
       projectId: otherSite.id,
       progress: [],
+      crew: crew.map((line) => ({ ...line, stageId: null })),
       costs: costs.map((line) => ({ ...line, stageId: null })),
     };
   }
@@ -138,7 +156,12 @@ export async function play(firm, seed, count) {
     const editIds = idsOf(item.requests.filter(({ isResent }) => !isResent));
     const owed = item.unsentFileIds.map((id) => `photos/${id}`);
     for (const write of history.writes)
-      if (editIds.includes(write.editId) || owed.includes(write.key)) write.isDiscarded = true;
+      if (
+        editIds.includes(write.editId) ||
+        owed.includes(write.key) ||
+        item.unsentFileIds.includes(write.value)
+      )
+        write.isDiscarded = true;
     try {
       await phone.outbox.discard(item.id);
       discardedIds.push(...editIds);

@@ -12,6 +12,9 @@ import {
 import { storedFormOf } from '../../../services/outbox/views.js';
 import { createPhone } from './phone.js';
 
+/** The firm's crew list. Any other name has no rate. */
+export const RATES = { Ion: { hourlyRate: '15.25' }, Ana: { dayRate: '175.00' } };
+
 const labels = { siteName: 'Mill Lane', stages: {} };
 
 async function newSite({ server, owner, workers, jpeg }) {
@@ -55,6 +58,7 @@ async function newSite({ server, owner, workers, jpeg }) {
     /** The server's copy of a report, as a screen hands it to the outbox. */
     seen: async (id) => storedFormOf(await owner.get(`/reports/${id}`), labels.siteName),
     reports: () => owner.all(`/reports?projectId=${projectId}`),
+    timesheets: () => owner.all(`/timesheets?projectId=${projectId}`),
     expenses: async () => (await owner.get(`/projects/${projectId}/overview`)).expenses,
     progress: async () => (await owner.get(`/stages/${stageIds[0]}`)).progressPct,
     assign: (people) =>
@@ -71,6 +75,7 @@ export async function openFirm() {
   });
   const founder = await foundCompany(server.url);
   const owner = { ...founder, id: founder.user.id };
+  for (const [name, rate] of Object.entries(RATES)) await owner.post('/crew', { name, ...rate });
   const jpeg = await picture({ width: 8, height: 6 });
   const hireWorker = () => hire(owner, 'field').then((worker) => ({ ...worker, id: worker.user.id }));
   const [ana, bo] = [await hireWorker(), await hireWorker()];

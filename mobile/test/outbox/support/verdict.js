@@ -3,6 +3,8 @@ import { expect } from '@jest/globals';
 import { fromCents, progressOn, sumOf, toCents } from '../../../../rules/index.js';
 import { isGone } from '../../../services/outbox/items.js';
 import { valuesOf } from './history.js';
+import { judgeHours } from './hours.js';
+import { RATES } from './site.js';
 
 const lineOf = (key) => key.split('/').slice(0, 2).join('/');
 
@@ -34,6 +36,8 @@ function judgeValue(key, value, writes) {
 
 function judgeReport(stored, writes, mayLosePhotos) {
   const values = valuesOf(stored);
+  const mayLoseReceipt = (ofLine) =>
+    mayLosePhotos || ofLine.some(({ key, isDiscarded }) => key.endsWith('receiptId') && isDiscarded);
   const keys = new Set(writes.map(({ key }) => key));
   expect([...values.keys()].filter((key) => !keys.has(key))).toEqual([]);
   for (const key of keys) {
@@ -41,6 +45,8 @@ function judgeReport(stored, writes, mayLosePhotos) {
     const isSettled = !ofLine.some(({ value }) => value === undefined) && values.has(key);
     if (key.includes('/') && key === lineOf(key)) {
       if (!(mayLosePhotos && key.startsWith('photos'))) judgeLine(values.has(key), ofLine);
+    } else if (key.endsWith('receiptId') && values.get(key) === null && mayLoseReceipt(ofLine)) {
+      continue;
     } else if (isSettled) {
       judgeValue(
         key,
@@ -54,6 +60,14 @@ function judgeReport(stored, writes, mayLosePhotos) {
       // A move that was discarded leaves the progress where it was.
       expect(values.has(key)).toBe(true);
     }
+  }
+  // A receipt's file also goes with its line, which a colleague's edit may then bring back.
+  for (const { id } of stored.costs.filter(({ receipt }) => receipt?.uploadState === 'pending')) {
+    const ofLine = writes.filter(({ key }) => lineOf(key) === `costs/${id}`);
+    expect([id, ofLine.some(({ value, isDiscarded }) => value === undefined || isDiscarded)]).toEqual([
+      id,
+      true,
+    ]);
   }
   // Only a discarded edit that had already arrived can leave a photo owed.
   for (const { id } of stored.photos.filter(({ uploadState }) => uploadState !== 'done'))
@@ -101,7 +115,8 @@ export async function judge(firm, { sites, phones, reports, history, mayLosePhot
 
   for (const [index, site] of sites.entries()) {
     const costs = bySite[index].flatMap((report) => report.costs);
-    expect(await site.expenses()).toBe(fromCents(sumOf(costs, ({ amount }) => toCents(amount))));
+    const labour = await judgeHours(site, bySite[index], RATES);
+    expect(await site.expenses()).toBe(fromCents(labour + sumOf(costs, ({ amount }) => toCents(amount))));
     const entries = bySite[index].flatMap((report) =>
       report.progress.map((line) => ({ ...line, ...report })),
     );

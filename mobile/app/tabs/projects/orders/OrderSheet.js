@@ -1,6 +1,6 @@
 /** Adds an order or a subcontract, or edits one. It says as the price is typed what that leaves of the stage's budget. */
 import { useTranslation } from 'react-i18next';
-import { AmountField } from '@/components/fields/AmountField';
+import { CostAmountField } from '@/components/fields/CostAmountField';
 import { DateField } from '@/components/fields/DateField';
 import { StageField } from '@/components/fields/StageField';
 import { TextField } from '@/components/fields/TextField';
@@ -37,7 +37,7 @@ export function OrderSheet({ onClose, ...start }) {
         hint={start.stages.length === 0 && t('costs.needsStage')}
         {...form.field('stageId')}
       />
-      <AmountField label={t('orders.price')} hint={t('terms.withoutVat')} {...form.field('amount')} />
+      <CostAmountField label={t('orders.price')} {...form.field('amount')} />
       <TextField label={t('expense.description')} {...form.field('description')} />
       <DateField label={t('terms.date')} max={today()} {...form.field('date')} />
       <AttachmentsField

@@ -28,6 +28,7 @@ export function ReportCard({ report, thumb, syncState, ...props }) {
       detail={details.filter(Boolean).join(' · ')}
       leading={photos.length > 0 && <MediaImage file={thumb} style={styles.thumb} />}
       {...props}
+      {...(report.problem && !report.problemSeenAt && { fill: 'red' })}
     >
       <ReportSummary report={report} />
       {words.news({ notices: report.notices }).map((line) => (

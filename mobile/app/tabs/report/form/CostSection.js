@@ -4,12 +4,31 @@ import { LIMITS } from '#rules';
 import { Amount } from '@/components/Amount';
 import { Button, IconButton } from '@/components/Button';
 import { Card, RecordCard, Section } from '@/components/Card';
-import { AmountField } from '@/components/fields/AmountField';
+import { CostAmountField } from '@/components/fields/CostAmountField';
 import { StageField } from '@/components/fields/StageField';
 import { TextField } from '@/components/fields/TextField';
 import { Row, Stack } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { useFormat } from '@/context/format';
+import { Receipt } from '../Receipt';
+
+function ReceiptField({ line, photos }) {
+  const { t } = useTranslation();
+  if (line.receiptId) return <Receipt line={line} onRemove={() => photos.remove({ id: line.receiptId })} />;
+  const button = (from) => ({
+    size: 'glove',
+    disabled: photos.isBusy,
+    onPress: () => photos.add(from, line.id),
+  });
+  return (
+    <Row>
+      <Stack grow>
+        <Button kind="outline" icon="receipt-outline" label={t('receipt.take')} {...button('camera')} />
+      </Stack>
+      <IconButton icon="images-outline" label={t('receipt.choose')} {...button('gallery')} />
+    </Row>
+  );
+}
 
 function CostLine({ form, line, number }) {
   const { t } = useTranslation();
@@ -28,7 +47,8 @@ function CostLine({ form, line, number }) {
           text={t('report.formerAmount', { amount: typedAs, currency: format.currency })}
         />
       )}
-      <AmountField label={t('terms.amount')} hint={t('terms.withoutVat')} {...field('amount')} />
+      <CostAmountField {...field('amount')} />
+      <ReceiptField line={line} photos={form.photos} />
       <Row align="flex-end">
         <Stack grow>
           <StageField stages={form.stages.items} noneLabel={t('terms.noStage')} {...field('stageId')} />
@@ -38,7 +58,7 @@ function CostLine({ form, line, number }) {
           tone="red"
           size="glove"
           label={t('report.removeCost', { number })}
-          onPress={() => form.removeCost(line.id)}
+          onPress={() => form.removeCost(line)}
         />
       </Row>
       {stage?.status === 'finalized' && (
@@ -56,9 +76,20 @@ export function CostSection({ form }) {
 
   function lockOf({ id }) {
     if (locks?.convertedCostIds.includes(id)) return t('report.costConverted');
-    return locks?.costIds.includes(id) && t('report.costLocked');
+    return locks?.lineIds.includes(id) && t('report.costLocked');
   }
 
+  const addButton = (
+    <Button
+      kind="outline"
+      size="glove"
+      icon="add"
+      label={t('report.addCost')}
+      disabled={costs.length >= LIMITS.costLinesPerReport}
+      onPress={form.addCost}
+    />
+  );
+  if (costs.length === 0) return addButton;
   return (
     <Section title={t('report.costs')}>
       {costs.map((line, index) =>
@@ -73,14 +104,7 @@ export function CostSection({ form }) {
           <CostLine key={line.id} form={form} line={line} number={index + 1} />
         ),
       )}
-      <Button
-        kind="outline"
-        size="glove"
-        icon="add"
-        label={t('report.addCost')}
-        disabled={costs.length >= LIMITS.costLinesPerReport}
-        onPress={form.addCost}
-      />
+      {addButton}
     </Section>
   );
 }

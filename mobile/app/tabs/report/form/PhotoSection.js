@@ -18,25 +18,17 @@ export function PhotoSection({ photos, canAdd }) {
       {t('photos.position', { number: files.length, total: LIMITS.photosPerReport })}
     </Text>
   );
+  const buttons = canAdd && (
+    <Row wrap role="group" aria-label={t('report.photos')}>
+      <Button {...button} icon="camera-outline" label={t('photos.camera')} onPress={() => add('camera')} />
+      <Button {...button} icon="images-outline" label={t('photos.gallery')} onPress={() => add('gallery')} />
+    </Row>
+  );
+  if (files.length === 0) return buttons;
   return (
     <Section title={t('report.photos')} action={count}>
       <PhotoStrip photos={files} size="glove" onRemove={remove} />
-      {canAdd && (
-        <Row wrap>
-          <Button
-            {...button}
-            icon="camera-outline"
-            label={t('photos.camera')}
-            onPress={() => add('camera')}
-          />
-          <Button
-            {...button}
-            icon="images-outline"
-            label={t('photos.gallery')}
-            onPress={() => add('gallery')}
-          />
-        </Row>
-      )}
+      {buttons}
     </Section>
   );
 }

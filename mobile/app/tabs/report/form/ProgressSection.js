@@ -1,4 +1,4 @@
-/** The form's stages: those under way first, a few at a time, with a search when there are many. */
+/** The form's stages: those under way and the next one, with the rest a tap away, and then a search if there are many. */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -11,7 +11,7 @@ import { pastelAt } from '@/constants/palette';
 import { searchIn } from '@/services/search';
 import { StageProgressCard } from './StageProgressCard';
 
-const FIRST_SHOWN = 6;
+const MOST_UNDER_WAY = 5;
 const MORE_SHOWN = 20;
 const SEARCH_FROM = 12;
 
@@ -22,10 +22,17 @@ function rankOf({ status, startPct }) {
   return startPct === 0 ? 1 : 0;
 }
 
+/** Those under way and the first that is not begun. A site whose stages are all done shows one of them. */
+function firstShownOf(stages) {
+  const [underWay, notBegun] = [0, 1].map((rank) => stages.filter((stage) => rankOf(stage) === rank));
+  const current = [...underWay.slice(0, MOST_UNDER_WAY), ...notBegun.slice(0, 1)];
+  return current.length > 0 ? current : stages.slice(0, 1);
+}
+
 export function ProgressSection({ form }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const [room, setRoom] = useState(FIRST_SHOWN);
+  const [room, setRoom] = useState(0);
   const { stages, draft, progress } = form;
   const errorOf = (stage) => form.errorOf(`progress.${stage.id}.newPct`);
   // A figure that was typed before the stage was finalized.
@@ -41,7 +48,8 @@ export function ProgressSection({ form }) {
   const found = stages.items
     .filter((stage) => matches.has(stage) || errorOf(stage))
     .sort((a, b) => rankOf(a) - rankOf(b));
-  const shown = found.filter((stage, index) => index < room || draft.progress[stage.id]);
+  const first = room === 0 ? firstShownOf(found) : found.slice(0, room);
+  const shown = found.filter((stage) => first.includes(stage) || draft.progress[stage.id]);
   const hidden = found.length - shown.length;
 
   function renderStages() {
@@ -65,7 +73,7 @@ export function ProgressSection({ form }) {
 
   return (
     <Section title={t('terms.progress')}>
-      {stages.items.length >= SEARCH_FROM && (
+      {room > 0 && stages.items.length >= SEARCH_FROM && (
         <SearchField size="glove" label={t('report.findStage')} value={search} onChange={setSearch} />
       )}
       {!stages.data && stages.error?.kind === 'offline' ? (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { Card, Fact } from '@/components/Card';
-import { ChipsField } from '@/components/fields/ChipsField';
+import { CheckField } from '@/components/fields/CheckField';
 import { DateField } from '@/components/fields/DateField';
 import { TextField } from '@/components/fields/TextField';
 import { Columns, Row, Stack } from '@/components/Layout';
@@ -16,13 +16,15 @@ import { Text } from '@/components/Text';
 import { palette } from '@/constants/palette';
 import { radius, space, target, width } from '@/constants/sizes';
 import { useFormat } from '@/context/format';
-import { useReportWords, WEATHER_ICONS } from '@/context/reportWords';
+import { useReportWords } from '@/context/reportWords';
 import { today } from '@/services/clock';
 import { CostSection } from './CostSection';
+import { CrewSection } from './CrewSection';
 import { LocationLine } from './LocationLine';
 import { PhotoSection } from './PhotoSection';
 import { ProgressSection } from './ProgressSection';
 import { SiteCard, SitePicker } from './SiteCard';
+import { WeatherField } from './WeatherField';
 
 /** The photo section may be out of view, so the newest photo and the count show here too. */
 function CameraButton({ photos: { files, isBusy, isFull, add } }) {
@@ -59,7 +61,7 @@ function ActionBar({ form, submitLabel, status, inset = 0 }) {
     <View style={[styles.bar, { paddingBottom: space.sm + inset }]}>
       <Stack gap="sm" style={styles.actions}>
         {status}
-        <PickOutcome outcome={photos.outcome} size="glove" onGallery={() => photos.add('gallery')} />
+        <PickOutcome outcome={photos.outcome} size="glove" onGallery={photos.addFromGallery} />
         {failure ? (
           <Notice kind="error" text={failure} />
         ) : (
@@ -134,16 +136,11 @@ export function ReportForm({ form, header, ...bar }) {
   useEffect(() => {
     page.current.scrollTo({ y: 0, animated: false });
   }, [form.draft.id]);
-  const weathers = Object.entries(WEATHER_ICONS).map(([value, icon]) => ({
-    value,
-    icon,
-    label: words.weather(value),
-  }));
   return (
     <>
       <Page ref={page} keyboardDismissMode="on-drag">
         {header}
-        <Columns gap="xl">
+        <Columns>
           <Stack gap="lg">
             <SiteCard
               site={site}
@@ -159,23 +156,27 @@ export function ReportForm({ form, header, ...bar }) {
               <Notice kind="warning" text={words.notToday(form.field('date').value)} />
             )}
             {site && <ProgressSection key={`${site.id} ${form.draft.id}`} form={form} />}
+            {site && <CrewSection key={`crew ${form.draft.id}`} form={form} />}
           </Stack>
-          <Stack gap="xl">
+          <Stack gap="lg">
             <PhotoSection photos={form.photos} canAdd={!form.cannotAddPhotos} />
-            <ChipsField
-              optional
-              size="glove"
-              label={t('report.weather')}
-              options={weathers}
-              {...form.field('weather')}
-            />
-            <TextField
-              multiline
-              size="glove"
-              label={t('report.notes')}
-              placeholder={t('report.notesHint')}
-              {...form.field('notes')}
-            />
+            <Stack gap="none">
+              {' '}
+              <TextField
+                multiline
+                size="glove"
+                label={t('report.notes')}
+                placeholder={t('report.notesHint')}
+                {...form.field('notes')}
+              />
+              <CheckField
+                size="glove"
+                label={t('problem.tick')}
+                hint={form.draft.problem && t('problem.hint')}
+                {...form.field('problem')}
+              />
+            </Stack>
+            <WeatherField {...form.field('weather')} />
             <ReportDate form={form} />
             <CostSection form={form} />
             {form.moveDraft && <MoveDraft form={form} />}
