@@ -1,6 +1,6 @@
 /**
  * A stage's worth moves in steps: when its progress does, and when a change order is approved. Each step holds the
- * production value that it adds, so a change settles only the steps from its day on, and moves the totals by the
+ * production value that it adds, so a change settles only the steps that it can reach, and moves the totals by the
  * difference.
  */
 import sortBy from 'lodash/sortBy.js';
@@ -8,12 +8,13 @@ import sortBy from 'lodash/sortBy.js';
 import { CHANGE_ORDER, productionValue, PROGRESS, STAGE, sumOf } from '#rules';
 
 import { rowById } from '../access/records.js';
-import { prepared, updateRow } from '../database/queries.js';
+import { changesFrom, prepared, updateRow } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 import { edits, placesOf } from './places.js';
 
 const ORDER = ['date', 'createdAt', 'id'];
 const BEFORE_ANY_DAY = '';
+const AFTER_ANY_DAY = '9999';
 
 /** A stage's steps of progress in their order, or with 'desc' the last first. */
 export const stepsOf = (db, stageId, direction = 'asc') =>
@@ -22,6 +23,8 @@ export const stepsOf = (db, stageId, direction = 'asc') =>
     db.selectFrom('progress').selectAll().where('stageId', '=', stageId),
   );
 const selectFrom = prepared((db, $) => stepsOf(db, $.stageId).where('date', '>=', $.day));
+const selectOn = prepared((db, $) => stepsOf(db, $.stageId).where('date', '=', $.day));
+const selectFirstAfter = prepared((db, $) => stepsOf(db, $.stageId).where('date', '>', $.day).limit(1));
 const selectLastBefore = prepared((db, $) =>
   stepsOf(db, $.stageId, 'desc').where('date', '<', $.day).limit(1),
 );
@@ -42,12 +45,15 @@ function updateStep(db, step, values) {
   return db.updateTable('progress').set(values).where(isStep).execute();
 }
 
-async function settleStage(db, tally, stageId, day) {
-  const stage = await rowById(db, 'stages', stageId);
-  if (!stage) return;
+/** Progress on one day reaches only as far as the next step. A stage that `isRepriced` has all its later steps settled. */
+async function settleFrom(db, tally, stage, { day, isRepriced }) {
+  const stageId = stage.id;
   const approvals = await selectApprovalsFrom(db, { stageId, day });
   const [earlier] = await selectLastBefore(db, { stageId, day });
-  const reported = await selectFrom(db, { stageId, day });
+  const reported =
+    isRepriced || approvals.length > 0
+      ? await selectFrom(db, { stageId, day })
+      : [...(await selectOn(db, { stageId, day })), ...(await selectFirstAfter(db, { stageId, day }))];
 
   let contractValue = stage.contractValue - sumOf(approvals, ({ price }) => price);
   let progressPct = earlier?.newPct ?? 0;
@@ -64,20 +70,31 @@ async function settleStage(db, tally, stageId, day) {
       { production: production - step.production },
     );
   }
-  await updateRow(db, 'stages', stageId, {
-    progressPct,
-    progressDate: (reported.at(-1) ?? earlier)?.date ?? null,
-  });
+}
+
+async function settleStage(db, tally, stageId, { days, isRepriced }) {
+  const stage = await rowById(db, 'stages', stageId);
+  if (!stage) return;
+  const inOrder = [...days].sort();
+  for (const day of isRepriced ? inOrder.slice(0, 1) : inOrder)
+    await settleFrom(db, tally, stage, { day, isRepriced });
+  const [last] = await selectLastBefore(db, { stageId, day: AFTER_ANY_DAY });
+  const standing = { progressPct: last?.newPct ?? 0, progressDate: last?.date ?? null };
+  await updateRow(db, 'stages', stageId, changesFrom(stage, standing));
 }
 
 /** A new contract value settles all of its stage's steps. Where a change order explains it, the earlier ones stay. */
 export async function settleProgress(db, tally, changes) {
-  const firstDays = new Map();
+  const touched = new Map();
   for (const change of changes) {
-    const isRestated = change.kind === STAGE && edits(change, 'contractValue');
-    if (![PROGRESS, CHANGE_ORDER].includes(change.kind) && !isRestated) continue;
-    for (const { stageId, date = BEFORE_ANY_DAY } of placesOf(change))
-      if (!firstDays.has(stageId) || date < firstDays.get(stageId)) firstDays.set(stageId, date);
+    const isRepriced =
+      change.kind === CHANGE_ORDER || (change.kind === STAGE && edits(change, 'contractValue'));
+    if (change.kind !== PROGRESS && !isRepriced) continue;
+    for (const { stageId, date = BEFORE_ANY_DAY } of placesOf(change)) {
+      if (!touched.has(stageId)) touched.set(stageId, { days: new Set() });
+      touched.get(stageId).days.add(date);
+      touched.get(stageId).isRepriced ||= isRepriced;
+    }
   }
-  for (const [stageId, day] of firstDays) await settleStage(db, tally, stageId, day);
+  for (const [stageId, reach] of touched) await settleStage(db, tally, stageId, reach);
 }
