@@ -24,7 +24,7 @@ export function Loading() {
 }
 
 /** One line of guidance, and a button when `actionLabel` is given. */
-export function EmptyState({ icon, text, actionLabel, onAction, actionKind }) {
+export function EmptyState({ icon, text, actionLabel, onAction, actionKind, children }) {
   return (
     <Stack gap="lg" style={styles.box}>
       {icon && <Icon name={icon} size="large" tone="secondary" />}
@@ -32,6 +32,7 @@ export function EmptyState({ icon, text, actionLabel, onAction, actionKind }) {
         {text}
       </Text>
       {Boolean(actionLabel) && <Button label={actionLabel} kind={actionKind} onPress={onAction} />}
+      {children}
     </Stack>
   );
 }

@@ -9,15 +9,15 @@ import { RequestFailure } from '@/services/http';
 import { showToast } from '@/services/toast';
 
 /**
- * The writes to a resource, which its feature's writes.js declares as `{ path, refreshes }`. Once one succeeds, the
+ * The writes to a resource, which its feature's writes.js declares as `{ path, refreshes, timeout? }`. Once one succeeds, the
  * resource's own reads and those that it `refreshes` are read again: only its project's, where the answer names one.
  */
-export function useWrites({ path, refreshes }) {
+export function useWrites({ path, refreshes, timeout }) {
   const { api } = useSession();
   const queryClient = useQueryClient();
 
   async function send(method, parts, data, params) {
-    const answer = await api.request({ method, url: [path, ...parts].join('/'), data, params });
+    const answer = await api.request({ method, url: [path, ...parts].join('/'), data, params, timeout });
     refresh(queryClient, [path, ...refreshes], answer?.projectId && [answer.projectId]);
     return answer;
   }

@@ -15,11 +15,13 @@ const choiceOf = (result) => ({
 });
 
 /**
- * Opens the `camera`, the `gallery` or the `files`. Resolves to `{ chosen, cameraDenied }`, with `{ name, size,
+ * Opens the `camera`, the `gallery`, the `files` or one `sheet`. Resolves to `{ chosen, cameraDenied }`, with `{ name, size,
  * mimeType, file }` for each that was chosen. Only the gallery can hold the user to `limit`.
  */
 export async function openPicker(from, limit) {
   if (from === 'files') return choiceOf(await getDocumentAsync({ type: PICKABLE_TYPES, multiple: true }));
+  // Android has many names for CSV, and the server tells a file by its content.
+  if (from === 'sheet') return choiceOf(await getDocumentAsync());
   if (from === 'gallery') {
     const several = { ...PICTURES, allowsMultipleSelection: true, selectionLimit: limit };
     return choiceOf(await ImagePicker.launchImageLibraryAsync(several));

@@ -7,6 +7,8 @@ import { PICKABLE_TYPES } from './pickableTypes';
 const INPUTS = {
   camera: { accept: 'image/*', capture: 'environment' },
   gallery: { accept: 'image/*', multiple: '' },
+  // An .xls is offered so that it gets its explanation.
+  sheet: { accept: '.csv,.tsv,.txt,.xlsx,.xlsm,.xls' },
   files: { accept: [...PICKABLE_TYPES, '.heic', '.xml'].join(), multiple: '' },
 };
 
