@@ -6,7 +6,15 @@ import { sumOf } from '#rules';
 
 import { isUnder } from './billLines.js';
 import { heldAbout, isAbout } from './figures.js';
-import { MARK_UP, NAMES_CHAPTER, OF_WHICH, OPTIONAL, SUMMARY, withoutPlainWords } from './labels.js';
+import {
+  MARK_UP,
+  NAMES_CHAPTER,
+  OF_WHICH,
+  OPTIONAL,
+  PAYMENT_TERMS,
+  SUMMARY,
+  withoutPlainWords,
+} from './labels.js';
 import { markOutline } from './outline.js';
 
 const nameKeyOf = (words) =>
@@ -74,6 +82,7 @@ class Walk {
   /** By each running sum, how many items it took. */
   sums = new Map([[0, 0]]);
   totals = [];
+  statedSums = new Map();
   sinceHeading = 0;
   sinceTotal = 0;
   /** 'summary', 'total' or 'tax', once the items seem to have ended. */
@@ -123,17 +132,17 @@ class Walk {
       return;
     }
     const isPartial = !isOfAll && (Boolean(of) || covered > 0);
-    this.totals.push({
-      line,
-      covered,
-      isPartial,
-      isWrong: isPartial && covered === 0 && this.sinceTotal > 0,
-    });
+    this.note({ line, covered, isPartial, isWrong: isPartial && covered === 0 && this.sinceTotal > 0 });
     if (isOfAll && !of && !this.after && (!isSubtotal || this.totals.length > 1)) this.after = 'total';
     this.sinceTotal = 0;
   }
 
-  isKnownSum = ({ cents }) => this.totals.some(({ line }) => isAbout(line.cents, cents));
+  isKnownSum = ({ cents }) => heldAbout(this.statedSums, cents) !== undefined;
+
+  note(total) {
+    this.totals.push(total);
+    this.statedSums.set(total.line.cents, total);
+  }
 
   /** A measured line that is called a total repeats the item above it, or is the only place where that item is priced. */
   repeatsItems(line) {
@@ -146,7 +155,9 @@ class Walk {
   doubtOf(line, { isLast, hasDetail }) {
     const covered = this.covered(line);
     if (this.after === 'tax') return { code: 'after_total', counts: false };
-    if (line.isMeasured) return undefined;
+    if (line.isMeasured && line.product !== undefined) return undefined;
+    if (PAYMENT_TERMS.test(line.words) && this.items.at(-1)?.isMeasured)
+      return { code: 'maybe_total', counts: false };
     if (
       (MARK_UP.test(line.words) &&
         this.totals.length > 0 &&
@@ -155,6 +166,7 @@ class Walk {
       (this.after && MARK_UP.test(line.words) && hasDetail)
     )
       return { code: 'mark_up', counts: true, mustAsk: true };
+    if (line.isMeasured) return undefined;
     if (this.after === 'total' || (this.after === 'summary' && hasDetail))
       return { code: 'after_total', counts: true };
     if (!line.name || line.label) return { code: 'maybe_total', counts: true };
@@ -164,9 +176,9 @@ class Walk {
   }
 
   item(line, context) {
-    const isCalledTotal = line.isMeasured
-      ? line.label?.kind === 'total' && this.repeatsItems(line)
-      : (line.label || !line.name) && this.covered(line) > 0;
+    const isCalledTotal = line.product
+      ? line.label && (line.label.kind === 'total' || this.covered(line) > 1) && this.repeatsItems(line)
+      : (line.label || !(line.name || line.isMeasured)) && this.covered(line) > 0;
     if (isCalledTotal) return this.total(line);
     if (this.after === 'summary' && !line.isMeasured && this.isKnownSum(line))
       return Object.assign(line, { is: 'summary' });
@@ -186,7 +198,7 @@ function walkDown(lines) {
     if (line.is === 'heading') walk.heading(line);
     else if (line.is === 'tax') walk.after = 'tax';
     else if (line.is === 'subtotal') walk.total(line);
-    else if (line.is === 'carried' && line.cents !== undefined) walk.totals.push({ line, isPartial: true });
+    else if (line.is === 'carried' && line.cents !== undefined) walk.note({ line, isPartial: true });
     else if (line.is === 'item' && !repeats.has(line)) walk.item(line, { isLast: line === last, hasDetail });
   }
   for (const [line, heading] of repeats) {
@@ -230,14 +242,13 @@ export function sortOutBill(lines, reading) {
   const items = () => lines.filter((line) => line.is === 'item');
   const lastMeasured = items().findLast((line) => line.isMeasured)?.line ?? 0;
   const firstItem = items()[0]?.line;
+  const lastSure = items().findLast((line) => !line.doubt)?.line ?? 0;
   const isGrand = ({ line, isPartial }) =>
     line.is === 'subtotal' && !isPartial && (line.line > lastMeasured || line.line < firstItem);
   const grand = totals
     .filter(isGrand)
     .map(({ line }) => line)
-    .filter(
-      (line) => !line.label?.isSubtotal || !items().some((item) => item.line > line.line && !item.doubt),
-    );
+    .filter((line) => !line.label?.isSubtotal || line.line > lastSure);
   settleDoubts(items(), grand.at(-1), reading);
 
   const wrong = totals.find(({ isWrong }) => isWrong);

@@ -20,10 +20,11 @@ function groupsUnder(lines, headings) {
       groups.push((open = { name, heading: line, items: [], isChapter: true }));
     if (line.is !== 'item') continue;
     const isBeside =
-      open?.items.some((item) => isUnder(item, open.heading)) &&
+      open?.hasNumbered &&
       line.code.length > 0 &&
       line.code.length <= open.heading.code.length &&
       !isUnder(line, open.heading);
+    if (open && isUnder(line, open.heading)) open.hasNumbered = true;
     if (open && !isBeside && !isOutside(line)) open.items.push(line);
     else groups.push({ name: line.name, items: [line] });
   }

@@ -117,6 +117,10 @@ function stageColumns(all) {
     each.holdsCodes && each.at < found.name?.at && [undefined, 'name', 'chapter'].includes(each.role);
   if (!found.code || found.code === found.name) found.code = all.find(mayNumber);
 
+  const fitsMeasures = (each) =>
+    rates.length < 2 && found.quantity && found.rate && isProduct(each, found.quantity, found.rate);
+  // Lump sums stand only in the column of amounts, so it is looked for even under an unknown heading.
+  if (values.length === 0) values = unnamed(all, fitsMeasures);
   const hasAmount = found.parts || (quantity && found.rate);
   if (values.length === 0 && !hasAmount) {
     values = unnamed(all, (each) => each.holdsFigures && each !== found.code);
@@ -126,7 +130,7 @@ function stageColumns(all) {
     else if (all.some(({ isKnown }) => isKnown))
       return { found, role: 'value', candidates: [...values, budget].filter(Boolean), isGuess: true };
   }
-  const fitsMeasures = (each) => found.quantity && found.rate && isProduct(each, found.quantity, found.rate);
+
   return { found, role: 'value', candidates: narrowed(values, fitsMeasures), needsNone: hasAmount };
 }
 
@@ -137,7 +141,12 @@ function costColumns(all) {
   if (!hasHeader) found.description = wordiest(unnamed(all, (each) => each !== found.date));
 
   let amounts = bestOf(all, 'amount').filter(({ isEmpty }) => !isEmpty);
-  if (amounts.length === 0 && !found.debit) amounts = bestOf(all, 'gross');
+  // With no tax to explain the difference, "Amount" and "Total" could each be the cost.
+  if (amounts[0]?.rank === 2 && found.gross?.rank === 1 && !found.gross.isEmpty && !found.tax)
+    amounts.push(found.gross);
+  if (amounts.length === 0 && !found.debit) amounts = bestOf(all, found.gross ? 'gross' : 'price');
+  if (amounts.length === 1 && found.credit?.holdsFigures && !found.debit)
+    [found.debit, amounts] = [amounts[0], []];
   if (amounts.length > 0 || found.debit)
     return { found, role: 'amount', candidates: narrowed(amounts), needsNone: true };
   return {

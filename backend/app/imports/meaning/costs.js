@@ -15,6 +15,9 @@ const CREDIT = any(
 );
 const CREDIT_SIDE = only('h|c|cr|haben|haber|credit');
 const PAYMENT = any('payment|pmt|^pp$|plata|pago|reglement|paiement|zahlung');
+const VOID = any(
+  'void(?:ed)?|deleted|cancell?ed|draft|anulat[a]?|anulad[oa]|annulee?|brouillon|storniert|entwurf',
+);
 const CATEGORIES = Object.entries({
   supplier_invoice: any(
     'supplier invoice|factura furnizor|factura de proveedor|facture fournisseur|lieferantenrechnung|sub ?contr\\w*|subantrepr\\w*|sous trait\\w*|nachunternehm\\w*|subunternehm\\w*|fremdleistung\\w*',
@@ -69,7 +72,8 @@ function amountOf(row, read, takesTaxOff) {
   if (given === undefined && !(hasSides && taken))
     return { isUnreadable, isNetMissing: !hasSides && Boolean(read(cellOf(row, 'gross')).units) };
   const cents = (given ?? 0) - (given < 0 && !hasSides ? -taken : taken);
-  const named = textIn(row, 'currency');
+  // In German, "Valuta" is a date.
+  const named = /^\D+$/.exec(textIn(row, 'currency') ?? '')?.[0];
   const currency = named ? (read(`1 ${named}`).currency ?? named) : (plus.currency ?? minus.currency);
   return { cents, isUnreadable, currency, debit: hasSides ? (given ?? 0) : undefined };
 }
@@ -129,7 +133,8 @@ function sortOut(lines, reading) {
         (!line.date && 'no_date') ||
         ((isBalance || (label?.kind === 'total' && (covered > 0 || label.of || label.isSubtotal))) &&
           'maybe_total') ||
-        (PAYMENT.test(cachedWords(textIn(line, 'type'))) && 'payment');
+        (PAYMENT.test(cachedWords(textIn(line, 'type'))) && 'payment') ||
+        (VOID.test(cachedWords(textIn(line, 'status'))) && 'voided');
       if (doubt && reading.askAbout(line, doubt, ['count', 'skip'], line.cents) !== 'count')
         reason = doubt === 'maybe_total' ? 'subtotal' : doubt;
     }

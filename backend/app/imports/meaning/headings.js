@@ -9,9 +9,9 @@ const LONGEST_HEADING = 90;
 const DESCRIPTION =
   'descriptions?|descriere(?:a)?|denumire(?:a)?|descripcion|concepto|resumen|designations?|libelles?|intitule|beschreibung|bezeichnung|kurztext|leistungsbeschreibung|particulars';
 const AMOUNT =
-  'amounts?|amt|total|totals|totale|value|sum|extension|extended|ext|valoare(?:a)?|suma|importe|imppres|valor|monto|montant|valeur|somme|gp|gb|g preis|gesamt\\w*|\\w*betrag|\\w*summe|wert';
+  'amounts?|amt|total|totals|totale|value|sum|extension|extended|ext|valoare(?:a)?|suma|importe|imppres|valor|monto|montant|valeur|somme|gp|gb|g preis|gesamt\\w*|\\w*betrag|\\w*summe|wert|parcial|sub ?total';
 const PRICE = 'price|pret(?:ul)?|precio|prix|preis';
-const UNIT_PRICE = `rate|pu|puht|ep|e preis|einheitspreis|einzelpreis|prpres|tarif|unitar|unitario|unitaire|unit (?:${PRICE}|cost)|(?:${PRICE}|cost|coste|valor) (?:per |je |pro |par |por )?(?:unit|u|um|ud|unidad|unite|einheit|me|each)`;
+const UNIT_PRICE = `rate|pu|p unit|puht|ep|e preis|einheitspreis|einzelpreis|prpres|tarif|unitar|unitario|unitaire|unit (?:${PRICE}|cost)|(?:${PRICE}|cost|coste|valor) (?:per |je |pro |par |por )?(?:unit|u|um|ud|unidad|unite|einheit|me|each)`;
 const QUANTITY =
   'qty|quantity|quantities|quant|cantitate(?:a)?|cant|cantidad|canpres|medicion|quantites?|qtes?|menge|anzahl';
 const BALANCE = 'balance|remaining|outstanding|ramas|rest|restant|reste|pendiente|saldo|sold|solde|offen';
@@ -127,6 +127,7 @@ const COST_RULES = [
   [
     any(
       '%',
+      'billable',
       BALANCE,
       UNIT_PRICE,
       QUANTITY,
@@ -138,10 +139,12 @@ const COST_RULES = [
   [any(GROSS), 'gross', 2],
   [any(TAX, 'steuer(?:betrag)?'), 'tax', 1],
   [any('debit|debe|cargo|soll|paid out|money out|withdrawals?|spent'), 'debit', 1],
-  [any('credit|haber|abono|haben|paid in|money in|deposits?|received'), 'credit', 1],
+  [any('credit|refunds?|haber|abono|haben|paid in|money in|deposits?|received'), 'credit', 1],
   [any('total|totale|gesamt\\w*'), 'gross', 1],
   [both(any(AMOUNT), any('paid|due|achitata|pagado|paye')), 'amount', 1],
-  [any(AMOUNT, PRICE, '(?:costs?|coste|costo|cout|kosten)$'), 'amount', 2],
+  [any(AMOUNT, '(?:costs?|coste|costo|cout|kosten)$'), 'amount', 2],
+  [any(PRICE), 'price', 1],
+  [only('status|stare|estado|statut|etat'), 'status', 1],
   [both(any(INVOICE), any(NUMBER)), 'invoiceNo', 3],
   [only('rechnungsnummer|rechnungsnr|belegnummer|belegnr|belegfeld 1'), 'invoiceNo', 3],
   [only(INVOICE, 'reference|referencia|referenz'), 'invoiceNo', 2],
@@ -179,6 +182,9 @@ export function roleOf(heading, kind) {
   const written = wordsOf(heading);
   const words = written.replace(CURRENCY_WORDS, '').trim();
   if (!words) return written || /\p{Sc}/u.test(heading) ? { role: MONEY_ROLE[kind], rank: 1 } : undefined;
-  const [, role, rank] = RULES[kind].find(([pattern]) => pattern.test(words)) ?? [];
+  const ruleFor = (text) => RULES[kind].find(([pattern]) => pattern.test(text));
+  // Programs run words together: contractValue.
+  const [, role, rank] =
+    ruleFor(words) ?? ruleFor(wordsOf(heading.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))) ?? [];
   return role === undefined ? undefined : { role, rank };
 }

@@ -2,7 +2,7 @@
 import { any, CHAPTER, COMPONENT, CURRENCY_WORDS, GROSS, NET, only, starts, TAX } from './words.js';
 
 const SUBTOTAL = 'sub ?totals?|sous totals?|s total|zwischensumme|titelsumme|teilsumme|suma parcial';
-const TOTAL = `${SUBTOTAL}|totals?|totale|totales|totaux|sum|suma|somme|gesamt|insgesamt|(?:gesamt|netto|brutto|angebots|auftrags|end|lv)?summe|(?:gesamt|netto|brutto|rechnungs|end)betrag|gesamtpreis`;
+const TOTAL = `${SUBTOTAL}|totals?|totale|totales|totaux|sum|suma|somme|rulaj|gesamt|insgesamt|(?:gesamt|netto|brutto|angebots|auftrags|end|lv)?summe|(?:gesamt|netto|brutto|rechnungs|end)betrag|gesamtpreis`;
 const FILLER =
   'grand|general|generale|generala|overall|final|estimated?|contract|tender|quote|bid|project|job|works?|price|amount|value|costs?|budget|due|of|for|the|all|valoare|oferta|lucrari|lucrare|cheltuieli|directe|de plata|importe|presupuesto|obra|ejecucion|material|de|del|la|du|des|montant|prix|travaux|devis|marche|offre|lv|angebot|\\d+ %|%';
 
@@ -10,7 +10,7 @@ const CARRIED = any(
   '(?:carried|brought) (?:forward|fwd|over|down|to)|[bc] ?fw?d?|to (?:collection|summary)|page total|total (?:page|pagina|this page)|ubertrag|seitensumme|a reporter|reportat|suma y sigue|suma anterior',
 );
 const PAGE = only(
-  '(?:total )?(?:from )?(?:page|pagina|pag|seite|hoja)(?: no| nr)?(?: \\w{0,2}\\d+\\w?)+|report',
+  '(?:total )?(?:from )?(?:page|pagina|pag|seite|hoja)(?: no| nr)?(?: [a-z]{0,2}\\d+[a-z]?)+',
 );
 const TAX_ROW = only(
   `(?:(?:add|plus|zzgl|zuzuglich|total|montant|valoare|importe|cuota|gesetzl\\w*|dont|\\d+|%) )*(?:${TAX})(?: (?:\\d+|%|at|a|au|al|de|la|on|von|aus|sur|taux|standard|reduced|rate|amount|total|${TAX}))*`,
@@ -34,6 +34,8 @@ export function labelOf(written) {
   const words = written.replace(CURRENCY_WORDS, '').trim();
   if (TAX_ROW.test(words)) return { kind: 'tax' };
   if (CARRIED.test(words) || PAGE.test(words)) return { kind: 'carried' };
+  // In French it is a sum carried over.
+  if (words === 'report') return { kind: 'maybeTotal', of: words };
   const basis = { isNet: IS_NET.test(words), isGross: IS_GROSS.test(words) && !IS_NET.test(words) };
   if (STATED.test(words)) return { kind: 'total', of: '', ...basis };
   if (!HAS_TOTAL.test(words) || /\b(lump|provisional|pc|prime cost) sums?\b/.test(words)) return undefined;
@@ -54,7 +56,11 @@ export const SUMMARY = only(
 );
 
 export const MARK_UP = any(
-  '%|overheads?|profit|oh ?p|mark ?up|contingency|contingencies|discount|retention|fee|indirecte|beneficiu|neprevazute|reducere|gastos generales|beneficio|imprevistos|descuento|baja|frais generaux|aleas|remise|rabais|prorata|nachlass|rabatt|skonto|zuschlag|wagnis',
+  '%|overheads?|profit|oh ?p|mark ?up|contingency|contingencies|discount|retention|fee|indirecte|beneficiu|neprevazute|reducere|gastos generales|administracion|utilidad|beneficio|imprevistos|descuento|baja|frais generaux|aleas|remise|rabais|prorata|nachlass|rabatt|skonto|zuschlag|wagnis',
+);
+
+export const PAYMENT_TERMS = starts(
+  'deposit|advance|(?:balance|amount) due|less|avans|anticipo|acompte|reste|anzahlung|abschlag\\w*',
 );
 
 export const OPTIONAL = any(

@@ -44,7 +44,11 @@ function standing(line, next) {
     !line.isInCapitals
   )
     return undefined;
+  // Cost groups are numbered 300, 310, 320.
+  const isHundred =
+    /^\d+00$/.test(line.code) && String(next.code).startsWith(line.code[0].replace(/0+$/, ''));
   const standsOut =
+    isHundred ||
     (line.isInCapitals && !next.isInCapitals) ||
     line.indent < next.indent ||
     (line.chapterWord && !next.chapterWord) ||
