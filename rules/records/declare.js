@@ -69,12 +69,14 @@ export function declare(declaration) {
   const stored = Object.entries({ ...kept, ...sent }).filter(([, field]) => !field.item);
   const unknown = [...seenByWorkers, ...seenByAuthor].find((name) => !fields[name]);
   if (unknown) throw new Error(`${unknown} is not a declared field.`);
+  const columns = [...stored.map(([name, field]) => columnOf(name, field)), ...hidden];
   return {
     key: ['id'],
     ...declaration,
     type: 'record',
     fields,
-    columns: [...stored.map(([name, field]) => columnOf(name, field)), ...hidden],
+    columns,
+    emptyRow: Object.fromEntries(columns.map((column) => [column, null])),
     rule: sent && schemaOf(declaration),
     seenByWorkers,
     seenByAuthor,
@@ -119,9 +121,10 @@ export function toWire(type, value, viewer) {
 
 /** The whole row that `values` make of `before`, or of nothing. A value with no declared column is an error. */
 export function completeRow(kind, values, before) {
-  const row = {};
-  for (const column of kind.columns) row[column] = before?.[column] ?? null;
-  for (const [column, value] of Object.entries(values)) {
+  const row = { ...kind.emptyRow };
+  if (before) for (const column of kind.columns) row[column] = before[column] ?? null;
+  for (const column in values) {
+    const value = values[column];
     if (!(column in row)) throw new Error(`${column} is not a declared column of ${kind.name}.`);
     if (value !== undefined) row[column] = value;
   }

@@ -15,16 +15,27 @@ import { settleProgress } from './progress.js';
 import { runsOf, store, touchingFiles } from './storing.js';
 import { Tally } from './totals.js';
 
-const withOutcome = (change) => ({
-  ...change,
-  after: change.values && completeRow(change.kind, change.values, change.before),
-});
+/** A caller with many changes can do this part before it takes its turn. */
+export function withOutcome(change) {
+  if (change.after) return change;
+  return { ...change, after: change.values && completeRow(change.kind, change.values, change.before) };
+}
 
-function countShares(tally, change) {
-  const { kind, before } = change;
+/** Shares are first added up by place and day, since each of those moves eight totals. */
+function countShares(tally, run) {
+  const [{ kind }] = run;
   if (!kind.share) return;
-  for (const place of placesOf(change))
-    tally.add(place, kind.share(place.row), place.row === before ? -1 : 1);
+  const sums = new Map();
+  for (const change of run) {
+    for (const place of placesOf(change)) {
+      const key = `${place.date} ${place.stageId ?? place.projectId} ${place.isOpening}`;
+      if (!sums.has(key)) sums.set(key, { place, amounts: {} });
+      const [{ amounts }, share] = [sums.get(key), kind.share(place.row)];
+      const sign = place.row === change.before ? -1 : 1;
+      for (const measure in share) amounts[measure] = (amounts[measure] ?? 0) + sign * (share[measure] ?? 0);
+    }
+  }
+  for (const { place, amounts } of sums.values()) tally.add(place, amounts);
 }
 
 /** Workers hear only of kinds that they can see. It comes first, since a deleted project has no workers left. */
@@ -59,7 +70,7 @@ export async function changeBooks(call, wanted, { action, isBulk } = {}) {
     await store(call.db, run);
     for (const change of await touchingFiles(call.db, run))
       change.filesBefore = await saveAttachments(call, change);
-    for (const change of run) countShares(tally, change);
+    countShares(tally, run);
   }
   // Only now, since a file may have gone from one of these records to another.
   await releaseFiles(

@@ -2,7 +2,7 @@
 import { PROJECT, STAGE } from '#rules';
 
 /** `{ row, projectId, stageId, date, isOpening }` for the row before the change and for the row after it, where there is one. */
-export function placesOf({ kind, stage, before, after }) {
+function findPlaces({ kind, stage, before, after }) {
   return [before, after].filter(Boolean).map((row) => ({
     row,
     projectId: kind === PROJECT ? row.id : (stage ?? row).projectId,
@@ -11,6 +11,9 @@ export function placesOf({ kind, stage, before, after }) {
     isOpening: row.isOpening,
   }));
 }
+
+/** Every part of the books asks, so a change keeps the answer. */
+export const placesOf = (change) => (change.places ??= findPlaces(change));
 
 /** Whether a change edits this column of a row that stays. */
 export const edits = ({ before, after }, column) =>

@@ -3,10 +3,10 @@ import memoize from 'lodash/memoize.js';
 
 import { PROJECT } from '#rules';
 
-import { batchesOf, changesFrom, prepared, rowsIn } from '../database/queries.js';
+import { batchesOf, changesFrom, isPostgres, prepared, rowsIn } from '../database/queries.js';
 
-/** Few enough for SQLite to keep the statement prepared. */
-const ROWS_PER_INSERTION = 32;
+/** PostgreSQL gains by fewer round trips. SQLite would write a journal for each statement of several rows. */
+const rowsPerInsertion = (db) => (isPostgres(db) ? 100 : 1);
 
 const insertionsOf = memoize(({ table, columns }) =>
   memoize((rowCount) =>
@@ -34,7 +34,7 @@ export function runsOf(changes) {
 export const idsIn = (run) => run.map(({ before }) => before.id);
 
 async function insert(db, kind, run) {
-  for (const batch of batchesOf(run, ROWS_PER_INSERTION)) {
+  for (const batch of batchesOf(run, rowsPerInsertion(db))) {
     const values = [];
     for (const { after } of batch) for (const column of kind.columns) values.push(after[column]);
     await insertionsOf(kind)(batch.length)(db, values);

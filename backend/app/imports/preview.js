@@ -13,7 +13,7 @@ import { compareWithProject } from './alreadyThere.js';
 
 const PROCESS = fileURLToPath(new URL('previewProcess.js', import.meta.url));
 const PROCESS_OPTIONS = {
-  execArgv: ['--max-old-space-size=128', '--max-semi-space-size=2'],
+  execArgv: ['--max-old-space-size=128', '--optimize-for-size'],
   serialization: 'advanced',
   stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
   timeout: 30_000,

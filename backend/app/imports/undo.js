@@ -1,4 +1,6 @@
 /** Takes an import out of the books again. Nobody's later work goes with it unasked. */
+import without from 'lodash/without.js';
+
 import { EXPENSE, IMPORT, KINDS, OPENING_BILL, PROGRESS, PROJECT, STAGE } from '#rules';
 
 import { findProject, refuseIfFinalized } from '../access/projects.js';
@@ -8,6 +10,8 @@ import { findOfKind, refuseUnlessAuthor } from '../books/records.js';
 import { updateRow } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 import { stagesOf } from './reads.js';
+
+const TEXTS = ['supplier', 'invoiceNo', 'description', 'searchText', 'nameKey', 'invoiceKey'];
 
 const rowsOf = (db, { table }, { id }) => db.selectFrom(table).where('importId', '=', id);
 
@@ -70,7 +74,10 @@ export async function undoImport(call) {
 
   let changes = [{ kind: IMPORT, before: record }];
   for (const kind of [PROGRESS, EXPENSE, OPENING_BILL, STAGE]) {
-    const rows = await rowsOf(db, kind, record).select(kind.columns).execute();
+    // Reading the texts of so many rows would take longer than deleting them.
+    const rows = await rowsOf(db, kind, record)
+      .select(without(kind.columns, ...TEXTS))
+      .execute();
     const stage = kind === PROGRESS ? { projectId: record.projectId } : undefined;
     changes = changes.concat(rows.map((before) => ({ kind, before, stage })));
   }

@@ -1,5 +1,6 @@
 /** Stores an import as one change to the books. */
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 
 import memoize from 'lodash/memoize.js';
 import pick from 'lodash/pick.js';
@@ -18,11 +19,12 @@ import {
   sumOf,
 } from '#rules';
 
-import { findProject, findStageOf, refuseIfFinalized } from '../access/projects.js';
+import { findOpenStageOf, findProject, findStageOf } from '../access/projects.js';
 import { createOnce, findRepeat, newRecord, rowById } from '../access/records.js';
-import { changeBooks } from '../books/change.js';
+import { changeBooks, withOutcome } from '../books/change.js';
 import { refuseOtherCurrency } from '../books/currency.js';
 import { valuesOf } from '../books/records.js';
+import { batchesOf } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 import { accepted, writeInCompany } from '../http/mount.js';
 import { wordsIn } from '../words.js';
@@ -41,33 +43,39 @@ function idsInOrder() {
 
 const signed = (cents) => ({ amount: Math.abs(cents), isRefund: Number(cents < 0) });
 
-async function costChanges(call, rows, stamp) {
-  const { projectId, stageId } = call.body;
-  const stages = await stagesOf(call.db, projectId);
-  const stageNamed = memoize(stageNamedIn(stages));
-  const stageWithId = memoize((id) => stages.find((stage) => stage.id === id));
-  const fallback = stageId && (await findStageOf(call, call.body));
+/** Worked out before the books are locked, a few rows at a time, since that lock holds other requests up. */
+async function expensesOf(call, rows, stamp) {
+  const { projectId, stageId: fallbackId } = call.body;
+  await findProject(call, projectId, 'projectId');
+  if (fallbackId) await findStageOf(call, call.body);
+  const stageNamed = memoize(stageNamedIn(await stagesOf(call.db, projectId)));
 
-  const placed = rows.map((row, index) => {
-    const stage = row.stageId ? stageWithId(row.stageId) : (stageNamed(row.stage) ?? fallback);
-    if (!stage && row.stageId) throw new Refusal('unknown_stage', { field: `rows[${index}].stageId` });
-    if (!stage) throw new Refusal('required', { field: 'stageId' });
-    refuseIfFinalized(stage, 'stageId');
-    return Object.assign(row, { stageId: stage.id });
-  });
-  return sortBy(placed, 'date').map(
-    ({ stageId: id, date, amount, category = 'other', supplier, invoiceNo, description }) => ({
-      kind: EXPENSE,
-      values: Object.assign(stamp(), signed(amount), {
-        stageId: id,
-        date,
-        category,
-        supplier,
-        invoiceNo,
-        description,
-      }),
-    }),
-  );
+  const changes = [];
+  for (const batch of batchesOf(sortBy(rows, 'date'))) {
+    for (const {
+      stage,
+      stageId = stageNamed(stage)?.id ?? fallbackId,
+      amount,
+      category = 'other',
+      ...row
+    } of batch) {
+      if (!stageId) throw new Refusal('required', { field: 'stageId' });
+      changes.push(
+        withOutcome({
+          kind: EXPENSE,
+          values: Object.assign(stamp(), row, signed(amount), { stageId, category }),
+        }),
+      );
+    }
+    await setImmediate();
+  }
+  return changes;
+}
+
+async function onOpenStages(call, changes) {
+  for (const stageId of new Set(changes.map(({ after }) => after.stageId)))
+    await findOpenStageOf(call, { projectId: call.body.projectId, stageId });
+  return changes;
 }
 
 function openingChanges(stage, { progressPct, spent, billed }, { date, description, stamp }) {
@@ -133,16 +141,13 @@ async function projectOf(call) {
   return (await changeBooks(call, [{ kind: PROJECT, values }]))[0];
 }
 
-async function store(call, rows) {
-  const { id, projectId, kind, fileName, asOf, setProjectTotals } = call.body;
+async function store(call, { record, rows, stamp, expenses }) {
+  const { projectId, kind, fileName, asOf, setProjectTotals } = call.body;
   refuseOtherCurrency(call, EXPENSE);
   const project = await projectOf(call);
-  const record = newRecord(call, id);
-  const nextId = idsInOrder();
-  const stamp = () => Object.assign(newRecord(call, nextId()), { projectId, importId: record.id });
 
   const isOfStages = kind === 'stages';
-  const changes = await (isOfStages ? stageChanges : costChanges)(call, rows, stamp);
+  const changes = await (isOfStages ? stageChanges(call, rows, stamp) : onOpenStages(call, expenses));
   const sums = isOfStages && setProjectTotals && (await sumsOfStages(call, rows));
   if (sums) changes.push({ kind: PROJECT, before: project, values: sums });
   const values = {
@@ -163,8 +168,20 @@ async function store(call, rows) {
 }
 
 export async function createImport(call) {
+  const { id, projectId, kind } = call.body;
+  const earlier = id && (await findRepeat(call, 'imports', id));
+  if (earlier) return earlier;
+
   const rows = await checkedRows(call);
+  const record = newRecord(call, id);
+  const nextId = idsInOrder();
+  const stamp = () => Object.assign(newRecord(call, nextId()), { projectId, importId: record.id });
+  const expenses = kind === 'costs' && (await expensesOf(call, rows, stamp));
   return writeInCompany(call, call.member.companyId, (write) =>
-    createOnce(write, { table: 'imports', create: () => store(write, rows), repeat: (stored) => stored }),
+    createOnce(write, {
+      table: 'imports',
+      create: () => store(write, { record, rows, stamp, expenses }),
+      repeat: (stored) => stored,
+    }),
   );
 }
