@@ -1,7 +1,7 @@
 /** One sentence of the outlook, with a mark for which way it points. */
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
-import { Row, Stack } from '@/components/Layout';
+import { Row, Stack, useIsTextLarge } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { palette } from '@/constants/palette';
@@ -25,11 +25,12 @@ export const Remark = ({ mark, text, children }) => (
 
 /** A remark as a row of a list. With `onPress` it is a button. */
 export function RemarkRow({ mark, text, onPress }) {
+  const hasRoom = !useIsTextLarge();
   const Box = onPress ? Touchable : View;
   return (
     <Box style={styles.row} {...(onPress && { onPress, label: text })}>
       <Remark mark={mark} text={text}>
-        {onPress && <Icon name="chevron-forward" size="small" tone="secondary" />}
+        {onPress && hasRoom && <Icon name="chevron-forward" size="small" tone="secondary" />}
       </Remark>
     </Box>
   );
