@@ -43,10 +43,11 @@ export function projectOfQuery({ queryKey: [path, params], state }) {
 }
 
 /**
- * A dashboard or an Overview as release 1.0.0 stored it. These go on their own, since a new cache format would also
+ * A dashboard, an Overview or invoices as release 1.0.0 stored it. These go on their own, since a new cache format would also
  * take the sites and stages that a phone needs to report offline.
  */
 export function holdsOldFigures({ queryKey: [path], state: { data } }) {
+  if (path === '/invoices') return data.pages.some(({ items }) => items.some(({ kind }) => !kind));
   return path === '/dashboard' ? !data.outlook : path.endsWith('/overview') && !data.pendingChanges;
 }
 
