@@ -189,13 +189,16 @@ test('a double tap sets one status, and presses nothing in the sheet below', asy
   await card(page, 'A1').click();
   await tap(page, 'Draft', 'radio');
   const cancel = await middleOf('Cancel');
+  const requested = [];
+  page.on('request', (request) => requested.push(request.url()));
   // With the page's clock stopped, the two taps are a double tap however slow the machine is.
   await page.clock.pauseAt(Date.now() + 60_000);
   await page.mouse.click(...cancel);
   await seeNo(page, 'Make it a draft');
   await page.mouse.click(...cancel);
   await page.clock.resume();
-  await eventually(async () => expect(await textAt(cancel)).toBe('Delete invoice'));
+  await eventually(async () => expect(await textAt(cancel)).toBe('Share PDF'));
+  expect(requested.filter((url) => url.includes('/pdf'))).toEqual([]);
 });
 
 test('a stage is finalized as of an earlier day, and its work counts in that month', async () => {

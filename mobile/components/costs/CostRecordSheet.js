@@ -24,6 +24,8 @@ export function CostRecordSheet({ cost, ...props }) {
     [t('terms.stage'), cost.stageName ?? t('terms.noStage')],
     [t('expense.category'), cost.kind === 'expense' && category],
     [t('expense.invoiceNo'), cost.invoiceNo],
+    [t('invoices.dueDate'), cost.dueDate && format.day(cost.dueDate)],
+    [t('bills.paidOn'), cost.paidOn && format.day(cost.paidOn)],
     [t('expense.description'), cost.supplier && cost.description],
     [t('timesheet.hours'), isTimesheet && format.number(cost.hours, { maxDecimals: 4 })],
     [t('timesheet.hourlyRate'), isTimesheet && !cost.dayRate && hourlyRate()],

@@ -17,6 +17,7 @@ function startOf({ projectId, stageId, cost, order, previous }) {
     invoiceNo: null,
     description: null,
     date: today(),
+    dueDate: null,
     amount: null,
     isRefund: false,
     attachmentIds: [],

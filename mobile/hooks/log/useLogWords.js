@@ -15,6 +15,9 @@ const EFFECT_LABELS = {
   committed: 'budget.committed',
   billed: 'terms.billed',
   unpaid: 'log.fields.unpaid',
+  retentionHeld: 'cash.retentionHeld',
+  depositHeld: 'cash.depositHeld',
+  billsDue: 'cash.billsDue',
 };
 
 /** The groups of labels that name the values of a field with a closed list. */

@@ -18,10 +18,13 @@ import { DeleteAccountSheet } from '../../account/DeleteAccountSheet';
 import { LanguageSheet } from '../../account/LanguageSheet';
 import { EmailSheet, NameSheet, PasswordSheet } from '../../account/ProfileSheets';
 import { SignInsSheet } from '../../account/SignInsSheet';
+import { officeScreen } from '../../office';
 import { CompanyLogRow } from '../projects/log/CompanyLogRow';
 import { BackupsSection } from './BackupsSection';
 import { CompanyNameSheet, TaxSheet } from './CompanySheets';
 import { ProfileFrame } from './ProfileFrame';
+
+const FirmTermsSheet = officeScreen('FirmTermsSheet');
 
 function CompanySection({ opens, navigation }) {
   const { t } = useTranslation();
@@ -66,6 +69,15 @@ function CompanySection({ opens, navigation }) {
         detail={company.name}
         onPress={ownerOpens(CompanyNameSheet)}
       />
+      {can('editCompany') && (
+        <SettingRow
+          fill="green"
+          icon="receipt-outline"
+          title={t('invoiceTerms.firm')}
+          detail={t('invoiceTerms.firmDetail')}
+          onPress={opens(FirmTermsSheet)}
+        />
+      )}
       {can('editCompany') && <CompanyLogRow />}
     </Section>
   );
