@@ -14,6 +14,7 @@ export const palette = {
   clear: 'transparent',
 
   yellow: '#FFDE1A',
+  tint: '#FFF8CD',
   aqua: '#9BE8F0',
   forest: '#27592D',
   active: '#1F7BBB',

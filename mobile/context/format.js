@@ -10,6 +10,7 @@ import {
   formatMonth,
   formatNumber,
   formatPercent,
+  formatProgress,
   resolveLocale,
   toCents,
 } from '#rules';
@@ -32,6 +33,7 @@ function createFormat(locale, currency) {
     compactAmount: inLocale(formatCompactAmount),
     number: inLocale(formatNumber),
     percent: inLocale(formatPercent),
+    progress: inLocale(formatProgress),
     day: inLocale(formatDay),
     month: inLocale(formatMonth),
     instant: inLocale(formatInstant),

@@ -15,6 +15,9 @@ export function spentAheadOfWork({ spent, budget, progressPct }) {
   return budget > 0 ? spent - scaleHalfUp(budget, progressPct, 100) : 0;
 }
 
+/** An alert that asks for something: its work is still open, and its spending is ahead of that work. */
+export const isPressingAlert = (alert) => !alert.isClosed && !alert.isOnBudget;
+
 /** Progress is judged by eye, so spending may be this many points of the budget ahead of it. */
 const ON_BUDGET_SLACK_PCT = 2;
 

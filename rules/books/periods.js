@@ -40,6 +40,8 @@ export function runningMonths({ earlier, months }) {
   });
 }
 
+export const isInPeriod = ({ firstMonth, lastMonth }, month) => month >= firstMonth && month <= lastMonth;
+
 /** How many months there are from `first` to `last`, both counted. */
 export function countMonths(first, last) {
   const serial = (month) => Number(month.slice(0, 4)) * 12 + Number(month.slice(5));

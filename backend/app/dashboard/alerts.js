@@ -27,8 +27,6 @@ export function alertsOf(project, stages) {
     : ofStages;
 }
 
-export const isPressing = ({ isClosed, isOnBudget: isExpected }) => !isClosed && !isExpected;
-
 export const compareAlerts = (a, b) =>
   a.isClosed - b.isClosed ||
   a.isOnBudget - b.isOnBudget ||

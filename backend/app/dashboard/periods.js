@@ -1,12 +1,10 @@
 /** The named periods: their figures, those of the like days before, and where their money went. */
-import { addUpFigures, COST_CATEGORIES, firstDayOf, monthOf, periodSpans, sumOf } from '#rules';
+import { addUpFigures, COST_CATEGORIES, firstDayOf, isInPeriod, monthOf, periodSpans, sumOf } from '#rules';
 
 import { figuresOf, totalsOf } from './figures.js';
 
 const largestFirst = (shares) =>
   shares.filter(({ amount }) => amount !== 0).sort((a, b) => b.amount - a.amount);
-
-const isIn = ({ firstMonth, lastMonth }, { period }) => period >= firstMonth && period <= lastMonth;
 
 /** The rows of the days from the first of its month up to `day`. */
 export const daysUpTo = (db, scopeId, day) =>
@@ -25,7 +23,7 @@ async function figuresBefore(db, scopeId, months, { from, to }) {
 /** `months` are the scope's monthly totals, and `places` its projects or stages, each with `spent` and `months`. */
 export async function readPeriods(call, { scopeId, today, months, openingRows, places }) {
   function periodAnswer({ firstMonth, lastMonth }, shares, earlier = []) {
-    const rows = [...earlier, ...months.filter((row) => isIn({ firstMonth, lastMonth }, row))];
+    const rows = [...earlier, ...months.filter((row) => isInPeriod({ firstMonth, lastMonth }, row.period))];
     const figures = addUpFigures(rows.map(figuresOf));
     const withNoStage = {
       id: null,
@@ -61,7 +59,8 @@ export async function readPeriods(call, { scopeId, today, months, openingRows, p
   };
   for (const [name, span] of Object.entries(periodSpans(today))) {
     const before = await figuresBefore(call.db, scopeId, months, span.before);
-    const spentIn = (place) => sumOf(place.months, (row) => (isIn(span, row) ? row.expenses : 0));
+    const spentIn = (place) =>
+      sumOf(place.months, (row) => (isInPeriod(span, row.period) ? row.expenses : 0));
     periods[name] = { ...periodAnswer(span, sharesOf(spentIn)), before };
   }
   return periods;

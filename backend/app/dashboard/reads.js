@@ -4,6 +4,7 @@ import {
   addUpFigures,
   COST_CATEGORIES,
   firstDayOf,
+  isPressingAlert,
   monthOf,
   MONTHS_IN_VIEW,
   monthWindow,
@@ -13,7 +14,6 @@ import { findProject } from '../access/projects.js';
 import { outlookByMonth } from '../books/outlookMonths.js';
 import { withTotals } from '../books/totals.js';
 import { readCash } from '../cash/reads.js';
-import { isPressing } from './alerts.js';
 import { readAttention } from './attention.js';
 import { figuresOf, monthsOfPlaces, totalsOf } from './figures.js';
 import { readJob, readJobs } from './jobs.js';
@@ -46,7 +46,7 @@ function longLists({ attention, alerts, projects }, most) {
     counts: {
       attention: attention.length,
       alerts: alerts.length,
-      pressingAlerts: alerts.filter(isPressing).length,
+      pressingAlerts: alerts.filter(isPressingAlert).length,
       projects: projects.length,
     },
   };

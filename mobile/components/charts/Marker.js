@@ -9,7 +9,7 @@ import { SERIES } from './series';
 const RING = 14;
 const WIDEST_BAND = 56;
 
-/** The marked row's index: the latest month until the user picks one of those in view. */
+/** The marked row's index: the last row until the user picks one of those in view. */
 export function markedIndex(marker, rows) {
   const index = rows.findIndex((row) => row.month === marker.get());
   return index < 0 ? rows.length - 1 : index;
@@ -19,9 +19,9 @@ export const useMarkedIndex = (marker, rows) =>
   useSyncExternalStore(marker.subscribe, () => markedIndex(marker, rows));
 
 /** Lies behind the drawing. */
-export function MarkerBand({ marker, rows, frame: { x, band, height } }) {
+export function MarkerBand({ marker, rows, frame: { x, band, height, width: room } }) {
   const width = Math.min(WIDEST_BAND, band);
-  const translateX = x(useMarkedIndex(marker, rows)) - width / 2;
+  const translateX = Math.min(x(useMarkedIndex(marker, rows)) - width / 2, room - width);
   return <View style={[styles.band, { width, height, transform: [{ translateX }] }]} />;
 }
 
@@ -31,7 +31,7 @@ export function MarkerHandle({ marker, rows, lines, frame, label, onOpen }) {
   const controls = useMemo(() => {
     const marked = () => markedIndex(marker, rows);
     const mark = (next) => marker.set(rows[Math.min(rows.length - 1, Math.max(0, next))].month);
-    const open = () => onOpen(rows[marked()].month);
+    const open = () => rows[marked()].month && onOpen?.(rows[marked()].month);
     const pointAt = (position) => mark(frame.indexAt(position));
     return {
       open,
@@ -48,7 +48,7 @@ export function MarkerHandle({ marker, rows, lines, frame, label, onOpen }) {
   return (
     <>
       {lines.map(
-        (figure) => figure !== 'budget' && <View key={figure} style={[styles.ring, ringOn(figure)]} />,
+        (figure) => !SERIES[figure].isLevel && <View key={figure} style={[styles.ring, ringOn(figure)]} />,
       )}
       <Scrubber
         controls={controls}

@@ -1,9 +1,10 @@
 /** The drawing itself: grid, bars and lines. It knows nothing of the marker, so a drag never redraws it. */
 import { Fragment } from 'react';
 import Svg from 'react-native-svg';
+import { isInPeriod } from '#rules';
 import { palette } from '@/constants/palette';
 import { barPath, linePath } from './geometry';
-import { Bars, Dot, Rule, Stroke, Wash } from './marks';
+import { Band, Bars, Dot, Rule, Stroke, Wash } from './marks';
 import { SERIES } from './series';
 
 const WIDEST_BAR = 16;
@@ -29,7 +30,8 @@ function MonthBars({ rows, figures, frame: { x, y, band } }) {
 
 function MonthLine({ rows, figure, opening, frame: { x, y, band, width } }) {
   const series = SERIES[figure];
-  if (figure === 'budget') return <Stroke series={series} width={2} d={`M1,${y(rows[0].budget)}H${width}`} />;
+  if (series.isLevel)
+    return <Stroke series={series} width={series.dashes ? 2 : 1} d={`M1,${y(rows[0][figure])}H${width}`} />;
 
   const points = rows.map((row, index) => [x(index), y(row[figure])]);
   const fromEdge = opening ? [[1, y(opening[figure])], ...points] : points;
@@ -47,15 +49,42 @@ function MonthLine({ rows, figure, opening, frame: { x, y, band, width } }) {
   );
 }
 
-export function Plot({ rows, bars, lines, opening, ticks, frame }) {
+/** The expenses from the last month on to their likely end, in a band that widens to the range. */
+function Ahead({ rows, ending, frame: { x, y } }) {
+  const { color } = SERIES.expenses;
+  const from = [x(rows.length - 1), y(rows.at(-1).expenses)];
+  const endAt = (figure) => [x(rows.length), y(ending[figure])];
+  return (
+    <>
+      <Band d={`M${from}L${endAt('high')}L${endAt('low')}Z`} color={color} />
+      <Stroke series={{ color, dashes: '2 5' }} width={2} d={`M${from}L${endAt('expenses')}`} />
+      <Dot point={endAt('expenses')} color={color} hollow />
+    </>
+  );
+}
+
+function Tint({ rows, period, frame: { x, band, height } }) {
+  const indexes = rows.flatMap(({ month }, index) => (isInPeriod(period, month) ? [index] : []));
+  if (indexes.length === 0) return null;
+  return (
+    <Band
+      d={`M${x(indexes[0]) - band / 2},0h${band * indexes.length}V${height}h${-band * indexes.length}Z`}
+      color={palette.yellow}
+    />
+  );
+}
+
+export function Plot({ rows, bars, lines, opening, ending, period, ticks, frame }) {
   const { width, height, y } = frame;
   return (
     <Svg width={width} height={height} aria-hidden>
+      {period && <Tint rows={rows} period={period} frame={frame} />}
       {ticks.map((tick) => (
         <Rule key={tick} y={y(tick)} width={width} color={palette.hairline} />
       ))}
       <MonthBars rows={rows} frame={frame} figures={bars} />
       <Rule y={y(0)} width={width} color={palette.secondary} />
+      {ending && <Ahead rows={rows} ending={ending} frame={frame} />}
       {lines.map((figure) => (
         <MonthLine key={figure} rows={rows} figure={figure} opening={opening} frame={frame} />
       ))}

@@ -1,4 +1,5 @@
 /** The marked month's exact figures. They stand under the chart, clear of the finger, and each is its series' switch. */
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { pastels } from '@/constants/palette';
@@ -18,11 +19,12 @@ import { LARGE_TEXT, useRoom } from './useRoom';
 const AMOUNT_POINTS = 12;
 const NAME_POINTS = 10;
 const LINE = 20;
+const PROFITS = ['netProfit', 'likelyProfit', 'margin'];
 
 /** The only part of the readout that a drag renders: one figure of the marked month, or else its title. */
 function MarkedWords({ marker, rows, figure, tone }) {
   const row = rows[useMarkedIndex(marker, rows)];
-  const isLoss = figure === 'netProfit' && row[figure] < 0;
+  const isLoss = PROFITS.includes(figure) && row[figure] < 0;
   return (
     <FitText variant="label" tone={tone ?? (isLoss ? 'red' : 'ink')} style={tabularFigures}>
       {figure ? row.texts[figure] : row.title}
@@ -41,24 +43,48 @@ const MarkedText = ({ textScale, ...props }) => (
 
 function SeriesSwitch({ figure, asBar, isOn, onToggle, width, ...marked }) {
   const { t } = useTranslation();
+  const series = SERIES[figure];
+  const Box = series.isNote ? View : Touchable;
+  const asSwitch = !series.isNote && {
+    role: 'switch',
+    'aria-checked': isOn,
+    onPress: () => onToggle(figure),
+  };
   return (
-    <Touchable
-      role="switch"
-      aria-checked={isOn}
-      style={[styles.switch, { width }]}
-      onPress={() => onToggle(figure)}
-    >
+    <Box style={[styles.switch, { width }]} {...asSwitch}>
       <Row gap="xs">
-        {isOn ? (
-          <Swatch series={SERIES[figure]} asBar={asBar} />
-        ) : (
-          <Icon name="eye-off-outline" size="small" tone="secondary" />
-        )}
+        {isOn && (series.color || series.bandColor) && <Swatch series={series} asBar={asBar} />}
+        {!isOn && <Icon name="eye-off-outline" size="small" tone="secondary" />}
         <FitText variant="caption" tone="secondary" style={!isOn && styles.off}>
           {t(`charts.series.${figure}`)}
         </FitText>
       </Row>
       <MarkedText figure={figure} tone={isOn ? undefined : 'secondary'} {...marked} />
+    </Box>
+  );
+}
+
+/** The marked row's title, which opens it if it is a month. */
+function Title({ onOpen, ...marked }) {
+  const { t } = useTranslation();
+  const { marker, rows, textScale } = marked;
+  const markedMonth = () => rows[markedIndex(marker, rows)].month;
+  const opens = useSyncExternalStore(marker.subscribe, () => Boolean(onOpen && markedMonth()));
+  const title = (
+    <View style={styles.name}>
+      <MarkedText {...marked} />
+    </View>
+  );
+  if (!opens) return <View style={styles.month}>{title}</View>;
+  return (
+    <Touchable style={styles.month} onPress={() => onOpen(markedMonth())}>
+      {title}
+      {textScale < LARGE_TEXT && (
+        <Text variant="label" tone="link" style={styles.link}>
+          {t('charts.details')}
+        </Text>
+      )}
+      <Icon name="chevron-forward" size="small" tone="link" />
     </Touchable>
   );
 }
@@ -77,17 +103,7 @@ export function Readout({ marker, rows, figures, bars, hidden, onToggle, onOpen 
 
   return (
     <View style={styles.panel}>
-      <Touchable style={styles.month} onPress={() => onOpen(rows[markedIndex(marker, rows)].month)}>
-        <View style={styles.name}>
-          <MarkedText {...marked} />
-        </View>
-        {room.textScale < LARGE_TEXT && (
-          <Text variant="label" tone="link" style={styles.link}>
-            {t('charts.details')}
-          </Text>
-        )}
-        <Icon name="chevron-forward" size="small" tone="link" />
-      </Touchable>
+      <Title onOpen={onOpen} {...marked} />
       <View style={styles.switches} onLayout={room.onLayout}>
         {figures.map((figure) => (
           <SeriesSwitch

@@ -13,9 +13,9 @@ const SLIMMEST_BAR = 1.5;
  * An axis from `bottom` to `top` that holds zero and every value, with evenly spaced round `ticks`, lowest first.
  * A small loss gets only the room it needs under the zero line, not a whole step.
  */
-export function roundAxis(values) {
+export function roundAxis(values, emptyTop = EMPTY_AXIS_TOP) {
   const [low, high] = [Math.min(0, ...values), Math.max(0, ...values)];
-  const reach = low === high ? EMPTY_AXIS_TOP : Math.max(high, low + SMALLEST_AXIS);
+  const reach = low === high ? emptyTop : Math.max(high, low + SMALLEST_AXIS);
   const about = (count) => {
     const [first, second] = scaleLinear([low, reach], [0, 1]).nice(count).ticks(count);
     const step = second - first;
@@ -27,16 +27,21 @@ export function roundAxis(values) {
   return [5, 4, 3].map(about).find(({ ticks }) => ticks.length <= MOST_TICKS) ?? about(2);
 }
 
-/** Each month has a band of equal width. `inset` keeps dots at the top and bottom whole. */
-export function layOut({ count, bottom, top, width, height, inset }) {
-  const band = width / count;
+/**
+ * Each month has a band of equal width. With `beyond`, one more row lies that many bands after the last month.
+ * `inset` keeps dots at the top and bottom whole.
+ */
+export function layOut({ count, beyond = 0, bottom, top, width, height, inset }) {
+  const band = width / (count + beyond);
+  const isBeyond = (position) => beyond > 0 && position / band > count - 0.5 + beyond / 2;
   return {
     width,
     height,
     band,
-    x: (index) => band * (index + 0.5),
+    x: (index) => (index < count ? band * (index + 0.5) : width - inset),
     y: scaleLinear([bottom, top], [height - inset, inset]),
-    indexAt: (position) => Math.min(count - 1, Math.max(0, Math.floor(position / band))),
+    indexAt: (position) =>
+      isBeyond(position) ? count : Math.min(count - 1, Math.max(0, Math.floor(position / band))),
   };
 }
 

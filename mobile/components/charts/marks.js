@@ -5,6 +5,7 @@ import { palette } from '@/constants/palette';
 import { areaPath } from './geometry';
 
 const LINE_WIDTH = 2.5;
+const BAND_OPACITY = 0.22;
 const HATCH = 5;
 const SWATCH = { width: 16, height: 12 };
 const UNFINISHED = { fillOpacity: 0.35, strokeWidth: 1, strokeDasharray: '2 2' };
@@ -62,6 +63,8 @@ export function Wash({ points, base, color }) {
   );
 }
 
+export const Band = ({ d, color }) => <Path d={d} fill={color} fillOpacity={BAND_OPACITY} />;
+
 export function Dot({ point: [cx, cy], color, hollow }) {
   const paint = hollow ? { fill: palette.page, stroke: color } : { fill: color, stroke: palette.page };
   return <Circle cx={cx} cy={cy} r={3.5} strokeWidth={1.5} {...paint} />;
@@ -70,6 +73,13 @@ export function Dot({ point: [cx, cy], color, hollow }) {
 /** A series as the legend shows it: a piece of its bar, or of its line. */
 export function Swatch({ series, asBar }) {
   const { width, height } = SWATCH;
+  if (series.bandColor) {
+    return (
+      <Svg {...SWATCH} aria-hidden style={{ flexShrink: 0 }}>
+        <Band d={`M0,${height / 2}L${width},0V${height}Z`} color={series.bandColor} />
+      </Svg>
+    );
+  }
   return (
     <Svg {...SWATCH} aria-hidden style={{ flexShrink: 0 }}>
       {asBar ? (

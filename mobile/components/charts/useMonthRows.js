@@ -1,5 +1,5 @@
 /** Months with their words and amounts already written out, so that a drag formats nothing. */
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/context/format';
 import { SERIES } from './series';
@@ -7,10 +7,27 @@ import { SERIES } from './series';
 /** Most languages write months in lower case, except where they begin a line. */
 export const asTitle = (text) => text[0].toUpperCase() + text.slice(1);
 
-/** `months` are `{ month, [figure]: cents }`. `spoken` is the whole month as a screen reader says it. */
-export function useMonthRows({ months, figures, runningMonth, cumulative }) {
+/** Gives a function that writes out a row's figures as `texts`, and the whole as a screen reader says it, `spoken`. */
+export function useRowWords() {
   const { t } = useTranslation();
   const format = useFormat();
+  return useCallback(
+    (title, row, figures, spokenFigures = figures) => {
+      const written = (figure) =>
+        SERIES[figure].isPercent ? format.percent(row[figure] / 100) : format.cents(row[figure]);
+      const texts = Object.fromEntries(figures.map((figure) => [figure, written(figure)]));
+      const said = spokenFigures.map((figure) => `${t(SERIES[figure].labelKey)} ${texts[figure]}`);
+      return { title, texts, spoken: `${title}: ${said.join(', ')}` };
+    },
+    [format, t],
+  );
+}
+
+/** `months` are `{ month, [figure]: cents }`. */
+export function useMonthRows({ months, figures, spokenFigures, runningMonth, cumulative }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const wordsOf = useRowWords();
   return useMemo(
     () =>
       months.map((row) => {
@@ -20,10 +37,8 @@ export function useMonthRows({ months, figures, runningMonth, cumulative }) {
           ? [t('charts.upTo', { month: name }), t('charts.upToToday')]
           : [name, t('charts.soFar', { month: name })];
         const title = asTitle(titles[Number(isRunning)]);
-        const texts = Object.fromEntries(figures.map((figure) => [figure, format.cents(row[figure])]));
-        const said = figures.map((figure) => `${t(SERIES[figure].labelKey)} ${texts[figure]}`);
-        return { ...row, name, title, isRunning, texts, spoken: `${title}: ${said.join(', ')}` };
+        return { ...row, name, isRunning, ...wordsOf(title, row, figures, spokenFigures) };
       }),
-    [months, figures, runningMonth, cumulative, format, t],
+    [months, figures, spokenFigures, runningMonth, cumulative, format, t, wordsOf],
   );
 }

@@ -1,6 +1,7 @@
 /** Progress beside budget used. Money running ahead of the work shows as the longer bar. */
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { reachedPct, toCents } from '#rules';
 import { palette } from '@/constants/palette';
 import { space } from '@/constants/sizes';
 import { tabularFigures } from '@/constants/type';
@@ -16,26 +17,32 @@ const NARROWEST_METER = 110;
 
 export const budgetColor = (usedPct) => (usedPct >= 100 ? palette.red : palette.green);
 
+// The answers' own percentages are rounded, so 99.996 would read 100.
+const budgetUsedOf = ({ expenses, budget }) => reachedPct(toCents(expenses), toCents(budget));
+const progressOf = ({ productionValue, contractValue, progressPct }) =>
+  reachedPct(toCents(productionValue), toCents(contractValue)) ?? progressPct;
+
 /** The words for a project that is heading over budget, or is there already. */
-export const budgetWarningKey = ({ budgetUsedPct }) =>
-  budgetUsedPct > 100 ? 'budget.over' : 'outlook.headingOver';
+export const budgetWarningKey = (project) =>
+  budgetUsedOf(project) > 100 ? 'budget.over' : 'outlook.headingOver';
 
 /** The two meters as `{ name, percent, text, color }`. */
-export function useMeters({ progressPct, budgetUsedPct, headingOverBudget }, maxDecimals) {
+export function useMeters(project) {
   const { t } = useTranslation();
   const format = useFormat();
+  const budgetUsedPct = budgetUsedOf(project);
   const meter = (name, percent, color) => ({
     name,
     percent,
     color,
-    text: percent === null ? '–' : format.percent(percent, { maxDecimals }),
+    text: percent === null ? '–' : format.progress(percent),
   });
   return [
-    meter(t('terms.progress'), progressPct, SERIES.productionValue.color),
+    meter(t('terms.progress'), progressOf(project), SERIES.productionValue.color),
     meter(
       budgetUsedPct === null ? t('budget.none') : t('budget.used'),
       budgetUsedPct,
-      headingOverBudget ? palette.red : budgetColor(budgetUsedPct),
+      project.headingOverBudget ? palette.red : budgetColor(budgetUsedPct),
     ),
   ];
 }

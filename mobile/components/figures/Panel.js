@@ -3,13 +3,19 @@ import { Card } from '../Card';
 import { Row, Stack } from '../Layout';
 import { Text } from '../Text';
 
-export function Panel({ title, hint, action, children, ...props }) {
+/** `asOf` says which day it stands at, for when the page around it shows a period. */
+export function Panel({ title, hint, asOf, action, children, ...props }) {
   return (
     <Card fill="white" role="group" aria-label={title} {...props}>
       <Stack gap="none">
         <Row spread wrap>
           <Text variant="heading">{title}</Text>
           {action}
+          {Boolean(asOf) && (
+            <Text variant="tag" tone="secondary">
+              {asOf}
+            </Text>
+          )}
         </Row>
         {Boolean(hint) && (
           <Text variant="small" tone="secondary">

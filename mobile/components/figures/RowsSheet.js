@@ -27,7 +27,7 @@ export function Rows({ items, renderRow, ...props }) {
 }
 
 /** Items have an `id` and a `name`. `renderRow(item, rowProps)` draws one; choosing it closes the sheet. */
-export function RowsSheet({ title, items, renderRow, onChoose, onClose }) {
+export function RowsSheet({ title, items, renderRow, footer, onChoose, onClose }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const choose = (item) => () => {
@@ -43,7 +43,10 @@ export function RowsSheet({ title, items, renderRow, onChoose, onClose }) {
       )}
       <Rows
         items={searchIn(items, search, (item) => item.name)}
-        renderRow={(item, props) => renderRow(item, { ...props, onPress: onChoose && choose(item) })}
+        renderRow={(item, props) =>
+          renderRow(item, { ...props, isSearched: search !== '', onPress: onChoose && choose(item) })
+        }
+        ListFooterComponent={footer || null}
         ListEmptyComponent={<EmptyState text={t('common.noMatches')} />}
       />
     </Sheet>

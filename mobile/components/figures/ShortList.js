@@ -6,7 +6,18 @@ import { space } from '@/constants/sizes';
 import { Button } from '../Button';
 import { RowsSheet } from './RowsSheet';
 
-export function ShortList({ title, items, most, moreLabel, renderRow, onChoose }) {
+const renderRowsSheet = (props) => <RowsSheet {...props} />;
+
+/** Where `items` are only the first of `total`, `renderSheet` draws a sheet that fetches the rest. */
+export function ShortList({
+  title,
+  items,
+  total = items.length,
+  most,
+  renderRow,
+  renderSheet = renderRowsSheet,
+  onChoose,
+}) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   return (
@@ -16,22 +27,10 @@ export function ShortList({ title, items, most, moreLabel, renderRow, onChoose }
           {renderRow(item, { isFirst: index === 0, onPress: onChoose && (() => onChoose(item)) })}
         </Fragment>
       ))}
-      {items.length > most && (
-        <Button
-          kind="plain"
-          label={moreLabel ?? t('dashboard.showAll', { total: items.length })}
-          onPress={() => setOpen(true)}
-        />
+      {total > most && (
+        <Button kind="plain" label={t('dashboard.showAll', { total })} onPress={() => setOpen(true)} />
       )}
-      {isOpen && (
-        <RowsSheet
-          title={title}
-          items={items}
-          renderRow={renderRow}
-          onChoose={onChoose}
-          onClose={() => setOpen(false)}
-        />
-      )}
+      {isOpen && renderSheet({ title, items, renderRow, onChoose, onClose: () => setOpen(false) })}
     </View>
   );
 }

@@ -32,6 +32,7 @@ export function dashboardInCents(answer) {
   return {
     ...answer,
     history,
+    opening: answer.opening && figuresIn(answer.opening),
     runningMonth: monthOf(answer.today),
     periods: Object.fromEntries(
       Object.entries(answer.periods).map(([name, period]) => [name, periodIn(period)]),

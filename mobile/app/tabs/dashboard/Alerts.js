@@ -1,79 +1,113 @@
-/** Budget alerts: their count for the page's header, and their list. Those of closed work only show under "all". */
-import { useState } from 'react';
+/**
+ * Budget alerts, under their projects: their count for the page's header, and their list. Those that only reflect
+ * work done on budget, and those of closed work, are folded away.
+ */
+import groupBy from 'lodash/groupBy.js';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { percentOf, toCents } from '#rules';
+import { isPressingAlert, reachedPct, toCents } from '#rules';
+import { Button } from '@/components/Button';
 import { LineRow } from '@/components/charts/LineRow';
-import { LARGE_TEXT } from '@/components/charts/useRoom';
 import { Panel } from '@/components/figures/Panel';
-import { RowsSheet } from '@/components/figures/RowsSheet';
-import { ShortList } from '@/components/figures/ShortList';
 import { FitText } from '@/components/FitText';
 import { Icon } from '@/components/Icon';
 import { Row, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useTextScale } from '@/components/useTextScale';
-import { pastels } from '@/constants/palette';
+import { palette, pastels } from '@/constants/palette';
 import { radius, space, target } from '@/constants/sizes';
 import { useFormat } from '@/context/format';
+import { Badge } from './Badge';
+import { WholeListSheet } from './CutList';
 
-const MOST_ALERTS = 3;
+const MOST_ALERTS = 4;
 const LOOKS = {
   80: { icon: 'warning', tone: 'amber', fill: 'orange' },
   100: { icon: 'alert-circle', tone: 'red', fill: 'red' },
-  closed: { icon: 'lock-closed', tone: 'secondary', fill: 'grey' },
+  onBudget: { icon: 'checkmark', tone: 'green' },
+  closed: { icon: 'lock-closed', tone: 'secondary' },
 };
 
-const asItems = (alerts) =>
-  alerts.map((alert) => ({
-    ...alert,
-    id: alert.stageId ?? alert.projectId,
-    name: [alert.projectName, alert.stageName].filter(Boolean).join(' · '),
-  }));
-const countOpen = (alerts) => alerts.filter((alert) => !alert.isClosed).length;
+const quietStateOf = ({ isClosed, isOnBudget }) => (isClosed ? 'closed' : isOnBudget && 'onBudget');
 
-function AlertRow({ alert, ...props }) {
+/** Each project's alerts together, in the order of its worst. Those that are folded away follow all the others. */
+function grouped(alerts) {
+  const groups = groupBy(alerts, (alert) => `${isPressingAlert(alert)} ${alert.projectId}`);
+  return Object.values(groups).flatMap((group) =>
+    group.map((alert, index) => ({
+      ...alert,
+      id: alert.stageId ?? alert.projectId,
+      name: [alert.projectName, alert.stageName].filter(Boolean).join(' · '),
+      startsGroup: index === 0,
+    })),
+  );
+}
+
+function AlertRow({ alert, isFirst, isSearched, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { icon, tone, fill } = LOOKS[alert.isClosed ? 'closed' : alert.level];
+  const quietState = quietStateOf(alert);
+  const look = LOOKS[quietState || alert.level];
   const [spent, budget] = [toCents(alert.spent), toCents(alert.budget)];
-  // Rounded down, so that 99.6% does not read as a budget used up.
-  const used = t('dashboard.alerts.used', { used: format.percent(Math.floor(percentOf(spent, budget))) });
+  const used = t('dashboard.alerts.used', { used: format.percent(reachedPct(spent, budget)) });
   const rest =
     spent > budget
       ? t('dashboard.alerts.over', { amount: format.cents(spent - budget) })
       : t('dashboard.alerts.left', { amount: format.cents(budget - spent) });
-  const state = [alert.isClosed && t('dashboard.alerts.closed'), used, rest].filter(Boolean);
-  const badge = useTextScale() < LARGE_TEXT && (
-    <View style={[styles.badge, { backgroundColor: pastels[fill] }]}>
-      <Icon name={icon} tone={tone} size="small" />
-    </View>
-  );
+  const state = [quietState && t(`dashboard.alerts.${quietState}`), used, rest].filter(Boolean);
   return (
-    <LineRow label={`${alert.name}: ${state.join(', ')}`} leading={badge} {...props}>
-      <Stack gap="none">
-        <Text variant="label">{alert.name}</Text>
-        <Row wrap gap="xs" style={styles.state}>
-          {state.map((part, index) => (
-            <FitText key={part} variant="small" tone={tone}>
-              {index < state.length - 1 ? `${part} ·` : part}
-            </FitText>
-          ))}
-        </Row>
-      </Stack>
-    </LineRow>
+    <View>
+      {(alert.startsGroup || isSearched) && (
+        <Text variant="strong" style={[styles.project, !isFirst && styles.ruled]}>
+          {alert.projectName}
+        </Text>
+      )}
+      <LineRow
+        isFirst
+        isTight
+        label={`${alert.name}: ${state.join(', ')}`}
+        leading={<Badge {...look} />}
+        onPress={onPress}
+      >
+        <Stack gap="none">
+          <Text variant="label">{alert.stageName ?? t('dashboard.alerts.wholeProject')}</Text>
+          <Row wrap gap="xs" style={styles.state}>
+            {state.map((part, index) => (
+              <FitText key={part} variant="small" tone={look.tone}>
+                {index < state.length - 1 ? `${part} ·` : part}
+              </FitText>
+            ))}
+          </Row>
+        </Stack>
+      </LineRow>
+    </View>
   );
 }
 
 const renderRow = (alert, props) => <AlertRow alert={alert} {...props} />;
 
-export function AlertCount({ alerts, onOpen }) {
+function AlertsSheet({ dashboard: { alerts, counts }, onOpen, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <WholeListSheet
+      title={t('dashboard.alerts.title')}
+      items={grouped(alerts)}
+      total={counts.alerts}
+      pick={(whole) => grouped(whole.alerts)}
+      renderRow={renderRow}
+      onChoose={onOpen}
+      onClose={onClose}
+    />
+  );
+}
+
+export function AlertCount({ dashboard, onOpen }) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
-  const count = countOpen(alerts);
+  const count = dashboard.counts.pressingAlerts;
   if (count === 0) return null;
-  const { icon, tone, fill } = LOOKS[alerts[0].level];
+  const { icon, tone, fill } = LOOKS[dashboard.alerts[0].level];
   return (
     <>
       <Touchable
@@ -86,51 +120,43 @@ export function AlertCount({ alerts, onOpen }) {
           {count}
         </Text>
       </Touchable>
-      {isOpen && (
-        <RowsSheet
-          title={t('dashboard.alerts.title')}
-          items={asItems(alerts)}
-          renderRow={renderRow}
-          onChoose={onOpen}
-          onClose={() => setOpen(false)}
-        />
-      )}
+      {isOpen && <AlertsSheet dashboard={dashboard} onOpen={onOpen} onClose={() => setOpen(false)} />}
     </>
   );
 }
 
-export function AlertsPanel({ alerts, onOpen }) {
+export function AlertsPanel({ dashboard, asOf, onOpen }) {
   const { t } = useTranslation();
-  const title = t('dashboard.alerts.title');
-  const count = countOpen(alerts);
+  const [isOpen, setOpen] = useState(false);
+  const { alerts: total, pressingAlerts } = dashboard.counts;
+  const shown = grouped(dashboard.alerts.filter(isPressingAlert).slice(0, MOST_ALERTS));
+  const allWell = total === 0 ? t('dashboard.alerts.none') : t('dashboard.alerts.nonePressing');
+  const more =
+    pressingAlerts > shown.length
+      ? t('dashboard.showAll', { total })
+      : t('dashboard.alerts.folded', { total: total - shown.length });
   return (
-    <Panel title={title} hint={count === 0 && t('dashboard.alerts.none')}>
-      {alerts.length > 0 && (
-        <ShortList
-          title={title}
-          renderRow={renderRow}
-          items={asItems(alerts)}
-          most={Math.min(count, MOST_ALERTS)}
-          moreLabel={
-            count > MOST_ALERTS ? undefined : t('dashboard.alerts.withClosed', { total: alerts.length })
-          }
-          onChoose={onOpen}
-        />
+    <Panel title={t('dashboard.alerts.title')} hint={pressingAlerts === 0 && allWell} asOf={asOf}>
+      {total > 0 && (
+        <View style={styles.list}>
+          {shown.map((alert, index) => (
+            <Fragment key={alert.id}>
+              {renderRow(alert, { isFirst: index === 0, onPress: () => onOpen(alert) })}
+            </Fragment>
+          ))}
+          {total > shown.length && <Button kind="plain" label={more} onPress={() => setOpen(true)} />}
+        </View>
       )}
+      {isOpen && <AlertsSheet dashboard={dashboard} onOpen={onOpen} onClose={() => setOpen(false)} />}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { marginBottom: -space.sm },
+  project: { paddingTop: space.sm },
+  ruled: { marginTop: space.xs, paddingTop: space.md, borderTopWidth: 1, borderColor: palette.hairline },
   state: { rowGap: 0 },
-  badge: {
-    width: space.xxl,
-    height: space.xxl,
-    marginRight: space.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-  },
   count: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 /** The dashboard: are we making money, which way is it going, and which site needs attention? */
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PERIODS } from '#rules';
@@ -12,8 +12,10 @@ import { useTextScale } from '@/components/useTextScale';
 import { space } from '@/constants/sizes';
 import { useSession } from '@/context/session';
 import { useDashboard } from '@/hooks/dashboard/reads';
+import { usePeriodNames } from '@/hooks/dashboard/usePeriodNames';
 import { AlertCount } from './Alerts';
 import { Answers } from './Answers';
+import { ChosenProject } from './CutList';
 import { Filters } from './Filters';
 import { RestoreNotice } from './RestoreNotice';
 
@@ -27,52 +29,70 @@ export function DashboardScreen({ navigation }) {
   const [chosen, setProject] = useState(null);
   const [period, setPeriod] = useState(PERIODS[0]);
   const read = useDashboard(chosen?.id);
+  const names = usePeriodNames(read.data?.today);
+  const page = useRef(null);
 
   // The chosen project has been deleted.
   if (chosen && read.error?.status === 404) setProject(null);
   const project = chosen && (read.data?.projects.find(({ id }) => id === chosen.id) ?? chosen);
   const openProject = (projectId) => navigation.navigate('Project', { projectId });
 
+  function narrowTo(next) {
+    setProject(next);
+    // The chip that says so, and that lifts the filter again, is at the top.
+    page.current.scrollTo({ y: 0, animated: false });
+  }
+
   const filters = (project || read.data?.projects.length > 0) && (
-    <Filters project={project} period={period} onProject={setProject} onPeriod={setPeriod} />
+    <Filters
+      project={project}
+      period={period}
+      nameOf={names.nameOf}
+      onProject={setProject}
+      onPeriod={setPeriod}
+    />
   );
   return (
     <Screen>
-      <Page testID="dashboard" onRefresh={read.refetch}>
-        <Row wrap style={styles.header}>
-          <Stack gap="none" style={[styles.greeting, { flexBasis: GREETING_WIDTH * textScale }]}>
-            <Text variant="title">{t('dashboard.greeting', { name: user.displayName.split(' ')[0] })}</Text>
-            <Text variant="small" tone="secondary">
-              {company.name}
-            </Text>
-          </Stack>
-          {isWide && filters}
-          {read.data && (
-            <AlertCount alerts={read.data.alerts} onOpen={({ projectId }) => openProject(projectId)} />
-          )}
-        </Row>
-        <RestoreNotice />
-        {!isWide && filters}
-        <StaleNotice read={read} />
-        <ReadState read={read}>
-          {(dashboard) => (
-            <Stack
-              gap="lg"
-              aria-busy={read.isPlaceholderData}
-              style={read.isPlaceholderData && styles.waiting}
-            >
-              <Answers
-                dashboard={dashboard}
-                project={project}
-                period={period}
-                updatedAt={read.dataUpdatedAt}
-                onOpenProject={openProject}
-                onChooseProject={setProject}
-              />
+      <ChosenProject value={chosen?.id}>
+        <Page ref={page} testID="dashboard" onRefresh={read.refetch}>
+          <Row wrap style={styles.header}>
+            <Stack gap="none" style={[styles.greeting, { flexBasis: GREETING_WIDTH * textScale }]}>
+              <Text variant="title">{t('dashboard.greeting', { name: user.displayName.split(' ')[0] })}</Text>
+              <Text variant="small" tone="secondary">
+                {company.name}
+              </Text>
             </Stack>
-          )}
-        </ReadState>
-      </Page>
+            {isWide && filters}
+            {read.data && (
+              <AlertCount dashboard={read.data} onOpen={({ projectId }) => openProject(projectId)} />
+            )}
+          </Row>
+          <RestoreNotice />
+          {!isWide && filters}
+          <StaleNotice read={read} />
+          <ReadState read={read}>
+            {(dashboard) => (
+              <Stack
+                gap="lg"
+                aria-busy={read.isPlaceholderData}
+                style={read.isPlaceholderData && styles.waiting}
+              >
+                <Answers
+                  dashboard={dashboard}
+                  project={project}
+                  period={period}
+                  updatedAt={read.dataUpdatedAt}
+                  onOpenProject={openProject}
+                  onChooseProject={narrowTo}
+                  names={names}
+                  onOpenPage={navigation.navigate}
+                />
+              </Stack>
+            )}
+          </ReadState>
+        </Page>
+      </ChosenProject>
     </Screen>
   );
 }

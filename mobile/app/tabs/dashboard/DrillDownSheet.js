@@ -13,8 +13,8 @@ import { FigureRow } from './FigureRow';
 import { MonthFigures } from './MonthFigures';
 import { StageRecords } from './StageRecords';
 
-/** With a `project`, it starts at that project's stages. */
-export function DrillDownSheet({ month, project: fixedProject, onClose }) {
+/** With a `project`, it starts at that project's stages. `onBack` leads back from its first level. */
+export function DrillDownSheet({ month, project: fixedProject, onBack, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -24,10 +24,8 @@ export function DrillDownSheet({ month, project: fixedProject, onClose }) {
   const place = { month, projectId: project?.id, stageId: stage?.id };
   const read = useBreakdown(place);
 
-  function openReport(reportId) {
-    onClose();
-    navigation.navigate('ReportDetail', { reportId });
-  }
+  // The sheet steps aside while the report is in front, and is back at the same level after it.
+  const openReport = (reportId) => navigation.navigate('ReportDetail', { reportId });
 
   const renderParts = ({ totals, parts }) => (
     <Rows
@@ -51,7 +49,8 @@ export function DrillDownSheet({ month, project: fixedProject, onClose }) {
       tall
       title={asTitle(format.month(month, { withYear: true }))}
       subtitle={path.map(({ name }) => name).join(' › ') || t('dashboard.allProjects')}
-      onBack={opened.length > 0 ? () => setOpened(opened.slice(0, -1)) : undefined}
+      onBack={opened.length > 0 ? () => setOpened(opened.slice(0, -1)) : onBack}
+      layoutKey={path.length}
       onClose={onClose}
     >
       <ReadState read={read}>

@@ -5,14 +5,14 @@ import { PERIODS } from '#rules';
 import { Chip } from '@/components/Chip';
 import { Row } from '@/components/Layout';
 import { PickerSheet } from '@/components/PickerSheet';
-import { useDashboard } from '@/hooks/dashboard/reads';
+import { useProjects } from '@/hooks/reads';
 
 const ALL = 'all';
 
 function ProjectPicker({ project, onProject, onClose }) {
   const { t, i18n } = useTranslation();
   const { compare } = new Intl.Collator(i18n.language, { numeric: true });
-  const projects = useDashboard().data?.projects ?? [];
+  const projects = useProjects().items;
   const options = projects
     .map(({ id, name, client }) => ({ value: id, label: name, detail: client }))
     .sort((a, b) => compare(a.label, b.label));
@@ -28,7 +28,7 @@ function ProjectPicker({ project, onProject, onClose }) {
   );
 }
 
-export function Filters({ project, period, onProject, onPeriod }) {
+export function Filters({ project, period, nameOf, onProject, onPeriod }) {
   const { t } = useTranslation();
   const [picking, setPicking] = useState(null);
   const onClose = () => setPicking(null);
@@ -44,7 +44,7 @@ export function Filters({ project, period, onProject, onPeriod }) {
       <Chip
         role="button"
         testID="period"
-        label={t(`dashboard.periods.${period}`)}
+        label={nameOf(period)}
         trailingIcon="chevron-down"
         onPress={() => setPicking('period')}
       />
@@ -52,7 +52,7 @@ export function Filters({ project, period, onProject, onPeriod }) {
       {picking === 'period' && (
         <PickerSheet
           title={t('dashboard.period')}
-          options={PERIODS.map((value) => ({ value, label: t(`dashboard.periods.${value}`) }))}
+          options={PERIODS.map((value) => ({ value, label: nameOf(value) }))}
           value={period}
           onChange={onPeriod}
           onClose={onClose}

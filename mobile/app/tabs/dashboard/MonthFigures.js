@@ -1,7 +1,6 @@
 /** The three figures that the rows below it add up to. */
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { toCents } from '#rules';
 import { Amount } from '@/components/Amount';
 import { Card, Fact } from '@/components/Card';
 import { Stack } from '@/components/Layout';
@@ -12,7 +11,7 @@ export function MonthFigures({ figures, heading }) {
   const { t } = useTranslation();
   return (
     <Stack gap="lg" style={styles.room}>
-      <Card fill={toCents(figures.netProfit) < 0 ? 'red' : 'aqua'} testID="month-figures">
+      <Card fill={figures.netProfit < 0 ? 'red' : 'aqua'} testID="month-figures">
         <Stack gap="none">
           <Text variant="small">{t('terms.netProfit')}</Text>
           <Amount cents={figures.netProfit} variant="figure" profit />

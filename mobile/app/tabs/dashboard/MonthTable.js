@@ -1,7 +1,7 @@
 /** The chart's months as exact figures, latest first: in columns where they fit, otherwise one block a month. */
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { addUpFigures } from '#rules';
+import { addUpFigures, isInPeriod } from '#rules';
 import { Amount } from '@/components/Amount';
 import { LineRow } from '@/components/charts/LineRow';
 import { FIGURES } from '@/components/charts/series';
@@ -10,6 +10,7 @@ import { useRoom } from '@/components/charts/useRoom';
 import { FitText } from '@/components/FitText';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { palette } from '@/constants/palette';
 import { space } from '@/constants/sizes';
 import { useFormat } from '@/context/format';
 import { FigureRow } from './FigureRow';
@@ -53,7 +54,7 @@ function Heads() {
   );
 }
 
-export function MonthTable({ months, runningMonth, onOpenMonth }) {
+export function MonthTable({ months, period, runningMonth, onOpenMonth }) {
   const { t } = useTranslation();
   const format = useFormat();
   const room = useRoom();
@@ -63,11 +64,15 @@ export function MonthTable({ months, runningMonth, onOpenMonth }) {
   const texts = [...FIGURES.map((figure) => format.cents(total[figure])), ...rows.map((row) => row.name)];
   const inColumns = room.width - CHEVRON >= (FIGURES.length + 1) * room.widthOf(texts, CELL_POINTS);
 
+  const tintOf = ({ month }) => period && isInPeriod(period, month) && styles.tinted;
+
   if (!inColumns) {
     return (
       <View onLayout={room.onLayout}>
         {rows.map((row) => (
-          <FigureRow key={row.month} name={row.title} figures={row} onPress={() => onOpenMonth(row.month)} />
+          <View key={row.month} style={tintOf(row)}>
+            <FigureRow name={row.title} figures={row} onPress={() => onOpenMonth(row.month)} />
+          </View>
         ))}
         <FigureRow name={t('terms.total')} figures={total} />
       </View>
@@ -77,9 +82,11 @@ export function MonthTable({ months, runningMonth, onOpenMonth }) {
     <View onLayout={room.onLayout}>
       <Heads />
       {rows.map((row) => (
-        <LineRow key={row.month} label={row.spoken} onPress={() => onOpenMonth(row.month)}>
-          <Cells name={row.title} figures={row} variant="small" />
-        </LineRow>
+        <View key={row.month} style={tintOf(row)}>
+          <LineRow label={row.spoken} onPress={() => onOpenMonth(row.month)}>
+            <Cells name={row.title} figures={row} variant="small" />
+          </LineRow>
+        </View>
       ))}
       <LineRow>
         <View style={styles.total}>
@@ -91,6 +98,7 @@ export function MonthTable({ months, runningMonth, onOpenMonth }) {
 }
 
 const styles = StyleSheet.create({
+  tinted: { marginHorizontal: -space.sm, paddingHorizontal: space.sm, backgroundColor: palette.tint },
   name: { flex: 1.25 },
   cell: { flex: 1 },
   heads: { paddingRight: CHEVRON, paddingBottom: space.sm },

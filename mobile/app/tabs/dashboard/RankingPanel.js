@@ -1,17 +1,18 @@
-/** The projects by forecast profit, worst first, each with what explains it. */
+/** The projects by likely profit, worst first, each with what explains it. */
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { daysBetween } from '#rules';
+import { daysBetween, localDay, toCents } from '#rules';
 import { Amount } from '@/components/Amount';
 import { LineRow, NameAndFigure } from '@/components/charts/LineRow';
 import { budgetWarningKey, Meters, useMeters } from '@/components/figures/Meters';
 import { Panel } from '@/components/figures/Panel';
-import { ShortList } from '@/components/figures/ShortList';
+import { FitText } from '@/components/FitText';
 import { Row, Stack } from '@/components/Layout';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/sizes';
 import { useFormat } from '@/context/format';
+import { CutList } from './CutList';
 
 const MOST_PROJECTS = 5;
 
@@ -28,20 +29,31 @@ function useLastReport({ lastReportDate }, today) {
   });
 }
 
-function ProjectRow({ project, today, ...props }) {
+/** What stands beside the name: the outlook, an ended job's result, or else the profit so far. */
+function useHeadline({ outlook, netProfit }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { name, forecast, status } = project;
-  const meters = useMeters(project, 0);
-  const lastReport = useLastReport(project, today);
-  const activity = status === 'active' ? lastReport : t(`dashboard.forecast.reasons.${status}`);
-  const margin = forecast
-    ? t('dashboard.margin', { margin: format.percent(forecast.marginPct) })
-    : t('dashboard.ranking.noForecast');
+  if (!outlook) return { profit: netProfit, caption: t('dashboard.ranking.soFarOnly') };
+  const name = outlook.isResult ? t('bridge.result') : t('bridge.likely');
+  const margin = outlook.marginPct !== null && format.percent(outlook.marginPct);
+  return { profit: outlook.profit, caption: [name, margin].filter(Boolean).join(' · ') };
+}
+
+function ProjectRow({ project, ...props }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { name, outlook, netProfit, status } = project;
+  const meters = useMeters(project);
+  const { profit, caption } = useHeadline(project);
+  const lastReport = useLastReport(project, localDay(new Date()));
+  const isActive = status === 'active';
+  const activity = isActive ? lastReport : t(`dashboard.forecast.reasons.${status}`);
+  const soFar = isActive && outlook && t('dashboard.ranking.soFar', { amount: format.amount(netProfit) });
   const warning = project.headingOverBudget && t(budgetWarningKey(project));
   const said = [
-    forecast && `${t('dashboard.forecast.title')} ${format.amount(forecast.profit)}`,
-    margin,
+    format.amount(profit),
+    caption,
+    soFar,
     ...meters.map((meter) => `${meter.name} ${meter.text}`),
     activity,
     warning,
@@ -50,33 +62,44 @@ function ProjectRow({ project, today, ...props }) {
     <LineRow label={`${name}: ${said.filter(Boolean).join(', ')}`} gap="sm" {...props}>
       <Stack gap="none">
         <NameAndFigure name={name} variant="strong">
-          {forecast && <Amount value={forecast.profit} align="right" profit />}
+          <Amount value={profit} align="right" profit />
         </NameAndFigure>
         <Row spread wrap style={styles.notes}>
           <Text variant="caption" tone="secondary">
             {activity}
           </Text>
           <Text variant="caption" tone="secondary">
-            {margin}
+            {caption}
           </Text>
         </Row>
       </Stack>
       <Meters meters={meters} />
-      {warning && <Tag label={warning} tone="red" icon="trending-up" />}
+      {(soFar || warning) && (
+        <Row spread wrap>
+          {soFar && (
+            <FitText variant="caption" tone={toCents(netProfit) < 0 ? 'red' : 'secondary'}>
+              {soFar}
+            </FitText>
+          )}
+          {warning && <Tag label={warning} tone="red" icon="trending-up" />}
+        </Row>
+      )}
     </LineRow>
   );
 }
 
-export function RankingPanel({ projects, today, onOpen }) {
+export function RankingPanel({ dashboard: { projects, counts }, asOf, onOpen }) {
   const { t } = useTranslation();
   const title = t('tabs.projects');
   return (
-    <Panel title={title} hint={t('dashboard.ranking.hint')}>
-      <ShortList
+    <Panel title={title} hint={t('dashboard.ranking.hint')} asOf={asOf}>
+      <CutList
         title={title}
         items={projects}
+        total={counts.projects}
+        pick={(whole) => whole.projects}
         most={MOST_PROJECTS}
-        renderRow={(project, props) => <ProjectRow project={project} today={today} {...props} />}
+        renderRow={(project, props) => <ProjectRow project={project} {...props} />}
         onChoose={onOpen}
       />
     </Panel>

@@ -5,10 +5,10 @@ import { Amount } from '@/components/Amount';
 import { LineRow, NameAndFigure } from '@/components/charts/LineRow';
 import { ShareBar } from '@/components/charts/ShareBar';
 import { Panel } from '@/components/figures/Panel';
-import { ShortList } from '@/components/figures/ShortList';
 import { Text } from '@/components/Text';
 import { chartColors, palette } from '@/constants/palette';
 import { useFormat } from '@/context/format';
+import { CutList } from './CutList';
 import { Donut } from './Donut';
 
 const MOST_PLACES = 5;
@@ -26,7 +26,7 @@ function PlaceRow({ place: { name, amount }, largest, ...props }) {
 }
 
 /** With `onChooseProject` the places are projects; without it they are one project's stages. */
-export function SpendingPanel({ period, periodName, onChooseProject }) {
+export function SpendingPanel({ period, periodKey, periodName, onChooseProject }) {
   const { t } = useTranslation();
   const slices = period.categories.map(({ category, amount }) => ({
     id: category,
@@ -34,7 +34,9 @@ export function SpendingPanel({ period, periodName, onChooseProject }) {
     color: chartColors[COST_CATEGORIES.indexOf(category)],
     amount,
   }));
-  const places = period.places.map((place) => ({ ...place, name: place.name ?? t('terms.noStage') }));
+  const placesIn = ({ places: all }) =>
+    all.map((place) => ({ ...place, name: place.name ?? t('terms.noStage') }));
+  const places = placesIn(period);
   const title = onChooseProject ? t('dashboard.spending.byProject') : t('dashboard.spending.byStage');
   return (
     <Panel title={t('dashboard.spending.title')} hint={periodName}>
@@ -48,9 +50,11 @@ export function SpendingPanel({ period, periodName, onChooseProject }) {
           <Text variant="strong" role="heading" aria-level={3}>
             {title}
           </Text>
-          <ShortList
+          <CutList
             title={title}
             items={places}
+            total={period.placeCount}
+            pick={(whole) => placesIn(whole.periods[periodKey])}
             most={MOST_PLACES}
             renderRow={(place, props) => <PlaceRow place={place} largest={places[0].amount} {...props} />}
             onChoose={onChooseProject}

@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
 import { CostRecordSheet } from '@/components/costs/CostRecordSheet';
 import { CostRow } from '@/components/costs/CostRow';
 import { Rows } from '@/components/figures/RowsSheet';
@@ -17,6 +18,11 @@ export function StageRecords({ place, breakdown: { totals, progress }, onOpenRep
   const costs = useCosts(place);
   const [opened, setOpened] = useState(null);
   const close = () => setOpened(null);
+
+  const reportId = opened?.record.reportId;
+  const toReport = reportId && (
+    <Button kind="outline" label={t('dashboard.drill.openReport')} onPress={() => onOpenReport(reportId)} />
+  );
 
   const section = (type, heading, records) =>
     records.length === 0
@@ -50,7 +56,7 @@ export function StageRecords({ place, breakdown: { totals, progress }, onOpenRep
         ListFooterComponent={<ReadState read={costs}>{() => null}</ReadState>}
         onEndReached={costs.loadMore}
       />
-      {opened?.type === 'cost' && <CostRecordSheet cost={opened.record} onClose={close} />}
+      {opened?.type === 'cost' && <CostRecordSheet cost={opened.record} footer={toReport} onClose={close} />}
       {opened?.type === 'progress' && (
         <ProgressSheet entry={opened.record} onOpenReport={onOpenReport} onClose={close} />
       )}

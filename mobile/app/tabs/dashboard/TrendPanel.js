@@ -14,14 +14,20 @@ import { Stepper } from './Stepper';
 const VIEWS = ['monthly', 'cumulative', 'table'];
 const BARS = ['productionValue', 'expenses'];
 
-export function TrendPanel({ history, runningMonth, onOpenMonth }) {
+/** The months of a `period` are tinted. Its `name` says so under the heading. */
+export function TrendPanel({
+  dashboard: { history, opening, runningMonth },
+  period,
+  onOpenMonth,
+  onOpenTotal,
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const [view, setView] = useState(VIEWS[0]);
   const [yearsBack, setYearsBack] = useState(0);
 
   const lastMonth = addMonths(runningMonth, -yearsBack * MONTHS_IN_VIEW);
-  const inView = monthWindow(history, lastMonth);
+  const inView = monthWindow(history, lastMonth, MONTHS_IN_VIEW, opening);
   const firstMonth = inView.months[0].month;
   const lastActive = history.findLast(({ month }) => month <= lastMonth)?.month;
   const hasEarlier = history[0]?.month < firstMonth;
@@ -31,8 +37,8 @@ export function TrendPanel({ history, runningMonth, onOpenMonth }) {
   );
   const drawing =
     view === 'monthly'
-      ? { months: inView.months, bars: BARS }
-      : { months: runningMonths(inView), opening: inView.earlier };
+      ? { months: inView.months, bars: BARS, onOpenMonth }
+      : { months: runningMonths(inView), opening: inView.earlier, onOpenMonth: onOpenTotal };
 
   const stepper = (
     <Stepper
@@ -43,7 +49,11 @@ export function TrendPanel({ history, runningMonth, onOpenMonth }) {
   );
 
   return (
-    <Panel title={t('dashboard.trend')} action={stepper}>
+    <Panel
+      title={t('dashboard.trend')}
+      hint={period && t('dashboard.tinted', { period: period.name })}
+      action={stepper}
+    >
       <Segments
         label={t('dashboard.trend')}
         options={VIEWS.map((value) => ({ value, label: t(`dashboard.views.${value}`) }))}
@@ -60,14 +70,20 @@ export function TrendPanel({ history, runningMonth, onOpenMonth }) {
         />
       )}
       {view === 'table' ? (
-        <MonthTable months={inView.months} runningMonth={runningMonth} onOpenMonth={onOpenMonth} />
+        <MonthTable
+          months={inView.months}
+          period={period}
+          runningMonth={runningMonth}
+          onOpenMonth={onOpenMonth}
+        />
       ) : (
         <MonthChart
+          key={period?.name}
           label={t('dashboard.trend')}
           figures={FIGURES}
           {...drawing}
+          period={period}
           runningMonth={runningMonth}
-          onOpenMonth={onOpenMonth}
         />
       )}
     </Panel>

@@ -1,7 +1,7 @@
 /** Spending against budget for each stage. The notch on a bar is the stage's progress: a bar past it is overspending. */
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { BUDGET_LEVELS, percentOf, spentAheadOfWork, toCents } from '#rules';
+import { BUDGET_LEVELS, reachedPct, spentAheadOfWork, toCents } from '#rules';
 import { Amount } from '@/components/Amount';
 import { LineRow, NameAndFigure } from '@/components/charts/LineRow';
 import { ShareBar } from '@/components/charts/ShareBar';
@@ -16,10 +16,10 @@ import { useFormat } from '@/context/format';
 
 const MOST_STAGES = 8;
 
-function StageRow({ stage: { name, spent, budget, progressPct, status, alertLevel }, ...props }) {
+function StageRow({ stage: { name, spent, committed, budget, progressPct, status, alertLevel }, ...props }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const usedPct = percentOf(spent, budget);
+  const usedPct = reachedPct(spent, budget);
   const isOver = budget > 0 && spent > budget;
   const isNear = status === 'open' && alertLevel === BUDGET_LEVELS[0];
   const work =
@@ -28,9 +28,10 @@ function StageRow({ stage: { name, spent, budget, progressPct, status, alertLeve
       : t('overview.done', { progress: format.percent(progressPct) });
   const ofBudget = budget > 0 ? t('overview.ofBudget', { budget: format.cents(budget) }) : t('budget.none');
   const over = isOver && t('dashboard.alerts.over', { amount: format.cents(spent - budget) });
+  const onOrder = committed > 0 && t('overview.plusCommitted', { amount: format.cents(committed) });
   return (
     <LineRow
-      label={`${name}: ${[format.cents(spent), ofBudget, over, work].filter(Boolean).join(', ')}`}
+      label={`${name}: ${[format.cents(spent), onOrder, ofBudget, over, work].filter(Boolean).join(', ')}`}
       {...props}
     >
       <NameAndFigure name={name} variant="label">
@@ -39,6 +40,7 @@ function StageRow({ stage: { name, spent, budget, progressPct, status, alertLeve
       {budget > 0 && (
         <ShareBar
           percent={usedPct}
+          more={reachedPct(committed, budget)}
           color={isNear ? palette.amber : budgetColor(usedPct)}
           mark={progressPct}
         />
@@ -51,6 +53,15 @@ function StageRow({ stage: { name, spent, budget, progressPct, status, alertLeve
           {over || ofBudget}
         </FitText>
       </Row>
+      {onOrder && (
+        <Text
+          variant="caption"
+          align="right"
+          tone={budget > 0 && spent + committed > budget ? 'red' : 'secondary'}
+        >
+          {onOrder}
+        </Text>
+      )}
     </LineRow>
   );
 }
@@ -62,11 +73,16 @@ export function StageBudgets({ stages, onOpen }) {
   const items = stages.map((stage) => ({
     ...stage,
     spent: toCents(stage.spent),
+    committed: toCents(stage.committed ?? 0),
     budget: toCents(stage.budget),
   }));
   const isRanked = items.length > MOST_STAGES;
   if (isRanked) items.sort((a, b) => spentAheadOfWork(b) - spentAheadOfWork(a));
-  const hints = [t('overview.notch'), isRanked && t('overview.ranked')];
+  const hints = [
+    t('overview.notch'),
+    items.some(({ committed }) => committed > 0) && t('overview.outline'),
+    isRanked && t('overview.ranked'),
+  ];
   return (
     <Panel title={title} hint={items.length > 0 ? hints.filter(Boolean).join(' ') : t('overview.noStages')}>
       <ShortList
