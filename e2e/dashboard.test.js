@@ -97,7 +97,7 @@ describe('with two projects over fourteen months', () => {
     const asked = urls
       .map((url) => url.replace(product.url, ''))
       .filter((path) => /^\/(dashboard|costs|projects\/)/.test(path));
-    expect([...new Set(asked)]).toEqual([`/dashboard?today=${today()}`]);
+    expect([...new Set(asked)]).toEqual([`/dashboard?most=10&today=${today()}`]);
   });
 
   test('the filter is searched, and narrows every figure and chart', async () => {

@@ -19,7 +19,7 @@ const marked = () => screen.getByRole('adjustable').props['aria-valuetext'];
 
 async function giveChartRoom() {
   const layout = { width: 12 * MONTH_WIDTH, height: 200 };
-  fireEvent(await screen.findByTestId('plot'), 'layout', { nativeEvent: { layout } });
+  fireEvent((await screen.findAllByTestId('plot'))[0], 'layout', { nativeEvent: { layout } });
 }
 
 test('with no project, zero cards stand over the way to create one', async () => {
@@ -89,7 +89,13 @@ test('the Overview names what the stages lack, and of many stages shows the bigg
   expect(rows).toHaveLength(8);
   expect(rows[0]).toHaveAccessibleName('Floor 12: €1,250.00, of €1,000.00, €250.00 over, 0% done');
   await giveChartRoom();
-  expect(marked()).toBe('Up to today: Production value €0.00, Expenses €1,250.00, Budget €80,000.00');
+  expect(marked()).toMatch(/^Likely at completion: Production value €100,000.00, .* Final cost, high €/);
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
+  expect(marked()).toBe(
+    'Up to today: Production value €0.00, Expenses €1,250.00, Budget €80,000.00, Contract value €100,000.00',
+  );
 });
 
 test('an axis has a few round, evenly spaced ticks that hold zero and every value', () => {

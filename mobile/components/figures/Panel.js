@@ -3,7 +3,14 @@ import { Card } from '../Card';
 import { Row, Stack } from '../Layout';
 import { Text } from '../Text';
 
-/** `asOf` says which day it stands at, for when the page around it shows a period. */
+/** The day that a card stands at, for when the page around it shows a period. */
+export const AsOf = ({ text }) =>
+  Boolean(text) && (
+    <Text variant="tag" tone="secondary">
+      {text}
+    </Text>
+  );
+
 export function Panel({ title, hint, asOf, action, children, ...props }) {
   return (
     <Card fill="white" role="group" aria-label={title} {...props}>
@@ -11,11 +18,7 @@ export function Panel({ title, hint, asOf, action, children, ...props }) {
         <Row spread wrap>
           <Text variant="heading">{title}</Text>
           {action}
-          {Boolean(asOf) && (
-            <Text variant="tag" tone="secondary">
-              {asOf}
-            </Text>
-          )}
+          <AsOf text={asOf} />
         </Row>
         {Boolean(hint) && (
           <Text variant="small" tone="secondary">

@@ -9,10 +9,12 @@ import { Text } from '@/components/Text';
 import { useFormat } from '@/context/format';
 import { ProjectSheet } from '../projects/ProjectSheet';
 import { AlertsPanel } from './Alerts';
+import { AttentionPanel } from './Attention';
 import { BillingCard } from './BillingCard';
 import { DrillDownSheet } from './DrillDownSheet';
 import { ForecastSummary } from './ForecastSummary';
 import { RankingPanel } from './RankingPanel';
+import { RunningTotalSheet } from './RunningTotalSheet';
 import { SpendingPanel } from './SpendingPanel';
 import { TrendPanel } from './TrendPanel';
 
@@ -21,6 +23,7 @@ function Footnote({ before, updatedAt }) {
   const format = useFormat();
   const notes = [
     before && t('dashboard.comparedWith', { from: format.day(before.from), to: format.day(before.to) }),
+    t('dashboard.beforeOverheads'),
     updatedAt > 0 && t('dashboard.updated', { time: format.instant(new Date(updatedAt).toISOString()) }),
   ];
   return (
@@ -34,16 +37,21 @@ export function Answers({
   dashboard,
   project,
   period: periodKey,
+  names,
   updatedAt,
+  onOpenPage,
   onOpenProject,
   onChooseProject,
 }) {
   const { t } = useTranslation();
   const [openMonth, setOpenMonth] = useState(null);
+  const [openTotal, setOpenTotal] = useState(null);
   const [isCreating, setCreating] = useState(false);
-  const { history, runningMonth, today, projects, alerts, billing } = dashboard;
+  const { projects, billing } = dashboard;
   const period = dashboard.periods[periodKey];
-  const periodName = t(`dashboard.periods.${periodKey}`);
+  const periodName = names.nameOf(periodKey);
+  const isAllTime = periodKey === 'all';
+  const asOf = !isAllTime && names.asOf;
   const onOpen = ({ id }) => onOpenProject(id);
 
   const figures = <FigureCards withMargin period={period} periodName={periodName} />;
@@ -63,13 +71,25 @@ export function Answers({
   }
 
   const cards = {
-    trend: <TrendPanel history={history} runningMonth={runningMonth} onOpenMonth={setOpenMonth} />,
-    forecast: <ForecastSummary dashboard={dashboard} onOpen={onOpen} />,
-    alerts: <AlertsPanel alerts={alerts} onOpen={({ projectId }) => onOpenProject(projectId)} />,
-    ranking: <RankingPanel projects={projects} today={today} onOpen={onOpen} />,
+    attention: <AttentionPanel dashboard={dashboard} asOf={asOf} onOpen={onOpenPage} />,
+    trend: (
+      <TrendPanel
+        key={`${project?.id} ${periodKey}`}
+        dashboard={dashboard}
+        period={isAllTime ? undefined : { ...period, name: periodName }}
+        onOpenMonth={setOpenMonth}
+        onOpenTotal={setOpenTotal}
+      />
+    ),
+    forecast: <ForecastSummary dashboard={dashboard} asOf={asOf} onOpen={onOpen} />,
+    alerts: (
+      <AlertsPanel dashboard={dashboard} asOf={asOf} onOpen={({ projectId }) => onOpenProject(projectId)} />
+    ),
+    ranking: <RankingPanel dashboard={dashboard} asOf={asOf} onOpen={onOpen} />,
     spending: (
       <SpendingPanel
         period={period}
+        periodKey={periodKey}
         periodName={periodName}
         onChooseProject={project ? undefined : onChooseProject}
       />
@@ -82,8 +102,16 @@ export function Answers({
         {figures}
         <Footnote before={period.before} updatedAt={updatedAt} />
       </Stack>
-      <TwoColumns cards={cards} left={['trend', 'spending']} />
+      <TwoColumns cards={cards} left={['attention', 'alerts', 'ranking']} />
       {openMonth && <DrillDownSheet month={openMonth} project={project} onClose={() => setOpenMonth(null)} />}
+      {openTotal && (
+        <RunningTotalSheet
+          month={openTotal}
+          dashboard={dashboard}
+          project={project}
+          onClose={() => setOpenTotal(null)}
+        />
+      )}
     </>
   );
 }

@@ -6,9 +6,10 @@ import { FORECAST_MIN_PROGRESS_PCT, outlookOddities, toCents } from '#rules';
 import { Amount } from '@/components/Amount';
 import { Card, Fact } from '@/components/Card';
 import { LineRow } from '@/components/charts/LineRow';
+import { AsOf } from '@/components/figures/Panel';
 import { RowsSheet } from '@/components/figures/RowsSheet';
 import { Icon } from '@/components/Icon';
-import { Stack } from '@/components/Layout';
+import { Row, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { space, target } from '@/constants/sizes';
@@ -62,7 +63,7 @@ function LeftOut({ projects, onOpen }) {
 }
 
 /** An ended project is counted only when it is the chosen one, and then this is its result. */
-export function ForecastSummary({ dashboard: { outlook, projects }, onOpen }) {
+export function ForecastSummary({ dashboard: { outlook, projects }, asOf, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
   const hasFigures = outlook.projectCount > 0;
@@ -75,7 +76,10 @@ export function ForecastSummary({ dashboard: { outlook, projects }, onOpen }) {
   return (
     <Card fill={fill} testID="forecast">
       <Stack gap="none">
-        <Text variant="heading">{isResult ? t('outlook.result') : t('outlook.profit')}</Text>
+        <Row spread wrap>
+          <Text variant="heading">{isResult ? t('outlook.result') : t('outlook.profit')}</Text>
+          <AsOf text={asOf} />
+        </Row>
         {hasFigures ? (
           <Amount value={outlook.profit} variant="figure" profit />
         ) : (

@@ -1,7 +1,7 @@
 /** The projects by likely profit, worst first, each with what explains it. */
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { daysBetween, localDay, toCents } from '#rules';
+import { daysBetween, localDay, outlookOddities, toCents } from '#rules';
 import { Amount } from '@/components/Amount';
 import { LineRow, NameAndFigure } from '@/components/charts/LineRow';
 import { budgetWarningKey, Meters, useMeters } from '@/components/figures/Meters';
@@ -34,7 +34,7 @@ function useHeadline({ outlook, netProfit }) {
   const { t } = useTranslation();
   const format = useFormat();
   if (!outlook) return { profit: netProfit, caption: t('dashboard.ranking.soFarOnly') };
-  const name = outlook.isResult ? t('bridge.result') : t('bridge.likely');
+  const name = outlook.isResult ? t('outlook.result') : t('outlook.profit');
   const margin = outlook.marginPct !== null && format.percent(outlook.marginPct);
   return { profit: outlook.profit, caption: [name, margin].filter(Boolean).join(' · ') };
 }
@@ -50,6 +50,7 @@ function ProjectRow({ project, ...props }) {
   const activity = isActive ? lastReport : t(`dashboard.forecast.reasons.${status}`);
   const soFar = isActive && outlook && t('dashboard.ranking.soFar', { amount: format.amount(netProfit) });
   const warning = project.headingOverBudget && t(budgetWarningKey(project));
+  const causes = outlook ? outlookOddities(project).map((cause) => t(`outlook.odd.${cause}`)) : [];
   const said = [
     format.amount(profit),
     caption,
@@ -57,6 +58,7 @@ function ProjectRow({ project, ...props }) {
     ...meters.map((meter) => `${meter.name} ${meter.text}`),
     activity,
     warning,
+    ...causes,
   ];
   return (
     <LineRow label={`${name}: ${said.filter(Boolean).join(', ')}`} gap="sm" {...props}>
@@ -84,6 +86,11 @@ function ProjectRow({ project, ...props }) {
           {warning && <Tag label={warning} tone="red" icon="trending-up" />}
         </Row>
       )}
+      {causes.map((cause) => (
+        <Text key={cause} variant="caption" tone="amber">
+          {cause}
+        </Text>
+      ))}
     </LineRow>
   );
 }

@@ -29,7 +29,7 @@ export function RunningTotalSheet({ month: lastMonth, dashboard: { history, open
     .filter(({ month }) => month <= lastMonth)
     .map((figures) => ({ ...figures, id: figures.month, name: asTitle(nameOf(figures.month)) }))
     .reverse();
-  if (opening?.productionValue || opening?.expenses)
+  if (opening.productionValue !== 0 || opening.expenses !== 0)
     parts.push({ ...opening, id: 'opening', name: t('dashboard.drill.opening') });
 
   return (

@@ -78,7 +78,6 @@ export function TrendPanel({
         />
       ) : (
         <MonthChart
-          key={period?.name}
           label={t('dashboard.trend')}
           figures={FIGURES}
           {...drawing}

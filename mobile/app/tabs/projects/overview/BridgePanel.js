@@ -52,7 +52,7 @@ function useSpans({ outlook, originalContractValue }) {
     const from = spans.at(-1).to;
     spans.push({ name: stageName ?? t(`bridge.steps.${step}`), from, to: from + toCents(amount) });
   }
-  const last = outlook.isResult ? t('bridge.result') : t('bridge.likely');
+  const last = outlook.isResult ? t('outlook.result') : t('outlook.profit');
   return [...spans, total(last, toCents(outlook.profit), outlook.marginPct)];
 }
 

@@ -9,9 +9,11 @@ import { ReadState, StaleNotice } from '@/components/States';
 import { figuresIn } from '@/hooks/dashboard/inCents';
 import { useDashboard, useOverview } from '@/hooks/dashboard/reads';
 import { useStages } from '@/hooks/reads';
-import { DrillDownSheet } from '../../dashboard/DrillDownSheet';
+import { RunningTotalSheet } from '../../dashboard/RunningTotalSheet';
 import { BillingFacts } from '../invoices/BillingFacts';
+import { BridgePanel } from './BridgePanel';
 import { CoursePanel } from './CoursePanel';
+import { MarginPanel } from './MarginPanel';
 import { MoneyPanel } from './MoneyPanel';
 import { OutlookCard } from './OutlookCard';
 import { StageBudgets } from './StageBudgets';
@@ -22,6 +24,7 @@ export function OverviewTab({ project, navigation }) {
   const [openMonth, setOpenMonth] = useState(null);
   const read = useOverview(project.id);
   const monthsRead = useDashboard(project.id);
+  const dashboard = monthsRead.data;
   const stagesRead = useStages(project.id);
   const refresh = () => Promise.all([read, monthsRead, stagesRead].map(({ refetch }) => refetch()));
   const openStage = (stageId) => navigation.navigate('Stages', { stageId });
@@ -32,16 +35,11 @@ export function OverviewTab({ project, navigation }) {
       money: <MoneyPanel overview={overview} />,
       course: (
         <ReadState read={monthsRead}>
-          {({ history, runningMonth }) => (
-            <CoursePanel
-              budget={overview.budget}
-              history={history}
-              runningMonth={runningMonth}
-              onOpenMonth={setOpenMonth}
-            />
-          )}
+          {() => <CoursePanel overview={overview} dashboard={dashboard} onOpenMonth={setOpenMonth} />}
         </ReadState>
       ),
+      bridge: <BridgePanel overview={overview} />,
+      margin: dashboard && <MarginPanel dashboard={dashboard} />,
       stages: (
         <ReadState read={stagesRead}>
           {(stages) => <StageBudgets stages={stages} onOpen={openStage} />}
@@ -57,7 +55,7 @@ export function OverviewTab({ project, navigation }) {
       <>
         <StandingCard overview={overview} />
         <FigureCards period={figuresIn(overview)} />
-        <TwoColumns cards={cards} left={['money', 'course', 'stages']} />
+        <TwoColumns cards={cards} left={['course', 'margin', 'stages']} />
       </>
     );
   }
@@ -66,7 +64,14 @@ export function OverviewTab({ project, navigation }) {
     <Page testID="overview" onRefresh={refresh}>
       <StaleNotice read={read} />
       <ReadState read={read}>{renderCards}</ReadState>
-      {openMonth && <DrillDownSheet month={openMonth} project={project} onClose={() => setOpenMonth(null)} />}
+      {openMonth && dashboard && (
+        <RunningTotalSheet
+          month={openMonth}
+          dashboard={dashboard}
+          project={project}
+          onClose={() => setOpenMonth(null)}
+        />
+      )}
     </Page>
   );
 }
