@@ -151,7 +151,7 @@ describe('with two projects over fourteen months', () => {
   });
 
   test('a finger marks a month by tapping or dragging, and still pulls and scrolls the page', async () => {
-    const page = await open({ hasTouch: true });
+    const page = await open({ hasTouch: true, viewport: { width: 390, height: 1300 } });
     const { x, y, width } = await page.getByRole('slider').boundingBox();
     const over = (index) => x + (width * (index + 0.5)) / 12;
     const devtools = await page.context().newCDPSession(page);

@@ -8,6 +8,7 @@
  *   isInvoicedHere      the firm writes its invoices in the app
  *   problems, unpricedHours, overdue
  */
+import { isFarAheadOfWork, spentAheadOfWork } from './budgets.js';
 import { daysBetween } from './calendar.js';
 import { scaleHalfUp } from './exact.js';
 
@@ -23,13 +24,17 @@ const SMALLEST_BILL_PCT = 1;
 const isDone = ({ progressPct }) => progressPct >= 100;
 const workLeft = ({ contractValue, productionValue }) => Math.max(0, contractValue - productionValue);
 
-function cost({ outlook, contractValue, expenses, budget }) {
+function cost({ outlook, contractValue, expenses, budget, progressPct }) {
   if (!outlook) return null;
   const overrun = outlook.headingOverBudget ? outlook.budgetDifference : 0;
   const loss = contractValue > 0 ? -outlook.profit : 0;
   if (loss > 0) return { reason: 'loss', atStake: Math.max(loss, overrun), loss, overrun };
   const isOver = budget > 0 && expenses > budget;
-  return overrun > 0 && { reason: isOver ? 'over_budget' : 'heading_over', atStake: overrun };
+  if (overrun > 0) return { reason: isOver ? 'over_budget' : 'heading_over', atStake: overrun };
+  const spending = { spent: expenses, budget, progressPct };
+  return (
+    isFarAheadOfWork(spending) && { reason: 'spent_ahead', atStake: spentAheadOfWork(spending), progressPct }
+  );
 }
 
 /** Extra work at a thin margin lowers the percentage and loses nothing, so the profit must have fallen too. */

@@ -10,10 +10,18 @@ export function budgetLevel({ spent, budget }) {
   return Math.max(0, ...BUDGET_LEVELS.filter((level) => spent * 100 >= budget * level));
 }
 
-/** How far a stage's spending is ahead of the budget for the work done. With no budget there is nothing to be ahead of. */
+const earnedOf = ({ budget, progressPct }) => scaleHalfUp(budget, Math.round(progressPct * 100), 10_000);
+
+/** How far spending is ahead of the budget for the work done. With no budget there is nothing to be ahead of. */
 export function spentAheadOfWork({ spent, budget, progressPct }) {
-  return budget > 0 ? spent - scaleHalfUp(budget, progressPct, 100) : 0;
+  return budget > 0 ? spent - earnedOf({ budget, progressPct }) : 0;
 }
+
+const FAR_AHEAD_PCT = 25;
+
+/** Early in a job the outlook takes this for goods bought ahead, and only the owner knows if it is. */
+export const isFarAheadOfWork = (project) =>
+  project.budget > 0 && spentAheadOfWork(project) * 100 >= project.budget * FAR_AHEAD_PCT;
 
 /** An alert that asks for something: its work is still open, and its spending is ahead of that work. */
 export const isPressingAlert = (alert) => !alert.isClosed && !alert.isOnBudget;
@@ -26,9 +34,7 @@ const ON_BUDGET_SLACK_PCT = 2;
  * contract value and its spending by budget, so it is also on budget while its `stages` together are.
  */
 export function isOnBudget({ spent, budget, progressPct }, stages = []) {
-  const byOwnProgress = scaleHalfUp(budget, Math.round(progressPct * 100), 10_000);
-  const byStages = sumOf(stages, (stage) => scaleHalfUp(stage.budget, stage.progressPct, 100));
-  const ahead = spent - Math.max(byOwnProgress, byStages);
+  const ahead = spent - Math.max(earnedOf({ budget, progressPct }), sumOf(stages, earnedOf));
   return spent <= budget && ahead * 100 <= budget * ON_BUDGET_SLACK_PCT;
 }
 

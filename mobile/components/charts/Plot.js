@@ -1,6 +1,6 @@
 /** The drawing itself: grid, bars and lines. It knows nothing of the marker, so a drag never redraws it. */
 import { Fragment } from 'react';
-import Svg from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 import { isInPeriod } from '#rules';
 import { palette } from '@/constants/palette';
 import { barPath, linePath } from './geometry';
@@ -9,6 +9,7 @@ import { SERIES } from './series';
 
 const WIDEST_BAR = 16;
 const BARS_SHARE_OF_BAND = 0.72;
+const TINT = { opacity: 0.14, edge: 4 };
 const BAR_GAP = 1.5;
 const NARROWEST_DOTTED_BAND = 10;
 
@@ -66,11 +67,12 @@ function Ahead({ rows, ending, frame: { x, y } }) {
 function Tint({ rows, period, frame: { x, band, height } }) {
   const indexes = rows.flatMap(({ month }, index) => (isInPeriod(period, month) ? [index] : []));
   if (indexes.length === 0) return null;
+  const span = { x: x(indexes[0]) - band / 2, width: band * indexes.length };
   return (
-    <Band
-      d={`M${x(indexes[0]) - band / 2},0h${band * indexes.length}V${height}h${-band * indexes.length}Z`}
-      color={palette.yellow}
-    />
+    <>
+      <Rect {...span} height={height} fill={palette.yellow} fillOpacity={TINT.opacity} />
+      <Rect {...span} height={TINT.edge} fill={palette.yellow} />
+    </>
   );
 }
 

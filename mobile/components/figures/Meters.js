@@ -1,7 +1,7 @@
 /** Progress beside budget used. Money running ahead of the work shows as the longer bar. */
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { reachedPct, toCents } from '#rules';
+import { isFarAheadOfWork, reachedPct, toCents } from '#rules';
 import { palette } from '@/constants/palette';
 import { space } from '@/constants/sizes';
 import { tabularFigures } from '@/constants/type';
@@ -21,6 +21,14 @@ export const budgetColor = (usedPct) => (usedPct >= 100 ? palette.red : palette.
 const budgetUsedOf = ({ expenses, budget }) => reachedPct(toCents(expenses), toCents(budget));
 const progressOf = ({ productionValue, contractValue, progressPct }) =>
   reachedPct(toCents(productionValue), toCents(contractValue)) ?? progressPct;
+
+function spendingColor(project) {
+  const { expenses, budget, progressPct, headingOverBudget } = project;
+  const usedPct = budgetUsedOf(project);
+  if (headingOverBudget) return palette.red;
+  const isAhead = isFarAheadOfWork({ spent: toCents(expenses), budget: toCents(budget), progressPct });
+  return isAhead && usedPct < 100 ? palette.amber : budgetColor(usedPct);
+}
 
 /** The words for a project that is heading over budget, or is there already. */
 export const budgetWarningKey = (project) =>
@@ -42,7 +50,7 @@ export function useMeters(project) {
     meter(
       budgetUsedPct === null ? t('budget.none') : t('budget.used'),
       budgetUsedPct,
-      project.headingOverBudget ? palette.red : budgetColor(budgetUsedPct),
+      spendingColor(project),
     ),
   ];
 }

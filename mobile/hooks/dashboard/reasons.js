@@ -9,6 +9,7 @@ export const REASONS = {
   loss: { icon: 'trending-down', tone: 'red', placeOf: tab('Overview') },
   over_budget: { icon: 'alert-circle', tone: 'red', placeOf: tab('Overview') },
   heading_over: { icon: 'trending-up', tone: 'red', placeOf: tab('Overview') },
+  spent_ahead: { icon: 'trending-up', tone: 'amber', placeOf: tab('Overview') },
   margin_fell: { icon: 'trending-down', tone: 'amber', placeOf: tab('Overview') },
   pending_change: { icon: 'create', tone: 'amber', placeOf: tab('Stages') },
   late: { icon: 'time', tone: 'red', placeOf: tab('Stages') },
@@ -16,7 +17,7 @@ export const REASONS = {
   no_report: { icon: 'document-text', tone: 'secondary', placeOf: tab('Reports') },
   unassigned: { icon: 'person-add', tone: 'secondary', placeOf: tab('ProjectTeam') },
   problem: { icon: 'warning', tone: 'red', placeOf: (_job, { reportId }) => ['ReportDetail', { reportId }] },
-  unpriced_hours: { icon: 'people', tone: 'amber', placeOf: () => ['CrewList'] },
+  unpriced_hours: { icon: 'people', tone: 'amber', placeOf: tab('Timesheets') },
   to_bill: { icon: 'receipt', tone: 'link', placeOf: tab('Invoices') },
   overdue: { icon: 'cash', tone: 'amber', placeOf: tab('Invoices') },
 };

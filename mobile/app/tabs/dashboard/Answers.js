@@ -10,7 +10,7 @@ import { useFormat } from '@/context/format';
 import { ProjectSheet } from '../projects/ProjectSheet';
 import { AlertsPanel } from './Alerts';
 import { AttentionPanel } from './Attention';
-import { BillingCard } from './BillingCard';
+import { CashCard } from './cash/CashCard';
 import { DrillDownSheet } from './DrillDownSheet';
 import { ForecastSummary } from './ForecastSummary';
 import { RankingPanel } from './RankingPanel';
@@ -47,7 +47,7 @@ export function Answers({
   const [openMonth, setOpenMonth] = useState(null);
   const [openTotal, setOpenTotal] = useState(null);
   const [isCreating, setCreating] = useState(false);
-  const { projects, billing } = dashboard;
+  const { projects, cash } = dashboard;
   const period = dashboard.periods[periodKey];
   const periodName = names.nameOf(periodKey);
   const isAllTime = periodKey === 'all';
@@ -94,7 +94,7 @@ export function Answers({
         onChooseProject={project ? undefined : onChooseProject}
       />
     ),
-    billing: <BillingCard {...billing} />,
+    cash: <CashCard cash={cash} project={project} asOf={asOf} />,
   };
   return (
     <>

@@ -121,6 +121,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.sm,
     minHeight: target.normal,
-    marginTop: -space.md,
+    marginTop: -space.sm,
+    paddingBottom: space.sm,
   },
 });

@@ -25,7 +25,7 @@ const ROWS = [
   { figure: 'committed' },
 ];
 
-export function CashCard({ cash, project }) {
+export function CashCard({ cash, project, asOf }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [opened, setOpened] = useState(null);
@@ -34,7 +34,7 @@ export function CashCard({ cash, project }) {
   const rows = ROWS.filter(({ figure, isAlways }) => isAlways || toCents(cash[figure]) !== 0);
 
   return (
-    <Panel fill="purple" title={t('cash.title')}>
+    <Panel fill="purple" title={t('cash.title')} asOf={asOf}>
       <Stack gap="none">
         {rows.map(({ figure, note }, index) => {
           const [name, noted] = [t(`cash.${figure}`), noteOf(note)];

@@ -39,7 +39,7 @@ export function OverviewTab({ project, navigation }) {
         </ReadState>
       ),
       bridge: <BridgePanel overview={overview} />,
-      margin: dashboard && <MarginPanel dashboard={dashboard} />,
+      margin: dashboard && !overview.outlook?.isResult && <MarginPanel dashboard={dashboard} />,
       stages: (
         <ReadState read={stagesRead}>
           {(stages) => <StageBudgets stages={stages} onOpen={openStage} />}
