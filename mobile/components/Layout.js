@@ -30,9 +30,6 @@ export const Row = ({ gap = 'sm', spread, wrap, align = 'center', style, ...prop
   />
 );
 
-/** Holds a List and its sheets, so that one that is `beside` has the list to its left. */
-export const Split = ({ children }) => <View style={[styles.row, styles.grow]}>{children}</View>;
-
 /** Equal columns on a tablet, one stack on a phone. `always` keeps short fields side by side on a phone too. */
 export function Columns({ gap = 'lg', always, children }) {
   const isWide = useIsWide();

@@ -8,6 +8,7 @@ import { AddButton, Button } from './Button';
 import { FillsCell } from './Card';
 import { Row, Stack, useIsDesk, useIsWide } from './Layout';
 import { PullToRefresh } from './PullToRefresh';
+import { useTableTop } from './Split';
 import { EmptyState, ReadState, StaleNotice } from './States';
 import { Table } from './table/Table';
 
@@ -35,21 +36,35 @@ export function List({ read, items = read.items, table, empty, ...props }) {
   return useIsDesk() && table ? <DeskList table={table} {...list} /> : <CardList {...list} />;
 }
 
+/** Only the table makes room for an open record, so the toolbar never wraps and moves the row that was clicked. */
 function DeskList({ read, items, table, header, notices, nothing, add }) {
   const { bottom } = useSafeAreaInsets();
+  const [, setTop] = useTableTop();
   return (
-    <Stack gap="sm" grow style={[styles.desk, { paddingBottom: space.sm + bottom }]}>
-      <StaleNotice read={read} />
-      <Row gap="md" align="flex-start">
-        <Stack grow>{header}</Stack>
-        {add && <Button icon="add" label={add.label} onPress={add.onPress} />}
-      </Row>
-      {notices && <ScrollView style={styles.notices}>{notices}</ScrollView>}
-      {items.length > 0 ? (
-        <Table items={items} isWhole={!read.hasNextPage} {...scrollingOf(read)} {...table} />
-      ) : (
-        nothing
-      )}
+    <Stack gap="none" grow>
+      <Stack
+        gap="sm"
+        style={styles.toolbar}
+        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setTop?.(layout.height)}
+      >
+        <StaleNotice read={read} />
+        <Row gap="md" align="flex-start">
+          <Stack grow>{header}</Stack>
+          {add && <Button icon="add" label={add.label} onPress={add.onPress} />}
+        </Row>
+      </Stack>
+      <Stack
+        gap="sm"
+        grow
+        style={[styles.table, { marginBottom: space.sm + bottom }, table.openedId && styles.besideRecord]}
+      >
+        {notices && <ScrollView style={styles.notices}>{notices}</ScrollView>}
+        {items.length > 0 ? (
+          <Table items={items} isWhole={!read.hasNextPage} {...scrollingOf(read)} {...table} />
+        ) : (
+          nothing
+        )}
+      </Stack>
     </Stack>
   );
 }
@@ -97,6 +112,8 @@ const styles = StyleSheet.create({
   frame: { flex: 1, width: '100%', maxWidth: width.page, alignSelf: 'center' },
   header: { padding: GUTTER },
   cell: { flexGrow: 1, padding: GUTTER },
-  desk: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  toolbar: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  table: { paddingHorizontal: space.lg },
+  besideRecord: { marginRight: width.record },
   notices: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
 });

@@ -12,6 +12,7 @@ import { HeaderTitle } from './HeaderTitle';
 import { Row, useIsDesk, useIsWide } from './Layout';
 import { OnEnter } from './OnEnter';
 import { Overlay } from './Overlay';
+import { useTableTop } from './Split';
 import { ToastHost } from './ToastHost';
 import { useIsScreenInFront } from './useIsScreenInFront';
 
@@ -74,7 +75,8 @@ function OverPage({ title, onClose, tall, cover, children }) {
 function BesideList({ title, onClose, cover, children }) {
   const { bottom } = useSafeAreaInsets();
   const panel = useRef(null);
-  const place = useIsDesk() ? styles.beside : StyleSheet.absoluteFill;
+  const [top] = useTableTop();
+  const place = useIsDesk() && [styles.beside, { top }];
 
   useEffect(() => {
     const row = globalThis.document?.activeElement;
@@ -95,7 +97,7 @@ function BesideList({ title, onClose, cover, children }) {
       role="dialog"
       aria-label={title}
       tabIndex={-1}
-      style={[styles.panel, place, { paddingBottom: bottom }]}
+      style={[StyleSheet.absoluteFill, styles.panel, place, { paddingBottom: bottom }]}
       onKeyDown={closeOnEscape}
     >
       {children}
@@ -118,7 +120,14 @@ const styles = StyleSheet.create({
   },
   centred: { maxWidth: width.form, borderRadius: radius.sheet },
   panel: { backgroundColor: palette.page, outlineStyle: 'solid', outlineWidth: 0 },
-  beside: { width: width.record, borderLeftWidth: 1, borderColor: palette.hairline },
+  beside: {
+    left: 'auto',
+    width: width.record,
+    borderLeftWidth: 1,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderColor: palette.hairline,
+  },
   fill: { flex: 1 },
   header: { paddingLeft: space.xl, paddingRight: space.md, paddingTop: space.md, paddingBottom: space.xs },
   headerWithBack: { paddingLeft: space.md },

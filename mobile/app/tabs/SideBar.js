@@ -2,7 +2,7 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Split, Stack, useIsDesk } from '@/components/Layout';
+import { Row, Stack, useIsDesk } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { palette } from '@/constants/palette';
 import { space, width } from '@/constants/sizes';
@@ -44,16 +44,17 @@ function SideBar({ tabs, state, navigation }) {
 /** The root navigator's `layout`. */
 export function WithSideBar({ children, ...props }) {
   return (
-    <Split>
+    <Row gap="none" align="stretch" style={styles.fill}>
       {useIsDesk() && <SideBar {...props} />}
       <Stack gap="none" grow>
         {children}
       </Stack>
-    </Split>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   bar: {
     width: width.sideBar,
     paddingHorizontal: space.md,

@@ -25,7 +25,8 @@ export function columnsThatFit(columns, room) {
 
 export function totalOf(column, items, isWhole) {
   if (!column.cents) return null;
-  return column.total ?? (isWhole ? sumOf(items, (item) => column.cents(item) ?? 0) : null);
+  if (column.total !== undefined) return column.total;
+  return isWhole ? sumOf(items, (item) => column.cents(item) ?? 0) : null;
 }
 
 /** Rows with nothing in the column come last, whichever way it is sorted. */

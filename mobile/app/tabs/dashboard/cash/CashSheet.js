@@ -11,7 +11,6 @@ import { List } from '@/components/List';
 import { Sheet } from '@/components/Sheet';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
-import { pastelAt } from '@/constants/palette';
 import { useFormat } from '@/context/format';
 import { useCashList } from '@/hooks/cash/reads';
 import { today } from '@/services/clock';
@@ -22,8 +21,10 @@ import { InvoiceDetailsSheet } from '../../projects/invoices/InvoiceDetailsSheet
 function BillCard({ bill: { title, category, invoiceNo, projectName, amount, dueDate }, ...props }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isOverdue = isPastDue(dueDate, today());
   return (
     <RecordCard
+      fill={isOverdue ? 'red' : 'orange'}
       title={title ?? t(`categories.${category}`)}
       detail={[projectName, invoiceNo].filter(Boolean).join(' · ')}
       figure={<Amount value={amount} />}
@@ -33,9 +34,7 @@ function BillCard({ bill: { title, category, invoiceNo, projectName, amount, due
         <Text variant="small" tone="secondary">
           {t('invoices.dueOn', { date: format.day(dueDate) })}
         </Text>
-        {isPastDue(dueDate, today()) && (
-          <Tag label={t('invoices.status.overdue')} tone="red" icon="alert-circle" />
-        )}
+        {isOverdue && <Tag label={t('invoices.status.overdue')} tone="red" icon="alert-circle" />}
       </Row>
     </RecordCard>
   );
@@ -48,8 +47,8 @@ export function CashSheet({ figure, project, onClose }) {
   const [opened, setOpened] = useState(null);
   const close = () => setOpened(null);
 
-  function renderCard(item, index) {
-    const card = { fill: pastelAt(index), onPress: () => setOpened(item) };
+  function renderCard(item) {
+    const card = { onPress: () => setOpened(item) };
     if (figure === 'outstanding') return <InvoiceCard isOwed invoice={item} {...card} />;
     if (figure === 'billsDue') return <BillCard bill={item} {...card} />;
     const { title, detail, amount, projectId, screen } =
@@ -62,7 +61,7 @@ export function CashSheet({ figure, project, onClose }) {
     };
     return (
       <RecordCard
-        {...card}
+        fill="blue"
         title={title}
         detail={detail}
         figure={<Amount value={amount} />}

@@ -6,6 +6,7 @@ import { RecordCard } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { Row, Stack, useIsDesk } from '@/components/Layout';
+import { width } from '@/constants/sizes';
 
 const LABELS = { approved: 'changes.status.approved', pending: 'changes.atRisk' };
 
@@ -27,8 +28,10 @@ export function ChangesEntry({ changes, search, onOpen }) {
           {totals.length > 0 && <Stack gap="xs">{totals}</Stack>}
         </RecordCard>
       )}
-      <Row gap="md">
-        <Stack grow>{search}</Stack>
+      <Row wrap={isDesk} gap={isDesk ? 'md' : 'sm'}>
+        <Stack grow style={isDesk && { minWidth: width.search }}>
+          {search}
+        </Stack>
         {isDesk && totals.length > 0 && <Stack gap="none">{totals}</Stack>}
         {!hasCard && <Chip role="button" label={title} onPress={onOpen} />}
       </Row>

@@ -2,8 +2,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CostRow } from '@/components/costs/CostRow';
-import { Row, Split } from '@/components/Layout';
+import { Row } from '@/components/Layout';
 import { List } from '@/components/List';
+import { Split } from '@/components/Split';
 import { useCostList } from '@/hooks/costs/useCostList';
 import { usePile } from '@/hooks/costs/usePile';
 import { useStages } from '@/hooks/reads';
@@ -89,7 +90,7 @@ export function CostList({ project, navigation, kind, addLabel, emptyText, above
           label: kind ? t('tabs.timesheets') : t('tabs.expenses'),
           columns,
           totalLabel: view.isFiltered ? t('costs.filteredTotal') : t('terms.total'),
-          openedId: cost?.id,
+          openedId: !isEditing && cost?.id,
           onOpen: (row) => setOpen({ cost: row }),
         }}
         renderCard={(row) => <CostRow cost={row} onPress={() => setOpen({ cost: row })} />}

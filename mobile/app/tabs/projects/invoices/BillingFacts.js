@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { toCents } from '#rules';
 import { Amount } from '@/components/Amount';
 import { Fact } from '@/components/Card';
-import { Stack } from '@/components/Layout';
+import { Row, Stack } from '@/components/Layout';
 
-export function BillingFacts({ billed, unbilled, overbilled }) {
+export function BillingFacts({ billed, unbilled, overbilled, inRow }) {
   const { t } = useTranslation();
+  const Box = inRow ? Row : Stack;
   return (
-    <Stack gap="xs">
+    <Box gap={inRow ? 'xl' : 'xs'}>
       <Fact label={t('terms.billed')}>
         <Amount variant="label" value={billed} />
       </Fact>
@@ -20,6 +21,6 @@ export function BillingFacts({ billed, unbilled, overbilled }) {
           <Amount variant="label" tone="amber" value={overbilled} />
         </Fact>
       )}
-    </Stack>
+    </Box>
   );
 }

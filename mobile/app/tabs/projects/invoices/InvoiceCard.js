@@ -11,13 +11,15 @@ import { today } from '@/services/clock';
 
 const LOOKS = {
   draft: { icon: 'create' },
-  sent: { tone: 'link', icon: 'paper-plane' },
-  partPaid: { tone: 'link', icon: 'hourglass' },
+  sent: { tone: 'amber', icon: 'paper-plane' },
+  partPaid: { tone: 'amber', icon: 'hourglass' },
   overdue: { tone: 'red', icon: 'alert-circle' },
   paid: { tone: 'green', icon: 'checkmark-circle' },
   credited: { icon: 'return-down-back' },
   overpaid: { tone: 'amber', icon: 'return-down-back' },
 };
+
+const FILLS = { sent: 'orange', partPaid: 'orange', overpaid: 'orange', overdue: 'red', paid: 'green' };
 
 function stateOf({ status, dueDate, paid, credited, outstanding, overpaid }) {
   if (toCents(overpaid) > 0) return 'overpaid';
@@ -26,16 +28,25 @@ function stateOf({ status, dueDate, paid, credited, outstanding, overpaid }) {
   return status === 'paid' && toCents(credited) > 0 ? 'credited' : status;
 }
 
+/** An issued credit note waits for nothing. */
+export const fillOfInvoice = (invoice) => (invoice.kind !== 'credit' && FILLS[stateOf(invoice)]) || 'grey';
+
+/** Where the invoice stands, as a Tag's props. */
+export function tagOf(t, invoice) {
+  const state = stateOf(invoice);
+  return { label: t(`invoices.status.${state}`), ...LOOKS[state] };
+}
+
+export function subjectOf(t, { kind, stageName, lines, corrects }) {
+  if (kind !== 'work') return t(`invoices.about.${kind}`, { number: corrects?.number });
+  return stageName ?? t('invoices.stageCount', { count: lines.length });
+}
+
 export function InvoiceCard({ invoice, isOwed, ...props }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { number, kind, date, dueDate, amount, outstanding, lines, corrects, projectName } = invoice;
-  const state = stateOf(invoice);
+  const { number, date, dueDate, amount, outstanding, projectName } = invoice;
   const isOpen = toCents(outstanding) > 0;
-  const about =
-    kind === 'work'
-      ? (invoice.stageName ?? t('invoices.stageCount', { count: lines.length }))
-      : t(`invoices.about.${kind}`, { number: corrects?.number });
   const notes = [
     isOpen && dueDate ? t('invoices.dueOn', { date: format.day(dueDate) }) : format.day(date),
     isOpen &&
@@ -48,7 +59,8 @@ export function InvoiceCard({ invoice, isOwed, ...props }) {
   return (
     <RecordCard
       title={number}
-      detail={isOwed ? projectName : about}
+      detail={isOwed ? projectName : subjectOf(t, invoice)}
+      fill={fillOfInvoice(invoice)}
       figure={<Amount cents={cents} />}
       {...props}
     >
@@ -56,7 +68,7 @@ export function InvoiceCard({ invoice, isOwed, ...props }) {
         <Text variant="small" tone="secondary">
           {notes.filter(Boolean).join(' · ')}
         </Text>
-        <Tag label={t(`invoices.status.${state}`)} {...LOOKS[state]} />
+        <Tag {...tagOf(t, invoice)} />
       </Row>
     </RecordCard>
   );

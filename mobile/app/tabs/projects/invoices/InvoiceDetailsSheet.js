@@ -30,7 +30,7 @@ function isCreditable({ kind, status, amount, creditNotes }) {
   return kind !== 'credit' && status !== 'draft' && credited < toCents(amount);
 }
 
-function Details({ invoice, onClose }) {
+function Details({ invoice, beside, onClose }) {
   const { t } = useTranslation();
   const session = useSession();
   const { setStatus, isSavingStatus, share, isSharing, remove, isDeleting } = useInvoiceActions(invoice);
@@ -51,6 +51,7 @@ function Details({ invoice, onClose }) {
 
   return (
     <Sheet
+      beside={beside}
       title={title}
       actions={<LogButton recordId={id} subtitle={title} />}
       footer={<Button icon="share-outline" label={t('invoices.sharePdf')} busy={isSharing} onPress={share} />}
@@ -107,10 +108,10 @@ function Details({ invoice, onClose }) {
 }
 
 /** `among` is the list on screen, which saves reading the invoice and has it offline too. */
-export function InvoiceDetailsSheet({ id, among = [], onClose }) {
+export function InvoiceDetailsSheet({ id, among = [], ...props }) {
   const invoice = useInvoice(
     id,
     among.find((each) => each.id === id),
   );
-  return invoice ? <Details invoice={invoice} onClose={onClose} /> : null;
+  return invoice ? <Details invoice={invoice} {...props} /> : null;
 }

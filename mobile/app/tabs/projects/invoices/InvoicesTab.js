@@ -1,9 +1,8 @@
 /** A project's invoices, newest first, under what is billed and what is left to bill. */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AddButton } from '@/components/Button';
 import { List } from '@/components/List';
-import { pastelAt } from '@/constants/palette';
+import { Split } from '@/components/Split';
 import { useInvoices } from '@/hooks/invoices/reads';
 import { useStages } from '@/hooks/reads';
 import { BillingHeader } from './BillingHeader';
@@ -11,6 +10,7 @@ import { InvoiceCard } from './InvoiceCard';
 import { InvoiceDetailsSheet } from './InvoiceDetailsSheet';
 import { InvoiceSheet } from './InvoiceSheet';
 import { TermsSheet } from './TermsSheets';
+import { useInvoiceTable } from './useInvoiceTable';
 
 const ONE_STAGE = { kind: 'work' };
 
@@ -18,9 +18,11 @@ export function InvoicesTab({ project, navigation }) {
   const { t } = useTranslation();
   const read = useInvoices(project.id);
   const { items: stages, isSuccess: hasReadStages } = useStages(project.id);
+  const table = useInvoiceTable(project.id, read.items);
   const [{ start, openedId, showsTerms }, show] = useState({});
   const close = () => show({});
   const begin = (wanted) => show({ start: wanted });
+  const open = ({ id }) => show({ openedId: id });
   const create = () => begin(ONE_STAGE);
 
   const guidance =
@@ -33,7 +35,7 @@ export function InvoicesTab({ project, navigation }) {
       : { text: t('invoices.empty'), actionLabel: t('invoices.start.work'), onAction: create };
 
   return (
-    <>
+    <Split>
       <List
         read={read}
         header={
@@ -44,15 +46,10 @@ export function InvoicesTab({ project, navigation }) {
           />
         }
         empty={{ icon: 'receipt-outline', ...guidance }}
-        renderCard={(invoice, index) => (
-          <InvoiceCard
-            invoice={invoice}
-            fill={invoice.status === 'draft' ? 'grey' : pastelAt(index)}
-            onPress={() => show({ openedId: invoice.id })}
-          />
-        )}
+        add={stages.length > 0 && { label: t('invoices.start.work'), onPress: create }}
+        table={{ ...table, openedId, onOpen: open }}
+        renderCard={(invoice) => <InvoiceCard invoice={invoice} onPress={() => open(invoice)} />}
       />
-      {stages.length > 0 && <AddButton label={t('invoices.start.work')} onPress={create} />}
       {start && (
         <InvoiceSheet
           {...start}
@@ -62,10 +59,12 @@ export function InvoicesTab({ project, navigation }) {
           onSaved={({ id }) => show(start === ONE_STAGE ? {} : { openedId: id })}
         />
       )}
-      {openedId && <InvoiceDetailsSheet key={openedId} id={openedId} among={read.items} onClose={close} />}
+      {openedId && (
+        <InvoiceDetailsSheet beside key={openedId} id={openedId} among={read.items} onClose={close} />
+      )}
       {showsTerms && (
         <TermsSheet project={project} onDeposit={() => begin({ kind: 'deposit' })} onClose={close} />
       )}
-    </>
+    </Split>
   );
 }

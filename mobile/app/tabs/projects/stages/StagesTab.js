@@ -2,8 +2,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchField } from '@/components/fields/SearchField';
-import { Split } from '@/components/Layout';
 import { List } from '@/components/List';
+import { Split } from '@/components/Split';
 import { useSession } from '@/context/session';
 import { useChangeOrders } from '@/hooks/changes/reads';
 import { useStagesWithQueued } from '@/hooks/reports/reads';
