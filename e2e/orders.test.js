@@ -30,13 +30,21 @@ test('a subcontract above budget raises the outlook’s cost on its day, and its
   await closeSheet(page);
   await seeOnOverview(page, '-€7,000.00', '-€67,140.00');
 
-  await tap(page, 'Expenses', 'tab');
-  await tap(page, 'Add expense');
-  await type(page, 'Amount', '15,600');
-  await type(page, 'Supplier', 'Top Roofing');
-  await see(page, 'After this, €137,400.00 is still to come on it.');
-  await tap(page, 'Save');
-  await sheetsClosed(page);
+  // A colleague who has never opened the Expenses tab enters the bill with no signal.
+  const other = await product.open(firm.owner, { path: `projects/${firm.project.id}/overview` });
+  await Promise.all([
+    other.waitForResponse(/\/commitments\?/).then((answer) => answer.finished()),
+    see(other, '-€7,000.00'),
+  ]);
+  await other.context().setOffline(true);
+  await tap(other, 'Expenses', 'tab');
+  await tap(other, 'Add expense');
+  await type(other, 'Amount', '15,600');
+  await type(other, 'Supplier', 'Top Roofing');
+  await see(other, 'After this, €137,400.00 is still to come on it.');
+  await tap(other, 'Save');
+  await sheetsClosed(other);
+  await other.context().setOffline(false);
   await seeOnOverview(page, '€137,400.00', '-€7,000.00');
 });
 

@@ -27,6 +27,8 @@ export const useProjects = () => useAll('/projects');
 
 export const stageListOf = (projectId) => ['/stages', { projectId }];
 
+export const orderListOf = (projectId) => ['/commitments', { projectId }];
+
 export const useStages = (projectId) => useAll(...stageListOf(projectId), { enabled: Boolean(projectId) });
 
 /** A project from the list, so that one never opened before still opens offline. */

@@ -2,9 +2,7 @@
 import { useOutboxItems } from '@/context/outbox';
 import { queuedCostsOf, withoutQueued } from '@/services/outbox/costViews';
 import { ordersAsQueued } from '@/services/outbox/orderViews';
-import { useAll } from '../reads';
-
-export const orderListOf = (projectId) => ['/commitments', { projectId }];
+import { orderListOf, useAll } from '../reads';
 
 /** `rows` are the server's orders but for those that are `queued`. `standing` is all of them as they will be, in cents. */
 export function useOrders(projectId) {

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useSession } from '@/context/session';
 import { allQuery } from '@/services/cache/queries';
 import { crewListQuery, siteHoursQuery } from '../crew/reads';
-import { stageListOf, useProjects } from '../reads';
+import { orderListOf, stageListOf, useProjects } from '../reads';
 import { progressQuery, reportsQuery } from './reads';
 
 /** A site of one's own that has changed is read again, but no more often than this: the outbox shares the link. */
@@ -41,6 +41,13 @@ export function useFetchAhead() {
       for (const site of sites) {
         for (const query of [siteHoursQuery(api, site.id), crewListQuery(api)])
           if (isCurrent && isDue(query, site)) await queryClient.fetchQuery(query);
+      }
+      // With no signal, a bill would otherwise miss its order and count on top of it.
+      for (const site of sites) {
+        const stages = queryClient.getQueryData(allQuery(api, ...stageListOf(site.id)).queryKey) ?? [];
+        const query = allQuery(api, ...orderListOf(site.id));
+        const hasOrders = stages.some(({ committed }) => Number(committed) > 0);
+        if (isCurrent && hasOrders && isDue(query, site)) await queryClient.fetchQuery(query);
       }
       for (const site of sites) {
         const query = reportsQuery(api, site.id);

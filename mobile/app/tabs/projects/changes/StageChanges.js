@@ -9,7 +9,6 @@ export function StageChanges({ changes }) {
   const { t } = useTranslation();
   const [openedId, open] = useState(null);
   const opened = changes.find(({ id }) => id === openedId);
-  if (changes.length === 0) return null;
   return (
     <Section title={t('changes.title')}>
       {changes.map((change) => (

@@ -11,14 +11,16 @@ import { Sheet } from '@/components/Sheet';
 import { useFormat } from '@/context/format';
 import { useSession } from '@/context/session';
 import { useStageDeletion } from '@/hooks/projects/writes';
-import { StageChanges } from '../changes/StageChanges';
+import { officeScreen } from '../../../office';
 import { BillingFacts } from '../invoices/BillingFacts';
 import { LogButton } from '../log/LogButton';
 import { CommittedFacts } from './CommittedFacts';
 import { FinalizeSheet } from './FinalizeSheet';
-import { OwnFigure } from './OwnFigure';
 import { ReopenSheet } from './ReopenSheet';
 import { StageSheet } from './StageSheet';
+
+const OwnFigure = officeScreen('OwnFigure');
+const StageChanges = officeScreen('StageChanges');
 
 const AMOUNTS = {
   contractValue: 'terms.contractValue',
@@ -67,7 +69,7 @@ export function StageDetailsSheet({ stage, stages, changes, onClose }) {
           <BillingFacts {...stage} />
         </Card>
       )}
-      <StageChanges changes={changes} />
+      {changes.length > 0 && <StageChanges changes={changes} />}
       {!isFinalized && can('editProjects') && (
         <Stack gap="sm">
           <OwnFigure stage={stage} />
