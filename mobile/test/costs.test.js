@@ -184,6 +184,36 @@ test('a crew whose answer is lost, corrected and saved again, is stored as corre
   ]);
 });
 
+test('the crew sheet offers the crew list, and keeps a day rate exact through an edit', async () => {
+  const costs = await openTab(TimesheetsTab, () => firm.owner.post('/crew', { name: 'Zoe', dayRate: 175 }));
+  await tap('Add timesheet');
+  await pickStage('Walls');
+  await tap('Zoe');
+  await type('Hours', '8');
+  await see('Day rate');
+  await tap('Save');
+  await saved();
+  await tap(/^Zoe/);
+  await tap('Edit');
+  await type('Hours', '4');
+  await tap('Save');
+  await saved();
+  expect(await costs()).toMatchObject([{ workerName: 'Zoe', dayRate: '175.00', wage: '87.50' }]);
+});
+
+test('hours from a report that have no stage and no rate are priced in their timesheet', async () => {
+  const costs = await openTab(TimesheetsTab, ({ report }) =>
+    firm.manager.post('/reports', report({ crew: [{ workerName: 'Vlad', hours: 8 }] })),
+  );
+  await see(/No rate yet/);
+  await tap(/^Vlad/);
+  await tap('Edit');
+  await type('Hourly rate', '10');
+  await tap('Save');
+  await saved();
+  expect(await costs()).toMatchObject([{ stageId: null, isUnpriced: false, wage: '80.00' }]);
+});
+
 async function fillExpense(amount = '30') {
   await tap('Add expense');
   await type('Amount', amount);

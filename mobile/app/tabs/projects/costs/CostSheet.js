@@ -23,7 +23,9 @@ export function CostSheet({ cost, onEdit, onOpenReport, onClose }) {
   const footer = (
     <>
       {whyLocked ? <Notice icon="lock-closed" text={whyLocked} /> : changes}
-      {isLine && <Button kind="outline" label={t('costs.openReport')} onPress={onOpenReport} />}
+      {Boolean(cost.reportId) && (
+        <Button kind="outline" label={t('costs.openReport')} onPress={onOpenReport} />
+      )}
     </>
   );
   // A cost line is changed in its report, and logged there.

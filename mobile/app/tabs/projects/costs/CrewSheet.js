@@ -12,8 +12,10 @@ import { StageField } from '@/components/fields/StageField';
 import { FormSheet } from '@/components/FormSheet';
 import { Icon } from '@/components/Icon';
 import { Columns, Row, Stack, useIsTextLarge } from '@/components/Layout';
+import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/sizes';
+import { FIELD_LABELS } from '@/context/fieldWords';
 import { useFormat } from '@/context/format';
 import { useCrewEntry } from '@/hooks/costs/useCrewEntry';
 import { today } from '@/services/clock';
@@ -23,6 +25,7 @@ import { PlaceFields } from './PlaceFields';
 function workerCard({ t, crew, stages }, worker, index) {
   const { workers } = crew.form.values;
   const field = (name) => crew.form.field(`workers.${index}.${name}`);
+  const rate = field(worker.rateField);
   const remove = workers.length > 1 && (
     <IconButton
       icon="trash-outline"
@@ -38,13 +41,18 @@ function workerCard({ t, crew, stages }, worker, index) {
         list="workers"
         label={t('timesheet.worker')}
         taken={workers.filter((other) => other !== worker).map((other) => other.workerName)}
-        onPick={({ hourlyRate }) => crew.suggestRate(index, hourlyRate)}
+        listed={crew.listed}
+        onPick={(picked) => crew.suggestRate(index, picked)}
         trailing={remove}
         {...field('workerName')}
       />
       <Columns always gap="sm">
         <HoursField label={t('timesheet.hours')} {...field('hours')} />
-        <AmountField label={t('timesheet.hourlyRate')} {...field('hourlyRate')} />
+        <AmountField
+          label={t(FIELD_LABELS[worker.rateField])}
+          {...rate}
+          error={rate.error ?? field('hourlyRate').error}
+        />
       </Columns>
       {Boolean(worker.stageId) && (
         <StageField stages={stages} allowFinalized={crew.mayBookLate} {...field('stageId')} />
@@ -95,11 +103,15 @@ export function CrewSheet({ stages, beforeSave, onClose, ...start }) {
       )}
       <PlaceFields
         projectId={form.values.projectId}
-        project={crew.isOne && form.field('projectId')}
+        project={crew.isOne && !crew.isFromReport && form.field('projectId')}
         stage={{ ...form.field('stageId'), onChange: crew.chooseStage }}
         mayBookLate={crew.mayBookLate}
       />
-      <DateField label={t('terms.date')} max={today()} {...form.field('date')} />
+      {crew.isFromReport ? (
+        <Notice text={t('errors.follows_report')} />
+      ) : (
+        <DateField label={t('terms.date')} max={today()} {...form.field('date')} />
+      )}
       {workers.map((worker, index) => workerCard({ t, crew, stages }, worker, index))}
       {!crew.isOne && workers.length < WORKERS_PER_CREW && (
         <Button

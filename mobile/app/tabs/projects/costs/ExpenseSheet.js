@@ -1,9 +1,10 @@
 /** Adds an expense, edits one, or makes one out of a report's cost line. */
 import { useTranslation } from 'react-i18next';
 import { EXPENSE_CATEGORIES } from '#rules';
-import { AmountField } from '@/components/fields/AmountField';
+import { LineReceipt } from '@/components/costs/LineReceipt';
 import { CheckField } from '@/components/fields/CheckField';
 import { ChipsField } from '@/components/fields/ChipsField';
+import { CostAmountField } from '@/components/fields/CostAmountField';
 import { DateField } from '@/components/fields/DateField';
 import { TextField } from '@/components/fields/TextField';
 import { FormSheet } from '@/components/FormSheet';
@@ -35,12 +36,8 @@ export function ExpenseSheet({ beforeSave, onClose, ...start }) {
       onClose={onClose}
     >
       {isLine && <Notice text={t('expense.convertHint')} />}
-      <AmountField
-        autoFocus={isDesk}
-        label={t('terms.amount')}
-        hint={t('terms.withoutVat')}
-        {...form.field('amount')}
-      />
+      {isLine && <LineReceipt line={start.cost} />}
+      <CostAmountField autoFocus={isDesk} {...form.field('amount')} />
       <PlaceFields
         projectId={form.values.projectId}
         project={isEdit && form.field('projectId')}

@@ -2,7 +2,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { searchKey } from '#rules';
-import { AddButton } from '@/components/Button';
 import { RecordCard } from '@/components/Card';
 import { SearchField } from '@/components/fields/SearchField';
 import { List } from '@/components/List';
@@ -79,9 +78,9 @@ export function CrewListScreen({ navigation }) {
           )
         }
         renderCard={renderCard}
+        add={{ label: t('crew.addName'), onPress: add }}
         empty={search ? { text: t('common.noMatches') } : empty}
       />
-      <AddButton label={t('crew.addName')} onPress={add} />
       {open && <CrewMemberSheet {...open} onClose={() => setOpen(null)} />}
     </Screen>
   );
