@@ -113,8 +113,10 @@ test('a problem stands out until a manager marks it seen, and hours with no rate
   await see(/^Max Manager has seen this problem/);
   await tap('Back');
 
-  await tap('Settings', 'tab');
-  await tap(/^Crew list/);
+  await tap(/^Projects/, 'tab');
+  await tap(/^Mill Lane(?!, change)/);
+  await see(/^8 h from the site have no rate yet/);
+  await tap('Set the rates');
   await tap(/^Radu/);
   await type('Hourly rate', '175');
   await tap('The day', 'radio');

@@ -18,6 +18,7 @@ import { MoneyPanel } from './MoneyPanel';
 import { OutlookCard } from './OutlookCard';
 import { StageBudgets } from './StageBudgets';
 import { StandingCard } from './StandingCard';
+import { UnpricedHours } from './UnpricedHours';
 
 export function OverviewTab({ project, navigation }) {
   const { t } = useTranslation();
@@ -55,6 +56,7 @@ export function OverviewTab({ project, navigation }) {
       <>
         <StandingCard overview={overview} />
         <FigureCards period={figuresIn(overview)} />
+        <UnpricedHours hours={overview.unpricedHours} />
         <TwoColumns cards={cards} left={['course', 'margin', 'stages']} />
       </>
     );
