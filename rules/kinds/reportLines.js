@@ -1,4 +1,6 @@
 /** The lines of a daily report: progress, crew, costs and photos. */
+import without from 'lodash/without.js';
+
 import { declare, shape } from '../records/declare.js';
 import { between } from '../records/fieldRules.js';
 import { LIMITS } from '../records/limits.js';
@@ -46,17 +48,23 @@ const ANY_STAGE = withDefault(optional(STAGE_ID), null);
  * A timesheet as a line of its report. It is answered with no rate and no cost, whoever asks. `hoursElsewhere` is what
  * its name has that day outside this report.
  */
-export const CREW_LINE = {
+export const CREW_LINE = declare({
   ...TIMESHEET,
-  ...declare({
-    isLine: true,
-    sent: { workerName: TEXT, stageId: ANY_STAGE, hours: TIMESHEET.sent.hours },
-    kept: { id: ID, reportId: ID, isUnpriced: FLAG },
-    shown: { ...STAGE_NAME, hoursElsewhere: HOURS },
-    seenByWorkers: ['id', 'reportId', 'workerName', 'stageId', 'stageName', 'stageStatus', 'hours'],
-  }),
-  columns: TIMESHEET.columns,
-};
+  isLine: true,
+  sent: { workerName: TEXT, stageId: ANY_STAGE, hours: TIMESHEET.sent.hours },
+  kept: { id: ID, reportId: ID, isUnpriced: FLAG },
+  shown: { ...STAGE_NAME, hoursElsewhere: HOURS },
+  hidden: without(
+    TIMESHEET.columns,
+    'id',
+    'reportId',
+    'isUnpriced',
+    'workerName',
+    'stageId',
+    'hoursTenThousandths',
+  ),
+  seenByWorkers: ['id', 'reportId', 'workerName', 'stageId', 'stageName', 'stageStatus', 'hours'],
+});
 
 const UPLOAD = {
   uploadState: choice(['pending', 'done']),
