@@ -1,12 +1,12 @@
 /**
  * Which jobs need the owner, and why. docs/dashboard.md gives each reason in words.
  *
- * A job is a project with its `projectFigures` and `outlook`, in cents, and with:
+ * A job is a project with its `projectFigures` and `outlook`, in cents. Its facts are `today`, and:
  *   lastMonthsOutlook   `{ profit, marginPct }` as the outlook stood when last month ended, if it has moved since
  *   recentProduction    the production value of the running month
  *   isUnmanned          the firm has field workers, and none is assigned to it
  *   isInvoicedHere      the firm writes its invoices in the app
- *   problems, unpricedHours, overdue
+ *   problems, overdue   its unseen problems, newest first, and what is overdue on its invoices
  */
 import { isFarAheadOfWork, spentAheadOfWork } from './budgets.js';
 import { daysBetween } from './calendar.js';
@@ -38,7 +38,7 @@ function cost({ outlook, contractValue, expenses, budget, progressPct }) {
 }
 
 /** Extra work at a thin margin lowers the percentage and loses nothing, so the profit must have fallen too. */
-function marginFell({ outlook, lastMonthsOutlook: before }) {
+function marginFell({ outlook }, { lastMonthsOutlook: before }) {
   const [fromPct, toPct] = [before, outlook].map((each) => each?.marginPct ?? null);
   if (fromPct === null || toPct === null) return null;
   const atStake = before.profit - outlook.profit;
@@ -49,7 +49,7 @@ function marginFell({ outlook, lastMonthsOutlook: before }) {
 const pendingChange = ({ outlook }) =>
   outlook?.pendingCost > 0 && { reason: 'pending_change', atStake: outlook.pendingCost };
 
-function lateness(job, today) {
+function lateness(job, { today }) {
   const { startDate, plannedEnd, progressPct } = job;
   if (!plannedEnd || isDone(job)) return null;
   const days = daysBetween(plannedEnd, today);
@@ -63,17 +63,17 @@ function lateness(job, today) {
   return { reason: 'heading_late', atStake: Math.max(0, atStake), progressPct, timePct, date: plannedEnd };
 }
 
-function silence(job, today) {
+function silence(job, { today }) {
   const days = daysBetween(job.lastReportDate ?? job.startDate, today);
   return days >= SILENT_DAYS && !isDone(job) && { reason: 'no_report', atStake: 0, days };
 }
 
-function nobodyAssigned(job, today) {
+function nobodyAssigned(job, { today, isUnmanned }) {
   const isUnderWay = daysBetween(today, job.startDate) <= MANNED_DAYS_AHEAD && !isDone(job);
-  return job.isUnmanned && isUnderWay && { reason: 'unassigned', atStake: 0 };
+  return isUnmanned && isUnderWay && { reason: 'unassigned', atStake: 0 };
 }
 
-function problem({ problems = [] }) {
+function problem(_job, { problems }) {
   if (problems.length === 0) return null;
   const [{ id: reportId, note, authorName, date }] = problems;
   return { reason: 'problem', atStake: 0, count: problems.length, reportId, note, authorName, date };
@@ -83,15 +83,15 @@ const unpriced = ({ unpricedHours }) =>
   unpricedHours > 0 && { reason: 'unpriced_hours', atStake: 0, unpricedHours };
 
 /** Builders bill by the month, so the running month's work waits, unless the job is finished. */
-function workToBill(job) {
-  if (!job.isInvoicedHere || job.status === 'archived') return null;
+function workToBill(job, { isInvoicedHere, recentProduction }) {
+  if (!isInvoicedHere || job.status === 'archived') return null;
   const isFinished = job.status !== 'active' || isDone(job);
-  const due = job.unbilled - (isFinished ? 0 : Math.max(0, job.recentProduction));
+  const due = job.unbilled - (isFinished ? 0 : Math.max(0, recentProduction));
   const isWorthIt = isFinished || due * 100 >= job.contractValue * SMALLEST_BILL_PCT;
   return due > 0 && isWorthIt && { reason: 'to_bill', atStake: job.unbilled };
 }
 
-const overdueInvoices = ({ overdue }) => overdue > 0 && { reason: 'overdue', atStake: overdue };
+const overdueInvoices = (_job, { overdue }) => overdue > 0 && { reason: 'overdue', atStake: overdue };
 
 // Where as much is at stake, the earlier one comes first.
 const OF_ANY_JOB = [problem, overdueInvoices, workToBill, unpriced];
@@ -101,11 +101,12 @@ const byStake = (a, b) => b.atStake - a.atStake;
 const hasProblem = ({ reasons }) => reasons.some(({ reason }) => reason === 'problem');
 
 /** One row for each job that has a reason, the largest sum at stake first. Sums overlap, so a job's is its largest. */
-export function needsAttention(jobs, today) {
+export function needsAttention(jobs, factsOf) {
   const rows = jobs.flatMap((job) => {
     const checks = job.status === 'active' ? OF_ACTIVE_JOB : OF_ANY_JOB;
+    const facts = factsOf(job);
     const reasons = checks
-      .map((check) => check(job, today))
+      .map((check) => check(job, facts))
       .filter(Boolean)
       .sort(byStake);
     return reasons.length > 0 ? [{ id: job.id, name: job.name, atStake: reasons[0].atStake, reasons }] : [];

@@ -4,7 +4,7 @@
  */
 import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
@@ -37,8 +37,8 @@ export function isDay(text) {
 
 export const addDays = (day, count) => localDay(addDaysToDate(dayToDate(day), count));
 
-/** How many days `to` lies after `from`. */
-export const daysBetween = (from, to) => differenceInCalendarDays(dayToDate(to), dayToDate(from));
+/** How many days `to` lies after `from`. A bare day is parsed as UTC, where every day is as long. */
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 
 /** The same day of the month `count` months on, or that month's last day if it is shorter. */
 export const addMonthsToDay = (day, count) => localDay(addMonthsToDate(dayToDate(day), count));

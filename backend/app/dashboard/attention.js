@@ -28,8 +28,8 @@ export async function readAttention(call, jobs, today) {
   const overdue = await overdueByProject(call, today);
   const firm = await totalsOf(db, member.companyId, 'all').executeTakeFirst();
 
-  const withFacts = (job) => ({
-    ...job,
+  const factsOf = (job) => ({
+    today,
     lastMonthsOutlook: monthOfLastChange(job) >= month && job.said.findLast((said) => said.month < month),
     recentProduction: sumOf(job.months, ({ period, production }) => (period >= month ? production : 0)),
     problems: problemsOf(job.id),
@@ -37,5 +37,5 @@ export async function readAttention(call, jobs, today) {
     isUnmanned: isUnmanned(job.id),
     isInvoicedHere: firm?.billed > 0,
   });
-  return needsAttention(jobs.map(withFacts), today);
+  return needsAttention(jobs, factsOf);
 }
