@@ -404,6 +404,49 @@ export const BILLS = {
     stages: { Excavation: 4000, Footings: 6000, Framing: 12000, 'Design fee': 1500 },
     stated: 23500,
   },
+  'amounts under an unknown heading, with a lump sum among them': {
+    locale: 'es-ES',
+    sheet: `
+    Descripción|Cantidad|Vr. unitario|Vr. ítem
+    Replanteo|100|3,50|350,00
+    Andamios|||900,00`,
+    stages: { Replanteo: 350, Andamios: 900 },
+  },
+  'rates and amounts of two bidders': {
+    locale: 'en-US',
+    sheet: `
+    Description|Qty|Acme||Best
+    ||Unit Price|Amount|Unit Price|Amount
+    Asphalt|10|100|1000|110|1100`,
+    asks: ['amountColumn'],
+    answers: { amountColumn: 5 },
+    stages: { Asphalt: 1100 },
+  },
+  'a subtotal with a quantity of one, and a deposit below the items': {
+    locale: 'en-GB',
+    sheet: `
+    Description|Qty|Unit|Rate|Amount
+    Dig|10|m|10|100
+    Fill|10|m|20|200
+    Groundworks total|1|item||300
+    Pipe|10|m|45|450
+    Deposit required||||90`,
+    asks: ['maybe_total'],
+    answers: { maybe_total: 'skip' },
+    stages: { Dig: 100, Fill: 200, Pipe: 450 },
+  },
+  'cost groups numbered in hundreds': {
+    locale: 'de-DE',
+    sheet: `
+    Nr.|Bezeichnung|Betrag
+    300|Bauwerk|600
+    310|Baugrube|400
+    320|Gründung|200
+    400|Technik|350
+    410|Wasser|150
+    420|Wärme|200`,
+    stages: { Bauwerk: 600, Technik: 350 },
+  },
   'inch marks and ditto marks from the clipboard': {
     locale: 'en-US',
     sheet: `

@@ -190,6 +190,27 @@ export const LEDGERS = {
       ['2026-03-04', 4],
     ],
   },
+  'a price beside a total, and a row that is void': {
+    locale: 'en-GB',
+    sheet: `
+    Date|Supplier|Qty|Price|Total|Status
+    14/03/2026|Yard|10|10|100|Paid
+    15/03/2026|Yard|7|10|70|Voided`,
+    asks: ['voided'],
+    answers: { voided: 'skip' },
+    costs: [['2026-03-14', 100]],
+  },
+  'refunds in a column of their own': {
+    locale: 'en-GB',
+    sheet: `
+    Date|Supplier|Amount|Refund
+    14/03/2026|Yard|200|
+    15/03/2026|Yard||50`,
+    costs: [
+      ['2026-03-14', 200],
+      ['2026-03-15', -50],
+    ],
+  },
   'no header': {
     locale: 'en-GB',
     sheet: `

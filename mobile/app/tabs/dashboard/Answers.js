@@ -7,6 +7,7 @@ import { Stack } from '@/components/Layout';
 import { EmptyState } from '@/components/States';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/context/format';
+import { useImportOffer } from '../projects/imports/useImportOffer';
 import { ProjectSheet } from '../projects/ProjectSheet';
 import { AlertsPanel } from './Alerts';
 import { AttentionPanel } from './Attention';
@@ -47,6 +48,7 @@ export function Answers({
   const [openMonth, setOpenMonth] = useState(null);
   const [openTotal, setOpenTotal] = useState(null);
   const [isCreating, setCreating] = useState(false);
+  const importing = useImportOffer();
   const { projects, cash } = dashboard;
   const period = dashboard.periods[periodKey];
   const periodName = names.nameOf(periodKey);
@@ -64,7 +66,10 @@ export function Answers({
           text={t('dashboard.empty')}
           actionLabel={t('projects.new')}
           onAction={() => setCreating(true)}
-        />
+        >
+          {importing.button}
+        </EmptyState>
+        {importing.sheet}
         {isCreating && <ProjectSheet onClose={() => setCreating(false)} />}
       </>
     );

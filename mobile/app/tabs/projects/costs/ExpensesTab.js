@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/Chip';
 import { useIsDesk } from '@/components/Layout';
 import { useOrders } from '@/hooks/orders/reads';
+import { useImportOffer } from '../imports/useImportOffer';
 import { OrdersCard } from '../orders/OrdersCard';
 import { OrdersSheet } from '../orders/OrdersSheet';
 import { CostList } from './CostList';
@@ -12,6 +13,7 @@ export function ExpensesTab({ project, navigation }) {
   const { t } = useTranslation();
   const orders = useOrders(project.id);
   const [showsOrders, showOrders] = useState(false);
+  const importing = useImportOffer({ kind: 'costs', project });
   const open = () => showOrders(true);
   // At a desk the card would cost the table four rows, so it is kept for orders that have yet to be sent.
   const isDesk = useIsDesk();
@@ -24,8 +26,14 @@ export function ExpensesTab({ project, navigation }) {
         addLabel={t('expense.add')}
         emptyText={t('expense.empty')}
         above={hasCard && <OrdersCard orders={orders} onPress={open} />}
-        besideSearch={!hasCard && <Chip role="button" label={t('orders.short')} onPress={open} />}
+        besideSearch={
+          <>
+            {!hasCard && <Chip role="button" label={t('orders.short')} onPress={open} />}
+            {importing.icon}
+          </>
+        }
       />
+      {importing.sheet}
       {showsOrders && <OrdersSheet project={project} onClose={() => showOrders(false)} />}
     </>
   );

@@ -1,5 +1,6 @@
 /** Brings `kind`, stages or costs, into `project`, or starts a project with its stages. The preview always comes first. */
-import { useNavigation } from '@react-navigation/native';
+import { NavigationContext } from '@react-navigation/native';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Amount } from '@/components/Amount';
 import { Fact } from '@/components/Card';
@@ -14,7 +15,7 @@ import { Source } from './Source';
 
 export function ImportForm({ kind = 'stages', project, onImported, onClose }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = use(NavigationContext);
   const errorText = useErrorText();
   const draft = useImportForm({
     kind,

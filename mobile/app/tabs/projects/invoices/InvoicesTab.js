@@ -5,6 +5,7 @@ import { List } from '@/components/List';
 import { Split } from '@/components/Split';
 import { useInvoices } from '@/hooks/invoices/reads';
 import { useStages } from '@/hooks/reads';
+import { OpeningBills } from '../imports/OpeningBills';
 import { BillingHeader } from './BillingHeader';
 import { InvoiceCard } from './InvoiceCard';
 import { InvoiceDetailsSheet } from './InvoiceDetailsSheet';
@@ -39,11 +40,14 @@ export function InvoicesTab({ project, navigation }) {
       <List
         read={read}
         header={
-          <BillingHeader
-            projectId={project.id}
-            onStart={begin}
-            onOpenTerms={() => show({ showsTerms: true })}
-          />
+          <>
+            <BillingHeader
+              projectId={project.id}
+              onStart={begin}
+              onOpenTerms={() => show({ showsTerms: true })}
+            />
+            <OpeningBills projectId={project.id} />
+          </>
         }
         empty={{ icon: 'receipt-outline', ...guidance }}
         add={stages.length > 0 && { label: t('invoices.start.work'), onPress: create }}

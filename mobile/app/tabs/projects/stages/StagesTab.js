@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchField } from '@/components/fields/SearchField';
+import { Row, Stack } from '@/components/Layout';
 import { List } from '@/components/List';
 import { Split } from '@/components/Split';
 import { useSession } from '@/context/session';
@@ -10,6 +11,7 @@ import { useStagesWithQueued } from '@/hooks/reports/reads';
 import { searchIn } from '@/services/search';
 import { ChangesEntry } from '../changes/ChangesEntry';
 import { ChangesSheet } from '../changes/ChangesSheet';
+import { useImportOffer } from '../imports/useImportOffer';
 import { fillOfStage, StageCard } from './StageCard';
 import { StageDetailsSheet } from './StageDetailsSheet';
 import { StageSheet } from './StageSheet';
@@ -25,6 +27,7 @@ export function StagesTab({ project, navigation, route }) {
   const changes = useChangeOrders(project.id).items;
   const changesOf = ({ id }) => changes.filter(({ stageId }) => stageId === id);
   const [showsChanges, showChanges] = useState(false);
+  const importing = useImportOffer({ kind: 'stages', project });
   const opened = stages.find(({ id }) => id === route.params?.stageId);
   const open = (stageId) => navigation.setParams({ stageId });
   const columns = useStageColumns(stages, changesOf);
@@ -37,12 +40,21 @@ export function StagesTab({ project, navigation, route }) {
 
   const searchField = <SearchField label={t('stages.search')} value={search} onChange={setSearch} />;
   const header = can('editProjects') ? (
-    <ChangesEntry changes={changes} search={searchField} onOpen={() => showChanges(true)} />
+    <ChangesEntry
+      changes={changes}
+      search={
+        <Row gap="xs">
+          <Stack grow>{searchField}</Stack>
+          {importing.icon}
+        </Row>
+      }
+      onOpen={() => showChanges(true)}
+    />
   ) : (
     searchField
   );
   const guidance = can('editProjects')
-    ? { text: t('stages.empty'), actionLabel: t('stages.new'), onAction: add }
+    ? { text: t('stages.empty'), actionLabel: t('stages.new'), onAction: add, children: importing.button }
     : { text: t('stages.noneYet') };
   const finalized = {
     holds: ({ status }) => status === 'finalized',
@@ -74,6 +86,7 @@ export function StagesTab({ project, navigation, route }) {
           />
         )}
       />
+      {importing.sheet}
       {isAdding && (
         <StageSheet
           projectId={project.id}
