@@ -9,13 +9,15 @@ import { useSession } from '@/context/session';
 import { useChangeOrders } from '@/hooks/changes/reads';
 import { useStagesWithQueued } from '@/hooks/reports/reads';
 import { searchIn } from '@/services/search';
+import { officeScreen } from '../../../office';
 import { ChangesEntry } from '../changes/ChangesEntry';
-import { ChangesSheet } from '../changes/ChangesSheet';
 import { useImportOffer } from '../imports/useImportOffer';
 import { fillOfStage, StageCard } from './StageCard';
 import { StageDetailsSheet } from './StageDetailsSheet';
 import { StageSheet } from './StageSheet';
 import { useStageColumns } from './useStageColumns';
+
+const ChangesSheet = officeScreen('ChangesSheet');
 
 export function StagesTab({ project, navigation, route }) {
   const { t } = useTranslation();
