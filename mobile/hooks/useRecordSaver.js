@@ -20,8 +20,13 @@ export function useRecordSaver({ resource, schema, nameOf }) {
 
   function tellReplaced({ replaced = [] }) {
     if (replaced.length === 0) return;
-    const lineOf = ({ field, value }) =>
-      wordField({ name: field, rule: schema.fields[field], value: nameOf?.(value) ?? value });
+    const worded = (name, value) =>
+      wordField({ name, rule: schema.fields[name], value: nameOf?.(value) ?? value });
+    // An invoice's line is an amount on a stage.
+    const lineOf = ({ field, line, value }) =>
+      line
+        ? t('log.fieldOfLine', { name: worded('amount', value && line.amount), line: nameOf(line.stageId) })
+        : worded(field, value);
     showToast({ title: t('forms.replaced'), text: replaced.map(lineOf).join('\n'), stays: true });
   }
 

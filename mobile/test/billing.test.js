@@ -89,9 +89,10 @@ test('an edit of one line leaves a colleague’s other line, and a draft can tak
   await tap('Use today’s terms');
   await owner.patch(`/invoices/${id}`, { lines: linesOf([150, 250]) });
   await type('Walls', '300');
+  await tap('Paid', 'radio');
   await tap('Save');
   await see('Amount: €250.00 (Walls)');
-  expect(await invoices()).toMatchObject([{ amount: '450.00', vat: '45.00' }]);
+  expect(await invoices()).toMatchObject([{ amount: '450.00', vat: '45.00', paid: '495.00' }]);
 });
 
 test('a part payment locks an invoice, which a credit note then corrects', async () => {

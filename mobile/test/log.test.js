@@ -95,7 +95,7 @@ describe('an entry', () => {
     const changes = [
       { field: 'retention', type: 'ratio', before: { of: 5 }, after: 10 },
       { field: 'constructor', type: 'amount', before: 'much', after: null },
-      { field: 'status', type: 'choice', before: null, after: 'overdue' },
+      { field: 'status', type: 'choice', before: null, after: 'disputed' },
       { field: 'date', type: 'day', before: 'soon', after: 'later' },
     ];
     show({ recordType: 'payment', action: 'bounced', changes, effects: { held: '-5.00', odd: true } });
@@ -103,7 +103,7 @@ describe('an entry', () => {
       'Ana changed a record.',
       'retention: from “{"of":5}” to 10',
       'constructor: “much” removed',
-      'Status: set to “overdue”',
+      'Status: set to “disputed”',
       'Date: from “soon” to “later”',
       '-€5.00',
     ])

@@ -1,5 +1,6 @@
 /** Invoices, their numbers, and what they are reckoned against. */
 import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
 import { INVOICE_STANDING, toRow } from '#rules';
 import { useSession } from '@/context/session';
 import { usePages, useRead } from '../reads';
@@ -12,7 +13,10 @@ export const useInvoices = (projectId) => usePages('/invoices', { projectId });
 /** An invoice that a list on screen has as `listed`, and that is otherwise read alone. Nothing once it is deleted. */
 export function useInvoice(id, listed) {
   const { data, error } = useRead(`/invoices/${id}`, {}, { enabled: !listed, transient: true, gcTime: 0 });
-  return listed ?? (error?.kind === 'refused' ? undefined : data);
+  // One that has just been paid leaves the list of what is owed, and its sheet should not blink.
+  const [lastListed, setLastListed] = useState(listed);
+  if (listed && listed !== lastListed) setLastListed(listed);
+  return listed ?? (error?.kind === 'refused' ? undefined : (data ?? lastListed));
 }
 
 /** The invoice as the server holds it at this moment, or null if it holds none. */

@@ -4,7 +4,6 @@ import mapValues from 'lodash/mapValues.js';
 import pick from 'lodash/pick.js';
 import { useState } from 'react';
 import { daysBetween, dueDateAfter, editBetween, fromCents, invoiceSchema, mergeEdit } from '#rules';
-import { useFormat } from '@/context/format';
 import { useSession } from '@/context/session';
 import { today } from '@/services/clock';
 import { newId } from '@/services/ids';
@@ -15,28 +14,11 @@ import { fetchInvoice, useNumberFor } from './reads';
 import { useInvoiceChecks } from './useInvoiceChecks';
 import { INVOICES } from './writes';
 
-function useInvoiceSaver({ stages }) {
-  const format = useFormat();
-  const nameOf = (value) => stages.find(({ id }) => id === value)?.name;
-  const asAmount = ({ line, value }) => ({
-    field: 'amount',
-    value: { typed: `${format.amount(value === null ? 0 : line.amount)} (${nameOf(line.stageId)})` },
-  });
-  return useRecordSaver({
-    resource: INVOICES,
-    schema: invoiceSchema,
-    nameOf,
-    async around(request) {
-      const answer = await request({ paidOn: today() });
-      return { ...answer, replaced: answer.replaced?.map((each) => (each.line ? asAmount(each) : each)) };
-    },
-  });
-}
-
 /** Saves a body once it has passed the checks. Resolves to the stored invoice, or to nothing if the user held back. */
-function useSaving(invoice, standing) {
+function useSaving(invoice, { stages }) {
   const { api } = useSession();
-  const saver = useInvoiceSaver(standing);
+  const nameOf = (value) => stages.find((stage) => stage.id === value)?.name;
+  const saver = useRecordSaver({ resource: INVOICES, schema: invoiceSchema, nameOf });
   const { agreesTo, refuseOverCap } = useInvoiceChecks();
   const [{ id, opened }] = useState(() => ({ id: invoice?.id ?? newId(), opened: invoice }));
   const [isTried, setTried] = useState(false);
@@ -54,7 +36,9 @@ function useSaving(invoice, standing) {
     );
     if (stored && !(await agreesTo(wanted.status, stored))) return null;
     setTried(true);
-    return opened ? ((await saver.edit(opened, { ...body, id })) ?? opened) : saver.create({ ...body, id });
+    const isMarkedPaid = body.status === 'paid' && opened?.status !== 'paid';
+    const record = { ...body, id, ...(isMarkedPaid && { paidOn: today() }) };
+    return opened ? ((await saver.edit(opened, record)) ?? opened) : saver.create(record);
   }
   return { save, triedId: isTried ? id : null };
 }

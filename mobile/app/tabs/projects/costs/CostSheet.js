@@ -6,6 +6,7 @@ import { Columns } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { useCostActions } from '@/hooks/costs/useCostActions';
 import { LogButton } from '../log/LogButton';
+import { PaidMarkButton } from './PaidMarkButton';
 
 export function CostSheet({ cost, onEdit, onOpenReport, onClose }) {
   const { t } = useTranslation();
@@ -22,6 +23,7 @@ export function CostSheet({ cost, onEdit, onOpenReport, onClose }) {
   );
   const footer = (
     <>
+      <PaidMarkButton cost={cost} onDone={onClose} />
       {whyLocked ? <Notice icon="lock-closed" text={whyLocked} /> : changes}
       {Boolean(cost.reportId) && (
         <Button kind="outline" label={t('costs.openReport')} onPress={onOpenReport} />

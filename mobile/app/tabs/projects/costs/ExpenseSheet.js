@@ -14,6 +14,7 @@ import { Notice } from '@/components/Notice';
 import { useExpenseEntry } from '@/hooks/costs/useExpenseEntry';
 import { today } from '@/services/clock';
 import { DrawDownField } from '../orders/DrawDownField';
+import { DueDateField } from './DueDateField';
 import { NameField } from './NameField';
 import { PlaceFields } from './PlaceFields';
 
@@ -54,6 +55,7 @@ export function ExpenseSheet({ beforeSave, onClose, ...start }) {
         {...form.field('invoiceNo')}
       />
       <DateField label={t('terms.date')} max={today()} {...form.field('date')} />
+      <DueDateField form={form} />
       <TextField label={t('expense.description')} {...form.field('description')} />
       {!isLine && !start.item?.record.costLineId && (
         <CheckField
