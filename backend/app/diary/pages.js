@@ -5,7 +5,19 @@ import { formatDay, formatNumber, formatPercent, sumOf } from '#rules';
 
 import { batchesOf } from '../database/queries.js';
 import { hasArrived } from '../media/attachments.js';
-import { bodyWidth, BOLD, footer, GAP, GREY, makeRoom, MARGIN, row, rule, startPdf } from '../pdf/page.js';
+import {
+  bodyWidth,
+  BOLD,
+  footer,
+  GAP,
+  GREY,
+  linesOf,
+  makeRoom,
+  MARGIN,
+  row,
+  rule,
+  startPdf,
+} from '../pdf/page.js';
 import { wordsIn } from '../words.js';
 
 const LABEL_WIDTH = 100;
@@ -78,7 +90,11 @@ function drawText(pdf, diary, { date, authorName, problem, weather, progress, cr
   section(pdf, t('report.weather'), weather ? [[{ text: weatherText }]] : []);
   section(pdf, t('terms.progress'), progressRows(diary, progress));
   section(pdf, t('diary.crew'), crewRows(diary, crew));
-  section(pdf, t('report.notes'), notes ? [[{ text: notes.split(/\r?\n/) }]] : []);
+  section(
+    pdf,
+    t('report.notes'),
+    linesOf(notes).map((text) => [{ text }]),
+  );
   const count = photos.filter((photo) => !hasArrived(photo)).length;
   section(pdf, t('report.photos'), count > 0 ? [[{ text: t('report.photosAwaited', { count }) }]] : []);
 }
@@ -143,11 +159,16 @@ async function* drawEntry(pdf, diary, entry) {
 }
 
 export async function* drawDiary(facts) {
-  const { locale, from, to, project, companyName, entries } = facts;
+  const { locale, from, to, project, companyName, currency, entries } = facts;
   const t = wordsIn(locale);
   const period = [...new Set([from, to])].map((day) => formatDay(day, { locale })).join(' – ');
   const diary = { ...facts, t, period };
-  const pdf = startPdf({ title: `${t('diary.title')} · ${project.name}`, author: companyName, locale });
+  const pdf = startPdf({
+    title: `${t('diary.title')} · ${project.name}`,
+    author: companyName,
+    locale,
+    currency,
+  });
 
   drawTitle(pdf, diary);
   for await (const entry of entries) yield* drawEntry(pdf, diary, entry);

@@ -37,8 +37,10 @@ async function diaryOf({ db, today }, project, { from, to }, isChosen) {
   const reports = await oldestFirst(chosen.select('date')).execute();
   const photos = photosOf(db, chosen).clearSelect().select(db.fn.countAll().as('count'));
   const { name, client, siteAddress } = project;
+  const company = await rowById(db, 'companies', project.companyId);
   return {
-    companyName: (await rowById(db, 'companies', project.companyId)).name,
+    companyName: company.name,
+    currency: company.currency,
     project: { name, client, siteAddress },
     from: from ?? reports[0]?.date ?? to ?? today,
     to: to ?? reports.at(-1)?.date ?? from ?? today,

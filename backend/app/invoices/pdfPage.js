@@ -4,7 +4,6 @@ import { formatAmount, formatDay, formatPercent, sumRowsOf } from '#rules';
 import { block, BOLD, endPdf, GAP, GREY, linesOf, row, rule, startPdf, table } from '../pdf/page.js';
 import { wordsIn } from '../words.js';
 
-const LETTER_CURRENCIES = ['USD', 'CAD'];
 const LABEL_WIDTH = 150;
 const SUM_WIDTH = 150;
 const FIGURE_WIDTH = 90;
@@ -149,8 +148,7 @@ export function drawInvoice({ invoice, details, currency, locale }) {
     amount: (cents, options) => formatAmount(cents, { locale, currency, ...options }),
   };
   const title = t(`invoices.title.${invoice.kind}`, { number: invoice.number });
-  const size = LETTER_CURRENCIES.includes(currency) ? 'LETTER' : 'A4';
-  const pdf = startPdf({ title, author: details.firm.name, locale, size });
+  const pdf = startPdf({ title, author: details.firm.name, locale, currency });
 
   row(pdf, [{ text: title, font: BOLD, size: 20 }]);
   // An invoice that credit notes alone have settled was never paid.

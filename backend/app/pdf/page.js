@@ -18,6 +18,7 @@ export const MARGIN = 56;
 export const GAP = 12;
 export const INK = '#111111';
 export const GREY = '#555555';
+const LETTER_CURRENCIES = ['USD', 'CAD'];
 const TEXT_SIZE = 10;
 const FOOTER_SIZE = 8;
 const GUTTER = 8;
@@ -30,7 +31,9 @@ export const oneLine = (text) => text.normalize().replace(/[\p{Cc}\p{Zl}\p{Zp}]+
 /** The lines of a text that was typed with breaks, such as an address. Blank ones are left out. */
 export const linesOf = (text) => text.split(/[\r\n]+/).filter((line) => line.trim());
 
-export function startPdf({ title, author, locale, size = 'A4' }) {
+/** The firm's currency tells which paper its printer has. */
+export function startPdf({ title, author, locale, currency }) {
+  const size = LETTER_CURRENCIES.includes(currency) ? 'LETTER' : 'A4';
   const info = { Title: title, Author: author };
   return new PDFDocument({ size, margin: MARGIN, font: REGULAR, lang: locale, info, bufferPages: true });
 }

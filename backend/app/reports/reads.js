@@ -1,11 +1,10 @@
 /** Reports as they are answered. */
 import { can, COST_LINE, CREW_LINE, sumOf } from '#rules';
 
-import { findInProject, listScope } from '../access/projects.js';
+import { findInProject } from '../access/projects.js';
 import { rowById } from '../access/records.js';
 import { withNames } from '../books/names.js';
 import { groupedBy, rowsIn } from '../database/queries.js';
-import { newestFirst, pageOf } from '../http/paging.js';
 import { attachmentsOf } from '../media/attachments.js';
 import { uploadOf } from '../media/reads.js';
 import { hoursElsewhereOf } from '../timesheets/bookedHours.js';
@@ -77,12 +76,4 @@ export async function withLines({ db, member }, reports) {
 export async function readReport(call, id) {
   const [report] = await withLines(call, [await findInProject(call, 'reports', id)]);
   return report;
-}
-
-export async function listReports(call) {
-  const reports = call.db
-    .selectFrom('reports')
-    .selectAll()
-    .where(await listScope(call, 'reports'));
-  return pageOf(reports, call.query, newestFirst('reports'), (rows) => withLines(call, rows));
 }

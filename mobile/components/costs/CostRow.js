@@ -27,13 +27,18 @@ function labourSum(t, format, { hours, hourlyRate, dayRate, isUnpriced, taxPct }
   return t('timesheet.plusTax', { wage, pct: format.percent(taxPct, { maxDecimals: 2 }) });
 }
 
-export function CostRow({ cost, onPress }) {
+export function CostRow({ cost, withProject, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
   const category = t(`categories.${cost.category}`);
   const title = cost.title ?? category;
   const what = cost.kind === 'timesheet' ? labourSum(t, format, cost) : cost.title && category;
-  const detail = [cost.isRefund && t('expense.refund'), what, cost.stageName ?? t('terms.noStage')]
+  const detail = [
+    cost.isRefund && t('expense.refund'),
+    what,
+    withProject && cost.projectName,
+    cost.stageName ?? t('terms.noStage'),
+  ]
     .filter(Boolean)
     .join(' · ');
   const day = format.day(cost.date);

@@ -23,7 +23,8 @@ export const fetchCosts = (api, filter) =>
 
 export const csvPathOf = (filter) => `/costs.csv?${new URLSearchParams(givenFilters(filter))}`;
 
-export const useCostMonths = (projectId) => useRead('/costs/months', { projectId }).data?.items ?? [];
+export const useCostMonths = (projectId) =>
+  useRead('/costs/months', givenFilters({ projectId })).data?.items ?? [];
 
 export const useLastCrew = (projectId, before) =>
   useRead('/timesheets/last-crew', { projectId, before }, { enabled: Boolean(before) }).data;

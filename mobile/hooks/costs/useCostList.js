@@ -16,26 +16,27 @@ import { csvPathOf, fetchCosts, useCostMonths, useCosts } from './reads';
 
 const UNFILTERED = { search: '', stageId: null, category: null, month: null };
 
-/** `kind` narrows the tab to one kind of record. */
-export function useCostList(project, kind) {
+/** With no `project` it lists the whole company's. `kind` narrows it to one kind of record. */
+export function useCostList(project, kind, firstChosen) {
   const { t } = useTranslation();
   const session = useSession();
   const { locale, currency } = useFormat();
   const exporting = useBusyTask();
-  const [chosen, setChosen] = useState(UNFILTERED);
+  const [chosen, setChosen] = useState({ ...UNFILTERED, ...firstChosen });
   const { search, ...picked } = chosen;
   const q = useDebounced(search.trim().slice(0, LIMITS.nameLength));
-  const filter = { projectId: project.id, kind, q, ...picked };
+  const projectId = project?.id;
+  const filter = { projectId, kind, q, ...picked };
   const read = useCosts(filter);
   const kinds = kind ? ['timesheet', 'crewSheet'] : ['expense', 'timesheet', 'crewSheet'];
-  const queued = queuedCostsOf(useOutboxItems(), { projectId: project.id, kinds });
+  const queued = queuedCostsOf(useOutboxItems(), { projectId, kinds });
   const projects = useProjects().items;
   const isFiltered = Object.values(chosen).some(Boolean);
   const clear = () => setChosen(UNFILTERED);
 
   /** A cost that is saved and then not in the list would be entered again. */
   async function tellIfOutOfSight(saved) {
-    const movedTo = projects.find(({ id }) => id === saved.projectId && id !== project.id);
+    const movedTo = projects.find(({ id }) => id === saved.projectId && id !== projectId);
     if (movedTo) return showToast({ text: t('costs.moved', { project: movedTo.name }) });
     if (!isFiltered) return;
     // Only the server knows what a search finds, and the list on screen may be from before the save.
@@ -46,7 +47,7 @@ export function useCostList(project, kind) {
   }
 
   function exportCsv() {
-    const name = `${t('costs.fileName')} ${project.name.slice(0, 40)} ${picked.month ?? today()} ${currency}.csv`;
+    const name = `${t('costs.fileName')} ${(project ?? session.company).name.slice(0, 40)} ${picked.month ?? today()} ${currency}.csv`;
     return exporting.run(() =>
       shareServerFile(session, { path: csvPathOf({ ...filter, locale }), name, mimeType: 'text/csv' }),
     );
@@ -56,7 +57,7 @@ export function useCostList(project, kind) {
     read,
     rows: withoutQueued(read.items, queued),
     queued,
-    months: useCostMonths(project.id),
+    months: useCostMonths(projectId),
     chosen,
     isFiltered,
     choose: (change) => setChosen((now) => ({ ...now, ...change })),

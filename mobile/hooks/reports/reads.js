@@ -1,5 +1,5 @@
 /** Stages and reports as their reader should see them: the server's, with the outbox's unsent work on top. */
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { LIMITS } from '#rules';
 import { useOutbox, useOutboxIsOpen, useOutboxItem, useOutboxItems } from '@/context/outbox';
@@ -65,6 +65,12 @@ export function useProjectReports(projectId) {
     [read.items, read.dataUpdatedAt, queued, projectId],
   );
   return { ...read, items };
+}
+
+/** All sites' reports. `filter` may hold `q` and `problem`, and only the plain list is kept for offline. */
+export function useCompanyReports(filter) {
+  const options = { transient: Object.keys(filter).length > 0, placeholderData: keepPreviousData };
+  return usePages('/reports', { ...filter, limit: 20 }, options);
 }
 
 export const reportPath = (id) => `/reports/${encodeURIComponent(id)}`;

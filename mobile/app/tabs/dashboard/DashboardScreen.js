@@ -13,6 +13,7 @@ import { space } from '@/constants/sizes';
 import { useSession } from '@/context/session';
 import { useDashboard } from '@/hooks/dashboard/reads';
 import { usePeriodNames } from '@/hooks/dashboard/usePeriodNames';
+import { CompanyLinks } from '../company/CompanyLinks';
 import { AlertCount } from './Alerts';
 import { Answers } from './Answers';
 import { ChosenProject } from './CutList';
@@ -91,6 +92,7 @@ export function DashboardScreen({ navigation }) {
               </Stack>
             )}
           </ReadState>
+          {read.data?.projects.length > 0 && <CompanyLinks navigation={navigation} />}
         </Page>
       </ChosenProject>
     </Screen>

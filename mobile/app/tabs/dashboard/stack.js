@@ -1,4 +1,5 @@
 /** The managers' first tab. */
+import { companyPages } from '../company/pages';
 import { DashboardScreen } from './DashboardScreen';
 
 export const dashboardTab = {
@@ -8,4 +9,5 @@ export const dashboardTab = {
   icon: 'line-chart',
   Home: DashboardScreen,
   permission: 'seeMoney',
+  pages: companyPages,
 };

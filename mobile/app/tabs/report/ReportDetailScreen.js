@@ -10,11 +10,13 @@ import { useSession } from '@/context/session';
 import { useStages } from '@/hooks/reads';
 import { usePhotoFiles, useReport } from '@/hooks/reports/reads';
 import { useOutboxActions } from '@/hooks/reports/useOutboxActions';
+import { isUnsent } from '@/services/outbox/items';
 import { LogButton } from '../projects/log/LogButton';
 import { ReportDetails } from './ReportDetails';
+import { ShareReportButton } from './ShareReportButton';
 
 function Report({ read }) {
-  const { data: report, item } = read;
+  const { data: report, item, siteName } = read;
   return (
     <Page>
       <StaleNotice read={read} />
@@ -24,6 +26,7 @@ function Report({ read }) {
         syncState={useSyncState(item)}
         photoFiles={usePhotoFiles(report.photos)}
       />
+      {!(item && isUnsent(item)) && <ShareReportButton report={report} siteName={siteName} />}
     </Page>
   );
 }

@@ -48,7 +48,7 @@ export function CostListHeader({ view, stages, withCategories, besideSearch }) {
     onChange: (value) => view.choose({ [name]: value }),
   });
 
-  const stageOptions = stages.map(({ id, name }) => ({ value: id, label: name }));
+  const stageOptions = stages?.map(({ id, name }) => ({ value: id, label: name }));
   const noStage = withCategories ? [{ value: NO_STAGE, label: t('terms.noStage') }] : [];
   const categories = COST_CATEGORIES.map((value) => ({ value, label: t(`categories.${value}`) }));
   const months = view.months.map((value) => ({ value, label: format.month(value, { withYear: true }) }));
@@ -67,12 +67,14 @@ export function CostListHeader({ view, stages, withCategories, besideSearch }) {
   );
   const chips = (
     <>
-      <FilterChip
-        title={t('terms.stage')}
-        allLabel={t('costs.allStages')}
-        options={[...noStage, ...stageOptions]}
-        {...filter('stageId')}
-      />
+      {stages && (
+        <FilterChip
+          title={t('terms.stage')}
+          allLabel={t('costs.allStages')}
+          options={[...noStage, ...stageOptions]}
+          {...filter('stageId')}
+        />
+      )}
       {withCategories && (
         <FilterChip
           title={t('expense.category')}

@@ -5,7 +5,7 @@ import { Icon } from '@/components/Icon';
 import { CellText, dayColumn, FigureText } from '@/components/table/cells';
 import { useFormat } from '@/context/format';
 
-export function useCostColumns(kind, total) {
+export function useCostColumns(kind, total, { withProject } = {}) {
   const { t } = useTranslation();
   const format = useFormat();
   const categoryOf = (cost) => t(`categories.${cost.category}`);
@@ -53,11 +53,11 @@ export function useCostColumns(kind, total) {
     },
     { ...dayColumn(format, 'date'), title: t('terms.date'), spare: 1 },
     {
-      title: t('terms.stage'),
+      title: withProject ? t('terms.project') : t('terms.stage'),
       width: 144,
       grows: 2,
       spare: 3,
-      text: (cost) => cost.stageName ?? t('terms.noStage'),
+      text: (cost) => (withProject ? cost.projectName : (cost.stageName ?? t('terms.noStage'))),
     },
     ...(kind ? ofTimesheets : ofAllCosts),
     { title: t('terms.amount'), cents: (cost) => toCents(cost.amount), total: total && toCents(total) },

@@ -12,19 +12,20 @@ import { useFormat } from '@/context/format';
 import { useReportWords } from '@/context/reportWords';
 
 /** `syncState` is given for a report that this device has sent, or is sending. */
-export function ReportCard({ report, thumb, syncState, ...props }) {
+export function ReportCard({ report, thumb, syncState, withSite, ...props }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useReportWords();
   const { date, authorName, weather, photos } = report;
   const details = [
+    withSite && format.day(date),
     authorName,
     weather && words.weather(weather),
     photos.length > 0 && t('photos.count', { count: photos.length }).replace(/ /g, '\u00a0'),
   ];
   return (
     <RecordCard
-      title={format.day(date)}
+      title={withSite ? report.projectName : format.day(date)}
       detail={details.filter(Boolean).join(' · ')}
       leading={photos.length > 0 && <MediaImage file={thumb} style={styles.thumb} />}
       {...props}
