@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
+    maxWidth: '100%',
     paddingHorizontal: space.xl,
     paddingVertical: space.sm,
     borderRadius: target.glove / 2,

@@ -36,6 +36,13 @@ export function List({ read, items = read.items, table, empty, ...props }) {
   return useIsDesk() && table ? <DeskList table={table} {...list} /> : <CardList {...list} />;
 }
 
+const Toolbar = ({ header, add }) => (
+  <Row gap="md" align="flex-start">
+    <Stack grow>{header}</Stack>
+    {add && <Button icon="add" label={add.label} onPress={add.onPress} />}
+  </Row>
+);
+
 /** Only the table makes room for an open record, so the toolbar never wraps and moves the row that was clicked. */
 function DeskList({ read, items, table, header, notices, nothing, add }) {
   const { bottom } = useSafeAreaInsets();
@@ -48,10 +55,7 @@ function DeskList({ read, items, table, header, notices, nothing, add }) {
         onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setTop?.(layout.height)}
       >
         <StaleNotice read={read} />
-        <Row gap="md" align="flex-start">
-          <Stack grow>{header}</Stack>
-          {add && <Button icon="add" label={add.label} onPress={add.onPress} />}
-        </Row>
+        <Toolbar header={header} add={add} />
       </Stack>
       <Stack
         gap="sm"
@@ -71,6 +75,7 @@ function DeskList({ read, items, table, header, notices, nothing, add }) {
 
 function CardList({ read, items, renderCard, header, notices, nothing, add, singleColumn, ...props }) {
   const { bottom } = useSafeAreaInsets();
+  const isDesk = useIsDesk();
   const columns = useIsWide() && !singleColumn ? 2 : 1;
   return (
     <Stack gap="none" grow>
@@ -85,9 +90,9 @@ function CardList({ read, items, renderCard, header, notices, nothing, add, sing
             </View>
           )}
           ListHeaderComponent={
-            <Stack style={(header || notices || read.error) && styles.header}>
+            <Stack style={(header || notices || (isDesk && add) || read.error) && styles.header}>
               <StaleNotice read={read} />
-              {header}
+              {isDesk && add ? <Toolbar header={header} add={add} /> : header}
               {notices}
             </Stack>
           }
@@ -101,7 +106,7 @@ function CardList({ read, items, renderCard, header, notices, nothing, add, sing
           {...props}
         />
       </View>
-      {add && <AddButton {...add} />}
+      {add && !isDesk && <AddButton {...add} />}
     </Stack>
   );
 }

@@ -6,7 +6,7 @@ import { palette } from '@/constants/palette';
 import { space, target, width } from '@/constants/sizes';
 import { IconButton } from './Button';
 import { HeaderTitle } from './HeaderTitle';
-import { Row, useIsDesk } from './Layout';
+import { Row, useIsDesk, useIsTextLarge } from './Layout';
 
 /**
  * `narrow` centres a form's header over a narrow Page, and `wide` lets it follow a table to the edges of a desk.
@@ -15,6 +15,7 @@ import { Row, useIsDesk } from './Layout';
 export function Screen({ title, subtitle, onBack, actions, fill = 'page', narrow, wide, children }) {
   const { t } = useTranslation();
   const { top, left, right } = useSafeAreaInsets();
+  const isTextLarge = useIsTextLarge();
   const isFull = useIsDesk() && wide;
   const frame = { backgroundColor: palette[fill], paddingTop: top, paddingLeft: left, paddingRight: right };
   return (
@@ -27,7 +28,7 @@ export function Screen({ title, subtitle, onBack, actions, fill = 'page', narrow
           <HeaderTitle
             title={title}
             subtitle={subtitle}
-            variant={onBack ? 'heading' : 'title'}
+            variant={onBack || isTextLarge ? 'heading' : 'title'}
             aria-level={1}
             numberOfLines={2}
           />

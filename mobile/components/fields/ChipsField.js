@@ -1,4 +1,4 @@
-/** One choice among a few, as chips. `options` are `{ value, label, icon?, disabled? }`; `optional` lets a tap undo it. */
+/** One choice among a few, as chips. `options` are `{ value, label, icon?, fill?, disabled? }`; `optional` lets a tap undo it. */
 import { pastelAt } from '@/constants/palette';
 import { Chip } from '../Chip';
 import { Row } from '../Layout';
@@ -15,7 +15,7 @@ export function ChipsField({ label, hint, error, options, value, onChange, optio
             icon={option.icon}
             disabled={option.disabled}
             size={size}
-            fill={pastelAt(index)}
+            fill={option.fill ?? pastelAt(index)}
             chosen={option.value === value}
             onPress={() => onChange(optional && option.value === value ? null : option.value)}
           />

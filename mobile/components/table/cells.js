@@ -28,7 +28,7 @@ export function ProgressCell({ percent, mark = '' }) {
       <View style={styles.bar}>
         <ProgressBar label={t('terms.progress')} percent={percent} />
       </View>
-      <FigureText style={styles.percent}>{format.percent(percent) + mark}</FigureText>
+      <FigureText style={styles.percent}>{format.progress(percent) + mark}</FigureText>
     </>
   );
 }

@@ -42,7 +42,7 @@ export function ProjectCard({ project, ...props }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { name, client, progressPct, outlook } = project;
-  const figure = <Text variant="subfigure">{format.percent(progressPct)}</Text>;
+  const figure = <Text variant="subfigure">{format.progress(progressPct)}</Text>;
   return (
     <RecordCard title={name} detail={client} figure={figure} fill={fillOfProject(project)} {...props}>
       <ProgressBar label={t('terms.progress')} percent={progressPct} />

@@ -8,7 +8,6 @@ import { Notice } from '@/components/Notice';
 import { SyncTag } from '@/components/outbox/SyncTag';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
-import { pastelAt } from '@/constants/palette';
 import { tabularFigures } from '@/constants/type';
 import { useFormat } from '@/context/format';
 import { useReportWords } from '@/context/reportWords';
@@ -19,10 +18,10 @@ import { Receipt } from './Receipt';
 
 function ProgressLines({ lines }) {
   const words = useReportWords();
-  return lines.map((line, index) => (
+  return lines.map((line) => (
     <RecordCard
       key={line.stageId}
-      fill={pastelAt(index)}
+      fill={line.newPct === 100 ? 'green' : 'blue'}
       title={words.stage(line)}
       figure={<Text variant="strong">{words.change(line)}</Text>}
     >

@@ -25,7 +25,9 @@ export function useCostColumns(kind, total, { withProject } = {}) {
       spare: 4,
       align: 'right',
       sortBy: (cost) => toCents(cost.hourlyRate),
-      draw: (cost) => <FigureText>{format.amount(cost.hourlyRate)}</FigureText>,
+      draw: (cost) => (
+        <FigureText>{cost.isUnpriced ? t('crew.noRate') : format.amount(cost.hourlyRate)}</FigureText>
+      ),
     },
   ];
   const ofAllCosts = [
@@ -33,7 +35,10 @@ export function useCostColumns(kind, total, { withProject } = {}) {
       title: t('expense.category'),
       width: 168,
       spare: 4,
-      text: (cost) => (cost.isRefund ? t('expense.refund') : categoryOf(cost)),
+      text: (cost) =>
+        [cost.isRefund && t('expense.refund'), categoryOf(cost), cost.isUnpriced && t('crew.noRate')]
+          .filter(Boolean)
+          .join(' · '),
     },
     { title: t('expense.invoiceNo'), width: 144, spare: 5, text: (cost) => cost.invoiceNo },
   ];

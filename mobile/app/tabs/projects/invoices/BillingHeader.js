@@ -59,7 +59,7 @@ export function BillingHeader({ projectId, onStart, onOpenTerms }) {
           <Row>{links}</Row>
           {valuation}
         </Row>
-        <Row wrap gap="xl" style={styles.facts}>
+        <Row wrap style={styles.facts}>
           {facts}
         </Row>
       </Stack>
@@ -69,11 +69,11 @@ export function BillingHeader({ projectId, onStart, onOpenTerms }) {
     <Card fill="white">
       <Stack gap="xs">{facts}</Stack>
       {valuation}
-      <Row spread wrap>
+      <Row spread wrap gap="none">
         {links}
       </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ facts: { rowGap: space.xs, padding: space.sm } });
+const styles = StyleSheet.create({ facts: { columnGap: space.xl, padding: space.sm } });

@@ -19,7 +19,13 @@ const LOOKS = {
   overpaid: { tone: 'amber', icon: 'return-down-back' },
 };
 
-const FILLS = { sent: 'orange', partPaid: 'orange', overpaid: 'orange', overdue: 'red', paid: 'green' };
+export const INVOICE_FILLS = {
+  sent: 'orange',
+  partPaid: 'orange',
+  overpaid: 'orange',
+  overdue: 'red',
+  paid: 'green',
+};
 
 function stateOf({ status, dueDate, paid, credited, outstanding, overpaid }) {
   if (toCents(overpaid) > 0) return 'overpaid';
@@ -29,7 +35,8 @@ function stateOf({ status, dueDate, paid, credited, outstanding, overpaid }) {
 }
 
 /** An issued credit note waits for nothing. */
-export const fillOfInvoice = (invoice) => (invoice.kind !== 'credit' && FILLS[stateOf(invoice)]) || 'grey';
+export const fillOfInvoice = (invoice) =>
+  (invoice.kind !== 'credit' && INVOICE_FILLS[stateOf(invoice)]) || 'grey';
 
 /** Where the invoice stands, as a Tag's props. */
 export function tagOf(t, invoice) {

@@ -3,21 +3,8 @@ import { useOutboxItem, useSyncState } from '@/context/outbox';
 import { usePhotoFiles } from '@/hooks/reports/reads';
 import { ReportCard } from './ReportCard';
 
-function fillOf({ notices, progress }, syncState) {
-  if (notices?.length > 0 || (syncState && syncState !== 'synced')) return 'orange';
-  return progress.length > 0 ? 'blue' : 'grey';
-}
-
 export function ListedReport({ report, ...props }) {
   const syncState = useSyncState(useOutboxItem(report.id));
   const [first] = usePhotoFiles(report.photos.slice(0, 1));
-  return (
-    <ReportCard
-      report={report}
-      thumb={first?.thumb}
-      syncState={syncState}
-      fill={fillOf(report, syncState)}
-      {...props}
-    />
-  );
+  return <ReportCard report={report} thumb={first?.thumb} syncState={syncState} {...props} />;
 }

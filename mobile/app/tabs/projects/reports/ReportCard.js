@@ -11,6 +11,12 @@ import { radius, target } from '@/constants/sizes';
 import { useFormat } from '@/context/format';
 import { useReportWords } from '@/context/reportWords';
 
+function fillOf({ notices, progress, problem, problemSeenAt }, syncState) {
+  if (problem && !problemSeenAt) return 'red';
+  if (notices?.length > 0 || (syncState && syncState !== 'synced')) return 'orange';
+  return progress.length > 0 ? 'blue' : 'grey';
+}
+
 /** `syncState` is given for a report that this device has sent, or is sending. */
 export function ReportCard({ report, thumb, syncState, withSite, ...props }) {
   const { t } = useTranslation();
@@ -28,8 +34,8 @@ export function ReportCard({ report, thumb, syncState, withSite, ...props }) {
       title={withSite ? report.projectName : format.day(date)}
       detail={details.filter(Boolean).join(' · ')}
       leading={photos.length > 0 && <MediaImage file={thumb} style={styles.thumb} />}
+      fill={fillOf(report, syncState)}
       {...props}
-      {...(report.problem && !report.problemSeenAt && { fill: 'red' })}
     >
       <ReportSummary report={report} />
       {words.news({ notices: report.notices }).map((line) => (

@@ -6,17 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { budgetLeft } from '#rules';
 import { Amount } from '@/components/Amount';
 import { AmountFact } from '@/components/AmountFact';
+import { FitText } from '@/components/FitText';
 import { Row, Stack } from '@/components/Layout';
 import { ProgressBar } from '@/components/ProgressBar';
-import { Text } from '@/components/Text';
 import { spendingOf } from '@/hooks/projects/spending';
 
 function Side({ label, cents, align, tone }) {
   return (
     <Stack gap="none" grow>
-      <Text variant="small" tone="secondary" align={align}>
+      <FitText variant="small" tone="secondary" align={align}>
         {label}
-      </Text>
+      </FitText>
       {cents !== undefined && <Amount cents={cents} align={align} tone={tone} />}
     </Stack>
   );

@@ -7,7 +7,6 @@ import { SearchField } from '@/components/fields/SearchField';
 import { Notice } from '@/components/Notice';
 import { ReadState } from '@/components/States';
 import { Text } from '@/components/Text';
-import { pastelAt } from '@/constants/palette';
 import { searchIn } from '@/services/search';
 import { StageProgressCard } from './StageProgressCard';
 
@@ -56,11 +55,10 @@ export function ProgressSection({ form }) {
     if (shown.length === 0) {
       return <Text tone="secondary">{search ? t('common.noMatches') : t('report.noStages')}</Text>;
     }
-    return shown.map((stage, index) => (
+    return shown.map((stage) => (
       <StageProgressCard
         key={stage.id}
         stage={stage}
-        fill={pastelAt(index)}
         line={progress[stage.id]}
         lostPct={lostPctOf(stage)}
         isLookingUp={stages.isLookingUp}

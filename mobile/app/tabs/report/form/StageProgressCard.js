@@ -76,7 +76,7 @@ function FinalizedCard({ name, lostPct }) {
 }
 
 /** `line` is the report's line for this stage, if it has one. With no figure to start from, one can only be typed. */
-export function StageProgressCard({ stage, line, lostPct, isLookingUp, hasError, fill, onStep, onSet }) {
+export function StageProgressCard({ stage, line, lostPct, isLookingUp, hasError, onStep, onSet }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useReportWords();
@@ -87,7 +87,7 @@ export function StageProgressCard({ stage, line, lostPct, isLookingUp, hasError,
   const isChanged = Number.isFinite(line?.newPct);
   const pct = isChanged ? line.newPct : startPct;
   return (
-    <Card ref={view} fill={fill} style={[styles.card, isChanged && styles.changed]}>
+    <Card ref={view} fill={pct === 100 ? 'green' : 'blue'} style={[styles.card, isChanged && styles.changed]}>
       <Row spread align="flex-start">
         <Text variant="strong">{name}</Text>
         <Text
