@@ -101,7 +101,7 @@ test('each reason has its sentence and leads to where it is dealt with, and the 
     ['Hasty', 'Likely to end €', '/overview'],
     ['Extra', 'Work costing €600.00 is going on under a change', '/stages'],
     ['Wet', 'Will Worker reported a problem: Trench flooded', '/reports/'],
-    ['Wet', 'Hours with no rate, so not yet in the costs: 7.5.', '/timesheets', 'hours with no rate'],
+    ['Wet', 'Hours with no rate, so not yet in the costs: 7.5.', '/settings/crew', 'hours with no rate'],
     ['Empty', 'Nobody is assigned to this site.', '/team'],
     ['Silent', 'No report for 100 days.', '/reports'],
   ];

@@ -17,7 +17,7 @@ export const REASONS = {
   no_report: { icon: 'document-text', tone: 'secondary', placeOf: tab('Reports') },
   unassigned: { icon: 'person-add', tone: 'secondary', placeOf: tab('ProjectTeam') },
   problem: { icon: 'warning', tone: 'red', placeOf: (_job, { reportId }) => ['ReportDetail', { reportId }] },
-  unpriced_hours: { icon: 'people', tone: 'amber', placeOf: tab('Timesheets') },
+  unpriced_hours: { icon: 'people', tone: 'amber', placeOf: () => ['CrewList'] },
   to_bill: { icon: 'receipt', tone: 'link', placeOf: tab('Invoices') },
   overdue: { icon: 'cash', tone: 'amber', placeOf: tab('Invoices') },
 };
