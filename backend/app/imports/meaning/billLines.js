@@ -92,12 +92,13 @@ export function linesOf(reading, { rows }) {
     measures: cellsOf(rows, 'quantity', 'rate'),
   });
   const percentOf = percentReader(cellsOf(rows, 'progress'), read);
-  const hasAmounts = new Set(rows.filter((row) => amountOf(row, read).units).map(({ columns }) => columns));
+  const amounts = rows.map((row) => amountOf(row, read));
+  const hasAmounts = new Set(rows.filter((_, at) => amounts[at].units).map(({ columns }) => columns));
 
-  return rows.map((row) => {
+  return rows.map((row, at) => {
     const [quantity, rate] = ['quantity', 'rate'].map((role) => read(cellOf(row, role)));
     const product = productOf(quantity, rate);
-    const written = amountOf(row, read);
+    const written = amounts[at];
     const isWorkedOut =
       product !== undefined &&
       (cellOf(row, 'value') === UNCALCULATED || !(hasAmounts.has(row.columns) || written.isText));

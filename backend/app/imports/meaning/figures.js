@@ -13,6 +13,7 @@ const OTHER_SIGN = { '.': ',', ',': '.' };
 const FIGURE =
   /^[^\p{L}\d]*(?:\p{L}{1,3}[^\p{L}\d]+)?(\d(?:[\d.,'’\s]*\d)?)[^\p{L}\d]*(?:\p{L}{1,4}[^\p{L}\d]*)?$/u;
 const NOTHING = /^[\s\p{Sc}]*(?:(?:[-–—−]+|nil)[\s\p{Sc}]*(?:lei|ron|eur)?)?$/iu;
+const PAST_THE_CENTS = { '.': /(\.\d\d)(\d+)(?=\D*$)/, ',': /(,\d\d)(\d+)(?=\D*$)/ };
 const MINUS = /[-\u2010-\u2015\u2212]/;
 
 const figureIn = (cell) =>
@@ -53,16 +54,16 @@ export function notationOf({ amounts, measures, locale }) {
 function readText(text, sign, currency) {
   const [, credit] = /(?<!\p{L})(?:(cr)|dr)\.?$/iu.exec(text) ?? [];
   let further = '';
-  const inCents = text
-    .replace(/(?<!\p{L})[cd]r\.?$/iu, '')
-    .replace(new RegExp(`(\\${sign}\\d\\d)(\\d+)(?=\\D*$)`), (_, kept, rest) => {
-      further = rest;
-      return kept;
-    });
+  const inCents = text.replace(/(?<!\p{L})[cd]r\.?$/iu, '').replace(PAST_THE_CENTS[sign], (_, kept, rest) => {
+    further = rest;
+    return kept;
+  });
   const parse = (typed, code) => parseAmount(typed, { locale: LOCALE_OF_SIGN[sign], currency: code });
 
-  const named = [currency, ...CURRENCIES].find((code) => parse(inCents, code).error !== 'other_currency');
-  let read = parse(inCents, named ?? currency);
+  let read;
+  const named = [currency, ...CURRENCIES].find(
+    (code) => (read = parse(inCents, code)).error !== 'other_currency',
+  );
   const isNegative = read.error === 'negative';
   if (isNegative)
     read = parse(inCents.includes('(') ? inCents.replace(/[()]/g, '') : inCents.replace(MINUS, ''), named);

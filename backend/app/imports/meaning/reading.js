@@ -1,4 +1,6 @@
 /** What the reading of one sheet has to tell or ask, and the user's answers so far. */
+import memoize from 'lodash/memoize.js';
+
 import { CURRENCIES, fromCents } from '#rules';
 
 import { figureReader, notationOf } from './figures.js';
@@ -78,7 +80,7 @@ export class Reading {
   figuresFor({ amounts, measures = [] }) {
     const { sign, unclear } = notationOf({ amounts, measures, locale: this.locale });
     const chosen = unclear && this.ask('decimalSign', ['.', ','], { text: unclear });
-    return figureReader(chosen || sign, this.currency);
+    return memoize(figureReader(chosen || sign, this.currency));
   }
 
   /**
