@@ -27,3 +27,6 @@ export const hasThumbnail = (contentType) => THUMBNAIL_TYPES.includes(contentTyp
 
 /** Invite codes leave out characters that are taken for others: 0 and O, 1, I and L, 2 and Z, 5 and S, 8 and B, U and V. */
 export const INVITE_ALPHABET = 'ACDEFGHJKMNPQRTWXY34679';
+
+/** What the report form offers. Other programs may send any text. */
+export const WEATHER_KINDS = ['sun', 'cloud', 'rain', 'wind', 'snow', 'storm'];

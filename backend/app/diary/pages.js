@@ -1,7 +1,7 @@
 /** Draws a site diary, and yields its bytes as they are made, so that a year takes no more memory than a week. */
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
-import { formatDay, formatNumber, formatPercent, sumOf } from '#rules';
+import { formatDay, formatNumber, formatPercent, sumOf, WEATHER_KINDS } from '#rules';
 
 import { batchesOf } from '../database/queries.js';
 import { hasArrived } from '../media/attachments.js';
@@ -34,17 +34,36 @@ const ENTRY_START_HEIGHT = 110;
 const PAGES_HELD = 20;
 
 const label = (text = '') => ({ text, width: LABEL_WIDTH, size: 9, color: GREY });
+/** pdfkit takes seconds to break a word that fills many lines, so it is given places to break. */
+const breakable = (text) => text.replace(/\S{40}(?=\S)/gu, '$&\u200b');
+/** A paragraph is laid out in one go, so one of over half a page is cut, between two words. */
+const paragraphsOf = (notes) =>
+  linesOf(notes).flatMap((line) => breakable(line).match(/.{1,2000}(?:[\s\u200b]|$)/gsu));
+
 const figure = (text) => ({ text, width: FIGURE_WIDTH, align: 'right', fits: true });
 
+/** The bytes made so far. Other requests get a turn with them. */
+async function* drawnBytes(pdf) {
+  if (pdf.readableLength > 0) yield pdf.read();
+  await letOthersRun();
+}
+
 /** Rows under one label, which stands beside the first. */
-function section(pdf, title, rows) {
-  rows.forEach((cells, index) => row(pdf, [label(index === 0 ? title : ''), ...cells]));
+async function* section(pdf, title, rows) {
+  for (const [index, cells] of rows.entries()) {
+    row(pdf, [label(index === 0 ? title : ''), ...cells]);
+    yield* drawnBytes(pdf);
+  }
   if (rows.length > 0) pdf.y += GAP / 3;
 }
 
-function drawTitle(pdf, { t, companyName, project, period, reportIds }) {
+async function* drawTitle(pdf, { t, companyName, project, period, reportIds }) {
+  // The first use of each font reads it, which takes a while.
+  yield* drawnBytes(pdf);
   row(pdf, [{ text: t('diary.title'), font: BOLD, size: 20 }]);
+  yield* drawnBytes(pdf);
   row(pdf, [{ text: companyName, color: GREY }]);
+  yield* drawnBytes(pdf);
   pdf.y += GAP / 2;
   const facts = [
     [t('terms.project'), project.name],
@@ -75,7 +94,7 @@ function crewRows({ t, locale }, crew) {
   return crew.length > 1 ? [...rows, total.map((cell) => ({ ...cell, font: BOLD }))] : rows;
 }
 
-function drawText(pdf, diary, { date, authorName, problem, weather, progress, crew, notes, photos }) {
+async function* drawText(pdf, diary, { date, authorName, problem, weather, progress, crew, notes, photos }) {
   const { t, locale } = diary;
   const day = formatDay(date, { locale, style: 'long' });
   row(pdf, [
@@ -84,19 +103,21 @@ function drawText(pdf, diary, { date, authorName, problem, weather, progress, cr
   ]);
   rule(pdf);
   if (problem) row(pdf, [{ text: t('problem.tick'), font: BOLD, color: RED }]);
-  // Other programs may send any text as the weather.
-  const kinds = t('weather', { returnObjects: true });
-  const weatherText = Object.hasOwn(kinds, weather) ? kinds[weather] : weather;
-  section(pdf, t('report.weather'), weather ? [[{ text: weatherText }]] : []);
-  section(pdf, t('terms.progress'), progressRows(diary, progress));
-  section(pdf, t('diary.crew'), crewRows(diary, crew));
-  section(
+  const weatherText = WEATHER_KINDS.includes(weather) ? t(`weather.${weather}`) : weather;
+  yield* section(pdf, t('report.weather'), weather ? [[{ text: weatherText }]] : []);
+  yield* section(pdf, t('terms.progress'), progressRows(diary, progress));
+  yield* section(pdf, t('diary.crew'), crewRows(diary, crew));
+  yield* section(
     pdf,
     t('report.notes'),
-    linesOf(notes).map((text) => [{ text }]),
+    paragraphsOf(notes).map((text) => [{ text }]),
   );
   const count = photos.filter((photo) => !hasArrived(photo)).length;
-  section(pdf, t('report.photos'), count > 0 ? [[{ text: t('report.photosAwaited', { count }) }]] : []);
+  yield* section(
+    pdf,
+    t('report.photos'),
+    count > 0 ? [[{ text: t('report.photosAwaited', { count }) }]] : [],
+  );
 }
 
 function drawPictures(pdf, { t }, pictures) {
@@ -128,12 +149,6 @@ function endPages(pdf, { t, project, period }) {
   pdf.flushPages();
 }
 
-/** The bytes made so far. Other requests get a turn with them. */
-async function* drawnBytes(pdf) {
-  if (pdf.readableLength > 0) yield pdf.read();
-  await letOthersRun();
-}
-
 async function* drawEntry(pdf, diary, entry) {
   const { t, locale, pictureOf } = diary;
   pdf.y += GAP * 1.5;
@@ -142,7 +157,7 @@ async function* drawEntry(pdf, diary, entry) {
     pdf.addPage();
   }
   makeRoom(pdf, ENTRY_START_HEIGHT);
-  drawText(pdf, diary, entry);
+  yield* drawText(pdf, diary, entry);
   yield* drawnBytes(pdf);
 
   const about = { date: formatDay(entry.date, { locale }), author: entry.authorName };
@@ -170,7 +185,7 @@ export async function* drawDiary(facts) {
     currency,
   });
 
-  drawTitle(pdf, diary);
+  yield* drawTitle(pdf, diary);
   for await (const entry of entries) yield* drawEntry(pdf, diary, entry);
   endPages(pdf, diary);
   pdf.end();

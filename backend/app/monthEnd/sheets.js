@@ -53,14 +53,11 @@ const billColumns = (t) => [
 
 /** A credit note is negative. No column says what has been paid, which later months would change. */
 function invoiceColumns(t, { currency, vatName }) {
-  const kinds = {
-    ...t('invoices.about', { returnObjects: true }),
-    ...t('monthEnd.kinds', { returnObjects: true }),
-  };
+  const kindOf = ({ kind }) => t([`monthEnd.kinds.${kind}`, `invoices.about.${kind}`]);
   const signed = (title, name) => column(title, 'amount', (row) => invoiceSign(row) * row[name]);
   return [
     ...billColumns(t),
-    column(t('export.columns.kind'), 'text', (row) => kinds[row.kind]),
+    column(t('export.columns.kind'), 'text', kindOf),
     column(t('monthEnd.columns.corrects'), 'text', 'correctedNumber'),
     column(t('terms.billed'), 'amount', 'billed'),
     signed(t('monthEnd.columns.net'), 'amount'),

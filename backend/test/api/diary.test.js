@@ -106,6 +106,12 @@ test('a long diary keeps every line of its notes, and numbers every page', async
   expect(pages.map((page) => Number(/Page (\d+)/.exec(page)[1]))).toEqual(pages.map((_, index) => index + 1));
 });
 
+test('a note that is one endless word is printed whole', async () => {
+  const site = await addSite(firm.owner);
+  await firm.owner.post('/reports', site.report({ notes: 'Z'.repeat(10_000) }));
+  expect((await textOf(await diaryOf(firm.owner, '', site))).match(/Z/g)).toHaveLength(10_000);
+});
+
 test('a photo is shrunk only as far as it takes for them all to be mailed', async () => {
   const create = { width: 1280, height: 960, channels: 3, noise: { type: 'gaussian', mean: 128, sigma: 30 } };
   const { mediaId } = await firm.owner.upload(await sharp({ create }).jpeg().toBuffer());
