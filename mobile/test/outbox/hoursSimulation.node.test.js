@@ -31,7 +31,8 @@ async function play(seed) {
   // By report: its crew as the foreman left it, or null once he has deleted it.
   const meant = new Map();
   const served = new Map();
-  const outcome = { site, meant, rates, told: new Set() };
+  const stageIds = new Map();
+  const outcome = { site, meant, rates, stageIds, told: new Set() };
 
   let faultRate = random.pick([0.2, 0.6]);
   const overhear = ({ url }, answer) => {
@@ -50,12 +51,16 @@ async function play(seed) {
     }
   }
   const someHours = () => (1 + random.below(1200)) / 100;
-  const someWorker = () => ({
-    id: randomUUID(),
-    workerName: random.pick([...Object.keys(RATES), newcomer]),
-    stageId: random.pick(site.stageIds),
-    hours: someHours(),
-  });
+  function someWorker() {
+    const line = {
+      id: randomUUID(),
+      workerName: random.pick([...Object.keys(RATES), newcomer]),
+      stageId: random.pick(site.stageIds),
+      hours: someHours(),
+    };
+    stageIds.set(line.id, line.stageId);
+    return line;
+  }
 
   async function submit() {
     const record = site.draft(phone, { crew: [someWorker(), someWorker()] });
@@ -117,7 +122,7 @@ test(
   async () => {
     let toldCount = 0;
     for (let seed = 1; seed <= RUNS; seed++) {
-      const { site, meant, rates, told } = await play(seed);
+      const { site, meant, rates, stageIds, told } = await play(seed);
       const reports = await site.reports();
       expect([seed, await site.expenses()]).toEqual([
         seed,
@@ -126,9 +131,8 @@ test(
       for (const [id, crew] of meant) {
         const stored = reports.find((report) => report.id === id)?.crew ?? null;
         if (!told.has(id)) expect([seed, hoursOf(stored)]).toEqual([seed, hoursOf(crew)]);
-        // What the finalizing held back is only the lines on its stage.
-        const isFree = ({ id: lineId }) =>
-          stored?.find((line) => line.id === lineId)?.stageStatus !== 'finalized';
+        // What the finalizing held back is only the lines that were put on its stage, which pricing may since have moved.
+        const isFree = (line) => stageIds.get(line.id) !== site.stageIds[0];
         if (crew)
           expect([seed, hoursOf(stored.filter(isFree))]).toEqual([seed, hoursOf(crew.filter(isFree))]);
       }
