@@ -14,4 +14,5 @@ export { OverviewTab } from '../tabs/projects/overview/OverviewTab';
 export { DiarySheet } from '../tabs/projects/reports/DiarySheet';
 export { OwnFigure } from '../tabs/projects/stages/OwnFigure';
 export { ProjectTeamTab } from '../tabs/projects/team/ProjectTeamTab';
+export { CrewListScreen } from '../tabs/settings/crew/CrewListScreen';
 export { TeamPage } from '../tabs/team/TeamPage';

@@ -1,6 +1,6 @@
 /** The Settings tab with its currency page and the crew list. */
+import { officeScreen } from '../../office';
 import { Arrival } from './Arrival';
-import { CrewListScreen } from './crew/CrewListScreen';
 import { CurrencyPage } from './CurrencyPage';
 import { SettingsPage } from './SettingsPage';
 
@@ -12,7 +12,12 @@ export const settingsTab = {
   Home: SettingsPage,
   Companion: Arrival,
   pages: [
-    { name: 'CrewList', path: 'settings/crew', component: CrewListScreen, permission: 'editCrew' },
+    {
+      name: 'CrewList',
+      path: 'settings/crew',
+      component: officeScreen('CrewListScreen'),
+      permission: 'editCrew',
+    },
     { name: 'Currency', path: 'settings/currency', component: CurrencyPage, permission: 'seeMoney' },
   ],
 };
