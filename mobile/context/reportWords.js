@@ -76,12 +76,11 @@ export function useReportWords() {
       'progress.newPct': percent,
       crew: () => hours(line.hours),
       'crew.hours': () => hours(value),
-      'crew.stageId': () => stageKnownTo(item, line),
       costs: amount,
       'costs.amount': amount,
       'costs.description': () => value,
-      'costs.stageId': () => stageKnownTo(item, line),
-    }[field];
+      stageId: () => stageKnownTo(item, line),
+    }[part === 'stageId' ? part : field];
     return show && value !== null && value !== ''
       ? t('outbox.replacedValue', { what, value: show() })
       : t('outbox.replaced', { what });
