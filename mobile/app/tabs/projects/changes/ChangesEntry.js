@@ -32,8 +32,12 @@ export function ChangesEntry({ changes, search, onOpen }) {
         <Stack grow style={isDesk && { minWidth: width.search }}>
           {search}
         </Stack>
-        {isDesk && totals.length > 0 && <Stack gap="none">{totals}</Stack>}
-        {!hasCard && <Chip role="button" label={title} onPress={onOpen} />}
+        {!hasCard && (
+          <Row gap="md">
+            <Chip role="button" label={title} onPress={onOpen} />
+            {totals.length > 0 && <Stack gap="none">{totals}</Stack>}
+          </Row>
+        )}
       </Row>
     </Stack>
   );
