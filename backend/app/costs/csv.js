@@ -42,7 +42,7 @@ async function* csvText(call, { locale, currency }) {
   yield stringify([columns.map(({ title }) => title)], { ...format, bom: true });
   for await (const rows of exportedCosts(call)) {
     const records = rows.map((row) => columns.map((column) => cellOf(row, column)));
-    if (records.length > 0) yield stringify(records, format);
+    yield stringify(records, format);
   }
 }
 
