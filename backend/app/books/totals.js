@@ -34,22 +34,28 @@ const MEASURES = [
 ];
 const NO_TOTALS = Object.fromEntries(MEASURES.map((measure) => [measure, 0]));
 const KEY = ['scopeId', 'span', 'period'];
-const COLUMNS = [...KEY, ...MEASURES];
 
 /** One cost moves this many rows. */
 const ROWS_PER_STATEMENT = 8;
-const additionOf = memoize((rowCount) =>
-  prepared((db, $) => {
-    const rowAt = (at) =>
-      Object.fromEntries(COLUMNS.map((column, index) => [column, $[at * COLUMNS.length + index]]));
-    const sumOf = (name) => sql`${sql.ref(`totals.${name}`)} + ${sql.ref(`excluded.${name}`)}`;
-    const sums = Object.fromEntries(MEASURES.map((name) => [name, sumOf(name)]));
-    return db
-      .insertInto('totals')
-      .values(Array.from({ length: rowCount }, (_, at) => rowAt(at)))
-      .onConflict((conflict) => conflict.columns(KEY).doUpdateSet(sums))
-      .returningAll();
-  }),
+
+/** Made once for each shape, with only the measures that move: building and binding it cost more than running it. */
+const additionOf = memoize(
+  (rowCount, measures) =>
+    prepared((db, $) => {
+      const columns = [...KEY, ...measures];
+      const rowAt = (at) => ({
+        ...Object.fromEntries(MEASURES.map((name) => [name, sql.lit(0)])),
+        ...Object.fromEntries(columns.map((column, index) => [column, $[at * columns.length + index]])),
+      });
+      const sumOf = (name) => sql`${sql.ref(`totals.${name}`)} + ${sql.ref(`excluded.${name}`)}`;
+      const sums = Object.fromEntries(measures.map((name) => [name, sumOf(name)]));
+      return db
+        .insertInto('totals')
+        .values(Array.from({ length: rowCount }, (_, at) => rowAt(at)))
+        .onConflict((conflict) => conflict.columns(KEY).doUpdateSet(sums))
+        .returning(columns);
+    }),
+  (...shape) => String(shape),
 );
 
 const keyOf = ({ scopeId, span, period }) => `${scopeId} ${span} ${period}`;
@@ -81,7 +87,7 @@ export class Tally {
     const key = keyOf({ scopeId, span, period });
     if (!this.#rows.has(key)) this.#rows.set(key, { scopeId, span, period, ...NO_TOTALS });
     const row = this.#rows.get(key);
-    for (const measure of MEASURES) if (amounts[measure]) row[measure] += sign * amounts[measure];
+    for (const measure in amounts) if (measure in NO_TOTALS) row[measure] += sign * (amounts[measure] || 0);
   }
 
   /** Drops what has been gathered for stages that are being deleted. */
@@ -100,18 +106,20 @@ export class Tally {
   }
 
   /** Far larger totals would no longer be exact. One that is past the limit already can still be brought back. */
-  #refuseIfTooLarge(total) {
+  #refuseIfTooLarge(total, measures) {
     const added = this.#rows.get(keyOf(total));
     const grows = (measure) =>
       Math.abs(total[measure]) > LIMITS.totalCents && total[measure] * added[measure] > 0;
-    if (MEASURES.some(grows))
+    if (measures.some(grows))
       throw new Refusal('totals_too_large', { details: { max: fromCents(LIMITS.totalCents) } });
   }
 
   async save(db) {
     for (const rows of batchesOf(this.rows, ROWS_PER_STATEMENT)) {
-      const values = rows.flatMap((row) => COLUMNS.map((column) => row[column]));
-      for (const total of await additionOf(rows.length)(db, values)) this.#refuseIfTooLarge(total);
+      const measures = MEASURES.filter((measure) => rows.some((row) => row[measure] !== 0));
+      const values = rows.flatMap((row) => [...KEY, ...measures].map((column) => row[column]));
+      for (const total of await additionOf(rows.length, measures)(db, values))
+        this.#refuseIfTooLarge(total, measures);
     }
   }
 }

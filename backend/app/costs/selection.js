@@ -1,10 +1,12 @@
 /** Which cost rows a cost list filter selects, and what they add up to. */
 import { sql } from 'kysely';
+import memoize from 'lodash/memoize.js';
 
 import { firstDayOf, lastDayOf, NO_STAGE, searchTerms } from '#rules';
 
 import { listScope } from '../access/projects.js';
 import { rowById } from '../access/records.js';
+import { prepared } from '../database/queries.js';
 
 /** The one category in which each of these kinds counts. */
 const CATEGORY_OF_KIND = { timesheet: 'labour', cost_line: 'site' };
@@ -83,20 +85,31 @@ export async function sumUp(query, expression) {
   return Number((await query.select(sql`coalesce(sum(${expression}), 0)`.as('sum')).executeTakeFirst()).sum);
 }
 
+const totalOfScope = memoize(
+  (filter) =>
+    prepared((db, $) =>
+      db
+        .selectFrom('totals')
+        .select(sql`${measureOf(filter)}`.as('total'))
+        .where((where) => where.and({ scopeId: $.scopeId, span: $.span, period: $.period })),
+    ),
+  ({ kind, category }) => `${kind} ${category}`,
+);
+
 /** The total of any filter but a search, in cents, from the running totals. */
 export async function costTotal({ db, member, query }) {
-  const { projectId, stageId, month } = query;
-  const inPeriod = db
-    .selectFrom('totals')
-    .where('span', '=', month ? 'month' : 'all')
-    .where('period', '=', month ?? '');
-  const totalOf = (scopeIds) => sumUp(inPeriod.where('scopeId', 'in', scopeIds), measureOf(query));
+  const { projectId, stageId, month, kind, category } = query;
+  const inPeriod = { span: month ? 'month' : 'all', period: month ?? '' };
+  const totalOf = async (scopeId) =>
+    (await totalOfScope({ kind, category })(db, { scopeId, ...inPeriod }))[0]?.total ?? 0;
+  if (!stageId) return totalOf(projectId ?? member.companyId);
+
   const stages = db
     .selectFrom('stages')
     .select('id')
     .where(projectId ? 'projectId' : 'companyId', '=', projectId ?? member.companyId);
-
-  if (stageId && stageId !== NO_STAGE) return totalOf(stages.where('id', '=', stageId));
-  const whole = await totalOf([projectId ?? member.companyId]);
-  return stageId ? whole - (await totalOf(stages)) : whole;
+  const totals = db.selectFrom('totals').where((where) => where.and(inPeriod));
+  const totalOn = (scopeIds) => sumUp(totals.where('scopeId', 'in', scopeIds), measureOf(query));
+  if (stageId !== NO_STAGE) return totalOn(stages.where('id', '=', stageId));
+  return (await totalOf(projectId ?? member.companyId)) - (await totalOn(stages));
 }

@@ -14,6 +14,10 @@ const lockCompany = prepared((db, $) =>
     .returningAll(),
 );
 
+const rereadCompany = prepared((db, $) =>
+  db.selectFrom('companies').selectAll().where('id', '=', $.companyId),
+);
+
 /** Runs `read(db)` on one unchanging view of the records, so that its figures add up. */
 export function inSnapshot(db, read) {
   return db.transaction().setAccessMode('read only').setIsolationLevel('repeatable read').execute(read);
@@ -27,7 +31,7 @@ async function commitTogether(db, companyId, turns) {
       const done = [];
       isWriting = true;
       for (const { write } of turns) {
-        const [company] = await lockCompany(transaction, { companyId });
+        const [company] = await (done.length === 0 ? lockCompany : rereadCompany)(transaction, { companyId });
         done.push(await write(transaction, company));
       }
       isWriting = false;

@@ -34,8 +34,8 @@ const API_HEADERS = {
   'x-content-type-options': 'nosniff',
 };
 
-// The quickest level already gives nine tenths of the saving.
-const COMPRESSION = { global: false, encodings: ['gzip'], zlibOptions: { level: 1 } };
+// The quickest level gives most of the saving, and a page takes less time to pack than to hand to a thread.
+const COMPRESSION = { global: false, encodings: ['gzip'], zlibOptions: { level: 1 }, syncThreshold: 100_000 };
 
 /** The input as the schema tidies it, or a refusal for its first fault. */
 export function accepted(schema, input, today) {
