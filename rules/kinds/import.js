@@ -89,4 +89,4 @@ export const importSchema = rules.record({
   ...TYPED_IN,
 });
 
-export const openingBillChangesSchema = rules.record({ amount: AMOUNT.rule, ...TYPED_IN });
+export const openingBillSchema = rules.record({ amount: AMOUNT.rule, ...TYPED_IN });

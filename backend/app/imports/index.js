@@ -6,7 +6,7 @@ import {
   importSchema,
   LIMITS,
   OPENING_BILL,
-  openingBillChangesSchema,
+  openingBillSchema,
   pageShape,
   PREVIEW,
 } from '#rules';
@@ -65,7 +65,7 @@ export const importRoutes = [
     route: 'PATCH /opening-bills/:id',
     summary: 'Correct what had been billed for a stage when it was imported',
     permission: 'issueInvoices',
-    body: openingBillChangesSchema,
+    body: openingBillSchema,
     answer: OPENING_BILL,
     write: changeOpeningBill,
   },

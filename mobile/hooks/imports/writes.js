@@ -1,6 +1,6 @@
 /** Storing an import, undoing it, and correcting what it says had been billed. */
 import { useTranslation } from 'react-i18next';
-import { openingBillChangesSchema } from '#rules';
+import { openingBillSchema } from '#rules';
 import { useFormat } from '@/context/format';
 import { FIGURES } from '@/services/cache/figures';
 import { confirm } from '@/services/device/confirm';
@@ -38,7 +38,7 @@ export function useOpeningBillForm({ id, amount }, onSaved) {
   const { currency } = useFormat();
   const bills = useWrites(OPENING_BILLS);
   return useForm({
-    schema: openingBillChangesSchema,
+    schema: openingBillSchema,
     defaults: { amount },
     submit: (body) => bills.edit(id, { ...body, currency }).then(onSaved),
   });
