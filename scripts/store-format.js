@@ -21,7 +21,7 @@ try {
 
   const answers = await readEveryRecord(owner);
   // The outlook is an estimate, which a later release may improve.
-  for (const overview of answers.overviews) delete overview.outlook;
+  for (const each of [...answers.overviews, ...answers.projects]) delete each.outlook;
   const signIn = { email: owner.email, password: owner.password };
   writeFileSync(fileOf('answers.json'), `${JSON.stringify({ signIn, answers }, null, 2)}\n`);
 } finally {

@@ -1,7 +1,10 @@
 /** Orders and subcontracts, in the Expenses tab of a phone. */
 import { setConnected } from '@react-native-community/netinfo';
 import { act, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 import { ExpensesTab } from '@/app/tabs/projects/costs/ExpensesTab';
+import { pdf } from '../../backend/test/support/files';
 import { answerDialog, buildFirm, see, seeNo, setUpApp, type } from './support';
 import { mountTab, press } from './support/loneTab';
 import { holds } from './support/projects';
@@ -116,4 +119,47 @@ test('any manager bills, closes and reopens an order, which only its author or t
   await press('Closed');
   await press('Reopen the order');
   await holds(orders, [{ open: '1000.00' }]);
+});
+
+test('an order that is typed including VAT keeps its quote through an edit offline, and is then deleted', async () => {
+  await firm.owner.patch('/company', { vatPct: 20 });
+  const quote = new File(Paths.cache, 'quote.pdf');
+  quote.write(pdf());
+  const asset = { name: quote.name, uri: quote.uri, size: quote.size, mimeType: 'application/pdf' };
+  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [asset] });
+  await openExpenses();
+  await press('Orders');
+  await see(/^Put in a price/);
+  await app.setFault({ offline: true });
+  await act(async () => setConnected(false));
+  await fillOrder('Stone & Sons', '6000');
+  await press('Including VAT (20%)');
+  await press('File');
+  await see('quote.pdf');
+  await press('Save');
+  await seeNo('Agreed price');
+  await press('Edit');
+  await type('Description', 'Cladding');
+  await press('Save');
+  await seeNo('Agreed price');
+
+  await app.setFault();
+  await act(async () => setConnected(true));
+  await holds(orders, [
+    { amount: '5000.00', description: 'Cladding', attachments: [{ fileName: 'quote.pdf' }] },
+  ]);
+  await press('Still to come');
+  await press('Delete');
+  await answerDialog('Delete');
+  await holds(orders, []);
+});
+
+test('an expense of 240 including 20% VAT costs 200', async () => {
+  await firm.owner.patch('/company', { vatPct: 20 });
+  await openExpenses();
+  await fillExpense('Timber Yard', '240');
+  await press('Including VAT (20%)');
+  await see(/Stored as €200\.00/);
+  await press('Save');
+  await holds(expenses, [{ amount: '200.00' }]);
 });

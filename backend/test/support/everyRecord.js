@@ -2,12 +2,36 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import { pdf, picture } from './files.js';
-import { buildFirm } from './firm.js';
+import { addSite, buildFirm, today } from './firm.js';
 
-const LISTS = ['members', 'projects', 'stages', 'reports', 'expenses', 'timesheets', 'invoices'].concat([
-  'notifications',
-  'audit-log',
-]);
+const LISTS = `members projects stages reports expenses timesheets invoices notifications audit-log
+  commitments change-orders crew payments imports opening-bills`.split(/\s+/);
+
+/** On a site of its own, so that the first one's figures stay plain. */
+async function addRunningJob({ owner, manager, worker }) {
+  const { project, stages, report, expense, commitment, changeOrder, invoice } = await addSite(owner, {
+    name: 'Quay',
+    assignedUserIds: [worker.user.id],
+  });
+  const [projectId, stageId] = [project.id, stages[0].id];
+  const opening = {
+    name: 'Roof',
+    contractValue: 5000,
+    budget: 4000,
+    progressPct: 50,
+    spent: 1800,
+    billed: 2000,
+  };
+  await manager.post('/imports', { projectId, kind: 'stages', asOf: today(), rows: [opening] });
+  await manager.post('/crew', { name: 'Ștefan', dayRate: 175 });
+  const crew = ['Ștefan', 'Not priced'].map((workerName) => ({ workerName, stageId, hours: 8 }));
+  await worker.post('/reports', report({ notes: 'Crane late', problem: true, crew }));
+  const order = await manager.post('/commitments', commitment());
+  await manager.post('/expenses', expense({ commitmentId: order.id, dueDate: today() }));
+  await manager.post('/change-orders', changeOrder({ status: 'approved' }));
+  const billed = await manager.post('/invoices', invoice({ status: 'sent', vatPct: 19, retentionPct: 5 }));
+  await manager.post('/payments', { invoiceId: billed.id, date: today(), amount: 10 });
+}
 
 export async function firmWithEveryRecord(url) {
   const firm = await buildFirm(url);
@@ -40,6 +64,7 @@ export async function firmWithEveryRecord(url) {
   const deleted = await manager.post('/expenses', expense());
   await owner.delete(`/expenses/${deleted.id}`);
   await manager.post(`/stages/${stages[0].id}/finalize`, {});
+  await addRunningJob(firm);
   return { ...firm, deleted };
 }
 
