@@ -2,6 +2,8 @@
  * Invoice numbers, which are unique in a company whatever their letter case. One that has left draft may be with a
  * client, so it is remembered, and never suggested again.
  */
+import { sql } from 'kysely';
+
 import { invoiceNumberAfter, LIMITS, searchKey } from '#rules';
 
 import { Refusal } from '../http/answers.js';
@@ -30,11 +32,13 @@ export async function rememberIfIssued(db, { companyId, number, numberKey, date,
     .execute();
 }
 
-/** The number made last among those dated up to `lastDay`. An invoice goes before the number that it once had. */
-async function latestUpTo(call, lastDay) {
+/** The number made last among those dated up to `year`. An invoice goes before the number that it once had. */
+async function latestUpTo(call, year) {
+  // Not by the date itself, whose index would have all of those read and sorted.
+  const yearOfDate = sql`substr(date, 1, 4)`;
   let latest;
   for (const table of TABLES) {
-    const rows = numbersIn(call, table).where('date', '<=', lastDay).orderBy('createdAt', 'desc');
+    const rows = numbersIn(call, table).where(yearOfDate, '<=', year).orderBy('createdAt', 'desc');
     const row = await rows.limit(1).executeTakeFirst();
     if (row && (!latest || row.createdAt > latest.createdAt)) latest = row;
   }
@@ -49,7 +53,7 @@ async function isUsed(call, number) {
 /** The first free number for an invoice of `date`. A back-dated one goes on from its own year's numbers. */
 export async function suggestNumber(call, date) {
   const latest =
-    (await latestUpTo(call, `${date.slice(0, 4)}-12-31`)) ?? (await latestUpTo(call, LIMITS.lastDay));
+    (await latestUpTo(call, date.slice(0, 4))) ?? (await latestUpTo(call, LIMITS.lastDay.slice(0, 4)));
   let number = invoiceNumberAfter(latest?.number, { lastDate: latest?.date, date });
   while (await isUsed(call, number)) number = invoiceNumberAfter(number, { date });
   return number;
