@@ -7,7 +7,7 @@ import { addSite, buildFirm, today } from './firm.js';
 const LISTS = `members projects stages reports expenses timesheets invoices notifications audit-log
   commitments change-orders crew payments imports opening-bills`.split(/\s+/);
 
-/** On a site of its own, so that the first one's figures stay plain. */
+/** On a site of its own, and made first, so that the other site's records head each list. */
 async function addRunningJob({ owner, manager, worker }) {
   const { project, stages, report, expense, commitment, changeOrder, invoice } = await addSite(owner, {
     name: 'Quay',
@@ -37,6 +37,8 @@ export async function firmWithEveryRecord(url) {
   const firm = await buildFirm(url);
   const { owner, manager, worker, stages, report, expense, timesheet, invoice } = firm;
 
+  await addRunningJob(firm);
+
   const photo = { id: randomUUID(), width: 640, height: 480 };
   await worker.post(
     '/reports',
@@ -64,7 +66,6 @@ export async function firmWithEveryRecord(url) {
   const deleted = await manager.post('/expenses', expense());
   await owner.delete(`/expenses/${deleted.id}`);
   await manager.post(`/stages/${stages[0].id}/finalize`, {});
-  await addRunningJob(firm);
   return { ...firm, deleted };
 }
 
