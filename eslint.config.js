@@ -50,12 +50,16 @@ export default defineConfig([
     },
     rules: {
       'import/named': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'prefer-const': 'error',
     },
+  },
+  // This rule walks all that a file imports anew for each entry point, so tests would triple the time.
+  {
+    ignores: [...TESTS, 'e2e/**', 'bench/**'],
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
   { ignores: TESTS, rules: { 'import/no-restricted-paths': ['error', { zones }] } },
   {
