@@ -57,6 +57,7 @@ describe('the status', () => {
     await manager.post('/invoices', invoice({ number: 'A1' }));
     await openInvoice(manager, 'A1');
     await tap('Edit invoice');
+    await see('Save');
     await tap('Draft', 'radio');
     await tap('Save');
     await answerDialog('Cancel');

@@ -7,6 +7,7 @@ import {
   screen,
   userEvent,
   waitFor,
+  within,
 } from '@testing-library/react-native';
 import { keychain } from 'expo-secure-store';
 import { spawn } from 'node:child_process';
@@ -65,9 +66,15 @@ export const see = (words) => last(screen.findAllByText(words));
 // A count, because a failed match on an element prints the whole tree at every try.
 export const seeNo = (words) => waitFor(() => expect(screen.queryAllByText(words).length).toBe(0));
 
+/** On Android a sheet is a Modal, which leaves what it covers in the tree. One above another lies inside it. */
+export function inFront() {
+  const sheet = screen.UNSAFE_queryAllByType('Modal').at(-1);
+  return sheet ? within(sheet) : screen;
+}
+
 /** Taps the last match, which is the one in the topmost sheet. */
 export async function tap(name, role = 'button') {
-  const control = await last(screen.findAllByRole(role, { name, disabled: false }));
+  const control = await last(waitFor(() => inFront().getAllByRole(role, { name, disabled: false })));
   // userEvent would hold each press for 130 ms.
   await act(async () => void fireEvent.press(control));
 }

@@ -1,5 +1,5 @@
 /** One tab of a project mounted alone, which is much quicker than the whole app. */
-import { act, cleanupAsync, fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, renderAsync, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { OverlayHost } from '@/components/Overlay';
 import { ToastHost } from '@/components/ToastHost';
@@ -7,6 +7,7 @@ import { OutboxProvider } from '@/context/outbox';
 import { SessionProvider, useSession } from '@/context/session';
 import { loadLanguage } from '@/services/i18n';
 import { beginSession, chooseServer } from '@/services/session';
+import { inFront } from './index';
 
 function OnceSignedIn({ Tab, project }) {
   const [params, setParams] = useState({});
@@ -36,7 +37,7 @@ export async function mountTab(Tab, project, person) {
 /** Presses the last control with this label, or else with this text. A search by role is slow on a long form. */
 export async function press(words) {
   const control = await waitFor(() => {
-    const found = screen.queryAllByLabelText(words).at(-1) ?? screen.getAllByText(words).at(-1);
+    const found = inFront().queryAllByLabelText(words).at(-1) ?? inFront().getAllByText(words).at(-1);
     expect(found).toBeEnabled();
     return found;
   });
