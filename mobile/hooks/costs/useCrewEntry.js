@@ -96,7 +96,7 @@ export function useCrewEntry({ projectId, stageId, cost, item, previous, onSaved
     mayBookLate: saver.mayBookLate,
     taxPct,
     costs: crewCost(workers, taxPct),
-    lastCrew: !record && isBlank && lastCrew?.workers.length > 0 ? lastCrew : null,
+    lastCrew: !record && isBlank && stages.length > 0 && lastCrew?.workers.length > 0 ? lastCrew : null,
     repeatLastCrew,
     chooseStage(id) {
       if (id === form.getValues().stageId) return;
