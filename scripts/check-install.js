@@ -101,7 +101,9 @@ async function checkWebApp(url) {
   const script = await fetch(url + /<script src="([^"]+)"/.exec(page)[1]);
   assert.equal(script.status, 200);
   assert.match(script.headers.get('content-encoding'), /br|gzip/);
-  assert.match(await script.text(), /Tagesbericht/);
+  // A language is a file of its own, which the first script names.
+  const [german] = /\/app\/[^"]+\/de-\w+\.js/.exec(await script.text());
+  assert.match(await (await fetch(url + german)).text(), /Tagesbericht/);
 }
 
 async function checkCommand(command, cwd) {
