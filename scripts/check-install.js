@@ -98,10 +98,10 @@ async function whileServing(command, cwd, work) {
 
 async function checkWebApp(url) {
   const page = await (await fetch(`${url}/app/projects`)).text();
-  const script = await fetch(url + /<script src="([^"]+)"/.exec(page)[1]);
+  const script = await fetch(url + /<script src="([^"]+\/index-[^"]+)"/.exec(page)[1]);
   assert.equal(script.status, 200);
   assert.match(script.headers.get('content-encoding'), /br|gzip/);
-  // A language is a file of its own, which the first script names.
+  // A language is a file of its own, which the main script names.
   const [german] = /\/app\/[^"]+\/de-\w+\.js/.exec(await script.text());
   assert.match(await (await fetch(url + german)).text(), /Tagesbericht/);
 }
