@@ -1,6 +1,7 @@
 /** The backup and restore commands, on real processes. */
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { gunzipSync, gzipSync } from 'node:zlib';
 
 import { afterAll, beforeAll, describe, expect, test } from '@jest/globals';
 import * as tar from 'tar';
@@ -104,13 +105,19 @@ describe('a restore leaves nothing behind when given', () => {
     writeFileSync(path.join(folder, 'manifest.json'), JSON.stringify(manifest));
     return Buffer.concat(await tar.create({ cwd: folder, gzip: true }, ['manifest.json']).collect());
   }
-  const flipped = (bytes, at) => bytes.map((byte, index) => (index === at ? byte ^ 1 : byte));
+  // The bit is changed in the contents, since one in the packed bytes can unpack to the same run of zeros.
+  function withChangedBit(whole) {
+    const contents = gunzipSync(whole);
+    contents[contents.indexOf('SQLite format 3') + 5000] ^= 1;
+    const checksumAt = -8;
+    return Buffer.concat([gzipSync(contents).subarray(0, checksumAt), whole.subarray(checksumAt)]);
+  }
   const later = { product: 'construction-site-tracking', format: 2, version: '9.0.0' };
 
   test.each([
     ['half a backup', (whole) => whole.subarray(0, whole.length / 2), /cut short/],
     ['all but its last byte', (whole) => whole.subarray(0, -1), /cut short/],
-    ['one changed bit', (whole) => flipped(whole, whole.length - 200), /damaged/],
+    ['one changed bit', withChangedBit, /damaged, cut short/],
     ['an empty file', () => '', /not a backup/],
     ['another archive', (_, folder) => withManifest(folder, { name: 'Holiday' }), /not a backup/],
     ['a later format', (_, folder) => withManifest(folder, later), /release 9\.0\.0/],
