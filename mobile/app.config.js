@@ -21,7 +21,7 @@ export default () => {
   return {
     name: 'Site Tracking',
     slug: 'construction-site-tracking',
-    version: '1.0.0',
+    version: '2.0.0',
     scheme: 'sitetracking',
     icon: './assets/icon.png',
     userInterfaceStyle: 'light',
