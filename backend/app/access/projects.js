@@ -1,6 +1,7 @@
 /** Which projects and stages a caller may reach. */
 import { can } from '#rules';
 
+import { isInBooks } from '../books/leftovers.js';
 import { prepared } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 import { findRecord } from './records.js';
@@ -65,7 +66,7 @@ export async function listScope(call, table) {
   const { member, query } = call;
   if (query.projectId) await findProject(call, query.projectId);
   if (query.stageId) await findInProject(call, 'stages', query.stageId);
-  return (where) => {
+  function isInPlace(where) {
     // The company is left out here, or the database might pick its much larger index.
     const given = ['stageId', 'projectId'].filter((column) => query[column]);
     if (given.length > 0)
@@ -73,5 +74,6 @@ export async function listScope(call, table) {
     return can(member.role, 'seeAllProjects')
       ? where(`${table}.companyId`, '=', member.companyId)
       : where(`${table}.projectId`, 'in', assignedProjects(call));
-  };
+  }
+  return (where) => where.and([isInPlace(where), isInBooks(table)]);
 }

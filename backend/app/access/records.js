@@ -1,22 +1,18 @@
 /** Finding a company's own records, and creating each exactly once however often it is sent. */
 import { randomUUID } from 'node:crypto';
 
+import memoize from 'lodash/memoize.js';
+
+import { isInBooks } from '../books/leftovers.js';
 import { prepared } from '../database/queries.js';
 import { created, Refusal } from '../http/answers.js';
 
-const selectsById = new Map();
+const selectById = memoize((table) =>
+  prepared((db, $) => db.selectFrom(table).selectAll().where('id', '=', $.id).where(isInBooks(table))),
+);
 
 /** The row with this id, whichever company it belongs to. */
-export async function rowById(db, table, id) {
-  if (!selectsById.has(table)) {
-    selectsById.set(
-      table,
-      prepared((builder, $) => builder.selectFrom(table).selectAll().where('id', '=', $.id)),
-    );
-  }
-  const [row] = await selectsById.get(table)(db, { id });
-  return row;
-}
+export const rowById = async (db, table, id) => (await selectById(table)(db, { id }))[0];
 
 /** The caller's company's row. Another company's is answered like one that does not exist. */
 export async function findRecord({ db, member }, table, id, { kind, field } = {}) {

@@ -4,9 +4,10 @@ import { confirmsName } from '#rules';
 import { forgetDevices } from '../access/devices.js';
 import { rowById } from '../access/records.js';
 import { endSignIns } from '../access/sessions.js';
+import { NO_OWNER } from '../books/leftovers.js';
+import { clearCompany } from '../cleanup/leftovers.js';
 import { updateRow } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
-import { removeFiles } from '../media/claims.js';
 import { endMembership } from '../team/members.js';
 import { confirmIdentity } from './identity.js';
 
@@ -46,11 +47,10 @@ async function deleteCompany(call) {
   if (!confirmsName(call.query.confirmName, company.name))
     throw new Refusal('name_mismatch', { field: 'confirmName' });
 
-  await removeFiles(call, (where) => where('companyId', '=', company.id));
-  for (const scopeIds of [ofCompany('stages'), ofCompany('projects'), [company.id]]) {
-    await db.deleteFrom('totals').where('scopeId', 'in', scopeIds).execute();
-  }
-  await db.deleteFrom('companies').where('id', '=', company.id).execute();
+  for (const table of ['memberships', 'invites'])
+    await db.deleteFrom(table).where('companyId', '=', company.id).execute();
+  await updateRow(db, 'companies', company.id, { ownerId: NO_OWNER });
+  call.afterCommit((committed) => clearCompany(committed, company.id));
 }
 
 async function leaveCompany(call) {

@@ -11,6 +11,7 @@ import { LIMITS } from '#rules';
 import { deviceOf } from '../access/devices.js';
 import { countCodeRequest, guessEmailCode } from '../access/guesses.js';
 import { hashOf } from '../access/secrets.js';
+import { liveCompanies } from '../books/leftovers.js';
 import { Answer } from '../http/answers.js';
 import { wordsIn } from '../words.js';
 import { userByEmail } from './users.js';
@@ -36,8 +37,7 @@ const exists = async (query) =>
   );
 
 /** Until it has its company, a server that takes only one must still let the first owner in. */
-const isClosed = async ({ db, settings }) =>
-  settings.newCompanies === 'first' && exists(db.selectFrom('companies'));
+const isClosed = async ({ db, settings }) => settings.newCompanies === 'first' && exists(liveCompanies(db));
 
 async function isExpected({ db, now }, email) {
   const members = db.selectFrom('memberships').innerJoin('users', 'users.id', 'memberships.userId');

@@ -48,6 +48,13 @@ async function hintProjects(call, changes) {
   for (const [projectId, isSeen] of isSeenOn) await (isSeen ? hintProject : hintManagers)(call, projectId);
 }
 
+async function storeWithFiles(call, tally, run) {
+  if (!run[0].after) await clearAway(call, tally, run);
+  await store(call.db, run);
+  for (const change of await touchingFiles(call.db, run))
+    change.filesBefore = await saveAttachments(call, change);
+}
+
 /**
  * Applies changes of any kinds, on any of the company's projects, and gives the rows as they then stand.
  *
@@ -55,6 +62,7 @@ async function hintProjects(call, changes) {
  * delete one. `files` replaces its attachments, and a step of progress names its `stage`. The first change is what
  * the log's entry is about; `action` names an entry that is no plain edit or deletion. A change that
  * `isUnlisted` shows in the entry's effects alone. Callers check who may.
+ * The row of one that `isStoredApart` is the caller's to write or remove, as a leftover.
  * One that `isBulk` raises one notification at most, and its entry does not list its rows.
  */
 export async function changeBooks(call, wanted, { action, isBulk } = {}) {
@@ -66,10 +74,7 @@ export async function changeBooks(call, wanted, { action, isBulk } = {}) {
   await hintProjects(call, changes);
   await markProjects(call, changes);
   for (const run of runsOf(changes)) {
-    if (!run[0].after) await clearAway(call, tally, run);
-    await store(call.db, run);
-    for (const change of await touchingFiles(call.db, run))
-      change.filesBefore = await saveAttachments(call, change);
+    if (!run[0].isStoredApart) await storeWithFiles(call, tally, run);
     countShares(tally, run);
   }
   // Only now, since a file may have gone from one of these records to another.

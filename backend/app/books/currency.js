@@ -4,13 +4,19 @@ import { amountColumnsOf, hasAmounts, KINDS } from '#rules';
 import { updateRow } from '../database/queries.js';
 import { hintManagers } from '../hints.js';
 import { Refusal } from '../http/answers.js';
+import { isInBooks } from './leftovers.js';
 
 const holdsMoney = (kind, row) =>
   Boolean(row) && (kind.isMoney || amountColumnsOf(kind).some((column) => row[column] > 0));
 
 async function isAnyAmountStored(db, companyId) {
   for (const kind of KINDS.filter((each) => amountColumnsOf(each).length > 0)) {
-    const rows = db.selectFrom(kind.table).select('id').where('companyId', '=', companyId).limit(1);
+    const rows = db
+      .selectFrom(kind.table)
+      .select('id')
+      .where('companyId', '=', companyId)
+      .where(isInBooks(kind.table))
+      .limit(1);
     const isPriced = (where) => where.or(amountColumnsOf(kind).map((column) => where(column, '>', 0)));
     if (await (kind.isMoney ? rows : rows.where(isPriced)).executeTakeFirst()) return true;
   }

@@ -1,18 +1,22 @@
 /** What stands in the way of deleting a record, and what goes with it. Both follow from the declared kinds. */
+import { randomUUID } from 'node:crypto';
+
 import { sql } from 'kysely';
 
 import { KINDS, PROJECT, STAGE } from '#rules';
 
-import { batchesOf, rowsIn } from '../database/queries.js';
-import { detachAllOf } from '../media/attachments.js';
-import { releaseFiles } from '../media/claims.js';
+import { batchesOf, rowsIn, updateRow } from '../database/queries.js';
+import { canBeLeftOver, isInBooks, listAsLeftover, NO_OWNER } from './leftovers.js';
 import { idsIn } from './storing.js';
 
 const tablesOf = (isWanted) => [...new Set(KINDS.filter(isWanted).map((kind) => kind.table))];
 
+export const TABLES_OF_PROJECT = tablesOf((kind) => kind.columns.includes('projectId'));
+
 async function hasRowIn(db, tables, condition) {
   for (const table of tables) {
-    if (await db.selectFrom(table).select('id').where(condition).limit(1).executeTakeFirst()) return true;
+    const rows = db.selectFrom(table).select('id').where(condition).where(isInBooks(table));
+    if (await rows.limit(1).executeTakeFirst()) return true;
   }
   return false;
 }
@@ -32,7 +36,7 @@ export const projectHasOthersRecords = ({ db, member }, projectId) =>
   );
 
 /** Remembers the ids of these records, so that a create that is sent again cannot bring one back. */
-function keepAllDeleted(db, records, name = sql.lit(null).as('name')) {
+export function keepAllDeleted(db, records, name = sql.lit(null).as('name')) {
   return db
     .insertInto('deletions')
     .columns(['id', 'createdBy', 'companyId', 'arrived', 'name'])
@@ -41,25 +45,31 @@ function keepAllDeleted(db, records, name = sql.lit(null).as('name')) {
     .execute();
 }
 
-/** The database removes the project's records with it. */
-async function clearProject(call, tally, { id: projectId }) {
-  const { db } = call;
-  for (const table of tablesOf((kind) => kind.columns.includes('projectId'))) {
-    await keepAllDeleted(db, db.selectFrom(table).where('projectId', '=', projectId));
+/** Moves a project to a company of its own that has no owner. Its costs and reports are too many to move, and are left over. */
+async function setProjectAside(call, tally, project) {
+  const { db, company } = call;
+  const companyId = randomUUID();
+  await db
+    .insertInto('companies')
+    .values({ ...company, id: companyId, ownerId: NO_OWNER })
+    .execute();
+  await updateRow(db, 'projects', project.id, { companyId });
+  const isOfProject = (where) => where('projectId', '=', project.id);
+  for (const table of TABLES_OF_PROJECT.filter((each) => !canBeLeftOver(each))) {
+    await keepAllDeleted(db, db.selectFrom(table).where(isOfProject));
+    await db.updateTable(table).set({ companyId }).where(isOfProject).execute();
   }
-  await releaseFiles(call, await detachAllOf(call, 'projectId', projectId));
+  for (const table of ['assignments', 'inviteSites']) await db.deleteFrom(table).where(isOfProject).execute();
+  await listAsLeftover(call, { companyId: company.id, namedIn: 'projectId', id: project.id });
 
-  const totals = await db.deleteFrom('totals').where('scopeId', '=', projectId).returningAll().execute();
-  for (const row of totals) tally.addToRow({ ...row, scopeId: call.company.id }, row, -1);
-  const stageIds = db.selectFrom('stages').select('id').where('projectId', '=', projectId);
-  await db.deleteFrom('totals').where('scopeId', 'in', stageIds).execute();
+  const totals = await db.deleteFrom('totals').where('scopeId', '=', project.id).returningAll().execute();
+  for (const row of totals) tally.addToRow({ ...row, scopeId: company.id }, row, -1);
 }
 
 /** Comes just before a run of rows is deleted. A stage's name is kept for the reports that are still to arrive. */
 export async function clearAway(call, tally, run) {
   const { db } = call;
   const [{ kind, before }] = run;
-  if (kind === PROJECT) await clearProject(call, tally, before);
   if (kind === STAGE) {
     await rowsIn(db.deleteFrom('totals'), 'scopeId', idsIn(run));
     tally.forget(idsIn(run));
@@ -71,4 +81,5 @@ export async function clearAway(call, tally, run) {
       db.selectFrom(kind.table).where('id', 'in', ids),
       kind === STAGE ? 'name' : undefined,
     );
+  if (kind === PROJECT) await setProjectAside(call, tally, before);
 }

@@ -19,9 +19,11 @@ import {
 
 import { groupedBy, rowsIn } from '../database/queries.js';
 import { inSnapshot } from '../database/transactions.js';
+import { isInBooks, liveCompanies } from './leftovers.js';
 import { Tally, withTotals } from './totals.js';
 
-const ofCompany = (db, table, companyId) => db.selectFrom(table).where('companyId', '=', companyId);
+const ofCompany = (db, table, companyId) =>
+  db.selectFrom(table).where('companyId', '=', companyId).where(isInBooks(table));
 
 async function stagesWithEntries(db, companyId) {
   const stages = await withTotals(db, 'stages').where('companyId', '=', companyId).execute();
@@ -146,7 +148,7 @@ async function companyDrift(db, companyId) {
 export function findDrift(db) {
   return inSnapshot(db, async (snapshot) => {
     const drift = [];
-    for (const { id } of await snapshot.selectFrom('companies').select('id').execute()) {
+    for (const { id } of await liveCompanies(snapshot).select('id').execute()) {
       drift.push(await companyDrift(snapshot, id));
     }
     return drift.flat();

@@ -19,7 +19,10 @@ const insertionsOf = memoize(({ table, columns }) =>
 );
 
 const goesById = ({ kind, after }) => !after && kind !== PROJECT && kind.key.length === 1;
-const isLike = (a, b) => a.kind === b.kind && ((!a.before && !b.before) || (goesById(a) && goesById(b)));
+const isLike = (a, b) =>
+  a.kind === b.kind &&
+  a.isStoredApart === b.isStoredApart &&
+  ((!a.before && !b.before) || (goesById(a) && goesById(b)));
 
 /** The changes in their order, as runs of additions of one kind, runs of its deletions, and single others. */
 export function runsOf(changes) {
@@ -46,6 +49,8 @@ export async function store(db, run) {
   if (!before) return insert(db, kind, run);
   if (goesById(run[0])) return rowsIn(db.deleteFrom(kind.table), 'id', idsIn(run));
   const isRow = (where) => where.and(kind.key.map((column) => where(column, '=', before[column])));
+  // A project has been set aside by now, and goes last of all its rows.
+  if (!after && kind === PROJECT) return undefined;
   if (!after) return db.deleteFrom(kind.table).where(isRow).execute();
   const changed = changesFrom(before, after);
   return Object.keys(changed).length > 0 && db.updateTable(kind.table).set(changed).where(isRow).execute();

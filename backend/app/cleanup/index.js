@@ -1,10 +1,12 @@
-/** Removes the files that no record claims: ten minutes after the server starts, then daily. */
+/** Removes the files that no record claims, daily, and the rows that are in nobody's books, every few minutes. */
 import { holdsUploads } from '../storage/startChecks.js';
 import { repeat } from '../timers.js';
+import { sweepLeftovers } from './leftovers.js';
 import { isPairedWith, pairWithDatabase } from './pairing.js';
 import { DAY_MS, sweepStrayFiles, sweepUnclaimedUploads } from './sweeps.js';
 
 const FIRST_SWEEP_MS = 600_000;
+const LEFTOVERS = { firstMs: 5000, everyMs: 600_000 };
 
 async function checkPairing({ db, files, settings }, log) {
   if (await isPairedWith(db, settings)) return;
@@ -23,4 +25,5 @@ export function startCleanup(app) {
     checkPairing(app.services, app.log).catch((error) => app.log.error({ err: error })),
   );
   repeat(app, { firstMs: FIRST_SWEEP_MS, everyMs: DAY_MS }, (signal) => cleanUp(app.services, signal));
+  repeat(app, LEFTOVERS, () => sweepLeftovers(app.services));
 }

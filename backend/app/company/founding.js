@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 
 import { COMPANY, toWire } from '#rules';
 import { rowById } from '../access/records.js';
+import { liveCompanies } from '../books/leftovers.js';
 import { valuesOf } from '../books/records.js';
 import { isPostgres } from '../database/queries.js';
 import { created, Refusal } from '../http/answers.js';
@@ -15,12 +16,7 @@ import { saveLanguage } from './language.js';
 /** With NEW_COMPANIES=first, a company other than the one with `ownId` closes the server to new ones. */
 export async function takesNewCompany({ db, settings }, ownId = '') {
   if (settings.newCompanies === 'open') return true;
-  return !(await db
-    .selectFrom('companies')
-    .select('id')
-    .where('id', '!=', ownId)
-    .limit(1)
-    .executeTakeFirst());
+  return !(await liveCompanies(db).select('id').where('id', '!=', ownId).limit(1).executeTakeFirst());
 }
 
 async function found(call) {

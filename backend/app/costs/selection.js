@@ -6,6 +6,7 @@ import { firstDayOf, lastDayOf, NO_STAGE, searchTerms } from '#rules';
 
 import { listScope } from '../access/projects.js';
 import { rowById } from '../access/records.js';
+import { isInBooks } from '../books/leftovers.js';
 import { prepared } from '../database/queries.js';
 
 /** The one category in which each of these kinds counts. */
@@ -52,7 +53,7 @@ export async function costScope(call) {
 
   const scope = (where) => {
     const conditions = [
-      hasNoStage && !projectId ? inCompanyByNoIndex : inPlace(where),
+      hasNoStage && !projectId ? where.and([inCompanyByNoIndex, isInBooks('costs')]) : inPlace(where),
       // A cost line that has become an expense is listed as that expense.
       where('costs.expenseId', 'is', null),
       hasNoStage && where('costs.stageId', 'is', null),

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import { CREW_LINE, searchKey } from '#rules';
 
+import { isInBooks } from '../books/leftovers.js';
 import { withNames } from '../books/names.js';
 import { rowsIn } from '../database/queries.js';
 
@@ -32,7 +33,10 @@ export async function ratesFor({ db, company }, names) {
  * figures must not move, so its hours are priced on the project, as those that arrive late are.
  */
 export async function waitingHoursOf({ db, company }, member, keys) {
-  const waiting = withNames(db, 'costs').where('costs.companyId', '=', company.id).where(IS_UNPRICED);
+  const waiting = withNames(db, 'costs')
+    .where('costs.companyId', '=', company.id)
+    .where(IS_UNPRICED)
+    .where(isInBooks('costs'));
   const rate = rateOf(member);
   const costsMoney = (rate.dayRate ?? rate.hourlyRate) > 0;
   return (await rowsIn(waiting, 'nameKey', keys))

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { CREW_MEMBER, LIMITS } from '#rules';
 
 import { findProject } from '../access/projects.js';
+import { isInBooks } from '../books/leftovers.js';
 import { findOfKind } from '../books/records.js';
 import { pageOf } from '../http/paging.js';
 import { IS_UNPRICED } from './rates.js';
@@ -25,6 +26,7 @@ export function listUnpriced({ db, member, query }) {
     .select(sql`cast(sum("hoursTenThousandths") as bigint)`.as('hours'))
     .where('companyId', '=', member.companyId)
     .where(IS_UNPRICED)
+    .where(isInBooks('costs'))
     .groupBy('nameKey');
   return pageOf(names, query, { keys: ['nameKey'], direction: 'asc' });
 }

@@ -2,6 +2,7 @@
 import { COST_LINE } from '#rules';
 
 import { findOpenStageOf } from '../access/projects.js';
+import { isInBooks } from '../books/leftovers.js';
 import { findOfKind } from '../books/records.js';
 import { Refusal } from '../http/answers.js';
 
@@ -26,6 +27,7 @@ export async function linesCountedAgain({ db, company }, condition) {
     .select('stages.status as stageStatus')
     .where('line.companyId', '=', company.id)
     .where('line.expenseId', 'is not', null)
+    .where(isInBooks('costs', 'line'))
     .where(condition)
     .execute();
   return lines.map((line) => ({

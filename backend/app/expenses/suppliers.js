@@ -1,6 +1,7 @@
 /** Suppliers to suggest, and the invoices that have been entered from them. */
 import { fromCents, invoiceKey, LIMITS, searchKey } from '#rules';
 
+import { isInBooks } from '../books/leftovers.js';
 import { latestByName } from '../costs/names.js';
 import { costItems, costRows } from '../costs/reads.js';
 import { rowsIn } from '../database/queries.js';
@@ -17,6 +18,7 @@ async function expensesOfInvoice({ db, member }, { supplier, invoiceNo }) {
     .select(['id', 'nameKey'])
     .where('companyId', '=', member.companyId)
     .where('invoiceKey', '=', invoiceKey(invoiceNo))
+    .where(isInBooks('costs'))
     .execute();
   const ids = numbered.filter((row) => row.nameKey === searchKey(supplier)).map((row) => row.id);
   return rowsIn(costRows(db), 'costs.id', ids.slice(0, LIMITS.pageSize));

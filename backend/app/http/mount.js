@@ -72,7 +72,7 @@ async function callerNow(call) {
   return member;
 }
 
-/** Runs `write` in the transaction that `transact` opens, and then what it has put off until `afterCommit`. */
+/** Runs `write` in the transaction that `transact` opens, and then what it has put off until `afterCommit(call)`. */
 async function writeThrough(transact, call, write) {
   let pending;
   const result = await transact(async (held) => {
@@ -83,7 +83,7 @@ async function writeThrough(transact, call, write) {
   });
   for (const task of pending) {
     try {
-      await task();
+      await task(call);
     } catch (error) {
       // The write stands, so the client must not hear that it failed.
       call.request.log.error({ err: error });

@@ -5,6 +5,7 @@ import memoize from 'lodash/memoize.js';
 
 import { invoiceKey, searchKey } from '#rules';
 
+import { isInBooks } from '../books/leftovers.js';
 import { batchesOf, groupedBy } from '../database/queries.js';
 import { stageNamedIn, stagesOf } from './reads.js';
 
@@ -40,6 +41,7 @@ async function markCosts(db, projectId, rows) {
       .select(['date', 'counted as amount', 'invoiceNo', 'supplier', 'workerName', 'description'])
       .where('projectId', '=', projectId)
       .where('date', 'in', days)
+      .where(isInBooks('costs'))
       .execute();
     if (stored.length > 0)
       markOnce(days.flatMap(rowsOn), stored, (cost, isStored) => costKeys(cost, isStored, keyOf));

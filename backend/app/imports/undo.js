@@ -6,14 +6,18 @@ import { EXPENSE, IMPORT, KINDS, OPENING_BILL, PROGRESS, PROJECT, STAGE } from '
 import { findProject, refuseIfFinalized } from '../access/projects.js';
 import { rowById } from '../access/records.js';
 import { changeBooks } from '../books/change.js';
+import { isInBooks, listAsLeftover } from '../books/leftovers.js';
 import { findOfKind, refuseUnlessAuthor } from '../books/records.js';
+import { clearImport } from '../cleanup/leftovers.js';
 import { updateRow } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 import { stagesOf } from './reads.js';
+import { leftoverOf } from './staging.js';
 
 const TEXTS = ['supplier', 'invoiceNo', 'description', 'searchText', 'nameKey', 'invoiceKey'];
 
-const rowsOf = (db, { table }, { id }) => db.selectFrom(table).where('importId', '=', id);
+const rowsOf = (db, { table }, { id }) =>
+  db.selectFrom(table).where('importId', '=', id).where(isInBooks(table));
 
 async function refuseIfBuiltOn(db, record) {
   const tables = new Set(
@@ -23,6 +27,7 @@ async function refuseIfBuiltOn(db, record) {
     let later = db
       .selectFrom(table)
       .select('stageId')
+      .where(isInBooks(table))
       .where('stageId', 'in', rowsOf(db, STAGE, record).select('id'));
     if (KINDS.some((kind) => kind.table === table && kind.columns.includes('importId')))
       later = later.where('importId', 'is distinct from', record.id);
@@ -34,13 +39,14 @@ async function refuseIfBuiltOn(db, record) {
   }
 }
 
-async function askIfEdited(db, record) {
-  let count = 0;
+async function editedIdsOf(db, record) {
+  const ids = new Set();
   for (const kind of [STAGE, EXPENSE, OPENING_BILL]) {
-    const edited = db.selectFrom('edits').select('recordId').distinct();
-    count += (await edited.where('recordId', 'in', rowsOf(db, kind, record).select('id')).execute()).length;
+    const edits = db.selectFrom('edits').select('recordId');
+    const edited = await edits.where('recordId', 'in', rowsOf(db, kind, record).select('id')).execute();
+    for (const { recordId } of edited) ids.add(recordId);
   }
-  if (count > 0) throw new Refusal('import_edited', { details: { count } });
+  return ids;
 }
 
 /** A figure that the import set goes back, unless someone has changed it since. */
@@ -70,7 +76,9 @@ export async function undoImport(call) {
   refuseIfFinalized(
     await finalized.where('id', 'in', rowsOf(db, EXPENSE, record).select('stageId')).executeTakeFirst(),
   );
-  if (!call.query.edited) await askIfEdited(db, record);
+  const editedIds = await editedIdsOf(db, record);
+  if (editedIds.size > 0 && !call.query.edited)
+    throw new Refusal('import_edited', { details: { count: editedIds.size } });
 
   let changes = [{ kind: IMPORT, before: record }];
   for (const kind of [PROGRESS, EXPENSE, OPENING_BILL, STAGE]) {
@@ -79,8 +87,14 @@ export async function undoImport(call) {
       .select(without(kind.columns, ...TEXTS))
       .execute();
     const stage = kind === PROGRESS ? { projectId: record.projectId } : undefined;
-    changes = changes.concat(rows.map((before) => ({ kind, before, stage })));
+    // One that has been edited may have files, so it goes at once.
+    const isStoredApart = ({ id }) => kind === EXPENSE && !editedIds.has(id);
+    changes = changes.concat(
+      rows.map((before) => ({ kind, before, stage, isStoredApart: isStoredApart(before) })),
+    );
   }
+  await listAsLeftover(call, leftoverOf(record));
+  call.afterCommit((committed) => clearImport(committed, leftoverOf(record)));
   await changeBooks(call, changes.concat(await projectChanges(call, record)), {
     action: 'import_undone',
     isBulk: true,

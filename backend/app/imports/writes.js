@@ -20,16 +20,17 @@ import {
 } from '#rules';
 
 import { findOpenStageOf, findProject, findStageOf } from '../access/projects.js';
-import { createOnce, findRepeat, newRecord, rowById } from '../access/records.js';
+import { findRepeat, newRecord, rowById } from '../access/records.js';
 import { changeBooks, withOutcome } from '../books/change.js';
 import { refuseOtherCurrency } from '../books/currency.js';
 import { valuesOf } from '../books/records.js';
 import { batchesOf } from '../database/queries.js';
-import { Refusal } from '../http/answers.js';
-import { accepted, writeInCompany } from '../http/mount.js';
+import { created, Refusal } from '../http/answers.js';
+import { accepted } from '../http/mount.js';
 import { wordsIn } from '../words.js';
 import { stageNamedIn, stagesOf } from './reads.js';
 import { checkedRows } from './rows.js';
+import { withStagedRows } from './staging.js';
 
 /** Opening progress comes first on its day, so that the day's reports build on it. */
 const BEFORE_ANY_REPORT = `${LIMITS.firstDay}T00:00:00.000Z`;
@@ -64,6 +65,7 @@ async function expensesOf(call, rows, stamp) {
         withOutcome({
           kind: EXPENSE,
           values: Object.assign(stamp(), row, signed(amount), { stageId, category }),
+          isStoredApart: true,
         }),
       );
     }
@@ -176,12 +178,8 @@ export async function createImport(call) {
   const record = newRecord(call, id);
   const nextId = idsInOrder();
   const stamp = () => Object.assign(newRecord(call, nextId()), { projectId, importId: record.id });
-  const expenses = kind === 'costs' && (await expensesOf(call, rows, stamp));
-  return writeInCompany(call, call.member.companyId, (write) =>
-    createOnce(write, {
-      table: 'imports',
-      create: () => store(write, { record, rows, stamp, expenses }),
-      repeat: (stored) => stored,
-    }),
+  const expenses = kind === 'costs' ? await expensesOf(call, rows, stamp) : [];
+  return withStagedRows(call, record, expenses, async (write) =>
+    created(await store(write, { record, rows, stamp, expenses })),
   );
 }

@@ -42,10 +42,10 @@ export async function attachmentsOf(db, records) {
   return groupedBy(rows, 'ownerId');
 }
 
-/** Takes off the attachments of an `ownerId` or a `projectId`, and gives them. Their files are the caller's to release. */
-export async function detachAllOf({ db }, column, id) {
-  const former = await attachmentsWithFiles(db).where(column, '=', id).orderBy('position').execute();
-  if (former.length > 0) await db.deleteFrom('attachments').where(column, '=', id).execute();
+/** Takes off a record's attachments, and gives them. Their files are the caller's to release. */
+export async function detachAllOf({ db }, ownerId) {
+  const former = await selectOfOwners(db, [ownerId]);
+  if (former.length > 0) await db.deleteFrom('attachments').where('ownerId', '=', ownerId).execute();
   return former;
 }
 
@@ -70,7 +70,7 @@ export async function saveAttachments(call, { kind, before, after, files }) {
   }
   if (!before) return attach([]);
   if (after && !files && after.projectId === before.projectId) return undefined;
-  const former = await detachAllOf(call, 'ownerId', before.id);
+  const former = await detachAllOf(call, before.id);
   if (after) await attach(former);
   return former;
 }

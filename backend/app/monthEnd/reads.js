@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { billingPosition, firstDayOf, lastDayOf, MONTH_END_FIGURES, MONTHLY_FIGURES, sumOf } from '#rules';
 
 import { rowById } from '../access/records.js';
+import { isInBooks } from '../books/leftovers.js';
 import { newestFirst, sortedBy } from '../http/paging.js';
 
 const MEASURE_OF = { productionValue: 'production', expenses: 'expenses', billed: 'billed' };
@@ -18,6 +19,7 @@ export const inMonth =
     where.and([
       where(`${table}.companyId`, '=', member.companyId),
       where.between(`${table}.date`, firstDayOf(month), lastDayOf(month)),
+      isInBooks(table),
     ]);
 
 /** A project's figure added up over its totals that meet `condition`. */

@@ -2,6 +2,7 @@
 import { inviteLink, LIMITS } from '#rules';
 
 import { rowById } from '../access/records.js';
+import { liveCompanies } from '../books/leftovers.js';
 import { updateRow } from '../database/queries.js';
 import { rooms } from '../rooms.js';
 import { wordsIn } from '../words.js';
@@ -26,7 +27,7 @@ export async function mayMailInvite({ db, mail, company, now }) {
  */
 async function addressForLink({ db, settings, request, member, body }) {
   if (settings.publicUrl) return settings.publicUrl;
-  const another = db.selectFrom('companies').select('id').where('id', '!=', member.companyId).limit(1);
+  const another = liveCompanies(db).select('id').where('id', '!=', member.companyId).limit(1);
   if (body.serverUrl && !(await another.executeTakeFirst())) return body.serverUrl;
   const { localAddress, localPort } = request.socket;
   const ownHost = `${localAddress}:${localPort}`;

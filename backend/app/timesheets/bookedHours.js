@@ -1,6 +1,7 @@
 /** The hours that the names on a sheet already have on its day, on any project. */
 import { dayTotals, LIMITS, searchKey, sumOf, TIMESHEET, toWire } from '#rules';
 
+import { isInBooks } from '../books/leftovers.js';
 import { groupedBy, rowsIn } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 
@@ -11,6 +12,7 @@ async function totalsOn({ db, member }, date, workers) {
     .select(['id', 'workerName', 'hoursTenThousandths'])
     .where('companyId', '=', member.companyId)
     .where('kind', '=', 'timesheet')
+    .where(isInBooks('costs'))
     .where('date', '=', date);
   const names = workers.map((worker) => searchKey(worker.workerName));
   const booked = (await rowsIn(thatDay, 'nameKey', names))
@@ -27,6 +29,7 @@ export async function hoursElsewhereOf(db, lines) {
     .select(['reportId', 'nameKey', 'date', 'hoursTenThousandths'])
     .where('companyId', '=', lines[0].companyId)
     .where('kind', '=', 'timesheet')
+    .where(isInBooks('costs'))
     .where('date', 'in', [...new Set(lines.map((line) => line.date))]);
   const hoursOf = groupedBy(
     await rowsIn(
