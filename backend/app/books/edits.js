@@ -57,8 +57,8 @@ async function refuseIfDeleted({ db, member, params }) {
 }
 
 /**
- * Answers the call's PATCH. `read(call, id)` gives the record as it is answered, and `change(call, fields)` checks
- * and stores the fields as they are to be. A repeat meets none of those checks, since it has passed them before.
+ * Answers the call's PATCH. `read(call, id)` gives the record as it is answered, and `change(call, fields,
+ * replaced)` checks and stores the fields as they are to be. A repeat meets none of those checks, having passed them.
  */
 export async function editOnce(call, kind, { schema, read, change }) {
   const { db, member, params } = call;
@@ -77,11 +77,11 @@ export async function editOnce(call, kind, { schema, read, change }) {
     : (editBetween(stored, pick(sent, Object.keys(kind.sent))) ?? { before: {} });
   const edit = resentFrom ? editSparing(asEdit, await touchedSince(call, resentFrom)) : asEdit;
   const merged = sent.before || resentFrom ? mergeEdit(stored, edit) : undefined;
+  const replaced = merged?.replaced;
   // Two people's lines together may be more than a list takes.
-  await change(call, merged ? accepted(schema, merged.changes, call.today) : sent);
+  await change(call, merged ? accepted(schema, merged.changes, call.today) : sent, replaced);
 
   const createdAt = resentFrom && resentFrom < call.now ? resentFrom : call.now;
-  const replaced = merged?.replaced;
   await rememberEdits(call, params.id, [
     { id: editId ?? randomUUID(), createdAt, touched: valuesTouchedBy(edit), replaced },
   ]);

@@ -23,6 +23,12 @@ export async function refuseReceiptAsPhoto(db, reportId) {
   if (both) throw new Refusal('listed_twice', { field: 'photos' });
 }
 
+/** A removed line's receipt was deleted with it, so an edit that brings the line back must not wait for that file. */
+export function withoutDeletedReceipt(line, replaced) {
+  const removed = replaced.find((each) => each.field === 'costs' && !each.value && each.line.id === line.id);
+  return removed && removed.line.receiptId === line.receiptId ? { ...line, receiptId: null } : line;
+}
+
 /** A line's change with its `files`, and the change to its expense if the receipt has come after that was made. */
 export async function withReceiptFiled({ db, member }, change) {
   const { before, values } = change;

@@ -15,7 +15,7 @@ import { notify } from '../notifications/notify.js';
 import { lineChanges } from './lines.js';
 import { seenMarkAfter } from './problems.js';
 import { readReport, withLines } from './reads.js';
-import { refuseReceiptAsPhoto } from './receipts.js';
+import { refuseReceiptAsPhoto, withoutDeletedReceipt } from './receipts.js';
 
 /** Earlier notices stay, but for those about a stage whose progress this edit has now set. */
 function mergedNotices(stored, raised, progress = []) {
@@ -82,7 +82,7 @@ async function submit(call) {
 
 export const createReport = (call) => createOfKind(call, REPORT, { create: submit, read: readOwn });
 
-async function change(call, fields) {
+async function change(call, fields, replaced = []) {
   const stored = await findInProject(call, 'reports', call.params.id);
   refuseUnlessAuthor(call, stored);
   // An edit that was held up on its way must not undo a later one.
@@ -91,7 +91,8 @@ async function change(call, fields) {
   if (fields.projectId) await findProject(call, fields.projectId, 'projectId');
   const values = { ...valuesOf(REPORT, fields), revision: stored.revision + 1 };
   const seenMark = seenMarkAfter(call, stored, { ...stored, ...values });
-  await save(call, { stored, values: { ...values, ...seenMark }, fields });
+  const costs = fields.costs?.map((line) => withoutDeletedReceipt(line, replaced));
+  await save(call, { stored, values: { ...values, ...seenMark }, fields: { ...fields, costs } });
   if (!values.problem || stored.problem) return;
   const report = await readOwn(call, stored.id);
   await tellManagers(call, await findProject(call, report.projectId), report);

@@ -122,3 +122,24 @@ test('one that comes late reaches the expense, or a finalized stage’s line', a
   const without = [lines[0], { ...lines[1], receiptId: null }];
   await expectRefusal(worker.patch(`/reports/${id}`, { costs: without }), 422, 'stage_finalized');
 });
+
+test('a line that an edit brings back awaits no deleted receipt, and takes a new one', async () => {
+  const [kept, retaken] = [costLine(), costLine()];
+  const { id } = await send([kept, retaken]);
+  for (const line of [kept, retaken]) await upload(line);
+  await firm.owner.patch(`/reports/${id}`, { costs: [] });
+
+  const receiptId = randomUUID();
+  const { costs } = await firm.worker.patch(`/reports/${id}`, {
+    before: { costs: [kept, retaken] },
+    costs: [
+      { ...kept, amount: '210.00' },
+      { ...retaken, receiptId },
+    ],
+  });
+  expect(costs).toMatchObject([
+    { amount: '210.00', receiptId: null },
+    { receiptId, receipt: { uploadState: 'pending' } },
+  ]);
+  expect(costs[0].receipt).toBeFalsy();
+});
