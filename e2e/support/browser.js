@@ -7,25 +7,35 @@ export const TABLET = { width: 820, height: 1180 };
 export const DESK = { width: 1280, height: 800 };
 
 const PATIENCE_MS = 20_000;
+// The server's fixtures are dated in UTC.
+const DEVICE = { viewport: PHONE, locale: 'en-US', timezoneId: 'UTC' };
 
-export function launchBrowser(args = []) {
-  const executablePath =
-    process.env.CHROMIUM ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic', ...args] });
-}
+export const chromiumPath = () =>
+  process.env.CHROMIUM ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+
+const launching = (args = []) => ({
+  executablePath: chromiumPath(),
+  args: ['--disable-gpu', '--disable-quic', ...args],
+});
+
+export const launchBrowser = (args) => chromium.launch(launching(args));
+
+/** A browser whose storage and caches lie in `folder`, and so outlive it. */
+export const launchProfile = (folder) =>
+  chromium.launchPersistentContext(folder, { ...launching(), ...DEVICE });
+
+/** What the app stores of a sign-in. */
+export const storedSession = (url, { token, user }) =>
+  JSON.stringify({ server: url, token, userId: user.id });
 
 /**
  * Opens `path` of the app in a browser profile of its own, signed in as `person` (`{ token, user }`) if one is
  * given. Other options are Playwright's for a context. `page.faults` collects crashes and policy violations.
  */
 export async function openApp(browser, url, person, { path = '', ...options } = {}) {
-  const session = person && { server: url, token: person.token, userId: person.user.id };
-  const localStorage = session ? [{ name: 'session', value: JSON.stringify(session) }] : [];
+  const localStorage = person ? [{ name: 'session', value: storedSession(url, person) }] : [];
   const context = await browser.newContext({
-    viewport: PHONE,
-    locale: 'en-US',
-    // The server's fixtures are dated in UTC.
-    timezoneId: 'UTC',
+    ...DEVICE,
     serviceWorkers: 'block',
     storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
     ...options,
