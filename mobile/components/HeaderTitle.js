@@ -7,7 +7,7 @@ export function HeaderTitle({ title, subtitle, ...titleProps }) {
     <Stack gap="none" grow>
       {Boolean(title) && <Text {...titleProps}>{title}</Text>}
       {Boolean(subtitle) && (
-        <Text variant="small" tone="secondary" numberOfLines={1}>
+        <Text variant="small" tone="secondary" numberOfLines={2}>
           {subtitle}
         </Text>
       )}

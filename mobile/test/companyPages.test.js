@@ -49,6 +49,7 @@ beforeAll(async () => {
 
 test('month end opens on last month, steps to another, and is shared as a workbook', async () => {
   await app.open(firm.manager);
+  await tap('More');
   await tap('Month end');
   await see('Overbilled');
   await see('€500.00');
@@ -67,6 +68,7 @@ test('month end opens on last month, steps to another, and is shared as a workbo
 
 test('the whole company’s costs are searched, and what is found is exported', async () => {
   await app.open(firm.manager);
+  await tap('More');
   await tap('All costs');
   await see('Ion Mason');
   await type('Search costs', 'holcim');
@@ -82,6 +84,7 @@ test('the whole company’s costs are searched, and what is found is exported', 
 
 test('all sites’ reports are searched, and narrowed to problems', async () => {
   await app.open(firm.manager);
+  await tap('More');
   await tap('All reports');
   await see('Roof on');
   await type('Search notes, sites and authors', 'pump');

@@ -22,10 +22,8 @@ export function ReportSummary({ report: { progress, crew = [], notes, problem, p
         />
       )}
       {progress.slice(0, STAGES_SHOWN).map((line) => (
-        <Row key={line.stageId} spread>
-          <Text variant="small" numberOfLines={1}>
-            {words.stage(line)}
-          </Text>
+        <Row key={line.stageId} spread wrap style={styles.line}>
+          <Text variant="small">{words.stage(line)}</Text>
           <Text variant="label" style={styles.figure}>
             {words.change(line)}
           </Text>
@@ -46,4 +44,4 @@ export function ReportSummary({ report: { progress, crew = [], notes, problem, p
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexShrink: 0, ...tabularFigures } });
+const styles = StyleSheet.create({ line: { rowGap: 0 }, figure: { marginLeft: 'auto', ...tabularFigures } });

@@ -51,7 +51,9 @@ export function DashboardScreen({ navigation }) {
       nameOf={names.nameOf}
       onProject={setProject}
       onPeriod={setPeriod}
-    />
+    >
+      <CompanyLinks onOpen={navigation.navigate} />
+    </Filters>
   );
   return (
     <Screen>
@@ -92,7 +94,6 @@ export function DashboardScreen({ navigation }) {
               </Stack>
             )}
           </ReadState>
-          {read.data?.projects.length > 0 && <CompanyLinks navigation={navigation} />}
         </Page>
       </ChosenProject>
     </Screen>

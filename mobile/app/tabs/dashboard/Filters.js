@@ -28,12 +28,13 @@ function ProjectPicker({ project, onProject, onClose }) {
   );
 }
 
-export function Filters({ project, period, nameOf, onProject, onPeriod }) {
+/** Any `children` share the chips' row. */
+export function Filters({ project, period, nameOf, onProject, onPeriod, children }) {
   const { t } = useTranslation();
   const [picking, setPicking] = useState(null);
   const onClose = () => setPicking(null);
   return (
-    <Row wrap>
+    <Row wrap style={{ flexShrink: 1 }}>
       <Chip
         role="button"
         label={project?.name ?? t('dashboard.allProjects')}
@@ -48,6 +49,7 @@ export function Filters({ project, period, nameOf, onProject, onPeriod }) {
         trailingIcon="chevron-down"
         onPress={() => setPicking('period')}
       />
+      {children}
       {picking === 'project' && <ProjectPicker project={project} onProject={onProject} onClose={onClose} />}
       {picking === 'period' && (
         <PickerSheet

@@ -40,7 +40,15 @@ export function StagesTab({ project, navigation, route }) {
     setSearch('');
   }
 
-  const searchField = <SearchField label={t('stages.search')} value={search} onChange={setSearch} />;
+  // Beside the import and the change orders, a phone has room for one word.
+  const searchField = (
+    <SearchField
+      label={t('stages.search')}
+      placeholder={t('common.search')}
+      value={search}
+      onChange={setSearch}
+    />
+  );
   const header = can('editProjects') ? (
     <ChangesEntry
       changes={changes}
