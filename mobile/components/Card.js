@@ -56,13 +56,15 @@ export function Fact({ label, children }) {
       <Text variant="small" tone="secondary">
         {label}
       </Text>
-      {typeof children === 'string' ? (
-        <Text variant="strong" style={tabularFigures}>
-          {children}
-        </Text>
-      ) : (
-        children
-      )}
+      <View style={styles.value}>
+        {typeof children === 'string' ? (
+          <Text variant="strong" align="right" style={tabularFigures}>
+            {children}
+          </Text>
+        ) : (
+          children
+        )}
+      </View>
     </Row>
   );
 }
@@ -87,4 +89,6 @@ const styles = StyleSheet.create({
   figure: { maxWidth: '50%', alignItems: 'flex-end', gap: space.xs },
   figureBelow: { alignItems: 'flex-end', gap: space.xs },
   fact: { rowGap: 0 },
+  // It keeps to the right also where a long label sends it to the next line.
+  value: { marginLeft: 'auto', maxWidth: '100%' },
 });

@@ -21,7 +21,8 @@ export const Row = ({ gap = 'sm', spread, wrap, align = 'center', style, ...prop
   <View
     style={[
       styles.row,
-      { gap: space[gap], alignItems: align },
+      // In a browser an inline `gap` would beat a style's `rowGap` or `columnGap`.
+      { rowGap: space[gap], columnGap: space[gap], alignItems: align },
       spread && styles.spread,
       wrap && styles.wrap,
       style,

@@ -17,6 +17,7 @@ export function Screen({ title, subtitle, onBack, actions, fill = 'page', narrow
   const { top, left, right } = useSafeAreaInsets();
   const isTextLarge = useIsTextLarge();
   const isFull = useIsDesk() && wide;
+  const usualVariant = onBack ? 'heading' : 'title';
   const frame = { backgroundColor: palette[fill], paddingTop: top, paddingLeft: left, paddingRight: right };
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, frame]}>
@@ -28,7 +29,8 @@ export function Screen({ title, subtitle, onBack, actions, fill = 'page', narrow
           <HeaderTitle
             title={title}
             subtitle={subtitle}
-            variant={onBack || isTextLarge ? 'heading' : 'title'}
+            variant={isTextLarge ? 'strong' : usualVariant}
+            role="heading"
             aria-level={1}
             numberOfLines={2}
           />

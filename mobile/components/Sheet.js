@@ -37,7 +37,10 @@ function Content({ title, subtitle, onClose, onBack, onEnter, actions, footer, t
   const { t } = useTranslation();
   return (
     <OnEnter value={onEnter}>
-      <Row gap="xs" style={[styles.header, onBack && styles.headerWithBack]}>
+      <Row
+        gap="xs"
+        style={[styles.header, onBack && styles.headerWithBack, subtitle && styles.headerOfTwoLines]}
+      >
         {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
         <HeaderTitle title={title} subtitle={subtitle} variant="heading" numberOfLines={3} />
         {actions}
@@ -131,6 +134,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { paddingLeft: space.xl, paddingRight: space.md, paddingTop: space.md, paddingBottom: space.xs },
   headerWithBack: { paddingLeft: space.md },
+  headerOfTwoLines: { paddingBottom: space.md },
   body: { gap: space.lg, paddingHorizontal: space.xl, paddingTop: space.xs, paddingBottom: space.xl },
   footer: {
     gap: space.sm,

@@ -63,7 +63,11 @@ export function CostListHeader({ view, stages, withCategories, besideSearch }) {
     />
   );
   const search = (
-    <SearchField label={withCategories ? t('costs.search') : t('timesheet.search')} {...filter('search')} />
+    <SearchField
+      label={withCategories ? t('costs.search') : t('timesheet.search')}
+      {...(besideSearch && !isDesk && { placeholder: t('common.search') })}
+      {...filter('search')}
+    />
   );
   const chips = (
     <>

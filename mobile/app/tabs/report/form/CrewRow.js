@@ -9,11 +9,15 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useTextScale } from '@/components/useTextScale';
 import { palette, pastels } from '@/constants/palette';
 import { radius, space, target } from '@/constants/sizes';
 import { tabularFigures } from '@/constants/type';
 import { useReportWords } from '@/context/reportWords';
 import { HOURS_STEP, steppedHours } from '@/services/outbox/draftCrew';
+
+/** With less room than this for the name, the hours go below it. */
+const NAME_WIDTH = 1.5 * target.glove;
 
 function HoursStepper({ line, onStep }) {
   const { t } = useTranslation();
@@ -43,6 +47,7 @@ function HoursStepper({ line, onStep }) {
 export function CrewRow({ form, crew, line, onOpen }) {
   const { t } = useTranslation();
   const words = useReportWords();
+  const textScale = useTextScale();
   const { id, workerName: name, stageId, isAway } = line;
   const error = form.errorOf(`crew.${id}.hours`) ?? form.errorOf(`crew.${id}.workerName`);
   const view = useRedField(Boolean(error));
@@ -79,14 +84,14 @@ export function CrewRow({ form, crew, line, onOpen }) {
         <Touchable
           label={t('crew.changeLine', { name, stage: stageName })}
           disabled={isAway}
-          style={styles.name}
+          style={[styles.name, { flexBasis: NAME_WIDTH * textScale }]}
           onPress={onOpen}
         >
           <Text variant="strong" numberOfLines={2}>
             {name}
           </Text>
           <Row gap="xs">
-            <Text variant="small" tone="secondary" numberOfLines={1}>
+            <Text variant="small" tone="secondary" numberOfLines={textScale > 1 ? 2 : 1}>
               {isAway ? t('crew.away') : stageName}
             </Text>
             {!isAway && <Icon name="chevron-down" size="small" tone="secondary" />}
@@ -114,7 +119,7 @@ const styles = StyleSheet.create({
   tick: { width: target.glove, height: target.glove, alignItems: 'center', justifyContent: 'center' },
   name: {
     flexGrow: 1,
-    flexBasis: 1.5 * target.glove,
+    flexShrink: 1,
     minHeight: target.glove,
     justifyContent: 'center',
     paddingRight: space.xs,
