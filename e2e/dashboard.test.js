@@ -96,7 +96,9 @@ describe('with two projects over fourteen months', () => {
     const urls = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
     const asked = urls
       .map((url) => url.replace(product.url, ''))
-      .filter((path) => /^\/(dashboard|costs|projects\/)/.test(path));
+      .filter((path) => /^\/(dashboard|costs|projects\/)/.test(path))
+      // A site's last crew is fetched ahead for the report form, whichever screen is open.
+      .filter((path) => !path.includes('/crew?'));
     expect([...new Set(asked)]).toEqual([`/dashboard?most=10&today=${today()}`]);
   });
 
