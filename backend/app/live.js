@@ -4,7 +4,10 @@ import { Server } from 'socket.io';
 import { can } from '#rules';
 
 import { findMember } from './access/sessions.js';
+import { batchesOf } from './database/queries.js';
 import { rooms } from './rooms.js';
+
+const HINTS_PER_MESSAGE = 32;
 
 function roomsOf({ sessionId, userId, companyId, role }) {
   return [
@@ -76,10 +79,19 @@ export async function openLive(app, { db, pool, logError }) {
   }
   const join = everywhere('join', (room, more) => io.local.in(room).socketsJoin(more));
 
+  const tell = everywhere('hints', (hints) => {
+    for (const { to, projectId } of hints) io.local.to(to).emit('changed', projectId ? { projectId } : {});
+  });
+  const waiting = [];
+  function tellWaiting() {
+    for (const hints of batchesOf(waiting.splice(0), HINTS_PER_MESSAGE)) tell(hints);
+  }
+
   return {
-    hint: everywhere('hint', (to, projectId) =>
-      io.local.to(to).emit('changed', projectId ? { projectId } : {}),
-    ),
+    /** The hints of writes that shared a commit travel together, since on PostgreSQL each message is a commit too. */
+    hint(to, projectId) {
+      if (waiting.push({ to, projectId }) === 1) process.nextTick(tellWaiting);
+    },
 
     /** Lets the open sockets of someone who has just joined a company hear of it. */
     admit: (member) => join(rooms.user(member.userId), roomsOf({ ...member, sessionId: null })),

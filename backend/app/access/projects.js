@@ -14,12 +14,9 @@ export async function assignedUserIds(db, projectId) {
   return (await selectAssigned(db, { projectId })).map((row) => row.userId);
 }
 
-/** A subquery for the ids of the projects to which the caller is assigned. */
-export const assignedProjects = ({ db, member }) =>
-  db
-    .selectFrom('assignments')
-    .select('assignments.projectId')
-    .where('assignments.userId', '=', member.userId);
+/** A subquery for the ids of the projects to which a user is assigned. */
+export const assignedProjects = (db, userId) =>
+  db.selectFrom('assignments').select('assignments.projectId').where('assignments.userId', '=', userId);
 
 async function canReachProject({ db, member }, projectId) {
   return can(member.role, 'seeAllProjects') || (await assignedUserIds(db, projectId)).includes(member.userId);
@@ -58,22 +55,26 @@ export async function findOpenStageOf(call, record) {
   return stage;
 }
 
-/**
- * The filter for a list of `table`: the project in the query, or else all that the caller may reach, and the
- * stage in the query if there is one. Use it as `query.where(await listScope(call, table))`.
- */
-export async function listScope(call, table) {
+/** What a list covers: the project and the stage in the query, or else all that the caller may reach. */
+export async function scopeOfList(call) {
   const { member, query } = call;
-  if (query.projectId) await findProject(call, query.projectId);
-  if (query.stageId) await findInProject(call, 'stages', query.stageId);
-  function isInPlace(where) {
-    // The company is left out here, or the database might pick its much larger index.
-    const given = ['stageId', 'projectId'].filter((column) => query[column]);
-    if (given.length > 0)
-      return where.and(given.map((column) => where(`${table}.${column}`, '=', query[column])));
-    return can(member.role, 'seeAllProjects')
-      ? where(`${table}.companyId`, '=', member.companyId)
-      : where(`${table}.projectId`, 'in', assignedProjects(call));
-  }
-  return (where) => where.and([isInPlace(where), isInBooks(table)]);
+  const { projectId, stageId } = query;
+  if (projectId) await findProject(call, projectId);
+  if (stageId) await findInProject(call, 'stages', stageId);
+  // The company is left out here, or the database might pick its much larger index.
+  if (projectId || stageId) return { projectId, stageId };
+  return can(member.role, 'seeAllProjects') ? { companyId: member.companyId } : { workerId: member.userId };
 }
+
+/** The condition for the rows of `table` that a list covers. */
+export const inScope = (table, scope) => (where) =>
+  where.and([
+    ...['stageId', 'projectId', 'companyId']
+      .filter((column) => scope[column])
+      .map((column) => where(`${table}.${column}`, '=', scope[column])),
+    ...(scope.workerId ? [where(`${table}.projectId`, 'in', assignedProjects(where, scope.workerId))] : []),
+    isInBooks(table),
+  ]);
+
+/** Use it as `query.where(await listScope(call, table))`. */
+export const listScope = async (call, table) => inScope(table, await scopeOfList(call));

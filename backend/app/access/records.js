@@ -26,8 +26,17 @@ const selectDeletions = prepared((db, $) => db.selectFrom('deletions').selectAll
 
 export const deletionsOf = (db, id) => selectDeletions(db, { id });
 
+const selectAnyUse = memoize((table) =>
+  prepared((db, $) => {
+    const useIn = (each) => db.selectFrom(each).select('id').where('id', '=', $.id);
+    return useIn(table).unionAll(useIn('deletions'));
+  }),
+);
+
 /** The row that the caller has already created under this id, or nothing if the id is free. */
 export async function findRepeat({ db, member }, table, id, kind) {
+  // Nearly every id is new, which one statement shows.
+  if ((await selectAnyUse(table)(db, { id })).length === 0) return undefined;
   const row = await rowById(db, table, id);
   const claims = row ? [row] : await deletionsOf(db, id);
   const isOwn = (claim) => claim.createdBy === member.userId && claim.companyId === member.companyId;

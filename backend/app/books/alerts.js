@@ -1,21 +1,27 @@
 /** Budget alerts. A project or stage holds the level it has reached, and managers are told when that rises. */
 import maxBy from 'lodash/maxBy.js';
+import memoize from 'lodash/memoize.js';
 
-import { budgetLevel } from '#rules';
+import { budgetLevel, PROJECT, STAGE } from '#rules';
 
 import { prepared, updateRow } from '../database/queries.js';
 import { notify } from '../notifications/notify.js';
 import { edits, placesOf } from './places.js';
 import { withTotals } from './totals.js';
 
-const selectSpending = (table) =>
+const selectSpending = memoize((table) =>
   prepared((db, $) =>
     db
       .selectFrom(withTotals(db, table).where(`${table}.id`, '=', $.id).as('scope'))
       .select(['id', 'name', 'budget', 'alertLevel', 'spent']),
-  );
-const selectProject = selectSpending('projects');
-const selectStage = selectSpending('stages');
+  ),
+);
+
+/** Gives a function that finds a project or stage with what it has `spent`. Those that are `known` need no query. */
+const spendingFinder = (db, tally, known) => async (table, id) => {
+  const [row, spent] = [known.find((each) => each.id === id), tally.spentBy(id)];
+  return row && spent !== undefined ? { ...row, spent } : (await selectSpending(table)(db, { id }))[0];
+};
 
 /** Stores the level that a project or stage has reached, and gives it if it has risen. */
 async function riseOf({ db, now }, table, scope) {
@@ -31,14 +37,14 @@ async function hasOneStage(db, projectId) {
 }
 
 /** A project that reaches a level together with its only stage is told of once, by that stage. Gives what to tell. */
-async function settleProject(call, projectId, stageIds) {
-  const [project] = await selectProject(call.db, { id: projectId });
+async function settleProject(call, findSpending, projectId, stageIds) {
+  const project = await findSpending('projects', projectId);
   const due = [];
   const tell = (level, stage) =>
     due.push({ type: 'budget_alert', targetId: (stage ?? project).id, project, stage, facts: { level } });
   let stageLevel;
   for (const id of stageIds) {
-    const [stage] = await selectStage(call.db, { id });
+    const stage = await findSpending('stages', id);
     stageLevel = stage && (await riseOf(call, 'stages', stage));
     if (stageLevel) tell(stageLevel, stage);
   }
@@ -48,7 +54,9 @@ async function settleProject(call, projectId, stageIds) {
 }
 
 /** Judges each project and stage whose spending or budget has moved, once, on the outcome of all the changes. */
-export async function settleAlerts(call, tally, changes, { isBulk }) {
+export async function settleAlerts(call, tally, changes, { isBulk, known }) {
+  const isStale = changes.some(({ kind }) => kind === PROJECT || kind === STAGE);
+  const findSpending = spendingFinder(call.db, tally, isStale ? [] : known);
   const stagesByProject = new Map();
   for (const change of changes) {
     for (const { projectId, stageId } of placesOf(change)) {
@@ -59,7 +67,7 @@ export async function settleAlerts(call, tally, changes, { isBulk }) {
   }
   const due = [];
   for (const [projectId, stageIds] of stagesByProject)
-    due.push(...(await settleProject(call, projectId, stageIds)));
+    due.push(...(await settleProject(call, findSpending, projectId, stageIds)));
   // Of many, the gravest is told, and a project's comes before its stages'.
   const gravest = maxBy(due.toReversed(), 'facts.level');
   for (const alert of isBulk && gravest ? [gravest] : due) await notify(call, alert);

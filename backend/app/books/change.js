@@ -64,15 +64,16 @@ async function storeWithFiles(call, tally, run) {
  * `isUnlisted` shows in the entry's effects alone. Callers check who may.
  * The row of one that `isStoredApart` is the caller's to write or remove, as a leftover.
  * One that `isBulk` raises one notification at most, and its entry does not list its rows.
+ * `stages` are rows that the caller has just read, which saves reading them again.
  */
-export async function changeBooks(call, wanted, { action, isBulk } = {}) {
+export async function changeBooks(call, wanted, { action, isBulk, stages = [] } = {}) {
   if (wanted.length === 0) return [];
   const asked = wanted.map(withOutcome);
   const changes = [...asked, ...(await commitmentsDrawnBy(call.db, asked)).map(withOutcome)];
   const tally = new Tally(call.company.id);
 
   await hintProjects(call, changes);
-  await markProjects(call, changes);
+  const projects = await markProjects(call, changes);
   for (const run of runsOf(changes)) {
     if (!run[0].isStoredApart) await storeWithFiles(call, tally, run);
     countShares(tally, run);
@@ -85,7 +86,7 @@ export async function changeBooks(call, wanted, { action, isBulk } = {}) {
   await settleProgress(call.db, tally, changes);
   await tally.save(call.db);
   await settleCurrency(call, changes);
-  await settleAlerts(call, tally, changes, { isBulk });
+  await settleAlerts(call, tally, changes, { isBulk, known: [...projects, ...stages] });
   await logChanges(call, tally, changes, { action, isBulk });
   return asked.map(({ after }) => after);
 }

@@ -1,7 +1,7 @@
 /** A company's currency is locked while any amount is stored in it. */
 import { amountColumnsOf, hasAmounts, KINDS } from '#rules';
 
-import { updateRow } from '../database/queries.js';
+import { updateCompany } from '../database/transactions.js';
 import { hintManagers } from '../hints.js';
 import { Refusal } from '../http/answers.js';
 import { isInBooks } from './leftovers.js';
@@ -33,8 +33,7 @@ async function isLockedAfter({ db, company }, changes) {
 export async function settleCurrency(call, changes) {
   const currencyLocked = Number(await isLockedAfter(call, changes));
   if (currencyLocked === call.company.currencyLocked) return;
-  call.company.currencyLocked = currencyLocked;
-  await updateRow(call.db, 'companies', call.company.id, { currencyLocked });
+  await updateCompany(call, { currencyLocked });
   hintManagers(call);
 }
 

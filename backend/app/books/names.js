@@ -1,4 +1,7 @@
 /** Records of a stage, with the names of their author, their project and that stage. */
+import memoize from 'lodash/memoize.js';
+
+import { prepared } from '../database/queries.js';
 import { findOfKind } from './records.js';
 
 /** Selects whole rows of `table`, each with `authorName`, `projectName`, `stageName` and `stageStatus`. */
@@ -20,8 +23,12 @@ export const namesOfNew = ({ member }, stage) => ({
   stageStatus: stage.status,
 });
 
+const selectWithNames = memoize((table) =>
+  prepared((db, $) => withNames(db, table).where(`${table}.id`, '=', $.id)),
+);
+
 /** One of the company's records, as a row of `withNames`. */
 export async function findWithNames(call, kind, id) {
   await findOfKind(call, kind, id);
-  return withNames(call.db, kind.table).where(`${kind.table}.id`, '=', id).executeTakeFirstOrThrow();
+  return (await selectWithNames(kind.table)(call.db, { id }))[0];
 }

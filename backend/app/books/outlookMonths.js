@@ -9,7 +9,7 @@ import { countMonths, monthOf, monthsEndingWith, outlookFigures } from '#rules';
 import { prepared, updateRow } from '../database/queries.js';
 import { changesOf, forOutlook } from '../projects/outlook.js';
 import { placesOf } from './places.js';
-import { withTotals } from './totals.js';
+import { projectWithTotals, stagesWithTotals } from './totals.js';
 
 const markAgain = prepared((db, $) =>
   db
@@ -17,16 +17,13 @@ const markAgain = prepared((db, $) =>
     .set({ changeMark: $.changeMark })
     .where('id', '=', $.id)
     .where('changedIn', '>=', $.month)
-    .returning('id'),
+    .returning(['id', 'name', 'budget', 'alertLevel']),
 );
 
 export const monthOfLastChange = (project) => project.changedIn ?? monthOf(project.createdAt);
 
 async function writeDown(db, project) {
-  const stages = await withTotals(db, 'stages')
-    .where('projectId', '=', project.id)
-    .orderBy('order')
-    .execute();
+  const stages = await stagesWithTotals(db, project.id);
   const outlook = outlookFigures(forOutlook(project, stages, await changesOf(db, 'projectId', project.id)));
   const marginPct = outlook?.marginPct ?? null;
   const said = {
@@ -40,17 +37,24 @@ async function writeDown(db, project) {
     .execute();
 }
 
-/** Comes before `changes` are stored. Each project gets a new `changeMark`, by which readers know that it has moved. */
+/**
+ * Comes before `changes` are stored. Each project gets a new `changeMark`, by which readers know that it has moved.
+ * Gives what alerts need to know of those whose month had begun already.
+ */
 export async function markProjects({ db, today }, changes) {
   const month = monthOf(today);
+  const marked = [];
   for (const id of new Set(changes.flatMap(placesOf).map(({ projectId }) => projectId))) {
     const changeMark = randomUUID();
-    if (!id || (await markAgain(db, { id, month, changeMark })).length > 0) continue;
-    const project = await withTotals(db, 'projects').where('id', '=', id).executeTakeFirst();
+    const rows = id ? await markAgain(db, { id, month, changeMark }) : [];
+    marked.push(...rows);
+    if (!id || rows.length > 0) continue;
+    const project = await projectWithTotals(db, id);
     if (!project) continue;
     if (monthOfLastChange(project) < month) await writeDown(db, project);
     await updateRow(db, 'projects', id, { changedIn: month, changeMark });
   }
+  return marked;
 }
 
 export const saidIn = ({ month, profit, marginHundredths }) => ({

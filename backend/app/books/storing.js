@@ -1,5 +1,6 @@
 /** Writes the rows of a change to the books. Like changes that follow one another share their statements. */
 import memoize from 'lodash/memoize.js';
+import zipObject from 'lodash/zipObject.js';
 
 import { PROJECT } from '#rules';
 
@@ -8,13 +9,10 @@ import { batchesOf, changesFrom, isPostgres, prepared, rowsIn } from '../databas
 /** PostgreSQL gains by fewer round trips. SQLite would write a journal for each statement of several rows. */
 const rowsPerInsertion = (db) => (isPostgres(db) ? 100 : 1);
 
-const insertionsOf = memoize(({ table, columns }) =>
-  memoize((rowCount) =>
-    prepared((db, $) => {
-      const rowAt = (at) =>
-        Object.fromEntries(columns.map((name, index) => [name, $[at * columns.length + index]]));
-      return db.insertInto(table).values(Array.from({ length: rowCount }, (_, at) => rowAt(at)));
-    }),
+/** Takes the values of its rows as one list. */
+const insertionInto = memoize(({ table, columns }) =>
+  prepared((db, $) =>
+    db.insertInto(table).values(batchesOf($, columns.length).map((row) => zipObject(columns, row))),
   ),
 );
 
@@ -40,7 +38,7 @@ async function insert(db, kind, run) {
   for (const batch of batchesOf(run, rowsPerInsertion(db))) {
     const values = [];
     for (const { after } of batch) for (const column of kind.columns) values.push(after[column]);
-    await insertionsOf(kind)(batch.length)(db, values);
+    await insertionInto(kind)(db, values);
   }
 }
 

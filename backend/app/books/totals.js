@@ -63,6 +63,7 @@ const keyOf = ({ scopeId, span, period }) => `${scopeId} ${span} ${period}`;
 /** Gathers changes to one company's totals, so that each row is written once. */
 export class Tally {
   #rows = new Map();
+  #saved = new Map();
 
   constructor(companyId) {
     this.companyId = companyId;
@@ -101,6 +102,11 @@ export class Tally {
     return this.#rows.get(keyOf({ scopeId, span: 'all', period: '' })) ?? NO_TOTALS;
   }
 
+  /** What a project or stage has spent in all, if `save` has moved that. */
+  spentBy(scopeId) {
+    return this.#saved.get(scopeId)?.expenses;
+  }
+
   get rows() {
     return [...this.#rows.values()].filter((row) => MEASURES.some((measure) => row[measure] !== 0));
   }
@@ -118,8 +124,10 @@ export class Tally {
     for (const rows of batchesOf(this.rows, ROWS_PER_STATEMENT)) {
       const measures = MEASURES.filter((measure) => rows.some((row) => row[measure] !== 0));
       const values = rows.flatMap((row) => [...KEY, ...measures].map((column) => row[column]));
-      for (const total of await additionOf(rows.length, measures)(db, values))
+      for (const total of await additionOf(rows.length, measures)(db, values)) {
         this.#refuseIfTooLarge(total, measures);
+        if (total.span === 'all') this.#saved.set(total.scopeId, total);
+      }
     }
   }
 }
@@ -148,3 +156,13 @@ export function withTotals(db, table) {
       total('payable'),
     ]);
 }
+
+const selectProject = prepared((db, $) => withTotals(db, 'projects').where('id', '=', $.id));
+const selectStages = prepared((db, $) =>
+  withTotals(db, 'stages').where('projectId', '=', $.id).orderBy('order'),
+);
+
+export const projectWithTotals = async (db, id) => (await selectProject(db, { id }))[0];
+
+/** A project's stages, in their order. */
+export const stagesWithTotals = (db, id) => selectStages(db, { id });

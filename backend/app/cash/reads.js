@@ -5,31 +5,35 @@ import { findProject, listScope } from '../access/projects.js';
 import { withNames } from '../books/names.js';
 import { withTotals } from '../books/totals.js';
 import { costItems } from '../costs/reads.js';
-import { groupedBy } from '../database/queries.js';
+import { groupedBy, prepared } from '../database/queries.js';
 import { pageOf } from '../http/paging.js';
 import { withTheirParts } from '../invoices/reads.js';
 
 /** The company's rows that are in the sparse index on `column`, which holds the day on which each falls due. */
-const openIn = (query, { member }, table, column) =>
-  query.where(`${table}.companyId`, '=', member.companyId).where(column, 'is not', null);
+const openIn = (query, companyId, table, column) =>
+  query.where(`${table}.companyId`, '=', companyId).where(column, 'is not', null);
 
-async function pastDueByProject(call, { table, column, amount }, today) {
-  const { db } = call;
-  const rows = await openIn(db.selectFrom(table), call, table, column)
-    .where(column, '<', today)
-    .where('dueDate', 'is not', null)
-    .select(['projectId', db.fn.sum(amount).as('cents')])
-    .groupBy('projectId')
-    .execute();
-  return new Map(rows.map(({ projectId, cents }) => [projectId, cents]));
+/** Gives `(call, today)`, which gives cents by project id. */
+function pastDueByProject({ table, column, amount }) {
+  const select = prepared((db, $) =>
+    openIn(db.selectFrom(table), $.companyId, table, column)
+      .where(column, '<', $.today)
+      .where('dueDate', 'is not', null)
+      .select(['projectId', db.fn.sum(amount).as('cents')])
+      .groupBy('projectId'),
+  );
+  return async ({ db, member: { companyId } }, today) =>
+    new Map((await select(db, { companyId, today })).map(({ projectId, cents }) => [projectId, cents]));
 }
 
-/** Cents by project id. An invoice with no due date is never overdue. */
-export const overdueByProject = (call, today) =>
-  pastDueByProject(call, { table: 'invoices', column: 'owedOn', amount: 'outstanding' }, today);
+/** An invoice with no due date is never overdue. */
+export const overdueByProject = pastDueByProject({
+  table: 'invoices',
+  column: 'owedOn',
+  amount: 'outstanding',
+});
 
-const billsOverdueByProject = (call, today) =>
-  pastDueByProject(call, { table: 'costs', column: 'payableOn', amount: 'counted' }, today);
+const billsOverdueByProject = pastDueByProject({ table: 'costs', column: 'payableOn', amount: 'counted' });
 
 function positionsOf(projects, stages) {
   const stagesOf = groupedBy(stages, 'projectId');
@@ -71,7 +75,9 @@ export async function listShares(call, figure) {
 }
 
 async function soonestFirst(call, { table, column }, present) {
-  const open = openIn(withNames(call.db, table), call, table, column).where(await listScope(call, table));
+  const open = openIn(withNames(call.db, table), call.member.companyId, table, column).where(
+    await listScope(call, table),
+  );
   const order = { keys: [`${table}.${column}`, `${table}.id`], direction: 'asc' };
   return pageOf(open, call.query, order, (rows) => present(call.db, rows));
 }

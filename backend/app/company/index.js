@@ -3,20 +3,21 @@ import { COMPANY, companyChangesSchema, companySchema } from '#rules';
 
 import { rowById } from '../access/records.js';
 import { valuesOf } from '../books/records.js';
-import { changesFrom, updateRow } from '../database/queries.js';
+import { changesFrom } from '../database/queries.js';
+import { updateCompany } from '../database/transactions.js';
 import { hintCompany } from '../hints.js';
 import { Refusal } from '../http/answers.js';
 import { createCompany, takesNewCompany } from './founding.js';
 import { saveLanguage } from './language.js';
 
 async function changeCompany(call) {
-  const { db, company, body } = call;
+  const { company, body } = call;
   const changes = changesFrom(company, valuesOf(COMPANY, body));
   if (changes.currency && company.currencyLocked) throw new Refusal('currency_locked', { field: 'currency' });
-  await updateRow(db, 'companies', company.id, changes);
+  await updateCompany(call, changes);
   await saveLanguage(call);
   hintCompany(call);
-  return { ...company, ...changes };
+  return { ...company };
 }
 
 export const companyRoutes = [

@@ -5,12 +5,12 @@ import { listScope } from '../access/projects.js';
 import { withFiles } from '../books/attached.js';
 import { withNames } from '../books/names.js';
 import { inSnapshot } from '../database/transactions.js';
-import { newestFirst, pageOf } from '../http/paging.js';
+import { newestFirst, pageOf, preparedPages } from '../http/paging.js';
 import { attachmentsOf } from '../media/attachments.js';
 import { withReceipt } from '../reports/receipts.js';
 import { withLabourCost } from '../timesheets/reads.js';
 import { searchCosts } from './search.js';
-import { costScope, costTotal } from './selection.js';
+import { costFilterOf, costTotal, ofCosts } from './selection.js';
 
 export const costRows = (db) => withNames(db, 'costs');
 
@@ -26,20 +26,20 @@ export async function costItems(db, rows) {
   });
 }
 
-const costPage = (db, condition, query) =>
-  pageOf(costRows(db).where(condition), query, newestFirst('costs'), (rows) => costItems(db, rows));
+const order = newestFirst('costs');
+const pageOfCosts = preparedPages((db, $) => costRows(db).where(ofCosts($)), order);
 
 async function listFiltered(call) {
-  const { scope } = await costScope(call);
-  return { ...(await costPage(call.db, scope, call.query)), total: await costTotal(call) };
+  const page = await pageOfCosts(call, await costFilterOf(call), (rows) => costItems(call.db, rows));
+  return { ...page, total: await costTotal(call) };
 }
 
 async function listFound(call) {
   const { ids, total } = await searchCosts(call);
-  const isFound = (where) => where('costs.id', 'in', ids);
+  const found = costRows(call.db).where('costs.id', 'in', ids);
   const page =
     ids.length > 0
-      ? await costPage(call.db, isFound, { limit: call.query.limit })
+      ? await pageOf(found, { limit: call.query.limit }, order, (rows) => costItems(call.db, rows))
       : { items: [], next: null };
   return { ...page, total };
 }

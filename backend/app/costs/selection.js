@@ -4,9 +4,8 @@ import memoize from 'lodash/memoize.js';
 
 import { firstDayOf, lastDayOf, NO_STAGE, searchTerms } from '#rules';
 
-import { listScope } from '../access/projects.js';
+import { inScope, scopeOfList } from '../access/projects.js';
 import { rowById } from '../access/records.js';
-import { isInBooks } from '../books/leftovers.js';
 import { prepared } from '../database/queries.js';
 
 /** The one category in which each of these kinds counts. */
@@ -24,50 +23,63 @@ function matches(where, { amounts, word, parts }) {
   ]);
 }
 
-/**
- * Gives `scope`, the condition for the call's query, and `candidates`, a query for the rows that an index alone
- * cannot rule out. Refuses a project or stage that is not the company's.
- */
-export async function costScope(call) {
-  const { projectId, stageId, month, category, kind, q, cursor } = call.query;
+/** The call's query as values for `ofCosts`. Refuses a project or stage that is not the company's. */
+export async function costFilterOf(call) {
+  const { projectId, stageId, month, category, kind, cursor } = call.query;
   const hasNoStage = stageId === NO_STAGE;
-  const inPlace = await listScope(
-    { ...call, query: { projectId, stageId: hasNoStage ? null : stageId } },
-    'costs',
-  );
-  const terms = q
-    ? searchTerms(q, (await rowById(call.db, 'companies', call.member.companyId)).currency)
-    : [];
-  // A category that follows from the rest of the filter is spelt out, because it has an index.
-  const categories = [category, CATEGORY_OF_KIND[kind]];
-
-  // Else the database would walk all of a company's costs in search of the few with no stage.
-  const inCompanyByNoIndex = sql`costs."companyId" || '' = ${call.member.companyId}`;
-
-  // With a cursor the month's end must not be where the index is entered, or later pages would get slower.
-  const dateUpTo = cursor ? sql`costs.date || ''` : 'costs.date';
-  const inMonth = (where) =>
-    where.and(
-      month ? [where('costs.date', '>=', firstDayOf(month)), where(dateUpTo, '<=', lastDayOf(month))] : [],
-    );
-
-  const scope = (where) => {
-    const conditions = [
-      hasNoStage && !projectId ? where.and([inCompanyByNoIndex, isInBooks('costs')]) : inPlace(where),
-      // A cost line that has become an expense is listed as that expense.
-      where('costs.expenseId', 'is', null),
-      hasNoStage && where('costs.stageId', 'is', null),
-      hasNoStage && where('costs.category', 'in', Object.values(CATEGORY_OF_KIND)),
-      kind && where('costs.kind', '=', kind),
-      month && inMonth(where),
-      month && where('costs.isOpening', '=', 0),
-      ...categories.map((each) => each && where('costs.category', '=', each)),
-      ...terms.map((term) => matches(where, term)),
-    ];
-    return where.and(conditions.filter(Boolean));
+  return {
+    ...(await scopeOfList({ ...call, query: { projectId, stageId: hasNoStage ? undefined : stageId } })),
+    hasNoStage,
+    kind,
+    category,
+    // A category that follows from the rest of the filter is spelt out, because it has an index.
+    categoryOfKind: CATEGORY_OF_KIND[kind],
+    firstDay: month && firstDayOf(month),
+    lastDay: month && lastDayOf(month),
+    isLaterPage: Boolean(cursor),
   };
-  const indexed = hasNoStage && !projectId ? (where) => where('costs.stageId', 'is', null) : inPlace;
-  return { scope, candidates: call.db.selectFrom('costs').where(indexed).where(inMonth) };
+}
+
+function withinDays({ firstDay, lastDay, isLaterPage }) {
+  // With a cursor the month's end must not be where the index is entered, or later pages would get slower.
+  const dateUpTo = isLaterPage ? sql`costs.date || ''` : 'costs.date';
+  return (where) =>
+    where.and(firstDay ? [where('costs.date', '>=', firstDay), where(dateUpTo, '<=', lastDay)] : []);
+}
+
+/** The condition for the costs that a filter selects. */
+export const ofCosts = (filter) => (where) => {
+  const { companyId, hasNoStage, kind, firstDay } = filter;
+  // Else the database would walk all of a company's costs in search of the few with no stage.
+  const byNoIndex = hasNoStage && companyId;
+  const conditions = [
+    byNoIndex && sql`costs."companyId" || '' = ${companyId}`,
+    inScope('costs', byNoIndex ? {} : filter)(where),
+    // A cost line that has become an expense is listed as that expense.
+    where('costs.expenseId', 'is', null),
+    hasNoStage && where('costs.stageId', 'is', null),
+    hasNoStage && where('costs.category', 'in', Object.values(CATEGORY_OF_KIND)),
+    kind && where('costs.kind', '=', kind),
+    firstDay && withinDays(filter)(where),
+    firstDay && where('costs.isOpening', '=', 0),
+    ...[filter.category, filter.categoryOfKind].map((each) => each && where('costs.category', '=', each)),
+  ];
+  return where.and(conditions.filter(Boolean));
+};
+
+/** Gives `scope`, the condition for the call's query, and `candidates`, a query for the rows that an index alone cannot rule out. */
+export async function costScope(call) {
+  const { db, member, query } = call;
+  const filter = await costFilterOf(call);
+  const terms = query.q
+    ? searchTerms(query.q, (await rowById(db, 'companies', member.companyId)).currency)
+    : [];
+  const scope = (where) => where.and([ofCosts(filter)(where), ...terms.map((term) => matches(where, term))]);
+  const indexed =
+    filter.hasNoStage && filter.companyId
+      ? (where) => where('costs.stageId', 'is', null)
+      : inScope('costs', filter);
+  return { scope, candidates: db.selectFrom('costs').where(indexed).where(withinDays(filter)) };
 }
 
 /** What the running totals of one scope hold for a kind and a category, either of which may be left open. */

@@ -9,7 +9,7 @@ import { Refusal } from '../http/answers.js';
 import { figuresOf, figuresWithNoStage, hasFigures, placesIn, summedOver, totalsOf } from './figures.js';
 
 const figuresInMonth = async (db, scopeId, month) =>
-  figuresOf(await totalsOf(db, scopeId, 'month').where('period', '=', month).executeTakeFirst());
+  figuresOf((await totalsOf(db, scopeId, 'month', { from: month, to: month }))[0]);
 
 /** A bill and its refund add up to nothing, and are still there to be seen. So are progress and its correction. */
 function holdsRecords(month, projectId) {

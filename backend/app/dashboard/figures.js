@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 import { addUpFigures, profitFigures } from '#rules';
 
-import { groupedBy, rowsIn } from '../database/queries.js';
+import { groupedBy, prepared, preparedRowsIn } from '../database/queries.js';
 
 export const figuresOf = (row) =>
   profitFigures({ productionValue: row?.production ?? 0, expenses: row?.expenses ?? 0 });
@@ -19,23 +19,31 @@ export function figuresWithNoStage(whole, parts) {
   });
 }
 
-/** The rows of one company, project or stage for each `span` of 'month' or 'day', oldest first. */
-export const totalsOf = (db, scopeId, span) =>
-  db
+const selectTotals = prepared((db, $) => {
+  const rows = db
     .selectFrom('totals')
     .selectAll()
-    .where('scopeId', '=', scopeId)
-    .where('span', '=', span)
+    .where('scopeId', '=', $.scopeId)
+    .where('span', '=', $.span)
     .orderBy('period');
+  return $.from ? rows.where('period', '>=', $.from).where('period', '<=', $.to) : rows;
+});
+
+/** The rows of one company, project or stage for each period of a `span`, oldest first: all, or `from` one `to` another. */
+export const totalsOf = (db, scopeId, span, { from, to } = {}) =>
+  selectTotals(db, { scopeId, span, from, to });
+
+const selectMonths = preparedRowsIn(
+  (db) =>
+    db
+      .selectFrom('totals')
+      .select(['scopeId', 'period', 'production', 'expenses'])
+      .where('span', '=', 'month'),
+  'scopeId',
+);
 
 /** Gives a function from the id of a project or stage to its months, as `{ period, production, expenses }`. */
-export async function monthsOfPlaces(db, ids) {
-  const months = db
-    .selectFrom('totals')
-    .select(['scopeId', 'period', 'production', 'expenses'])
-    .where('span', '=', 'month');
-  return groupedBy(await rowsIn(months, 'scopeId', ids), 'scopeId');
-}
+export const monthsOfPlaces = async (db, ids) => groupedBy(await selectMonths(db, ids), 'scopeId');
 
 /** The level below a scope, as a query: the company's projects, or the project's stages. */
 export function placesIn({ db, member }, projectId) {

@@ -6,7 +6,7 @@ import { changeFigures, outlookFigures, projectFigures } from '#rules';
 
 import { saidIn } from '../books/outlookMonths.js';
 import { withTotals } from '../books/totals.js';
-import { groupedBy, rowsIn } from '../database/queries.js';
+import { groupedBy, prepared, preparedRowsIn } from '../database/queries.js';
 import { changesOf, forOutlook } from '../projects/outlook.js';
 import { alertsOf } from './alerts.js';
 import { monthsOfPlaces } from './figures.js';
@@ -14,12 +14,29 @@ import { monthsOfPlaces } from './figures.js';
 /** For each running server, each company's projects by id. */
 const remembered = new WeakMap();
 
-async function workOut(db, projects, changeScope) {
-  if (projects.length === 0) return [];
-  const ids = projects.map(({ id }) => id);
-  const byProject = async (query) => groupedBy(await rowsIn(query, 'projectId', ids), 'projectId');
-  const stagesOf = await byProject(withTotals(db, 'stages').orderBy('projectId').orderBy('order'));
-  const saidOf = await byProject(db.selectFrom('outlookMonths').selectAll().orderBy('month'));
+const selectMarks = prepared((db, $) =>
+  db
+    .selectFrom('projects')
+    .select(['id', 'changeMark', 'lastReportDate'])
+    .where('companyId', '=', $.companyId)
+    .orderBy('createdAt')
+    .orderBy('id'),
+);
+const selectProjects = preparedRowsIn((db) => withTotals(db, 'projects'), 'id');
+const selectStages = preparedRowsIn(
+  (db) => withTotals(db, 'stages').orderBy('projectId').orderBy('order'),
+  'projectId',
+);
+const selectSaid = preparedRowsIn(
+  (db) => db.selectFrom('outlookMonths').selectAll().orderBy('month'),
+  'projectId',
+);
+
+async function workOut(db, ids, changeScope) {
+  if (ids.length === 0) return [];
+  const projects = await selectProjects(db, ids);
+  const stagesOf = groupedBy(await selectStages(db, ids), 'projectId');
+  const saidOf = groupedBy(await selectSaid(db, ids), 'projectId');
   const changesIn = groupedBy(await changesOf(db, ...changeScope), 'projectId');
   const monthsOf = await monthsOfPlaces(db, ids);
 
@@ -42,27 +59,19 @@ async function workOut(db, projects, changeScope) {
 }
 
 export async function readJob({ db }, projectId) {
-  const projects = await withTotals(db, 'projects').where('id', '=', projectId).execute();
-  return (await workOut(db, projects, ['projectId', projectId]))[0];
+  return (await workOut(db, [projectId], ['projectId', projectId]))[0];
 }
 
 /** The company's projects, oldest first. They are shared between requests, so nothing may change them. */
 export async function readJobs({ db, member: { companyId }, settings }) {
   if (!remembered.has(settings)) remembered.set(settings, new Map());
   const known = new Map(remembered.get(settings).get(companyId));
-  const marks = await db
-    .selectFrom('projects')
-    .select(['id', 'changeMark', 'lastReportDate'])
-    .where('companyId', '=', companyId)
-    .orderBy('createdAt')
-    .orderBy('id')
-    .execute();
+  const marks = await selectMarks(db, { companyId });
 
   const hasMoved = (mark) =>
     Object.keys(mark).some((column) => known.get(mark.id)?.[column] !== mark[column]);
   const movedIds = marks.filter(hasMoved).map(({ id }) => id);
-  const moved = await rowsIn(withTotals(db, 'projects'), 'id', movedIds);
-  for (const job of await workOut(db, moved, ['companyId', companyId])) known.set(job.id, job);
+  for (const job of await workOut(db, movedIds, ['companyId', companyId])) known.set(job.id, job);
 
   const jobs = marks.map(({ id }) => known.get(id));
   remembered.get(settings).set(companyId, new Map(jobs.map((job) => [job.id, job])));

@@ -8,10 +8,7 @@ const largestFirst = (shares) =>
 
 /** The rows of the days from the first of its month up to `day`. */
 export const daysUpTo = (db, scopeId, day) =>
-  totalsOf(db, scopeId, 'day')
-    .where('period', '>=', firstDayOf(monthOf(day)))
-    .where('period', '<=', day)
-    .execute();
+  totalsOf(db, scopeId, 'day', { from: firstDayOf(monthOf(day)), to: day });
 
 /** Whole months come from the months' totals, and the last, cut short, from its days'. */
 async function figuresBefore(db, scopeId, months, { from, to }) {

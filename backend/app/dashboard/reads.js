@@ -12,7 +12,7 @@ import {
 
 import { findProject } from '../access/projects.js';
 import { outlookByMonth } from '../books/outlookMonths.js';
-import { withTotals } from '../books/totals.js';
+import { stagesWithTotals } from '../books/totals.js';
 import { readCash } from '../cash/reads.js';
 import { readAttention } from './attention.js';
 import { figuresOf, monthsOfPlaces, totalsOf } from './figures.js';
@@ -29,7 +29,7 @@ async function runningMonthByDay(db, scopeId, today) {
 }
 
 async function stagesWithMonths(db, projectId) {
-  const stages = await withTotals(db, 'stages').where('projectId', '=', projectId).orderBy('order').execute();
+  const stages = await stagesWithTotals(db, projectId);
   const monthsOf = await monthsOfPlaces(
     db,
     stages.map(({ id }) => id),
@@ -62,9 +62,9 @@ export async function readDashboard(call) {
 
   // A month whose records were all deleted keeps a row of zeros, and a month may hold invoices alone.
   const holdsWork = (row) => ['production', ...COST_CATEGORIES].some((measure) => row[measure] !== 0);
-  const monthRows = (await totalsOf(db, scopeId, 'month').execute()).filter(holdsWork);
+  const monthRows = (await totalsOf(db, scopeId, 'month')).filter(holdsWork);
   const history = monthRows.map((row) => ({ month: row.period, ...figuresOf(row) }));
-  const openingRows = await totalsOf(db, scopeId, 'opening').execute();
+  const openingRows = await totalsOf(db, scopeId, 'opening');
   const opening = addUpFigures(openingRows.map(figuresOf));
   const { earlier, months, later } = monthWindow(history, monthOf(today), MONTHS_IN_VIEW, opening);
   const places = projectId ? await stagesWithMonths(db, projectId) : jobs;

@@ -1,9 +1,10 @@
 /** Small helpers that work the same on SQLite and PostgreSQL. */
 import { PostgresAdapter } from 'kysely';
+import mapValues from 'lodash/mapValues.js';
 
 const SLOT = '\0';
-const slots = new Proxy({}, { get: (_, name) => SLOT + name });
 const BATCH_ROWS = 200;
+const VALUES_PER_LOOKUP = 50;
 
 export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 
@@ -13,24 +14,41 @@ export const isDuplicateKey = (error) =>
 /** By its SQL, the name under which PostgreSQL keeps the plan of a `prepared` query. */
 export const statementNames = new Map();
 
+const isValue = (given) => given !== undefined && typeof given !== 'boolean';
+
+function shapeOf(values) {
+  if (Array.isArray(values)) return values.length;
+  let shape = '';
+  for (const name in values) shape += `${name}:${isValue(values[name]) ? '?' : values[name]} `;
+  return shape;
+}
+
+function compiled(db, build, values) {
+  const slots = Array.isArray(values)
+    ? values.map((_, at) => SLOT + at)
+    : mapValues(values, (value, name) => (isValue(value) ? SLOT + name : value));
+  const query = build(db, slots).compile();
+  if (!statementNames.has(query.sql)) statementNames.set(query.sql, `s${statementNames.size}`);
+  const names = query.parameters.map(
+    (value) => typeof value === 'string' && value[0] === SLOT && value.slice(1),
+  );
+  return { query, names };
+}
+
 /**
- * A query on a busy path, turned into SQL once: that takes Kysely longer than SQLite takes to run it.
- * `build(db, $)` puts `$.name` where a value goes. The result is `(db, values) => rows`.
+ * A query on a busy path, turned into SQL once: that takes Kysely longer than SQLite takes to run it, and PostgreSQL
+ * keeps its plan. It gives `(db, values) => rows`, where `values` is an object or a list. `build(db, $)` gets them as
+ * placeholders, but for those that are undefined, true or false: it is run once for each way in which these fall.
  */
 export function prepared(build) {
   const byDialect = new WeakMap();
   return async (db, values) => {
-    const { adapter } = db.getExecutor();
-    if (!byDialect.has(adapter)) {
-      const query = build(db, slots).compile();
-      const names = query.parameters.map(
-        (value) => typeof value === 'string' && value[0] === SLOT && value.slice(1),
-      );
-      byDialect.set(adapter, { query, names });
-      if (!statementNames.has(query.sql)) statementNames.set(query.sql, `s${statementNames.size}`);
-    }
-    const { query, names } = byDialect.get(adapter);
-    const parameters = names.map((name, index) => (name ? (values[name] ?? null) : query.parameters[index]));
+    const [{ adapter }, shape] = [db.getExecutor(), shapeOf(values)];
+    if (!byDialect.has(adapter)) byDialect.set(adapter, new Map());
+    const byShape = byDialect.get(adapter);
+    if (!byShape.has(shape)) byShape.set(shape, compiled(db, build, values));
+    const { query, names } = byShape.get(shape);
+    const parameters = names.map((name, index) => (name ? values[name] : query.parameters[index]) ?? null);
     return (await db.executeQuery({ ...query, parameters })).rows;
   };
 }
@@ -53,6 +71,19 @@ export async function rowsIn(query, column, values) {
   for (const batch of batchesOf([...new Set(values)]))
     rows.push(await query.where(column, 'in', batch).execute());
   return rows.flat();
+}
+
+/** `rowsIn` for a busy path, as `(db, values) => rows`. A short list is filled up with nulls, which match nothing. */
+export function preparedRowsIn(build, column) {
+  const select = prepared((db, $) => build(db).where(column, 'in', $));
+  return async (db, values) => {
+    const rows = [];
+    for (const batch of batchesOf([...new Set(values)], VALUES_PER_LOOKUP)) {
+      const filler = Array(batch.length > 1 ? VALUES_PER_LOOKUP - batch.length : 0).fill(null);
+      rows.push(await select(db, batch.concat(filler)));
+    }
+    return rows.flat();
+  };
 }
 
 /** Groups rows by a column, and gives a function from one of its values to that value's rows. */

@@ -1,7 +1,7 @@
 /** The two kinds of transaction. Inside one, use only the handle that it gives: on SQLite the outer one hangs. */
 import { setImmediate } from 'node:timers/promises';
 
-import { prepared } from './queries.js';
+import { prepared, updateRow } from './queries.js';
 
 const WRITES_PER_COMMIT = 32;
 const queuesByDatabase = new WeakMap();
@@ -14,9 +14,11 @@ const lockCompany = prepared((db, $) =>
     .returningAll(),
 );
 
-const rereadCompany = prepared((db, $) =>
-  db.selectFrom('companies').selectAll().where('id', '=', $.companyId),
-);
+/** Writes that share a commit share the company's row too, so the next must find it changed. */
+export async function updateCompany({ db, company }, changes) {
+  await updateRow(db, 'companies', company.id, changes);
+  Object.assign(company, changes);
+}
 
 /** Runs `read(db)` on one unchanging view of the records, so that its figures add up. */
 export function inSnapshot(db, read) {
@@ -30,10 +32,8 @@ async function commitTogether(db, companyId, turns) {
     const results = await db.transaction().execute(async (transaction) => {
       const done = [];
       isWriting = true;
-      for (const { write } of turns) {
-        const [company] = await (done.length === 0 ? lockCompany : rereadCompany)(transaction, { companyId });
-        done.push(await write(transaction, company));
-      }
+      const [company] = await lockCompany(transaction, { companyId });
+      for (const { write } of turns) done.push(await write(transaction, company));
       isWriting = false;
       return done;
     });
@@ -57,7 +57,7 @@ async function drain(db, companyId, queues) {
 
 /**
  * Runs `write(db, company)` holding the company's row, so one company's writes take turns across all processes
- * and each sees what the last one left. `company` is undefined if it has been deleted.
+ * and each sees what the last one left. `company` is undefined if it has been deleted. Change it with `updateCompany`.
  *
  * Writes that are waiting share a commit, and with it the wait for the disk; none resolves before that commit.
  * A write may be rolled back and run again, so it must change nothing outside the database.

@@ -34,7 +34,7 @@ async function book(call) {
   await askIfInvoiceRepeats(call, values);
 
   const action = stage.status === 'finalized' ? 'booked_late' : costLineId && 'converted';
-  const [expense] = await changeBooks(call, changes, { action });
+  const [expense] = await changeBooks(call, changes, { action, stages: [stage] });
   return withFiles({ ...expense, ...namesOfNew(call, stage) }, files);
 }
 

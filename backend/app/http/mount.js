@@ -9,7 +9,7 @@
  *                 through `writeInCompany` or `writeInAccount`, which look at the caller again.
  * It gives the answer's body, an `Answer`, or nothing for a 204. With an `answer`, one of the shared declarations,
  * the body is given as it is stored, and the caller gets only the declared fields that they may see. A read
- * that `revalidates` has an ETag.
+ * that `revalidates` has an ETag, and is compressed.
  */
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
@@ -34,7 +34,7 @@ const API_HEADERS = {
   'x-content-type-options': 'nosniff',
 };
 
-// The quickest level gives most of the saving, and a page takes less time to pack than to hand to a thread.
+// The quickest level gives most of the saving, and an answer takes less time to pack than to hand to a thread.
 const COMPRESSION = { global: false, encodings: ['gzip'], zlibOptions: { level: 1 }, syncThreshold: 100_000 };
 
 /** The input as the schema tidies it, or a refusal for its first fault. */
@@ -175,7 +175,7 @@ export async function mountRoutes(app, declarations) {
       config: { permission: declaration.permission },
       // Anyone can sign up, so what needs no company takes no body that is costly to parse.
       bodyLimit: PERMISSIONS[declaration.permission] ? declaration.bodyLimit : LIMITS.accountJsonBytes,
-      ...(method === 'GET' && declaration.answer && { compress: {} }),
+      ...(declaration.revalidates && { compress: {} }),
       onRequest: gate(declaration, app.services, countRequest),
       handler: handler(declaration, app.services),
     });

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 
 import { fieldRules, LIMITS } from '#rules';
 
+import { prepared } from '../database/queries.js';
 import { Refusal } from './answers.js';
 
 const { between, id, optional, record, text } = fieldRules;
@@ -52,20 +53,44 @@ const columnsOf = (keys) => sql`(${sql.join(keys.map((key) => sql.ref(key)))})`;
 const compared = (keys, operator, values) =>
   sql`${columnsOf(keys)} ${sql.raw(operator)} (${sql.join(values)})`;
 
-/**
- * One page of `query` as `{ items, next }`, sorted by `keys`, which must end in a unique one.
- * `present` turns the page's rows into its items.
- */
-export async function pageOf(query, { limit, cursor }, order, present = (rows) => rows) {
-  const { keys, direction } = order;
+function pageQuery(query, order, { rowCount, after }) {
+  const page = sortedBy(query, order).limit(rowCount);
+  return after ? page.where(compared(order.keys, order.direction === 'asc' ? '>' : '<', after)) : page;
+}
+
+/** `select` gets one row more than the page holds, which shows whether there is a next. */
+async function pageFrom(select, { limit, cursor }, { keys }, present = (rows) => rows) {
   const size = limit ?? LIMITS.pageSize;
-  let page = sortedBy(query, order).limit(size + 1);
-  if (cursor) page = page.where(compared(keys, direction === 'asc' ? '>' : '<', readCursor(cursor, keys)));
-  const rows = await page.execute();
+  const rows = await select({ rowCount: size + 1, after: cursor && readCursor(cursor, keys) });
   return {
     items: await present(rows.slice(0, size)),
     next: rows.length > size ? writeCursor(rows[size - 1], keys) : null,
   };
+}
+
+/**
+ * One page of `query` as `{ items, next }`, sorted by the order's `keys`, which must end in a unique one.
+ * `present` turns the page's rows into its items.
+ */
+export const pageOf = (query, paging, order, present) =>
+  pageFrom((page) => pageQuery(query, order, page).execute(), paging, order, present);
+
+/** `pageOf` for a busy list, whose query `build` makes as for `prepared`. It gives `(call, values, present) => page`. */
+export function preparedPages(build, order) {
+  const select = prepared((db, $) =>
+    pageQuery(build(db, $), order, {
+      // PostgreSQL keeps a plan only if it knows that few rows are wanted.
+      rowCount: $.rowCount ?? sql.lit(LIMITS.pageSize + 1),
+      after: $[0] && order.keys.map((_, at) => $[at]),
+    }),
+  );
+  return ({ db, query }, values, present) =>
+    pageFrom(
+      ({ rowCount, after }) => select(db, { ...values, ...after, ...(query.limit && { rowCount }) }),
+      query,
+      order,
+      present,
+    );
 }
 
 /**

@@ -6,15 +6,27 @@ import { sql } from 'kysely';
 
 import { invoiceNumberAfter, LIMITS, searchKey } from '#rules';
 
+import { prepared } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 
 const TABLES = ['invoices', 'issuedNumbers'];
 
-const numbersIn = ({ db, member }, table) =>
-  db.selectFrom(table).selectAll().where('companyId', '=', member.companyId);
+const numbersIn = (db, table, $) => db.selectFrom(table).selectAll().where('companyId', '=', $.companyId);
+const inEachTable = (build) =>
+  Object.fromEntries(TABLES.map((table) => [table, prepared((db, $) => build(numbersIn(db, table, $), $))]));
 
-const rowNumbered = (call, table, number) =>
-  numbersIn(call, table).where('numberKey', '=', searchKey(number)).executeTakeFirst();
+const selectNumbered = inEachTable((rows, $) => rows.where('numberKey', '=', $.numberKey));
+// Not by the date itself, whose index would have all of those read and sorted.
+const selectLatest = inEachTable((rows, $) =>
+  rows
+    .where(sql`substr(date, 1, 4)`, '<=', $.year)
+    .orderBy('createdAt', 'desc')
+    .limit(sql.lit(1)),
+);
+
+async function rowNumbered({ db, member: { companyId } }, table, number) {
+  return (await selectNumbered[table](db, { companyId, numberKey: searchKey(number) }))[0];
+}
 
 /** The columns that give an invoice this number. */
 export async function takeNumber(call, number, invoiceId) {
@@ -33,13 +45,10 @@ export async function rememberIfIssued(db, { companyId, number, numberKey, date,
 }
 
 /** The number made last among those dated up to `year`. An invoice goes before the number that it once had. */
-async function latestUpTo(call, year) {
-  // Not by the date itself, whose index would have all of those read and sorted.
-  const yearOfDate = sql`substr(date, 1, 4)`;
+async function latestUpTo({ db, member: { companyId } }, year) {
   let latest;
   for (const table of TABLES) {
-    const rows = numbersIn(call, table).where(yearOfDate, '<=', year).orderBy('createdAt', 'desc');
-    const row = await rows.limit(1).executeTakeFirst();
+    const [row] = await selectLatest[table](db, { companyId, year });
     if (row && (!latest || row.createdAt > latest.createdAt)) latest = row;
   }
   return latest;

@@ -1,32 +1,40 @@
 /** Invoices as they are answered: each with its lines, its payments and its credit notes. */
 import { INVOICE, isLocked } from '#rules';
 
-import { listScope } from '../access/projects.js';
+import { inScope, scopeOfList } from '../access/projects.js';
 import { findWithNames, withNames } from '../books/names.js';
-import { groupedBy, rowsIn } from '../database/queries.js';
-import { newestFirst, pageOf } from '../http/paging.js';
+import { groupedBy, preparedRowsIn } from '../database/queries.js';
+import { newestFirst, preparedPages } from '../http/paging.js';
 
-async function byColumn(query, column, values) {
-  return groupedBy(await rowsIn(query, column, values), column.split('.').pop());
+const oldestFirst = (table) => (db) => db.selectFrom(table).selectAll().orderBy('createdAt').orderBy('id');
+
+/** Gives `(db, values)`, which gives a function from one of those values of `column` to its rows. */
+function lookupBy(column, build) {
+  const select = preparedRowsIn(build, column);
+  return async (db, values) => groupedBy(await select(db, values), column);
 }
 
-export function linesByInvoice(db, invoiceIds) {
-  const lines = db
+export const linesByInvoice = lookupBy('invoiceId', (db) =>
+  db
     .selectFrom('invoiceLines')
     .innerJoin('stages', 'stages.id', 'invoiceLines.stageId')
     .selectAll('invoiceLines')
-    .select('stages.name as stageName');
-  return byColumn(lines.orderBy('position'), 'invoiceId', invoiceIds);
-}
+    .select('stages.name as stageName')
+    .orderBy('position'),
+);
+const paymentsByInvoice = lookupBy('invoiceId', oldestFirst('payments'));
+const creditNotesByInvoice = lookupBy('creditsInvoiceId', oldestFirst('invoices'));
+const invoicesById = lookupBy('id', oldestFirst('invoices'));
 
 export async function withTheirParts(db, invoices) {
   const ids = invoices.map(({ id }) => id);
-  const oldestFirst = (table) => db.selectFrom(table).selectAll().orderBy('createdAt').orderBy('id');
   const linesOf = await linesByInvoice(db, ids);
-  const paymentsOf = await byColumn(oldestFirst('payments'), 'invoiceId', ids);
-  const creditNotesOf = await byColumn(oldestFirst('invoices'), 'creditsInvoiceId', ids);
-  const correctedIds = invoices.map(({ creditsInvoiceId }) => creditsInvoiceId).filter(Boolean);
-  const correctedBy = await byColumn(oldestFirst('invoices'), 'id', correctedIds);
+  const paymentsOf = await paymentsByInvoice(db, ids);
+  const creditNotesOf = await creditNotesByInvoice(db, ids);
+  const correctedBy = await invoicesById(
+    db,
+    invoices.map(({ creditsInvoiceId }) => creditsInvoiceId).filter(Boolean),
+  );
 
   return invoices.map((row) => {
     const invoice = {
@@ -36,7 +44,8 @@ export async function withTheirParts(db, invoices) {
       creditNotes: creditNotesOf(row.id),
       corrects: correctedBy(row.creditsInvoiceId)[0] ?? null,
     };
-    return { ...invoice, isLocked: isLocked(invoice) };
+    invoice.isLocked = isLocked(invoice);
+    return invoice;
   });
 }
 
@@ -45,12 +54,16 @@ export async function readInvoice(call, id) {
   return invoice;
 }
 
-export async function listInvoices(call) {
-  const { db, query } = call;
-  // An invoice belongs to a stage through its lines.
-  const scope = await listScope(call, query.stageId ? 'invoiceLines' : 'invoices');
-  const withLine = () => db.selectFrom('invoiceLines').select('invoiceId').where(scope);
+const pageOfInvoices = preparedPages((db, $) => {
   const all = withNames(db, 'invoices');
-  const invoices = query.stageId ? all.where('invoices.id', 'in', withLine()) : all.where(scope);
-  return pageOf(invoices, query, newestFirst('invoices'), (rows) => withTheirParts(db, rows));
-}
+  if (!$.stageId) return all.where(inScope('invoices', $));
+  // An invoice belongs to a stage through its lines.
+  return all.where(
+    'invoices.id',
+    'in',
+    db.selectFrom('invoiceLines').select('invoiceId').where(inScope('invoiceLines', $)),
+  );
+}, newestFirst('invoices'));
+
+export const listInvoices = async (call) =>
+  pageOfInvoices(call, await scopeOfList(call), (rows) => withTheirParts(call.db, rows));

@@ -1,7 +1,7 @@
 /** The log's entries. They outlive their project. */
 import { findProject } from '../access/projects.js';
 import { deletionsOf } from '../access/records.js';
-import { pageOf } from '../http/paging.js';
+import { preparedPages } from '../http/paging.js';
 
 async function refuseOthersProject(call, projectId) {
   const deletions = await deletionsOf(call.db, projectId);
@@ -9,20 +9,25 @@ async function refuseOthersProject(call, projectId) {
     await findProject(call, projectId);
 }
 
+const pageOfEntries = preparedPages(
+  (db, $) => {
+    const entries = db
+      .selectFrom('auditLog')
+      .leftJoin('users', 'users.id', 'auditLog.createdBy')
+      .leftJoin('projects', 'projects.id', 'auditLog.projectId')
+      .selectAll('auditLog')
+      .select(['users.id as actorId', 'users.displayName as actorName', 'projects.name as projectName'])
+      .where('auditLog.companyId', '=', $.companyId)
+      .where($.projectId ? 'projectId' : 'isCopy', '=', $.projectId ?? 0);
+    return $.recordId ? entries.where('recordId', '=', $.recordId) : entries;
+  },
+  { keys: ['auditLog.createdAt', 'auditLog.id'] },
+);
+
 export async function listLog(call) {
-  const { db, member, query } = call;
+  const { member, query } = call;
   const { projectId, recordId } = query;
   if (projectId) await refuseOthersProject(call, projectId);
-
-  let entries = db
-    .selectFrom('auditLog')
-    .leftJoin('users', 'users.id', 'auditLog.createdBy')
-    .leftJoin('projects', 'projects.id', 'auditLog.projectId')
-    .selectAll('auditLog')
-    .select(['users.id as actorId', 'users.displayName as actorName', 'projects.name as projectName'])
-    .where('auditLog.companyId', '=', member.companyId)
-    .where(projectId ? 'projectId' : 'isCopy', '=', projectId ?? 0);
-  if (recordId) entries = entries.where('recordId', '=', recordId);
 
   function withFacts(row) {
     const { effects = {}, effectsHere = effects, ...facts } = JSON.parse(row.facts);
@@ -34,6 +39,7 @@ export async function listLog(call) {
       effects: projectId ? effectsHere : effects,
     };
   }
-  const order = { keys: ['auditLog.createdAt', 'auditLog.id'] };
-  return pageOf(entries, query, order, (rows) => rows.map(withFacts));
+  return pageOfEntries(call, { companyId: member.companyId, projectId, recordId }, (rows) =>
+    rows.map(withFacts),
+  );
 }

@@ -2,7 +2,7 @@
  * The files of every kind of record. An attachment names its owner, who may see it, and who is to upload it: it is
  * pending until that user's file arrives under its id, before the record or after it.
  */
-import { batchesOf, groupedBy, insertRows, prepared, rowsIn } from '../database/queries.js';
+import { groupedBy, insertRows, preparedRowsIn, rowsIn } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 
 /** Selects attachments, each with its file's `fileName`, `contentType` and `bytes`, which are null while it is pending. */
@@ -20,26 +20,12 @@ export const attachmentsWithFiles = (db) =>
 
 export const hasArrived = (attachment) => attachment.contentType !== null;
 
-const OWNERS_PER_QUERY = 50;
-
-/** Takes a list of ids. The places that it leaves empty match nothing. */
-const selectOfOwners = prepared((db, $) =>
-  attachmentsWithFiles(db)
-    .where(
-      'ownerId',
-      'in',
-      Array.from({ length: OWNERS_PER_QUERY }, (_, at) => $[at]),
-    )
-    .orderBy('position'),
-);
+const selectOfOwners = preparedRowsIn((db) => attachmentsWithFiles(db).orderBy('position'), 'ownerId');
 
 /** Gives a function from the id of one of these records to its attachments, in their order. */
 export async function attachmentsOf(db, records) {
   const ids = records.map((record) => record.id);
-  const rows = [];
-  for (const batch of batchesOf([...new Set(ids)], OWNERS_PER_QUERY))
-    rows.push(...(await selectOfOwners(db, batch)));
-  return groupedBy(rows, 'ownerId');
+  return groupedBy(await selectOfOwners(db, ids), 'ownerId');
 }
 
 /** Takes off a record's attachments, and gives them. Their files are the caller's to release. */

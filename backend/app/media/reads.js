@@ -37,7 +37,7 @@ async function mayFetch(call, file) {
     .where((where) =>
       where('seenBy', '=', 'site').or(where('seenBy', '=', 'author').and(where.exists(ownLine))),
     )
-    .where('projectId', 'in', assignedProjects(call));
+    .where('projectId', 'in', assignedProjects(call.db, userId));
   return Boolean(await onOwnSite.executeTakeFirst());
 }
 

@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 
 import { sumOf } from '#rules';
+import { prepared } from '../database/queries.js';
 
 /**
  * Work on a change has begun once its stage has progress, a cost or an order. A stage of the contract has those
@@ -16,13 +17,15 @@ const HAS_PROGRESS = sql`exists (select 1 from stages
 const IS_BEGUN = sql`case when status <> 'pending' then 0
   when ${HAS_PROGRESS} or ${hasRecords('costs')} or ${hasRecords('commitments')} then 1 else 0 end`;
 
-/** The change orders whose `column`, the company's or the project's, is `id`. */
-export const changesOf = (db, column, id) =>
+const selectChanges = prepared((db, $) =>
   db
     .selectFrom('changeOrders')
     .select(['projectId', 'stageId', 'price', 'cost', 'status', 'hasOwnStage', IS_BEGUN.as('isBegun')])
-    .where(column, '=', id)
-    .execute();
+    .where((where) => where.and($)),
+);
+
+/** The change orders whose `column`, the company's or the project's, is `id`. */
+export const changesOf = (db, column, id) => selectChanges(db, { [column]: id });
 
 const stageOf = (row) => ({
   id: row.id,

@@ -1,8 +1,11 @@
 /** A project's figures, forecast and outlook, from the running totals. */
+import { sql } from 'kysely';
+
 import { changeFigures, projectFigures, stageOutlook } from '#rules';
 
-import { findProject } from '../access/projects.js';
-import { withTotals } from '../books/totals.js';
+import { findProject, inScope } from '../access/projects.js';
+import { projectWithTotals, stagesWithTotals } from '../books/totals.js';
+import { prepared } from '../database/queries.js';
 import { changesOf, forOutlook } from './outlook.js';
 
 function withStageNames(outlook, stages) {
@@ -18,16 +21,15 @@ function withStageNames(outlook, stages) {
   };
 }
 
-async function lastCostDate(db, projectId) {
-  const costs = db.selectFrom('costs').select('date').where('projectId', '=', projectId);
-  return (await costs.orderBy('date', 'desc').limit(1).executeTakeFirst())?.date ?? null;
-}
+const selectLastCost = prepared((db, $) =>
+  db.selectFrom('costs').select('date').where(inScope('costs', $)).orderBy('date', 'desc').limit(sql.lit(1)),
+);
 
 export async function readOverview(call) {
   const { db } = call;
   const { id } = await findProject(call, call.params.id);
-  const project = await withTotals(db, 'projects').where('id', '=', id).executeTakeFirstOrThrow();
-  const stages = await withTotals(db, 'stages').where('projectId', '=', id).orderBy('order').execute();
+  const project = await projectWithTotals(db, id);
+  const stages = await stagesWithTotals(db, id);
   const changes = await changesOf(db, 'projectId', id);
   const progressDates = stages.map((stage) => stage.progressDate).filter(Boolean);
 
@@ -37,6 +39,6 @@ export async function readOverview(call) {
     ...changeFigures(project.contractValue, changes),
     outlook: withStageNames(stageOutlook(forOutlook(project, stages, changes)), stages),
     lastProgressDate: progressDates.sort().pop() ?? null,
-    lastCostDate: await lastCostDate(db, id),
+    lastCostDate: (await selectLastCost(db, { projectId: id }))[0]?.date ?? null,
   };
 }

@@ -1,19 +1,25 @@
 /** Projects as they are answered. */
 import { can, projectProgressPct } from '#rules';
 
-import { assignedProjects, findProject } from '../access/projects.js';
+import { assignedProjects, findProject, scopeOfList } from '../access/projects.js';
 import { projectHasOthersRecords } from '../books/deleting.js';
 import { readJobs } from '../dashboard/jobs.js';
-import { groupedBy, rowsIn } from '../database/queries.js';
-import { pageOf } from '../http/paging.js';
+import { groupedBy, preparedRowsIn } from '../database/queries.js';
+import { preparedPages } from '../http/paging.js';
+
+const selectStages = preparedRowsIn(
+  (db) => db.selectFrom('stages').select(['projectId', 'contractValue', 'progressPct']),
+  'projectId',
+);
+const selectAssignments = preparedRowsIn(
+  (db) => db.selectFrom('assignments').selectAll().orderBy('userId'),
+  'projectId',
+);
 
 async function withStagesAndWorkers(db, projects) {
   const ids = projects.map((project) => project.id);
-  const byProject = async (query) => groupedBy(await rowsIn(query, 'projectId', ids), 'projectId');
-  const stagesOf = await byProject(
-    db.selectFrom('stages').select(['projectId', 'contractValue', 'progressPct']),
-  );
-  const assignmentsOf = await byProject(db.selectFrom('assignments').selectAll().orderBy('userId'));
+  const stagesOf = groupedBy(await selectStages(db, ids), 'projectId');
+  const assignmentsOf = groupedBy(await selectAssignments(db, ids), 'projectId');
 
   return projects.map((project) => ({
     ...project,
@@ -43,12 +49,19 @@ async function withOutlooks(call, projects) {
   return projects.map((project) => ({ ...project, outlook: outlooks.get(project.id) }));
 }
 
-export function listProjects(call) {
+const pageOfProjects = preparedPages(
+  (db, $) => {
+    let projects = db.selectFrom('projects').selectAll().where('companyId', '=', $.companyId);
+    if ($.workerId) projects = projects.where('id', 'in', assignedProjects(db, $.workerId));
+    return $.status ? projects.where('status', '=', $.status) : projects;
+  },
+  { keys: ['createdAt', 'id'] },
+);
+
+export async function listProjects(call) {
   const { db, member, query } = call;
-  let projects = db.selectFrom('projects').selectAll().where('companyId', '=', member.companyId);
-  if (!can(member.role, 'seeAllProjects')) projects = projects.where('id', 'in', assignedProjects(call));
-  if (query.status) projects = projects.where('status', '=', query.status);
-  return pageOf(projects, query, { keys: ['createdAt', 'id'] }, async (rows) =>
+  const filter = { ...(await scopeOfList(call)), companyId: member.companyId, status: query.status };
+  return pageOfProjects(call, filter, async (rows) =>
     withOutlooks(call, await withStagesAndWorkers(db, rows)),
   );
 }

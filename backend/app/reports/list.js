@@ -1,21 +1,35 @@
 /** A page of reports. A search finds its ids first, outside the snapshot, so that other requests can run meanwhile. */
-import { listScope } from '../access/projects.js';
+import { inScope, scopeOfList } from '../access/projects.js';
 import { inSnapshot } from '../database/transactions.js';
-import { newestFirst, pageOf } from '../http/paging.js';
+import { newestFirst, pageOf, preparedPages } from '../http/paging.js';
 import { ofProblems, searchReports, withinDays } from './filters.js';
 import { withLines } from './reads.js';
 
+const order = newestFirst('reports');
+
+const listed = (db, filter) =>
+  db
+    .selectFrom('reports')
+    .where(inScope('reports', filter))
+    .where(withinDays(filter))
+    .where(ofProblems(filter));
+
+const pageOfReports = preparedPages((db, $) => listed(db, $).selectAll(), order);
+
 export async function listReports(call) {
   const { query } = call;
-  const conditions = [await listScope(call, 'reports'), withinDays(query), ofProblems(query)];
-  const listedIn = (db) =>
-    conditions.reduce((reports, condition) => reports.where(condition), db.selectFrom('reports'));
-  const ids = query.q && (await searchReports(call, listedIn(call.db)));
+  const filter = {
+    ...(await scopeOfList(call)),
+    from: query.from,
+    to: query.to,
+    problem: Boolean(query.problem),
+  };
+  const ids = query.q && (await searchReports(call, listed(call.db, filter)));
   if (ids?.length === 0) return { items: [], next: null };
   return inSnapshot(call.db, (db) => {
-    const reports = ids ? listedIn(db).where('id', 'in', ids) : listedIn(db);
-    return pageOf(reports.selectAll(), query, newestFirst('reports'), (rows) =>
-      withLines({ ...call, db }, rows),
-    );
+    const present = (rows) => withLines({ ...call, db }, rows);
+    return ids
+      ? pageOf(listed(db, filter).where('id', 'in', ids).selectAll(), query, order, present)
+      : pageOfReports({ db, query }, filter, present);
   });
 }

@@ -1,9 +1,11 @@
 /** A report that is ticked as a problem stands out until a manager marks it seen. */
+import { sql } from 'kysely';
+
 import { firstLineOf, REPORT } from '#rules';
 
 import { findInProject } from '../access/projects.js';
 import { changeBooks } from '../books/change.js';
-import { groupedBy } from '../database/queries.js';
+import { groupedBy, prepared } from '../database/queries.js';
 import { newestFirst, sortedBy } from '../http/paging.js';
 import { readReport } from './reads.js';
 
@@ -23,15 +25,21 @@ export async function markSeen(call) {
   return readReport(call, before.id);
 }
 
+const selectUnseen = prepared((db, $) =>
+  sortedBy(
+    db
+      .selectFrom('reports')
+      .innerJoin('users', 'users.id', 'reports.createdBy')
+      .select(['reports.id', 'projectId', 'date', 'notes', 'displayName as authorName'])
+      .where('companyId', '=', $.companyId)
+      .where('isProblemUnseen', '=', sql.lit(1)),
+    newestFirst('reports'),
+  ),
+);
+
 /** Gives a function from a project's id to its unseen problems, newest first, as `{ id, date, note, authorName }`. */
 export async function unseenProblemsOf(db, companyId) {
-  const unseen = db
-    .selectFrom('reports')
-    .innerJoin('users', 'users.id', 'reports.createdBy')
-    .select(['reports.id', 'projectId', 'date', 'notes', 'displayName as authorName'])
-    .where('companyId', '=', companyId)
-    .where('isProblemUnseen', '=', 1);
-  const rows = await sortedBy(unseen, newestFirst('reports')).execute();
+  const rows = await selectUnseen(db, { companyId });
   return groupedBy(
     rows.map(({ notes, ...row }) => ({ ...row, note: firstLineOf(notes) })),
     'projectId',

@@ -4,19 +4,28 @@ import { can, COST_LINE, CREW_LINE, sumOf } from '#rules';
 import { findInProject } from '../access/projects.js';
 import { rowById } from '../access/records.js';
 import { withNames } from '../books/names.js';
-import { groupedBy, rowsIn } from '../database/queries.js';
+import { groupedBy, preparedRowsIn } from '../database/queries.js';
 import { attachmentsOf } from '../media/attachments.js';
 import { uploadOf } from '../media/reads.js';
 import { hoursElsewhereOf } from '../timesheets/bookedHours.js';
 import { withReceipt } from './receipts.js';
 
-const selectProgress = (db) =>
-  db
-    .selectFrom('progress')
-    .innerJoin('stages', 'stages.id', 'progress.stageId')
-    .select(['lineId', 'reportId', 'stageId', 'name as stageName', 'stages.status as stageStatus'])
-    .select(['fromPct', 'newPct'])
-    .orderBy('order');
+const selectProgress = preparedRowsIn(
+  (db) =>
+    db
+      .selectFrom('progress')
+      .innerJoin('stages', 'stages.id', 'progress.stageId')
+      .select(['lineId', 'reportId', 'stageId', 'name as stageName', 'stages.status as stageStatus'])
+      .select(['fromPct', 'newPct'])
+      .orderBy('order'),
+  'reportId',
+);
+const selectBooked = preparedRowsIn((db) => withNames(db, 'costs').orderBy('position'), 'reportId');
+const selectUsers = preparedRowsIn(
+  (db) => db.selectFrom('users').select(['id', 'displayName as name']),
+  'id',
+);
+const selectProjects = preparedRowsIn((db) => db.selectFrom('projects').select(['id', 'name']), 'id');
 
 function photoOf(attachment) {
   const { id, ownerId: reportId, width, height } = attachment;
@@ -36,26 +45,21 @@ const costOf = (crew) => (crew.length > 0 ? sumOf(crew, (line) => line.counted) 
 
 export async function withLines({ db, member }, reports) {
   const valuesOf = (column) => reports.map((report) => report[column]);
-  const linesIn = (query) => rowsIn(query, 'reportId', valuesOf('id'));
   const byReport = (lines) => groupedBy(lines, 'reportId');
-  const namesOf = async (table, name, ...columns) => {
-    const rows = await rowsIn(
-      db.selectFrom(table).select(['id', name]),
-      'id',
-      columns.flatMap(valuesOf).filter(Boolean),
-    );
-    return new Map(rows.map((row) => [row.id, row[name]]));
+  const namesOf = async (select, ...columns) => {
+    const rows = await select(db, columns.flatMap(valuesOf).filter(Boolean));
+    return new Map(rows.map(({ id, name }) => [id, name]));
   };
 
-  const progressOf = byReport(await linesIn(selectProgress(db)));
-  const booked = groupedBy(await linesIn(withNames(db, 'costs').orderBy('position')), 'kind');
+  const progressOf = byReport(await selectProgress(db, valuesOf('id')));
+  const booked = groupedBy(await selectBooked(db, valuesOf('id')), 'kind');
   const [costs, crew] = [booked(COST_LINE.name), booked(CREW_LINE.name)];
   const filesOf = await attachmentsOf(db, [...reports, ...costs.filter((line) => line.receiptId)]);
   const costsOf = byReport(costs.map((line) => withReceipt(line, filesOf(line.id))));
   const hoursElsewhere = await hoursElsewhereOf(db, crew);
   const crewOf = byReport(crew.map((line) => ({ ...line, hoursElsewhere: hoursElsewhere(line) })));
-  const userNames = await namesOf('users', 'displayName', 'createdBy', 'problemSeenBy');
-  const projectNames = await namesOf('projects', 'name', 'projectId');
+  const userNames = await namesOf(selectUsers, 'createdBy', 'problemSeenBy');
+  const projectNames = await namesOf(selectProjects, 'projectId');
   const { currency } = await rowById(db, 'companies', member.companyId);
 
   return reports.map((report) => ({

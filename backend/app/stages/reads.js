@@ -1,10 +1,11 @@
 /** Stages as they are answered. */
 import { monthOf, stageFigures } from '#rules';
 
-import { findInProject, listScope } from '../access/projects.js';
+import { findInProject, inScope, scopeOfList } from '../access/projects.js';
 import { stepsOf } from '../books/progress.js';
 import { withTotals } from '../books/totals.js';
-import { pageOf } from '../http/paging.js';
+import { prepared } from '../database/queries.js';
+import { preparedPages } from '../http/paging.js';
 
 const ORDER = { keys: ['projectId', 'order', 'stages.createdAt', 'stages.id'], direction: 'asc' };
 
@@ -16,15 +17,16 @@ const selectStages = (db) =>
 
 const withFigures = (stage) => ({ ...stage, ...stageFigures(stage) });
 
+const selectStage = prepared((db, $) => selectStages(db).where('stages.id', '=', $.id));
+const pageOfStages = preparedPages((db, $) => selectStages(db).where(inScope('stages', $)), ORDER);
+
 export async function readStage(call, id) {
   await findInProject(call, 'stages', id);
-  return withFigures(await selectStages(call.db).where('stages.id', '=', id).executeTakeFirstOrThrow());
+  return withFigures((await selectStage(call.db, { id }))[0]);
 }
 
-export async function listStages(call) {
-  const stages = selectStages(call.db).where(await listScope(call, 'stages'));
-  return pageOf(stages, call.query, ORDER, (rows) => rows.map(withFigures));
-}
+export const listStages = async (call) =>
+  pageOfStages(call, await scopeOfList(call), (rows) => rows.map(withFigures));
 
 export async function listStageMonths(call) {
   const { id } = await findInProject(call, 'stages', call.params.id);

@@ -1,9 +1,9 @@
 /** Timesheets as they are answered. */
 import { labourCostOf, TIMESHEET } from '#rules';
 
-import { listScope } from '../access/projects.js';
+import { inScope, scopeOfList } from '../access/projects.js';
 import { findWithNames, withNames } from '../books/names.js';
-import { newestFirst, pageOf } from '../http/paging.js';
+import { newestFirst, preparedPages } from '../http/paging.js';
 
 export const withLabourCost = (row) => ({ ...row, ...labourCostOf(row) });
 
@@ -13,7 +13,10 @@ export const readTimesheet = async (call, id) => withLabourCost(await findWithNa
 export const timesheetRows = (db) =>
   withNames(db, 'costs').where('category', '=', 'labour').where('kind', '=', 'timesheet');
 
-export async function listTimesheets(call) {
-  const timesheets = timesheetRows(call.db).where(await listScope(call, 'costs'));
-  return pageOf(timesheets, call.query, newestFirst('costs'), (rows) => rows.map(withLabourCost));
-}
+const pageOfTimesheets = preparedPages(
+  (db, $) => timesheetRows(db).where(inScope('costs', $)),
+  newestFirst('costs'),
+);
+
+export const listTimesheets = async (call) =>
+  pageOfTimesheets(call, await scopeOfList(call), (rows) => rows.map(withLabourCost));
