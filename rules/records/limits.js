@@ -50,6 +50,7 @@ export const LIMITS = {
 
   pageSize: 50,
   maxPageSize: 200,
+  linesPerPage: 5000,
   unreadCounted: 100,
   requestsPerMinute: 1200,
 

@@ -62,15 +62,13 @@ function pageQuery(query, order, { rowCount, after }) {
 async function pageFrom(select, { limit, cursor }, { keys }, present = (rows) => rows) {
   const size = limit ?? LIMITS.pageSize;
   const rows = await select({ rowCount: size + 1, after: cursor && readCursor(cursor, keys) });
-  return {
-    items: await present(rows.slice(0, size)),
-    next: rows.length > size ? writeCursor(rows[size - 1], keys) : null,
-  };
+  const items = await present(rows.slice(0, size));
+  return { items, next: rows.length > items.length ? writeCursor(rows[items.length - 1], keys) : null };
 }
 
 /**
  * One page of `query` as `{ items, next }`, sorted by the order's `keys`, which must end in a unique one.
- * `present` turns the page's rows into its items.
+ * `present` turns the page's rows into its items, and may stop short of the last.
  */
 export const pageOf = (query, paging, order, present) =>
   pageFrom((page) => pageQuery(query, order, page).execute(), paging, order, present);

@@ -1,5 +1,8 @@
 /** A page of reports. A search finds its ids first, outside the snapshot, so that other requests can run meanwhile. */
+import { LIMITS, sumOf } from '#rules';
+
 import { inScope, scopeOfList } from '../access/projects.js';
+import { batchesOf } from '../database/queries.js';
 import { inSnapshot } from '../database/transactions.js';
 import { newestFirst, pageOf, preparedPages } from '../http/paging.js';
 import { ofProblems, searchReports, withinDays } from './filters.js';
@@ -16,6 +19,20 @@ const listed = (db, filter) =>
 
 const pageOfReports = preparedPages((db, $) => listed(db, $).selectAll(), order);
 
+/** A page of the usual size is always whole. A longer one ends early once it holds many lines. */
+async function withTheirLines(call, rows) {
+  const reports = [];
+  for (const batch of batchesOf(rows, LIMITS.pageSize)) {
+    reports.push(...(await withLines(call, batch)));
+    const lineCount = sumOf(
+      reports,
+      ({ progress, crew, costs }) => progress.length + crew.length + costs.length,
+    );
+    if (lineCount >= LIMITS.linesPerPage) break;
+  }
+  return reports;
+}
+
 export async function listReports(call) {
   const { query } = call;
   const filter = {
@@ -27,7 +44,7 @@ export async function listReports(call) {
   const ids = query.q && (await searchReports(call, listed(call.db, filter)));
   if (ids?.length === 0) return { items: [], next: null };
   return inSnapshot(call.db, (db) => {
-    const present = (rows) => withLines({ ...call, db }, rows);
+    const present = (rows) => withTheirLines({ ...call, db }, rows);
     return ids
       ? pageOf(listed(db, filter).where('id', 'in', ids).selectAll(), query, order, present)
       : pageOfReports({ db, query }, filter, present);

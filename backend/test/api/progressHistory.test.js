@@ -1,7 +1,7 @@
 /** The progress entries that a device keeps, so that its form can start from any recent day. */
 import { expect, test } from '@jest/globals';
 
-import { addDays } from '#rules';
+import { addDays, LIMITS } from '#rules';
 
 import { addSite, buildFirm } from '../support/index.js';
 import { expectRefusal, serverForTests } from '../support/suite.js';
@@ -55,4 +55,22 @@ test('a long history is cut to its newest entries and says so, and a date moves 
   expect(recent.flatMap(({ entries }) => entries)).toHaveLength(400);
   expect(summary(recent)).toEqual([11, 30, true, false]);
   expect(summary(await historyOf(owner, project, '2026-03-05'))).toEqual([1, 8, false, true]);
+});
+
+test('a long page of reports with many lines ends early, and the next goes on from there', async () => {
+  const { owner, project, report } = await buildFirm(server.url, { stages: [] });
+  const rows = Array.from({ length: LIMITS.linesPerPage / LIMITS.pageSize }, (_, at) => ({
+    name: `Stage ${at}`,
+    contractValue: 0,
+  }));
+  await owner.post('/imports', { projectId: project.id, kind: 'stages', rows });
+  const progress = (await owner.all('/stages')).map(({ id }) => ({ stageId: id, newPct: 0 }));
+  const ids = [];
+  for (let day = 0; day <= LIMITS.pageSize; day += 1)
+    ids.push((await owner.post('/reports', report({ date: addDays('2026-03-01', -day), progress }))).id);
+
+  const first = await owner.get('/reports?limit=200');
+  const second = await owner.get(`/reports?limit=200&cursor=${first.next}`);
+  expect([first.items.length, second.next]).toEqual([LIMITS.pageSize, null]);
+  expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(ids);
 });
