@@ -70,6 +70,8 @@ export function declare(declaration) {
   const unknown = [...seenByWorkers, ...seenByAuthor].find((name) => !fields[name]);
   if (unknown) throw new Error(`${unknown} is not a declared field.`);
   const columns = [...stored.map(([name, field]) => columnOf(name, field)), ...hidden];
+  const listed = (names) =>
+    names.map((name) => ({ name, column: columnOf(name, fields[name]), field: fields[name] }));
   return {
     key: ['id'],
     ...declaration,
@@ -80,6 +82,11 @@ export function declare(declaration) {
     rule: sent && schemaOf(declaration),
     seenByWorkers,
     seenByAuthor,
+    seenBy: {
+      managers: listed(Object.keys(fields)),
+      author: listed([...seenByWorkers, ...seenByAuthor]),
+      workers: listed(seenByWorkers),
+    },
   };
 }
 
@@ -99,9 +106,9 @@ export function toRow(type, value) {
   return row;
 }
 
-function fieldsSeen({ fields, seenByWorkers, seenByAuthor }, row, { role, userId }) {
-  if (can(role, 'seeMoney')) return Object.keys(fields);
-  return row.createdBy === userId ? [...seenByWorkers, ...seenByAuthor] : seenByWorkers;
+function fieldsSeen({ seenBy }, row, { role, userId }) {
+  if (can(role, 'seeMoney')) return seenBy.managers;
+  return row.createdBy === userId ? seenBy.author : seenBy.workers;
 }
 
 /** The way back, with only the declared fields that `viewer`, a `{ role, userId }`, may see. */
@@ -111,9 +118,8 @@ export function toWire(type, value, viewer) {
   if (type.variants) return toWire(type.variants[value.kind], value, viewer);
   if (!type.fields) return type.toWire ? type.toWire(value) : value;
   const answer = {};
-  for (const name of fieldsSeen(type, value, viewer)) {
-    const field = type.fields[name];
-    const stored = value[columnOf(name, field)];
+  for (const { name, column, field } of fieldsSeen(type, value, viewer)) {
+    const stored = value[column];
     if (stored !== undefined) answer[name] = toWire(field, stored, viewer);
   }
   return answer;

@@ -18,7 +18,7 @@ import { Tally } from './totals.js';
 /** A caller with many changes can do this part before it takes its turn. */
 export function withOutcome(change) {
   if (change.after) return change;
-  return { ...change, after: change.values && completeRow(change.kind, change.values, change.before) };
+  return { after: change.values && completeRow(change.kind, change.values, change.before), ...change };
 }
 
 /** Shares are first added up by place and day, since each of those moves eight totals. */

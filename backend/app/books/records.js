@@ -1,6 +1,4 @@
 /** Finding a declared record, creating it once, and the checks that come before changing one. */
-import pick from 'lodash/pick.js';
-
 import { can, canChangeRecord, toRow } from '#rules';
 
 import { findOpenStageOf, findStageOf } from '../access/projects.js';
@@ -17,8 +15,8 @@ export const findOfKind = (call, kind, id, field) =>
 
 /** The columns that a request's fields set. Its lists and options are left to the caller. */
 export function valuesOf(kind, body) {
-  const names = Object.keys(kind.sent).filter((name) => !kind.sent[name].item);
-  return toRow(kind, pick(body, names));
+  const isColumn = ([name]) => Object.hasOwn(kind.sent, name) && !kind.sent[name].item;
+  return toRow(kind, Object.fromEntries(Object.entries(body).filter(isColumn)));
 }
 
 /** Answers 201 with what `create(call)` gives, or 200 with `read(call, id)` when the body's id was stored before. */

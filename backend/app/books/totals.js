@@ -34,6 +34,7 @@ const MEASURES = [
 ];
 const NO_TOTALS = Object.fromEntries(MEASURES.map((measure) => [measure, 0]));
 const KEY = ['scopeId', 'span', 'period'];
+const BLANK_ROW = Object.fromEntries([...KEY, ...MEASURES].map((column) => [column, 0]));
 
 /** One cost moves this many rows. */
 const ROWS_PER_STATEMENT = 8;
@@ -86,7 +87,7 @@ export class Tally {
 
   addToRow({ scopeId, span, period }, amounts, sign = 1) {
     const key = keyOf({ scopeId, span, period });
-    if (!this.#rows.has(key)) this.#rows.set(key, { scopeId, span, period, ...NO_TOTALS });
+    if (!this.#rows.has(key)) this.#rows.set(key, { ...BLANK_ROW, scopeId, span, period });
     const row = this.#rows.get(key);
     for (const measure in amounts) if (measure in NO_TOTALS) row[measure] += sign * (amounts[measure] || 0);
   }

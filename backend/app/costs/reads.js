@@ -1,9 +1,12 @@
 /** The costs as they are listed: expenses, timesheets and cost lines, each with a `title`. */
+import { sql } from 'kysely';
+
 import { firstDayOf, monthOf } from '#rules';
 
-import { listScope } from '../access/projects.js';
+import { inScope, scopeOfList } from '../access/projects.js';
 import { withFiles } from '../books/attached.js';
 import { withNames } from '../books/names.js';
+import { prepared } from '../database/queries.js';
 import { inSnapshot } from '../database/transactions.js';
 import { newestFirst, pageOf, preparedPages } from '../http/paging.js';
 import { attachmentsOf } from '../media/attachments.js';
@@ -11,6 +14,8 @@ import { withReceipt } from '../reports/receipts.js';
 import { withLabourCost } from '../timesheets/reads.js';
 import { searchCosts } from './search.js';
 import { costFilterOf, costTotal, ofCosts } from './selection.js';
+
+const AFTER_ANY_DAY = '9999';
 
 export const costRows = (db) => withNames(db, 'costs');
 
@@ -48,20 +53,25 @@ export function listCosts(call) {
   return call.query.q ? listFound(call) : inSnapshot(call.db, (db) => listFiltered({ ...call, db }));
 }
 
-/** Steps from each month to the one before through the date index, whatever lies between. */
-export async function listMonths(call) {
-  const latest = call.db
+const selectLatest = prepared((db, $) =>
+  db
     .selectFrom('costs')
     .select('date')
-    .where(await listScope(call, 'costs'))
+    .where(inScope('costs', $))
     .where('isOpening', '=', 0)
+    .where('date', '<', $.before)
     .orderBy('date', 'desc')
-    .limit(1);
+    .limit(sql.lit(1)),
+);
+
+/** Steps from each month to the one before through the date index, whatever lies between. */
+export async function listMonths(call) {
+  const scope = await scopeOfList(call);
   const items = [];
-  let row = await latest.executeTakeFirst();
+  let [row] = await selectLatest(call.db, { before: AFTER_ANY_DAY, ...scope });
   while (row) {
     items.push(monthOf(row.date));
-    row = await latest.where('date', '<', firstDayOf(items.at(-1))).executeTakeFirst();
+    [row] = await selectLatest(call.db, { before: firstDayOf(items.at(-1)), ...scope });
   }
   return { items, next: null };
 }

@@ -5,6 +5,7 @@ import orderBy from 'lodash/orderBy.js';
 import { firstDayOf, lastDayOf, NO_STAGE } from '#rules';
 
 import { findProject, findStageOf } from '../access/projects.js';
+import { prepared } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 import { figuresOf, figuresWithNoStage, hasFigures, placesIn, summedOver, totalsOf } from './figures.js';
 
@@ -12,37 +13,40 @@ const figuresInMonth = async (db, scopeId, month) =>
   figuresOf((await totalsOf(db, scopeId, 'month', { from: month, to: month }))[0]);
 
 /** A bill and its refund add up to nothing, and are still there to be seen. So are progress and its correction. */
-function holdsRecords(month, projectId) {
-  const inMonth = sql`record.date between ${firstDayOf(month)} and ${lastDayOf(month)} and record."isOpening" = 0`;
+function holdsRecords({ firstDay, lastDay, projectId }) {
+  const inMonth = sql`record.date between ${firstDay} and ${lastDay} and record."isOpening" = 0`;
   const [ofCost, ofStage] = projectId
     ? ['record.stageId', 'stages.id']
     : ['record.projectId', 'stages.projectId'];
   return sql`case when exists (select 1 from costs as record where ${sql.ref(ofCost)} = place.id and ${inMonth})
     or exists (select 1 from stages join progress as record on record."stageId" = stages.id
-      where ${sql.ref(ofStage)} = place.id and ${inMonth} and "fromPct" <> "newPct")
+      where ${sql.ref(ofStage)} = place.id and "progressDate" >= ${firstDay} and ${inMonth} and "fromPct" <> "newPct")
     then 1 else 0 end`;
 }
 
-const firstCostWithNoStage = (db, { month, projectId }) =>
+const selectParts = prepared((db, $) =>
+  placesIn(db, $)
+    .select(['place.id', 'place.name'])
+    .select(['production', 'expenses'].map((measure) => summedOver(measure, $.month, $.month).as(measure)))
+    .select(holdsRecords($).as('hasRecords'))
+    .orderBy('place.id'),
+);
+
+const selectCostWithNoStage = prepared((db, $) =>
   db
     .selectFrom('costs')
     .select('id')
-    .where('projectId', '=', projectId)
-    .where((where) => where.between('date', firstDayOf(month), lastDayOf(month)))
+    .where('projectId', '=', $.projectId)
+    .where((where) => where.between('date', $.firstDay, $.lastDay))
     .where('stageId', 'is', null)
-    .limit(1)
-    .executeTakeFirst();
+    .limit(sql.lit(1)),
+);
 
 /** The projects or stages with records in the month, worst first. Costs with no stage are a part with no id. */
-async function partsOf(call, { month, projectId }, totals) {
-  const rows = await placesIn(call, projectId)
-    .select(['place.id', 'place.name'])
-    .select(['production', 'expenses'].map((measure) => summedOver(measure, month, month).as(measure)))
-    .select(holdsRecords(month, projectId).as('hasRecords'))
-    .orderBy('place.id')
-    .execute();
-  const parts = rows.map((row) => ({ ...row, ...figuresOf(row) }));
-  const hasRecords = projectId && (await firstCostWithNoStage(call.db, { month, projectId }));
+async function partsOf({ db, member: { companyId } }, { month, projectId }, totals) {
+  const filter = { companyId, projectId, month, firstDay: firstDayOf(month), lastDay: lastDayOf(month) };
+  const parts = (await selectParts(db, filter)).map((row) => Object.assign(row, figuresOf(row)));
+  const hasRecords = projectId && (await selectCostWithNoStage(db, filter)).length > 0;
   return [...parts, { id: null, name: null, hasRecords, ...figuresWithNoStage(totals, parts) }]
     .filter((part) => part.hasRecords || hasFigures(part))
     .sort((a, b) => a.netProfit - b.netProfit);

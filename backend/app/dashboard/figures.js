@@ -46,10 +46,10 @@ const selectMonths = preparedRowsIn(
 export const monthsOfPlaces = async (db, ids) => groupedBy(await selectMonths(db, ids), 'scopeId');
 
 /** The level below a scope, as a query: the company's projects, or the project's stages. */
-export function placesIn({ db, member }, projectId) {
+export function placesIn(db, { companyId, projectId }) {
   return projectId
     ? db.selectFrom('stages as place').where('place.projectId', '=', projectId)
-    : db.selectFrom('projects as place').where('place.companyId', '=', member.companyId);
+    : db.selectFrom('projects as place').where('place.companyId', '=', companyId);
 }
 
 /** A place's `measure` added up from `firstMonth` to `lastMonth`, to select from `placesIn`. */

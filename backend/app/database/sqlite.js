@@ -9,14 +9,38 @@ const CACHED_STATEMENTS = 400;
 // Longer statements are bulk writes, whose text rarely comes again.
 const CACHED_STATEMENT_LENGTH = 4000;
 
+/** Gives rows about twice as quickly as the driver, which builds each object through V8's slow interface. */
+function withQuickRows(statement) {
+  if (!statement.reader) return statement;
+  let [names, blank] = [[], {}];
+  function rowOf(values) {
+    // Also when another process has added a column.
+    if (values.length !== names.length) {
+      names = statement.columns().map(({ name }) => name);
+      blank = Object.fromEntries(names.map((name) => [name, null]));
+    }
+    const row = { ...blank };
+    for (let at = 0; at < values.length; at += 1) row[names[at]] = values[at];
+    return row;
+  }
+  return {
+    reader: true,
+    all: (parameters) => statement.raw(true).all(parameters).map(rowOf),
+    iterate: (parameters) => statement.raw(false).iterate(parameters),
+  };
+}
+
 class CachingDatabase extends Database {
   #statements = new Map();
 
   prepare(text) {
-    if (text.length > CACHED_STATEMENT_LENGTH) return super.prepare(text);
+    // The columns that kept statements know are about to change.
+    const isRebuilding = /^(alter|drop) /.test(text);
+    if (isRebuilding) this.#statements.clear();
+    if (isRebuilding || text.length > CACHED_STATEMENT_LENGTH) return withQuickRows(super.prepare(text));
     if (!this.#statements.has(text)) {
       if (this.#statements.size >= CACHED_STATEMENTS) this.#statements.clear();
-      this.#statements.set(text, super.prepare(text));
+      this.#statements.set(text, withQuickRows(super.prepare(text)));
     }
     return this.#statements.get(text);
   }
@@ -73,7 +97,7 @@ export function openSqlite(file) {
   // No second connection can reach a database in memory, so its reader gets a copy.
   const openReader = () =>
     new SqliteDialect({
-      database: new Database(database.memory ? database.serialize() : file, { readonly: true }),
+      database: new CachingDatabase(database.memory ? database.serialize() : file, { readonly: true }),
     });
 
   return { dialect: new Dialect({ database }), openReader };

@@ -4,22 +4,27 @@ import { fromCents, invoiceKey, LIMITS, searchKey } from '#rules';
 import { isInBooks } from '../books/leftovers.js';
 import { latestByName } from '../costs/names.js';
 import { costItems, costRows } from '../costs/reads.js';
-import { rowsIn } from '../database/queries.js';
+import { prepared, rowsIn } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 
 export async function listSuppliers(call) {
   return { items: (await latestByName(call, 'expense')).map((row) => ({ name: row.supplier })), next: null };
 }
 
-async function expensesOfInvoice({ db, member }, { supplier, invoiceNo }) {
-  // The supplier is compared here and not in the query, or the database might walk through all of that supplier's rows.
-  const numbered = await db
+// The supplier is not compared in the query, or the database might walk through all of that supplier's rows.
+const selectNumbered = prepared((db, $) =>
+  db
     .selectFrom('costs')
     .select(['id', 'nameKey'])
-    .where('companyId', '=', member.companyId)
-    .where('invoiceKey', '=', invoiceKey(invoiceNo))
-    .where(isInBooks('costs'))
-    .execute();
+    .where((where) => where.and($))
+    .where(isInBooks('costs')),
+);
+
+async function expensesOfInvoice({ db, member }, { supplier, invoiceNo }) {
+  const numbered = await selectNumbered(db, {
+    companyId: member.companyId,
+    invoiceKey: invoiceKey(invoiceNo),
+  });
   const ids = numbered.filter((row) => row.nameKey === searchKey(supplier)).map((row) => row.id);
   return rowsIn(costRows(db), 'costs.id', ids.slice(0, LIMITS.pageSize));
 }

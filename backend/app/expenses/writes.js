@@ -23,7 +23,7 @@ async function refuseOtherStagesOrder(db, { commitmentId, stageId }) {
 
 async function book(call) {
   const { id, attachmentIds, costLineId } = call.body;
-  const values = { ...newRecord(call, id), ...valuesOf(EXPENSE, call.body) };
+  const values = Object.assign(newRecord(call, id), valuesOf(EXPENSE, call.body));
   const stage = await findStageToBook(call, values);
   await refuseOtherStagesOrder(call.db, values);
   const replaced = costLineId && (await lineReplacedBy(call, costLineId, values));
@@ -35,7 +35,7 @@ async function book(call) {
 
   const action = stage.status === 'finalized' ? 'booked_late' : costLineId && 'converted';
   const [expense] = await changeBooks(call, changes, { action, stages: [stage] });
-  return withFiles({ ...expense, ...namesOfNew(call, stage) }, files);
+  return withFiles(Object.assign(expense, namesOfNew(call, stage)), files);
 }
 
 export const createExpense = (call) => createOfKind(call, EXPENSE, { create: book, read: readExpense });

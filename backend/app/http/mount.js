@@ -77,7 +77,7 @@ async function writeThrough(transact, call, write) {
   let pending;
   const result = await transact(async (held) => {
     pending = [];
-    const inside = stamp({ ...call, ...held, afterCommit: (task) => pending.push(task) });
+    const inside = stamp(Object.assign({}, call, held, { afterCommit: (task) => pending.push(task) }));
     if (call.member) call.request.member = inside.member = await callerNow(inside);
     return write(inside);
   });
@@ -133,11 +133,11 @@ function gate({ permission, unlimited }, { db, clock }, countRequest) {
 function handler(declaration, services) {
   return async (request, reply) => {
     const call = stamp({
-      ...services,
       request,
       reply,
       member: request.member,
       params: idsIn(request.params),
+      ...services,
     });
     if (declaration.query) {
       const given = Object.entries(request.query).filter(([, value]) => value !== '');

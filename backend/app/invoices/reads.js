@@ -37,13 +37,12 @@ export async function withTheirParts(db, invoices) {
   );
 
   return invoices.map((row) => {
-    const invoice = {
-      ...row,
+    const invoice = Object.assign(row, {
       lines: linesOf(row.id),
       payments: paymentsOf(row.id),
       creditNotes: creditNotesOf(row.id),
       corrects: correctedBy(row.creditsInvoiceId)[0] ?? null,
-    };
+    });
     invoice.isLocked = isLocked(invoice);
     return invoice;
   });

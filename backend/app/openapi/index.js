@@ -136,7 +136,10 @@ export function withDescription(declarations) {
       route: 'GET /openapi.json',
       summary: 'Read this description of the API',
       permission: 'anyone',
-      handle: () => (description ??= describeApi(all)),
+      handle({ reply }) {
+        reply.type('application/json; charset=utf-8');
+        return (description ??= Buffer.from(JSON.stringify(describeApi(all))));
+      },
     },
   ];
   return all;

@@ -21,12 +21,13 @@ async function withStagesAndWorkers(db, projects) {
   const stagesOf = groupedBy(await selectStages(db, ids), 'projectId');
   const assignmentsOf = groupedBy(await selectAssignments(db, ids), 'projectId');
 
-  return projects.map((project) => ({
-    ...project,
-    assignedUserIds: assignmentsOf(project.id).map((assignment) => assignment.userId),
-    progressPct: projectProgressPct({ ...project, stages: stagesOf(project.id) }),
-    stageCount: stagesOf(project.id).length,
-  }));
+  return projects.map((project) =>
+    Object.assign(project, {
+      assignedUserIds: assignmentsOf(project.id).map((assignment) => assignment.userId),
+      progressPct: projectProgressPct({ contractValue: project.contractValue, stages: stagesOf(project.id) }),
+      stageCount: stagesOf(project.id).length,
+    }),
+  );
 }
 
 export async function readProject(call, id) {
@@ -46,7 +47,7 @@ export async function readProjectToManage(call) {
 async function withOutlooks(call, projects) {
   if (!can(call.member.role, 'seeMoney')) return projects;
   const outlooks = new Map((await readJobs(call)).map(({ id, outlook }) => [id, outlook]));
-  return projects.map((project) => ({ ...project, outlook: outlooks.get(project.id) }));
+  return projects.map((project) => Object.assign(project, { outlook: outlooks.get(project.id) }));
 }
 
 const pageOfProjects = preparedPages(

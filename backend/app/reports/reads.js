@@ -57,24 +57,25 @@ export async function withLines({ db, member }, reports) {
   const filesOf = await attachmentsOf(db, [...reports, ...costs.filter((line) => line.receiptId)]);
   const costsOf = byReport(costs.map((line) => withReceipt(line, filesOf(line.id))));
   const hoursElsewhere = await hoursElsewhereOf(db, crew);
-  const crewOf = byReport(crew.map((line) => ({ ...line, hoursElsewhere: hoursElsewhere(line) })));
+  const crewOf = byReport(crew.map((line) => Object.assign(line, { hoursElsewhere: hoursElsewhere(line) })));
   const userNames = await namesOf(selectUsers, 'createdBy', 'problemSeenBy');
   const projectNames = await namesOf(selectProjects, 'projectId');
   const { currency } = await rowById(db, 'companies', member.companyId);
 
-  return reports.map((report) => ({
-    ...report,
-    projectName: projectNames.get(report.projectId),
-    authorName: userNames.get(report.createdBy),
-    problemSeenByName: userNames.get(report.problemSeenBy) ?? null,
-    currency,
-    progress: progressOf(report.id),
-    crew: crewOf(report.id),
-    crewCost: costOf(crewOf(report.id)),
-    costs: costsOf(report.id),
-    photos: filesOf(report.id).map(photoOf),
-    notices: noticesOf(report, costsOf(report.id), member),
-  }));
+  return reports.map((report) =>
+    Object.assign(report, {
+      projectName: projectNames.get(report.projectId),
+      authorName: userNames.get(report.createdBy),
+      problemSeenByName: userNames.get(report.problemSeenBy) ?? null,
+      currency,
+      progress: progressOf(report.id),
+      crew: crewOf(report.id),
+      crewCost: costOf(crewOf(report.id)),
+      costs: costsOf(report.id),
+      photos: filesOf(report.id).map(photoOf),
+      notices: noticesOf(report, costsOf(report.id), member),
+    }),
+  );
 }
 
 export async function readReport(call, id) {

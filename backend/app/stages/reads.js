@@ -15,7 +15,7 @@ const selectStages = (db) =>
     .leftJoin('users as estimators', 'estimators.id', 'stages.expectedBy')
     .select(['users.displayName as finalizedByName', 'estimators.displayName as expectedByName']);
 
-const withFigures = (stage) => ({ ...stage, ...stageFigures(stage) });
+const withFigures = (stage) => Object.assign(stage, stageFigures(stage));
 
 const selectStage = prepared((db, $) => selectStages(db).where('stages.id', '=', $.id));
 const pageOfStages = preparedPages((db, $) => selectStages(db).where(inScope('stages', $)), ORDER);

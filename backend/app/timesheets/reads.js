@@ -5,7 +5,7 @@ import { inScope, scopeOfList } from '../access/projects.js';
 import { findWithNames, withNames } from '../books/names.js';
 import { newestFirst, preparedPages } from '../http/paging.js';
 
-export const withLabourCost = (row) => ({ ...row, ...labourCostOf(row) });
+export const withLabourCost = (row) => Object.assign(row, labourCostOf(row));
 
 export const readTimesheet = async (call, id) => withLabourCost(await findWithNames(call, TIMESHEET, id));
 
