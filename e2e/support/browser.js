@@ -28,18 +28,8 @@ export const launchProfile = (folder) =>
 export const storedSession = (url, { token, user }) =>
   JSON.stringify({ server: url, token, userId: user.id });
 
-/**
- * Opens `path` of the app in a browser profile of its own, signed in as `person` (`{ token, user }`) if one is
- * given. Other options are Playwright's for a context. `page.faults` collects crashes and policy violations.
- */
-export async function openApp(browser, url, person, { path = '', ...options } = {}) {
-  const localStorage = person ? [{ name: 'session', value: storedSession(url, person) }] : [];
-  const context = await browser.newContext({
-    ...DEVICE,
-    serviceWorkers: 'block',
-    storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
-    ...options,
-  });
+/** A new page, whose `faults` collects the crashes and policy violations of its whole context. */
+export async function watchedPage(context) {
   context.setDefaultTimeout(PATIENCE_MS);
 
   const faults = [];
@@ -49,7 +39,22 @@ export async function openApp(browser, url, person, { path = '', ...options } = 
     (line) => line.text().includes('Content Security Policy') && faults.push(line.text()),
   );
 
-  const page = await context.newPage();
+  return Object.assign(await context.newPage(), { faults });
+}
+
+/**
+ * Opens `path` of the app in a browser profile of its own, signed in as `person` (`{ token, user }`) if one is
+ * given. Other options are Playwright's for a context.
+ */
+export async function openApp(browser, url, person, { path = '', ...options } = {}) {
+  const localStorage = person ? [{ name: 'session', value: storedSession(url, person) }] : [];
+  const context = await browser.newContext({
+    ...DEVICE,
+    serviceWorkers: 'block',
+    storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
+    ...options,
+  });
+  const page = await watchedPage(context);
   await page.goto(`${url}/app/${path}`);
-  return Object.assign(page, { faults });
+  return page;
 }
