@@ -52,7 +52,8 @@ async function idsOfSome(db, table, condition) {
 async function deleteSomeRecords(db, table, condition) {
   const ids = await idsOfSome(db, table, condition);
   if (ids.length === 0) return false;
-  const isOfLiveCompany = (where) => where('companyId', 'in', liveCompanies(db).select('id'));
+  const isOfLiveCompany = (where) =>
+    where.exists(liveCompanies(db).select('id').whereRef('companies.id', '=', `${table}.companyId`));
   await keepAllDeleted(db, db.selectFrom(table).where('id', 'in', ids).where(isOfLiveCompany));
   await db.deleteFrom(table).where('id', 'in', ids).execute();
   return true;
