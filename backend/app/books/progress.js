@@ -3,6 +3,8 @@
  * production value that it adds, so a change settles only the steps that it can reach, and moves the totals by the
  * difference.
  */
+import { sql } from 'kysely';
+import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { CHANGE_ORDER, productionValue, PROGRESS, STAGE, sumOf } from '#rules';
@@ -24,9 +26,11 @@ export const stepsOf = (db, stageId, direction = 'asc') =>
   );
 const selectFrom = prepared((db, $) => stepsOf(db, $.stageId).where('date', '>=', $.day));
 const selectOn = prepared((db, $) => stepsOf(db, $.stageId).where('date', '=', $.day));
-const selectFirstAfter = prepared((db, $) => stepsOf(db, $.stageId).where('date', '>', $.day).limit(1));
+const selectFirstAfter = prepared((db, $) =>
+  stepsOf(db, $.stageId).where('date', '>', $.day).limit(sql.lit(1)),
+);
 const selectLastBefore = prepared((db, $) =>
-  stepsOf(db, $.stageId, 'desc').where('date', '<', $.day).limit(1),
+  stepsOf(db, $.stageId, 'desc').where('date', '<', $.day).limit(sql.lit(1)),
 );
 // The dearest first, so that a day's reductions never dip below zero on their way.
 const selectApprovalsFrom = prepared((db, $) =>
@@ -39,10 +43,16 @@ const selectApprovalsFrom = prepared((db, $) =>
     .orderBy('id'),
 );
 
+const updateReported = prepared((db, $) =>
+  db
+    .updateTable('progress')
+    .set({ fromPct: $.fromPct, production: $.production })
+    .where((where) => where.and(pick($, PROGRESS.key))),
+);
+
 function updateStep(db, step, values) {
   if ('price' in step) return updateRow(db, 'changeOrders', step.id, { production: values.production });
-  const isStep = (where) => where.and(PROGRESS.key.map((column) => where(column, '=', step[column])));
-  return db.updateTable('progress').set(values).where(isStep).execute();
+  return updateReported(db, Object.assign(values, pick(step, PROGRESS.key)));
 }
 
 /** Progress on one day reaches only as far as the next step. A stage that `isRepriced` has all its later steps settled. */

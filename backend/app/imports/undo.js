@@ -1,6 +1,4 @@
 /** Takes an import out of the books again. Nobody's later work goes with it unasked. */
-import without from 'lodash/without.js';
-
 import { EXPENSE, IMPORT, KINDS, OPENING_BILL, PROGRESS, PROJECT, STAGE } from '#rules';
 
 import { findProject, refuseIfFinalized } from '../access/projects.js';
@@ -14,7 +12,17 @@ import { Refusal } from '../http/answers.js';
 import { stagesOf } from './reads.js';
 import { leftoverOf } from './staging.js';
 
-const TEXTS = ['supplier', 'invoiceNo', 'description', 'searchText', 'nameKey', 'invoiceKey'];
+/** All that the books ask of an expense besides its amount. */
+const SHARE_KEY = [
+  'projectId',
+  'stageId',
+  'date',
+  'kind',
+  'category',
+  'isOpening',
+  'payableOn',
+  'commitmentId',
+];
 
 const rowsOf = (db, { table }, { id }) =>
   db.selectFrom(table).where('importId', '=', id).where(isInBooks(table));
@@ -39,14 +47,16 @@ async function refuseIfBuiltOn(db, record) {
   }
 }
 
-async function editedIdsOf(db, record) {
-  const ids = new Set();
-  for (const kind of [STAGE, EXPENSE, OPENING_BILL]) {
-    const edits = db.selectFrom('edits').select('recordId');
-    const edited = await edits.where('recordId', 'in', rowsOf(db, kind, record).select('id')).execute();
-    for (const { recordId } of edited) ids.add(recordId);
-  }
-  return ids;
+const isEdited =
+  ({ table }) =>
+  (where) =>
+    where.exists(where.selectFrom('edits').select('recordId').whereRef('recordId', '=', `${table}.id`));
+
+async function askIfEdited(db, record) {
+  let count = 0;
+  for (const kind of [STAGE, EXPENSE, OPENING_BILL])
+    count += (await rowsOf(db, kind, record).select('id').where(isEdited(kind)).execute()).length;
+  if (count > 0) throw new Refusal('import_edited', { details: { count } });
 }
 
 /** A figure that the import set goes back, unless someone has changed it since. */
@@ -56,6 +66,24 @@ async function projectChanges(call, { projectId, projectFigures }) {
   const project = await findProject(call, projectId);
   const untouched = Object.entries(before).filter(([name]) => project[name] === after[name]);
   return [{ kind: PROJECT, before: project, values: Object.fromEntries(untouched) }];
+}
+
+/** Expenses are left over, and leave the totals as sums. One that has been edited may have files, so it goes at once. */
+async function rowChanges(db, record) {
+  const deletionsOf = async (kind, rows, more) =>
+    (await rows.execute()).map((before) => ({ kind, before, ...more }));
+  const whole = (kind) => rowsOf(db, kind, record).selectAll();
+  const sums = rowsOf(db, EXPENSE, record)
+    .where((where) => where.not(isEdited(EXPENSE)(where)))
+    .select([...SHARE_KEY, db.fn.sum('counted').as('counted')])
+    .groupBy(SHARE_KEY);
+  return [
+    await deletionsOf(PROGRESS, whole(PROGRESS), { stage: { projectId: record.projectId } }),
+    await deletionsOf(EXPENSE, sums, { isStoredApart: true }),
+    await deletionsOf(EXPENSE, whole(EXPENSE).where(isEdited(EXPENSE))),
+    await deletionsOf(OPENING_BILL, whole(OPENING_BILL)),
+    await deletionsOf(STAGE, whole(STAGE)),
+  ].flat();
 }
 
 async function closeGaps(db, projectId) {
@@ -76,23 +104,9 @@ export async function undoImport(call) {
   refuseIfFinalized(
     await finalized.where('id', 'in', rowsOf(db, EXPENSE, record).select('stageId')).executeTakeFirst(),
   );
-  const editedIds = await editedIdsOf(db, record);
-  if (editedIds.size > 0 && !call.query.edited)
-    throw new Refusal('import_edited', { details: { count: editedIds.size } });
+  if (!call.query.edited) await askIfEdited(db, record);
 
-  let changes = [{ kind: IMPORT, before: record }];
-  for (const kind of [PROGRESS, EXPENSE, OPENING_BILL, STAGE]) {
-    // Reading the texts of so many rows would take longer than deleting them.
-    const rows = await rowsOf(db, kind, record)
-      .select(without(kind.columns, ...TEXTS))
-      .execute();
-    const stage = kind === PROGRESS ? { projectId: record.projectId } : undefined;
-    // One that has been edited may have files, so it goes at once.
-    const isStoredApart = ({ id }) => kind === EXPENSE && !editedIds.has(id);
-    changes = changes.concat(
-      rows.map((before) => ({ kind, before, stage, isStoredApart: isStoredApart(before) })),
-    );
-  }
+  const changes = [{ kind: IMPORT, before: record }, ...(await rowChanges(db, record))];
   await listAsLeftover(call, leftoverOf(record));
   call.afterCommit((committed) => clearImport(committed, leftoverOf(record)));
   await changeBooks(call, changes.concat(await projectChanges(call, record)), {
