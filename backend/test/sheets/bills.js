@@ -25,6 +25,22 @@ export const BILLS = {
     Contingency|3000`,
     stages: { Foundations: 10000, Walls: 5000, Roof: 5000, HVAC: 20000, Plumbing: 20000, Contingency: 3000 },
   },
+  'a plain list in which some rows are the sums of their neighbours': {
+    locale: 'en-GB',
+    sheet: `
+    Stage|Value
+    Site set-up|2140
+    Shell|18790
+    Walls|11465
+    Roof|7325
+    Wiring|4310
+    Plumbing|5085
+    Services|9395
+    Painting|2760`,
+    asks: ['maybe_total', 'maybe_total'],
+    answers: { maybe_total: 'skip' },
+    stages: { 'Site set-up': 2140, Walls: 11465, Roof: 7325, Wiring: 4310, Plumbing: 5085, Painting: 2760 },
+  },
   'a last row that is the sum under a name of its own': {
     locale: 'en-GB',
     sheet: `

@@ -229,7 +229,7 @@ function settleDoubts(items, stated, reading) {
     if (answer ? answer === 'count' : line.doubt.counts) continue;
     line.is = line.doubt.code !== 'maybe_total' ? line.doubt.code : 'subtotal';
     if (line.is === 'subtotal' && line.isOverMeasures !== undefined && line.name && !line.label)
-      line.headsLines = true;
+      line.headsLines = !line.doubt.headsNothing;
   }
 }
 

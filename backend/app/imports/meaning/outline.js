@@ -6,6 +6,8 @@ import { heldAbout, isAbout } from './figures.js';
 import { IS_COMPONENT } from './labels.js';
 
 const MOST_COMPONENTS = 12;
+/** Sums are asked about only in a list in which fewer than this many would fit by chance. */
+const CHANCE_FITS = 0.2;
 
 /** Under an item, a Romanian bill lists its material, labour, plant and transport. */
 function markComponents(items) {
@@ -72,6 +74,24 @@ function doubtPlainGroups(items) {
   for (const head of heads) head.doubt = { code: 'maybe_total', counts: false };
 }
 
+const commonDivisor = (a, b) => (b === 0 ? a : commonDivisor(b, a % b));
+
+/** Round figures often add up by chance. Among others, a line that is the sum of its neighbours on one side is suspect. */
+function doubtExactSums(items) {
+  const amounts = items.map(({ cents }) => Math.abs(cents));
+  const mean = sumOf(amounts, (cents) => cents) / items.length;
+  if ((2 * items.length * amounts.reduce(commonDivisor, 0)) / mean >= CHANCE_FITS) return;
+  for (const inOrder of [items, items.toReversed()]) {
+    const countsBySum = new Map([[0, 0]]);
+    let [sum, count] = [0, 0];
+    for (const line of inOrder.filter(({ cents }) => cents !== 0)) {
+      if (count - countsBySum.get(sum - line.cents) > 1)
+        line.doubt ??= { code: 'maybe_total', counts: true, headsNothing: true };
+      countsBySum.set((sum += line.cents), (count += 1));
+    }
+  }
+}
+
 /** Works upwards, so that what lies under a line is settled when the line is reached. */
 export function markOutline(lines, reading) {
   markComponents(lines.filter((line) => line.is === 'item'));
@@ -119,5 +139,7 @@ export function markOutline(lines, reading) {
     const isSuspect = line.looksLikeHeading || (line.mayBeHeading && hasSums);
     if (isSuspect) line.doubt = { code: 'maybe_total', counts: true };
   }
-  if (items.every((line) => line.is === 'item' && !line.doubt && !line.isMeasured)) doubtPlainGroups(items);
+  if (items.some((line) => line.is !== 'item' || line.doubt || line.isMeasured)) return;
+  doubtPlainGroups(items);
+  doubtExactSums(items);
 }
