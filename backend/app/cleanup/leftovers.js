@@ -122,8 +122,7 @@ export async function clearImport(services, { attemptId, ...leftover }) {
   });
   if (listed.length === 0) return;
 
-  // The company is compared as an expression, or SQLite might walk its much larger index.
-  const isOfImport = (where) => where('importId', '=', id).and(sql`"companyId" || ''`, '=', companyId);
+  const isOfImport = (where) => where.and({ importId: id, companyId });
   await repeatInTurns(services, companyId, async ({ db }) => {
     // Another process may have finished this, and even begun the import anew.
     if ((await findLeftover(db, leftover))?.attemptId !== null) return false;

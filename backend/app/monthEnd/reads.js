@@ -63,8 +63,7 @@ async function hoursWithin(call) {
     .select(({ fn }) => [fn.sum('hoursTenThousandths').as('hours'), fn.sum('counted').as('cost')])
     .select(sql`sum("hoursTenThousandths" * "isUnpriced")`.as('unpricedHours'))
     .where(inMonth(call, 'costs'))
-    // Or the database would walk the index of names, through all the company's years.
-    .where(sql`kind || ''`, '=', 'timesheet')
+    .where('kind', '=', 'timesheet')
     .groupBy(['nameKey', 'workerName'])
     .orderBy('nameKey')
     .orderBy('hours', 'desc')
