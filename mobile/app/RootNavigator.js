@@ -9,6 +9,7 @@ import { OutboxProvider } from '@/context/outbox';
 import { useSession } from '@/context/session';
 import { useHeldWhileTyping, useOfferOfLostTyping } from '@/hooks/typing';
 import { claimPages } from './account/ClaimPage';
+import { AfterStart } from './AfterStart';
 import { ReturnToCode } from './auth/ReturnToCode';
 import { authPages, pagesAfterEndedSignIn } from './auth/stack';
 import { linkingFor } from './linking';
@@ -34,8 +35,8 @@ function Pages({ pages, layout, children }) {
     <NavigationContainer theme={THEME} linking={linkingFor(pages)} documentTitle={KEEP_PAGE_TITLE}>
       <OverlayHost>
         <Stack.Navigator layout={layout} screenOptions={{ headerShown: false }}>
-          {pages.map(({ name, component }) => (
-            <Stack.Screen key={name} name={name} component={component} />
+          {pages.map(({ name, getComponent }) => (
+            <Stack.Screen key={name} name={name} getComponent={getComponent} />
           ))}
         </Stack.Navigator>
         {children}
@@ -49,12 +50,12 @@ function CompanyApp() {
   const isAllowed = ({ permission }) => !permission || can(permission);
   const tabs = features.filter(isAllowed);
   const pages = [
-    { name: 'Tabs', component: MainTabs, path: '', tabs },
+    { name: 'Tabs', getComponent: () => MainTabs, path: '', tabs },
     ...tabs.flatMap((tab) => tab.pages ?? []),
   ];
   return (
     <Pages pages={pages.filter(isAllowed)} layout={(props) => <WithSideBar tabs={tabs} {...props} />}>
-      {tabs.map(({ name, Companion }) => Companion && <Companion key={name} />)}
+      <AfterStart>{tabs.map(({ name, Companion }) => Companion && <Companion key={name} />)}</AfterStart>
     </Pages>
   );
 }

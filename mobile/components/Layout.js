@@ -2,6 +2,7 @@
 import { Children } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space, width } from '@/constants/sizes';
+import { stylesBy } from './stylesBy';
 import { useTextScale } from './useTextScale';
 
 export const useIsWide = () => useWindowDimensions().width >= width.tablet;
@@ -12,21 +13,18 @@ export const useIsDesk = () => useWindowDimensions().width >= width.desk * Math.
 /** Text so large that a phone has no room for two things side by side. */
 export const useIsTextLarge = () => useTextScale() >= 1.5;
 
+const spaced = stylesBy((gap) => ({ gap: space[gap] }));
+// In a browser `gap` could beat a style's `rowGap` or `columnGap`.
+const inRow = stylesBy((gap, alignItems) => ({ rowGap: space[gap], columnGap: space[gap], alignItems }));
+
 export const Stack = ({ gap = 'md', grow, style, ...props }) => (
-  <View style={[{ gap: space[gap] }, grow && styles.grow, style]} {...props} />
+  <View style={[spaced(gap), grow && styles.grow, style]} {...props} />
 );
 
 /** `spread` pushes the ends apart; `wrap` lets long words and large text fall to a new line. */
 export const Row = ({ gap = 'sm', spread, wrap, align = 'center', style, ...props }) => (
   <View
-    style={[
-      styles.row,
-      // In a browser an inline `gap` would beat a style's `rowGap` or `columnGap`.
-      { rowGap: space[gap], columnGap: space[gap], alignItems: align },
-      spread && styles.spread,
-      wrap && styles.wrap,
-      style,
-    ]}
+    style={[styles.row, inRow(gap, align), spread && styles.spread, wrap && styles.wrap, style]}
     {...props}
   />
 );
@@ -37,7 +35,7 @@ export function Columns({ gap = 'lg', always, children }) {
   const isTextLarge = useIsTextLarge();
   const isRow = isWide || (always && !isTextLarge);
   return (
-    <View style={[{ gap: space[gap] }, isRow && styles.row]}>
+    <View style={[spaced(gap), isRow && styles.row]}>
       {Children.toArray(children).map((child) => (
         <View key={child.key} style={isRow && styles.grow}>
           {child}

@@ -1,6 +1,8 @@
 /** Anything that can be tapped. It shows that it is pressed, or that it cannot be. */
 import { Pressable } from 'react-native';
+import { stylesBy } from './stylesBy';
 
+const faded = stylesBy((opacity) => ({ opacity }));
 const opacityOf = ({ pressed, hovered }) => (pressed ? 0.6 : hovered ? 0.88 : 1);
 
 export function Touchable({ label, role = 'button', style, ...props }) {
@@ -15,7 +17,7 @@ export function Touchable({ label, role = 'button', style, ...props }) {
       role={role}
       aria-label={label}
       onKeyDown={pressOnSpace}
-      style={(state) => [style, { opacity: props.disabled && !props['aria-busy'] ? 0.45 : opacityOf(state) }]}
+      style={(state) => [style, faded(props.disabled && !props['aria-busy'] ? 0.45 : opacityOf(state))]}
       {...props}
     />
   );

@@ -1,6 +1,6 @@
 /** The signed-in user's outbox, for the screens. */
 import { useQueryClient } from '@tanstack/react-query';
-import { useSelector } from '@xstate/react';
+import { shallowEqual, useSelector } from '@xstate/react';
 import { createContext, use, useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
@@ -72,7 +72,8 @@ export const useOutbox = () => use(OutboxContext);
 
 const useOutboxValue = (select) => useSelector(useOutbox().actor, select);
 
-export const useOutboxItems = () => useOutboxValue(({ context }) => context.items);
+export const useOutboxItems = () =>
+  useSelector(useOutbox().actor, ({ context }) => context.items, shallowEqual);
 
 /** The item that holds a record's unsent or lately synced work. A record that was started over has two ids. */
 export const useOutboxItem = (recordId) =>

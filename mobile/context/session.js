@@ -6,18 +6,25 @@ import { sendUnsentLanguage } from '@/services/accountLanguage';
 import { openCache, wipeStoredCache } from '@/services/cache';
 import { oneQuery } from '@/services/cache/queries';
 import { setCrashUser } from '@/services/crashLog';
+import { whenStarted } from '@/services/device/start';
 import { followChanges } from '@/services/live';
+import { draftsOf } from '@/services/outbox/device';
 import { clientFor, sessionStore } from '@/services/session';
 import { keepTellingSignOuts } from '@/services/signOut';
+import { createStore } from '@/services/store';
 import { FormatProvider } from './format';
 
 const SessionContext = createContext(null);
+const DraftsAtStart = createContext(null);
 
 /**
  * Always `api` and what `sessionStore` holds. With a sign-in also `meRead` (the query behind the rest),
  * and once that has answered `user`, `company`, `role` and `can(verb)`.
  */
 export const useSession = () => use(SessionContext);
+
+/** The stored drafts while the first screen is being drawn, so that it can be the report form. Null from then on. */
+export const useDraftsAtStart = () => use(DraftsAtStart).get();
 
 export function SessionProvider({ children }) {
   const stored = useSyncExternalStore(sessionStore.subscribe, sessionStore.get);
@@ -50,17 +57,24 @@ function SignedOut({ connection, children }) {
 
 function WithCache({ connection, children }) {
   const [cache, setCache] = useState(null);
+  const [drafts] = useState(() => createStore(null));
 
   useEffect(() => {
     const opening = openCache(connection);
-    opening.then(setCache);
+    // If they can't be read now, the form tries again and reports why.
+    const reading = draftsOf(connection).then(drafts.set, () => {});
+    reading.then(() => opening).then(setCache);
     return () => void opening.then(({ close }) => close());
-  }, [connection]);
+  }, [connection, drafts]);
+  // A screen that opens later must read them anew.
+  useEffect(() => drafts.set(null), [cache, drafts]);
 
   return (
     cache && (
       <QueryClientProvider client={cache.queryClient}>
-        <SignedIn connection={connection}>{children}</SignedIn>
+        <DraftsAtStart value={drafts}>
+          <SignedIn connection={connection}>{children}</SignedIn>
+        </DraftsAtStart>
       </QueryClientProvider>
     )
   );
@@ -70,7 +84,10 @@ function SignedIn({ connection, children }) {
   const queryClient = useQueryClient();
   const { data: me, dataUpdatedAt, error, refetch } = useQuery(oneQuery(connection.api, '/me'));
 
-  useEffect(() => followChanges(connection, queryClient), [connection, queryClient]);
+  useEffect(() => {
+    const following = whenStarted().then(() => followChanges(connection, queryClient));
+    return () => void following.then((stop) => stop());
+  }, [connection, queryClient]);
   // The account is read again whenever the server comes back within reach.
   useEffect(() => {
     sendUnsentLanguage(connection);

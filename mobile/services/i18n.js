@@ -1,5 +1,5 @@
 /** The app's language: the user's choice on this device, or else the device's own. */
-import 'intl-pluralrules';
+import './device/plurals';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';

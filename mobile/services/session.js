@@ -2,6 +2,7 @@
 import { DEVICE_KEY_HEADER } from '#rules';
 import { DEFAULT_SERVER } from '@/constants/server';
 import { preferences } from './device/preferences';
+import { whenStarted } from './device/start';
 import { createClient } from './http';
 import { createStore } from './store';
 import { storedValue } from './storedValue';
@@ -45,6 +46,7 @@ export const rememberAwaitedCode = (awaitedCode) =>
 export function clientFor({ server, token }) {
   const client = createClient({ server, token, onSignedOut: () => token && endSession(token) });
   client.interceptors.request.use(async (request) => {
+    await whenStarted();
     request.headers.set(DEVICE_KEY_HEADER, await deviceKeyFor(server));
     return request;
   });

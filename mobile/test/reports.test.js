@@ -59,6 +59,8 @@ test('only stages under way and the next are shown, the rest can be searched, an
   await submit();
   expect((await answerDialog('Lower it')).message).toBe('Floor 9: 50% → 45%');
   await arrived([{ progress: [{ fromPct: 50, newPct: 45 }], lat: null }, {}]);
+  // The next report starts with the short list again.
+  await see('More stages (10)');
 });
 
 test('location that is switched on in the settings is found on the return', async () => {

@@ -3,9 +3,6 @@ import { LANGUAGES } from './choices.js';
 import { changesTo, choice, code, email, flag, optional, password, record, text } from './fieldRules.js';
 import { LIMITS } from './limits.js';
 
-/** Carries a random key that a device keeps, by which the server knows it again. */
-export const DEVICE_KEY_HEADER = 'x-device-key';
-
 const entering = { email: email(), deviceName: optional(text()) };
 
 export const signUpSchema = record(

@@ -2,6 +2,7 @@
 export * from './accountSchemas.js';
 export * from './dayRange.js';
 export * from './declare.js';
+export * from './deviceKey.js';
 export * from './edits.js';
 export * from './errorCodes.js';
 export * from './inviteLink.js';

@@ -62,4 +62,4 @@ function ClaimPage() {
   );
 }
 
-export const claimPages = [{ name: 'Claim', path: '', component: ClaimPage }];
+export const claimPages = [{ name: 'Claim', path: '', getComponent: () => ClaimPage }];

@@ -5,10 +5,10 @@ import { SignUpPage } from './SignUpPage';
 import { WelcomePage } from './WelcomePage';
 
 export const authPages = [
-  { name: 'Welcome', path: '', component: WelcomePage },
-  { name: 'SignIn', path: 'sign-in', component: SignInPage },
-  { name: 'SignUp', path: 'sign-up', component: SignUpPage },
-  { name: 'EmailCode', path: 'email-code', component: EmailCodePage },
+  { name: 'Welcome', path: '', getComponent: () => WelcomePage },
+  { name: 'SignIn', path: 'sign-in', getComponent: () => SignInPage },
+  { name: 'SignUp', path: 'sign-up', getComponent: () => SignUpPage },
+  { name: 'EmailCode', path: 'email-code', getComponent: () => EmailCodePage },
 ];
 
 /** Someone whom the server has signed out has an account, so their first page is the one that signs in. */

@@ -1,4 +1,5 @@
 /** The office's screens by name. A browser loads them when one is first opened, which keeps the first load small. */
+import memoize from 'lodash/memoize.js';
 import { createElement, useEffect, useSyncExternalStore } from 'react';
 import { ReadState } from '@/components/States';
 import { useSession } from '@/context/session';
@@ -15,7 +16,7 @@ const load = () =>
     () => loading.set({ error: new RequestFailure('offline') }),
   );
 
-export function officeScreen(name) {
+export const officeScreen = memoize((name) => {
   return function OfficeScreen(props) {
     const read = useSyncExternalStore(loading.subscribe, loading.get);
     useEffect(() => {
@@ -27,7 +28,7 @@ export function officeScreen(name) {
       </ReadState>
     );
   };
-}
+});
 
 /** On a plain address there is no offline copy of the app, so a manager gets them before the signal can go. */
 export function OfficeAhead() {

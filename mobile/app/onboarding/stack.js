@@ -5,8 +5,8 @@ import { CreateCompanyPage } from './CreateCompanyPage';
 import { StartPage } from './StartPage';
 
 export const onboardingPages = [
-  { name: 'Start', path: 'start', component: StartPage },
-  { name: 'CreateCompany', path: 'start/company', component: CreateCompanyPage },
-  { name: 'AcceptInvite', path: 'start/invite', component: AcceptInvitePage },
+  { name: 'Start', path: 'start', getComponent: () => StartPage },
+  { name: 'CreateCompany', path: 'start/company', getComponent: () => CreateCompanyPage },
+  { name: 'AcceptInvite', path: 'start/invite', getComponent: () => AcceptInvitePage },
   outboxPage,
 ];

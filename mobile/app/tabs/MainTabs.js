@@ -1,6 +1,7 @@
 /**
- * The tab bar. Each feature's stack.js describes its tab: `name`, `path`, `labelKey`, `icon` and `Home`, and
- * perhaps a `permission`, `useBadge`, more `pages`, and a `Companion` that runs for as long as the app does.
+ * The tab bar. Each feature's stack.js describes its tab: `name`, `path`, `labelKey`, `icon` and `getComponent`,
+ * and perhaps a `permission`, `useBadge`, more `pages`, and a `Companion` that runs for as long as the app does.
+ * A screen is named inside a function so that its code runs only when it is opened.
  */
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
@@ -54,8 +55,8 @@ export function MainTabs() {
     >
       {features
         .filter(({ permission }) => !permission || can(permission))
-        .map(({ name, Home }) => (
-          <Tabs.Screen key={name} name={name} component={Home} />
+        .map(({ name, getComponent }) => (
+          <Tabs.Screen key={name} name={name} getComponent={getComponent} />
         ))}
     </Tabs.Navigator>
   );

@@ -1,8 +1,8 @@
 /** A main tab with its badge: the name under the icon in the tab bar, and next to it `atSide`. */
-import FontAwesome from '@expo/vector-icons/FontAwesome';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FitText } from '@/components/FitText';
+import { FontAwesome } from '@/components/glyphs';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { palette, pastels } from '@/constants/palette';

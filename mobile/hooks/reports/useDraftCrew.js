@@ -16,10 +16,11 @@ export function useDraftCrew({ draft, site, stages, field, edit }) {
   const listed = useCrewList().items.map(({ name }) => name);
   const last = lastCrewOf(known, { projectId: site?.id, date });
   const present = presentCrew(draft);
-  const days = dayTotals(
-    present.filter(({ hours }) => Number.isFinite(hours)),
-    known.filter((line) => line.date === date),
-  );
+  const days = () =>
+    dayTotals(
+      present.filter(({ hours }) => Number.isFinite(hours)),
+      known.filter((line) => line.date === date),
+    );
 
   const changeCrew = (update, mended = 'crew') => edit(mended, (now) => ({ crew: update(now.crew, now) }));
   const changeLine = ({ id }, update) =>
@@ -42,7 +43,7 @@ export function useDraftCrew({ draft, site, stages, field, edit }) {
     isHere: (name) => present.some(isNamed(name)),
     /** `{ booked, total }` for a name's day, on its first line. */
     dayOf: (line) =>
-      present.find(isNamed(line.workerName))?.id === line.id && days.find(isNamed(line.workerName)),
+      present.find(isNamed(line.workerName))?.id === line.id && days().find(isNamed(line.workerName)),
 
     // A glove often taps twice.
     bringLast: () =>

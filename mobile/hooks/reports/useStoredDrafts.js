@@ -1,6 +1,7 @@
 /** Drafts that are written to the device on every change, so that they outlive the app. One of them is open. */
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { useOutbox } from '@/context/outbox';
+import { useDraftsAtStart } from '@/context/session';
 import { recordError } from '@/services/crashLog';
 import { hasContent } from '@/services/outbox/draft';
 import { isChanged } from '@/services/outbox/editDraft';
@@ -20,18 +21,20 @@ const noteFailure = (error) => recordError(error, 'draft');
  */
 export function useStoredDrafts(choose) {
   const { store } = useOutbox();
+  const atStart = useDraftsAtStart();
   // Taps come faster than renders, and each must build on the one before.
-  const [held] = useState(() => createStore(null));
+  const [held] = useState(() => createStore(atStart && choose(atStart)));
   const drafts = useSyncExternalStore(held.subscribe, held.get);
   const [openAt, setOpenAt] = useState(0);
   const [unsaved, setUnsaved] = useState({});
 
   const hold = useEffectEvent((stored) => held.set(choose(stored)));
   useEffect(() => {
+    if (held.get()) return;
     readDrafts(store, noteFailure)
       .catch((error) => (noteFailure(error), []))
       .then((stored) => hold(stored));
-  }, [store]);
+  }, [store, held]);
 
   function handOut(at) {
     const current = () => held.get()[at];

@@ -1,5 +1,6 @@
 /** What must happen before the first render in a browser. */
 import { i18next } from '../i18n';
+import { takeInviteFromAddress } from './openedInvite.web';
 
 /** Release 1.0.0 registered the worker for /app/ alone, and the narrower scope would win there for good. */
 async function retireNarrowWorker() {
@@ -16,6 +17,7 @@ async function keepForOffline() {
 }
 
 export function prepareLaunch() {
+  takeInviteFromAddress();
   // Screen readers and hyphenation follow the page's language.
   i18next.on('languageChanged', (language) => {
     document.documentElement.lang = language;

@@ -5,12 +5,13 @@ import { createStore } from '../store';
 const KEY = 'invite';
 const keep = (code) => (code ? sessionStorage.setItem(KEY, code) : sessionStorage.removeItem(KEY));
 
-const linked = codeInInviteLink(window.location.href);
-if (linked) {
-  keep(linked);
-  // Before the navigator reads the address. Someone who is signed in has no such page, and gets their first.
-  window.history.replaceState(null, '', '/app/sign-up');
-}
-
 export const openedInvite = createStore(sessionStorage.getItem(KEY));
 openedInvite.subscribe(keep);
+
+/** Before the navigator reads the address. Someone who is signed in has no sign-up page, and gets their first. */
+export function takeInviteFromAddress() {
+  const linked = codeInInviteLink(window.location.href);
+  if (!linked) return;
+  openedInvite.set(linked);
+  window.history.replaceState(null, '', '/app/sign-up');
+}

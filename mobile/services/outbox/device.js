@@ -8,6 +8,7 @@ import { newId } from '../ids';
 import { endSession, sessionStore } from '../session';
 import { isUnsent } from './items';
 import { startOutbox } from './outbox';
+import { readDrafts } from './storedDrafts';
 import { createTransport } from './transport';
 
 let open = null;
@@ -40,6 +41,9 @@ export async function countUnsent({ server, userId }) {
   const items = await openOutboxStore(ownerOf({ server, userId })).items.all();
   return items.filter(isUnsent).length;
 }
+
+export const draftsOf = async ({ server, userId }) =>
+  readDrafts(openOutboxStore(ownerOf({ server, userId })), (error) => recordError(error, 'draft'));
 
 epochStore.subscribe((epoch) => open?.outbox.hear(epoch));
 sessionStore.subscribe((session) => session?.token !== open?.token && closeOutbox());

@@ -7,7 +7,7 @@ export const dashboardTab = {
   path: 'dashboard',
   labelKey: 'tabs.dashboard',
   icon: 'line-chart',
-  Home: DashboardScreen,
+  getComponent: () => DashboardScreen,
   permission: 'seeMoney',
   pages: companyPages,
 };

@@ -13,7 +13,7 @@ export const notificationsTab = {
   path: 'notifications',
   labelKey: 'tabs.notifications',
   icon: 'bell',
-  Home: Feed,
+  getComponent: () => Feed,
   useBadge: useUnreadCount,
   Companion: PushListener,
 };

@@ -8,14 +8,14 @@ export const projectsTab = {
   path: 'projects',
   labelKey: 'tabs.projects',
   icon: 'building',
-  Home: ProjectsList,
+  getComponent: () => ProjectsList,
   Companion: OfficeAhead,
   pages: [
-    { name: 'Project', path: 'projects/:projectId', component: ProjectPage, tabs: projectTabs },
+    { name: 'Project', path: 'projects/:projectId', getComponent: () => ProjectPage, tabs: projectTabs },
     {
       name: 'Team',
       path: 'team',
-      component: officeScreen('TeamPage'),
+      getComponent: () => officeScreen('TeamPage'),
       permission: 'seeTeam',
       under: 'Settings',
     },

@@ -8,7 +8,7 @@ import { ReportEditScreen } from './ReportEditScreen';
 import { ReportScreen } from './ReportScreen';
 
 /** Also open to a user who has lost their company, whose refused reports are still theirs. */
-export const outboxPage = { name: 'Outbox', path: 'outbox', component: OutboxScreen };
+export const outboxPage = { name: 'Outbox', path: 'outbox', getComponent: () => OutboxScreen };
 
 function Upkeep() {
   useDraftSweep();
@@ -21,12 +21,12 @@ export const reportTab = {
   path: 'report',
   labelKey: 'tabs.report',
   icon: 'pencil-square-o',
-  Home: ReportScreen,
+  getComponent: () => ReportScreen,
   useBadge: useUnsentCount,
   Companion: Upkeep,
   pages: [
     outboxPage,
-    { name: 'ReportDetail', path: 'reports/:reportId', component: ReportDetailScreen },
-    { name: 'ReportEdit', path: 'reports/:reportId/edit', component: ReportEditScreen },
+    { name: 'ReportDetail', path: 'reports/:reportId', getComponent: () => ReportDetailScreen },
+    { name: 'ReportEdit', path: 'reports/:reportId/edit', getComponent: () => ReportEditScreen },
   ],
 };

@@ -9,15 +9,15 @@ export const settingsTab = {
   path: 'settings',
   labelKey: 'tabs.settings',
   icon: 'cog',
-  Home: SettingsPage,
+  getComponent: () => SettingsPage,
   Companion: Arrival,
   pages: [
     {
       name: 'CrewList',
       path: 'settings/crew',
-      component: officeScreen('CrewListScreen'),
+      getComponent: () => officeScreen('CrewListScreen'),
       permission: 'editCrew',
     },
-    { name: 'Currency', path: 'settings/currency', component: CurrencyPage, permission: 'seeMoney' },
+    { name: 'Currency', path: 'settings/currency', getComponent: () => CurrencyPage, permission: 'seeMoney' },
   ],
 };

@@ -7,6 +7,7 @@ import { SearchField } from '@/components/fields/SearchField';
 import { Notice } from '@/components/Notice';
 import { ReadState } from '@/components/States';
 import { Text } from '@/components/Text';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { searchIn } from '@/services/search';
 import { StageProgressCard } from './StageProgressCard';
 
@@ -33,6 +34,15 @@ export function ProgressSection({ form }) {
   const [search, setSearch] = useState('');
   const [room, setRoom] = useState(0);
   const { stages, draft, progress } = form;
+  // The next report starts with the short list. A new `key` would do that too, but build every card again.
+  const [draftId, setDraftId] = useState(draft.id);
+  if (draftId !== draft.id) {
+    setDraftId(draft.id);
+    setSearch('');
+    setRoom(0);
+  }
+  const step = useStableCallback(form.stepProgress);
+  const set = useStableCallback(form.setProgress);
   const errorOf = (stage) => form.errorOf(`progress.${stage.id}.newPct`);
   // A figure that was typed before the stage was finalized.
   const lostPctOf = ({ id, status }) => {
@@ -61,10 +71,10 @@ export function ProgressSection({ form }) {
         stage={stage}
         line={progress[stage.id]}
         lostPct={lostPctOf(stage)}
-        isLookingUp={stages.isLookingUp}
+        isLookingUp={stage.startPct === null && stages.isLookingUp}
         hasError={errorOf(stage)}
-        onStep={(by) => form.stepProgress(stage, by)}
-        onSet={(pct) => form.setProgress(stage, pct)}
+        onStep={step}
+        onSet={set}
       />
     ));
   }

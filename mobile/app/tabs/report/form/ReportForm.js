@@ -133,8 +133,10 @@ export function ReportForm({ form, header, ...bar }) {
   const words = useReportWords();
   const { site, location } = form;
   const page = useRef(null);
+  const shownId = useRef(form.draft.id);
   useEffect(() => {
-    page.current.scrollTo({ y: 0, animated: false });
+    if (shownId.current !== form.draft.id) page.current.scrollTo({ y: 0, animated: false });
+    shownId.current = form.draft.id;
   }, [form.draft.id]);
   return (
     <>
@@ -155,13 +157,12 @@ export function ReportForm({ form, header, ...bar }) {
             {location && !location.isForToday && (
               <Notice kind="warning" text={words.notToday(form.field('date').value)} />
             )}
-            {site && <ProgressSection key={`${site.id} ${form.draft.id}`} form={form} />}
+            {site && <ProgressSection key={site.id} form={form} />}
             {site && <CrewSection key={`crew ${form.draft.id}`} form={form} />}
           </Stack>
           <Stack gap="lg">
             <PhotoSection photos={form.photos} canAdd={!form.cannotAddPhotos} />
             <Stack gap="none">
-              {' '}
               <TextField
                 multiline
                 size="glove"

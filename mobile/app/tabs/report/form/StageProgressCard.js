@@ -1,5 +1,5 @@
 /** One stage in the report form, with buttons large enough for gloves. A finalized stage is only shown. */
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { parsePercent } from '#rules';
@@ -76,7 +76,7 @@ function FinalizedCard({ name, lostPct }) {
 }
 
 /** `line` is the report's line for this stage, if it has one. With no figure to start from, one can only be typed. */
-export function StageProgressCard({ stage, line, lostPct, isLookingUp, hasError, onStep, onSet }) {
+function StageProgress({ stage, line, lostPct, isLookingUp, hasError, onStep, onSet }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useReportWords();
@@ -105,13 +105,13 @@ export function StageProgressCard({ stage, line, lostPct, isLookingUp, hasError,
           text={`−${STEP}`}
           label={t('report.less', { name })}
           disabled={!pct}
-          onPress={() => onStep(-STEP)}
+          onPress={() => onStep(stage, -STEP)}
         />
         <View style={styles.typed}>
           <PctInput
             label={t('report.typedProgress', { name })}
             value={line?.newPct ?? startPct ?? BLANK}
-            onChange={onSet}
+            onChange={(typed) => onSet(stage, typed)}
           />
         </View>
         <StepButton
@@ -119,13 +119,13 @@ export function StageProgressCard({ stage, line, lostPct, isLookingUp, hasError,
           text={`+${STEP}`}
           label={t('report.more', { name })}
           disabled={pct === null || pct === 100}
-          onPress={() => onStep(STEP)}
+          onPress={() => onStep(stage, STEP)}
         />
         <StepButton
           text={format.percent(100)}
           label={t('report.done', { name })}
           disabled={pct === 100}
-          onPress={() => onSet(100)}
+          onPress={() => onSet(stage, 100)}
         />
       </Row>
       {Boolean(hasError || line?.newPct.typed) && (
@@ -147,11 +147,14 @@ export function StageProgressCard({ stage, line, lostPct, isLookingUp, hasError,
   );
 }
 
+// The cards are most of the form, which is drawn again on each key and each fix of the GPS.
+export const StageProgressCard = memo(StageProgress);
+
 const styles = StyleSheet.create({
   card: { padding: space.md, borderWidth: 2, borderColor: palette.clear },
   changed: { borderColor: palette.green },
   figure: { flexShrink: 0, ...tabularFigures },
-  controls: { gap: space.sm - 2, marginTop: space.xs },
+  controls: { rowGap: space.sm - 2, columnGap: space.sm - 2, marginTop: space.xs },
   typed: { flexGrow: 1, width: target.glove },
   input: { textAlign: 'center', marginHorizontal: -space.md },
   step: {

@@ -1,0 +1,2 @@
+/** A phone's engine has no Intl.PluralRules. */
+import 'intl-pluralrules';
