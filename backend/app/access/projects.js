@@ -60,8 +60,9 @@ export async function scopeOfList(call) {
   const { member, query } = call;
   const { projectId, stageId } = query;
   if (projectId) await findProject(call, projectId);
-  if (stageId) await findInProject(call, 'stages', stageId);
-  // The company is left out here, or the database might pick its much larger index.
+  const stage = stageId && (await findInProject(call, 'stages', stageId));
+  // Only the narrowest place is named, or the database might pick a much larger index.
+  if (stage && stage.projectId === projectId) return { stageId };
   if (projectId || stageId) return { projectId, stageId };
   return can(member.role, 'seeAllProjects') ? { companyId: member.companyId } : { workerId: member.userId };
 }

@@ -139,10 +139,7 @@ export function withTotals(db, table) {
   return db
     .selectFrom(table)
     .leftJoin('totals', (join) =>
-      join
-        .onRef('totals.scopeId', '=', `${table}.id`)
-        .on('totals.span', '=', 'all')
-        .on('totals.period', '=', ''),
+      join.onRef('totals.scopeId', '=', `${table}.id`).on('totals.span', '=', 'all'),
     )
     .selectAll(table)
     .select([

@@ -73,15 +73,18 @@ async function pageFrom(select, { limit, cursor }, { keys }, present = (rows) =>
 export const pageOf = (query, paging, order, present) =>
   pageFrom((page) => pageQuery(query, order, page).execute(), paging, order, present);
 
-/** `pageOf` for a busy list, whose query `build` makes as for `prepared`. It gives `(call, values, present) => page`. */
+/**
+ * `pageOf` for a busy list. It gives `(call, values, present) => page`. `build` makes the query as for `prepared`, and
+ * also gets the function that cuts a page out of one, for use on its parts.
+ */
 export function preparedPages(build, order) {
-  const select = prepared((db, $) =>
-    pageQuery(build(db, $), order, {
-      // PostgreSQL keeps a plan only if it knows that few rows are wanted.
-      rowCount: $.rowCount ?? sql.lit(LIMITS.pageSize + 1),
-      after: $[0] && order.keys.map((_, at) => $[at]),
-    }),
-  );
+  const select = prepared((db, $) => {
+    // PostgreSQL keeps a plan only if it knows that few rows are wanted.
+    const rowCount = $.rowCount ?? sql.lit(LIMITS.pageSize + 1);
+    const paged = (query) =>
+      pageQuery(query, order, { rowCount, after: $[0] && order.keys.map((_, at) => $[at]) });
+    return paged(build(db, $, paged));
+  });
   return ({ db, query }, values, present) =>
     pageFrom(
       ({ rowCount, after }) => select(db, { ...values, ...after, ...(query.limit && { rowCount }) }),

@@ -2,7 +2,7 @@
 import { LIMITS, sumOf } from '#rules';
 
 import { inScope, scopeOfList } from '../access/projects.js';
-import { batchesOf } from '../database/queries.js';
+import { batchesOf, isPostgres } from '../database/queries.js';
 import { inSnapshot } from '../database/transactions.js';
 import { newestFirst, pageOf, preparedPages } from '../http/paging.js';
 import { ofProblems, searchReports, withinDays } from './filters.js';
@@ -17,7 +17,16 @@ const listed = (db, filter) =>
     .where(withinDays(filter))
     .where(ofProblems(filter));
 
-const pageOfReports = preparedPages((db, $) => listed(db, $).selectAll(), order);
+const pageOfReports = preparedPages((db, { workerId, ...filter }, paged) => {
+  if (!workerId || !isPostgres(db)) return listed(db, { workerId, ...filter }).selectAll();
+  // SQLite finds this way by itself: a page from each of the worker's sites, and not all their reports.
+  const ofSite = listed(db, filter).whereRef('reports.projectId', '=', 'assignments.projectId').selectAll();
+  return db
+    .selectFrom('assignments')
+    .innerJoinLateral(paged(ofSite).as('reports'), (join) => join.onTrue())
+    .where('userId', '=', workerId)
+    .selectAll('reports');
+}, order);
 
 /** A page of the usual size is always whole. A longer one ends early once it holds many lines. */
 async function withTheirLines(call, rows) {
