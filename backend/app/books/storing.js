@@ -1,13 +1,14 @@
 /** Writes the rows of a change to the books. Like changes that follow one another share their statements. */
+import map from 'lodash/map.js';
 import memoize from 'lodash/memoize.js';
 import zipObject from 'lodash/zipObject.js';
 
 import { PROJECT } from '#rules';
 
-import { batchesOf, changesFrom, isPostgres, prepared, rowsIn } from '../database/queries.js';
+import { batchesOf, changesFrom, isPostgres, prepared, rowsIn, updateRow } from '../database/queries.js';
 
 /** PostgreSQL gains by fewer round trips. SQLite would write a journal for each statement of several rows. */
-const rowsPerInsertion = (db) => (isPostgres(db) ? 100 : 1);
+const rowsPerStatement = (db) => (isPostgres(db) ? 100 : 1);
 
 /** Takes the values of its rows as one list. */
 const insertionInto = memoize(({ table, columns }) =>
@@ -16,13 +17,24 @@ const insertionInto = memoize(({ table, columns }) =>
   ),
 );
 
-const goesById = ({ kind, after }) => !after && kind !== PROJECT && kind.key.length === 1;
+/** Takes the keys of its rows as one list. */
+const deletionFrom = memoize(({ table, key }) =>
+  prepared((db, $) =>
+    db
+      .deleteFrom(table)
+      .where((where) => where.or(batchesOf($, key.length).map((row) => where.and(zipObject(key, row))))),
+  ),
+);
+
+/** An edit can move such a row's key, so the row is taken out and put in again. */
+const hasLongKey = (kind) => kind.key.length > 1;
+const goesById = ({ kind, after }) => !after && kind !== PROJECT;
 const isLike = (a, b) =>
   a.kind === b.kind &&
   a.isStoredApart === b.isStoredApart &&
-  ((!a.before && !b.before) || (goesById(a) && goesById(b)));
+  (hasLongKey(a.kind) || (!a.before && !b.before) || (goesById(a) && goesById(b)));
 
-/** The changes in their order, as runs of additions of one kind, runs of its deletions, and single others. */
+/** The changes in their order, as runs of one kind that can share statements, and single others. */
 export function runsOf(changes) {
   const runs = [];
   for (const change of changes) {
@@ -34,24 +46,25 @@ export function runsOf(changes) {
 
 export const idsIn = (run) => run.map(({ before }) => before.id);
 
-async function insert(db, kind, run) {
-  for (const batch of batchesOf(run, rowsPerInsertion(db))) {
+async function runOn(db, statement, rows, columns) {
+  for (const batch of batchesOf(rows.filter(Boolean), rowsPerStatement(db))) {
     const values = [];
-    for (const { after } of batch) for (const column of kind.columns) values.push(after[column]);
-    await insertionInto(kind)(db, values);
+    for (const row of batch) for (const column of columns) values.push(row[column]);
+    await statement(db, values);
   }
 }
 
 export async function store(db, run) {
   const [{ kind, before, after }] = run;
-  if (!before) return insert(db, kind, run);
-  if (goesById(run[0])) return rowsIn(db.deleteFrom(kind.table), 'id', idsIn(run));
-  const isRow = (where) => where.and(kind.key.map((column) => where(column, '=', before[column])));
-  // A project has been set aside by now, and goes last of all its rows.
-  if (!after && kind === PROJECT) return undefined;
-  if (!after) return db.deleteFrom(kind.table).where(isRow).execute();
-  const changed = changesFrom(before, after);
-  return Object.keys(changed).length > 0 && db.updateTable(kind.table).set(changed).where(isRow).execute();
+  if (!before || hasLongKey(kind)) {
+    await runOn(db, deletionFrom(kind), map(run, 'before'), kind.key);
+    await runOn(db, insertionInto(kind), map(run, 'after'), kind.columns);
+  } else if (after) {
+    await updateRow(db, kind.table, before.id, changesFrom(before, after));
+  } else if (goesById(run[0])) {
+    // A project has been set aside instead, and goes last of all its rows.
+    await rowsIn(db.deleteFrom(kind.table), 'id', idsIn(run));
+  }
 }
 
 /** Those of a run whose attachments may have to change. */

@@ -73,14 +73,20 @@ export async function rowsIn(query, column, values) {
   return rows.flat();
 }
 
-/** `rowsIn` for a busy path, as `(db, values) => rows`. A short list is filled up with nulls, which match nothing. */
+/**
+ * `rowsIn` for a busy path. It gives `(db, values, ...more) => rows`, and `build(db, ...more)` makes the query.
+ * A short list is filled up with nulls, which match nothing.
+ */
 export function preparedRowsIn(build, column) {
-  const select = prepared((db, $) => build(db).where(column, 'in', $));
-  return async (db, values) => {
+  const moreCount = build.length - 1;
+  const select = prepared((db, $) =>
+    build(db, ...$.slice(0, moreCount)).where(column, 'in', $.slice(moreCount)),
+  );
+  return async (db, values, ...more) => {
     const rows = [];
     for (const batch of batchesOf([...new Set(values)], VALUES_PER_LOOKUP)) {
       const filler = Array(batch.length > 1 ? VALUES_PER_LOOKUP - batch.length : 0).fill(null);
-      rows.push(await select(db, batch.concat(filler)));
+      rows.push(await select(db, more.concat(batch, filler)));
     }
     return rows.flat();
   };
