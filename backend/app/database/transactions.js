@@ -1,9 +1,10 @@
 /** The two kinds of transaction. Inside one, use only the handle that it gives: on SQLite the outer one hangs. */
 import { setImmediate } from 'node:timers/promises';
 
-import { prepared, updateRow } from './queries.js';
+import { isPostgres, prepared, updateRow } from './queries.js';
 
-const WRITES_PER_COMMIT = 32;
+/** While PostgreSQL works on a short batch, the server has time to read the requests of the next. */
+const writesPerCommit = (db) => (isPostgres(db) ? 8 : 32);
 const queuesByDatabase = new WeakMap();
 
 const lockCompany = prepared((db, $) =>
@@ -50,7 +51,7 @@ async function drain(db, companyId, queues) {
   while (waiting.length > 0) {
     // Lets the requests that have already arrived join in, and other companies' have their turn.
     await setImmediate();
-    await commitTogether(db, companyId, waiting.splice(0, WRITES_PER_COMMIT));
+    await commitTogether(db, companyId, waiting.splice(0, writesPerCommit(db)));
   }
   queues.delete(companyId);
 }

@@ -62,11 +62,26 @@ function authorize({ companyId, role, claim }, { permission, isWrite }) {
   if (isWrite && claim === 'held') throw new Refusal('claim_needed');
 }
 
+/** By transaction and sign-in, the callers of the writes that share a commit. */
+const callersIn = new WeakMap();
+
+/** Logging costs changes nobody's sign-in or role, so those who do it one after another are looked up once. */
+async function lookUpCaller(call, permission) {
+  const {
+    db,
+    member: { sessionId },
+  } = call;
+  const known = callersIn.get(db) ?? new Map();
+  const member = known.get(sessionId) ?? (await memberOfSession(call, sessionId));
+  callersIn.set(db, permission === 'logCosts' ? known.set(sessionId, member) : undefined);
+  return member;
+}
+
 /** A body can take minutes to arrive, and a write can wait its turn, so what the gate saw may no longer hold. */
 async function callerNow(call) {
-  const member = await memberOfSession(call, call.member.sessionId);
-  if (!member) throw new Refusal('not_signed_in');
   const { permission } = call.request.routeOptions.config;
+  const member = await lookUpCaller(call, permission);
+  if (!member) throw new Refusal('not_signed_in');
   authorize(member, { permission, isWrite: true });
   if (PERMISSIONS[permission] && member.companyId !== call.member.companyId) throw new Refusal('forbidden');
   return member;
