@@ -67,15 +67,17 @@ export async function scopeOfList(call) {
   return can(member.role, 'seeAllProjects') ? { companyId: member.companyId } : { workerId: member.userId };
 }
 
-/** The condition for the rows of `table` that a list covers. */
-export const inScope = (table, scope) => (where) =>
+export const inPlace = (table, scope) => (where) =>
   where.and([
     ...['stageId', 'projectId', 'companyId']
       .filter((column) => scope[column])
       .map((column) => where(`${table}.${column}`, '=', scope[column])),
     ...(scope.workerId ? [where(`${table}.projectId`, 'in', assignedProjects(where, scope.workerId))] : []),
-    isInBooks(table),
   ]);
+
+/** The condition for the rows of `table` that a list covers: those in its place, but for leftovers. */
+export const inScope = (table, scope) => (where) =>
+  where.and([inPlace(table, scope)(where), isInBooks(table)]);
 
 /** Use it as `query.where(await listScope(call, table))`. */
 export const listScope = async (call, table) => inScope(table, await scopeOfList(call));

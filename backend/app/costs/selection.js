@@ -4,7 +4,7 @@ import memoize from 'lodash/memoize.js';
 
 import { firstDayOf, lastDayOf, NO_STAGE, searchTerms } from '#rules';
 
-import { inScope, scopeOfList } from '../access/projects.js';
+import { inPlace, inScope, scopeOfList } from '../access/projects.js';
 import { rowById } from '../access/records.js';
 import { prepared } from '../database/queries.js';
 
@@ -78,7 +78,7 @@ export async function costScope(call) {
   const indexed =
     filter.hasNoStage && filter.companyId
       ? (where) => where('costs.stageId', 'is', null)
-      : inScope('costs', filter);
+      : inPlace('costs', filter);
   return { scope, candidates: db.selectFrom('costs').where(indexed).where(withinDays(filter)) };
 }
 

@@ -4,17 +4,18 @@ import { beforeAll, expect, test } from '@jest/globals';
 import { completeRow, EXPENSE, fromCents, sumOf } from '#rules';
 
 import { recomputeTotals } from '../../app/books/recompute.js';
-import { SEARCH_SLICE_ROWS } from '../../app/costs/search.js';
 import { insertRows } from '../../app/database/queries.js';
 import { addSite, foundCompany } from '../support/index.js';
 import { serverForTests } from '../support/suite.js';
 
 const server = serverForTests();
-const COUNT = 2 * SEARCH_SLICE_ROWS;
+// Two of an export's slices. A search takes a month at a time.
+const ROWS_PER_MONTH = 5000;
+const COUNT = 2 * ROWS_PER_MONTH;
 
 // Record n has an amount of n cents, and the cost list lists them from 1 up.
 const numbers = Array.from({ length: COUNT }, (_, index) => index + 1);
-const nearEdges = numbers.filter((number) => (number + 2) % SEARCH_SLICE_ROWS < 5);
+const nearEdges = numbers.filter((number) => (number + 2) % ROWS_PER_MONTH < 5);
 let owner;
 beforeAll(async () => {
   owner = await foundCompany(server.url);
@@ -27,7 +28,7 @@ beforeAll(async () => {
       stageId: stages[0].id,
       createdBy: owner.user.id,
       category: 'other',
-      date: '2026-01-01',
+      date: amount <= ROWS_PER_MONTH ? '2026-02-01' : '2026-01-31',
       createdAt: project.createdAt,
       amount,
       isRefund: 0,
