@@ -1,4 +1,5 @@
 /** A crew: one day's timesheets for several workers, entered on one sheet. */
+import memoize from 'lodash/memoize.js';
 import uniqBy from 'lodash/uniqBy.js';
 
 import {
@@ -55,9 +56,10 @@ export function crewCost(workers, taxPct) {
 
 /** For each name among `workers`: the hours that are `booked` under it already, and the `total` with the sheet's. */
 export function dayTotals(workers, booked) {
+  const keyOf = memoize(searchKey);
   const hoursOf = (key, sheets) => {
     const units = sumOf(sheets, (each) =>
-      searchKey(each.workerName) === key ? toUnits(each.hours, HOUR_DECIMALS) : 0,
+      keyOf(each.workerName) === key ? toUnits(each.hours, HOUR_DECIMALS) : 0,
     );
     return fromUnits(units, HOUR_DECIMALS);
   };
