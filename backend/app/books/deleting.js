@@ -9,6 +9,8 @@ import { batchesOf, rowsIn, updateRow } from '../database/queries.js';
 import { canBeLeftOver, isInBooks, listAsLeftover, NO_OWNER } from './leftovers.js';
 import { idsIn } from './storing.js';
 
+const BLANK_COMPANY = { name: '', currency: '', currencyLocked: 0, taxHundredths: 0, ownerId: NO_OWNER };
+
 const tablesOf = (isWanted) => [...new Set(KINDS.filter(isWanted).map((kind) => kind.table))];
 
 export const TABLES_OF_PROJECT = tablesOf((kind) => kind.columns.includes('projectId'));
@@ -51,7 +53,7 @@ async function setProjectAside(call, tally, project) {
   const companyId = randomUUID();
   await db
     .insertInto('companies')
-    .values({ ...company, id: companyId, ownerId: NO_OWNER })
+    .values({ ...BLANK_COMPANY, id: companyId, createdAt: call.now })
     .execute();
   await updateRow(db, 'projects', project.id, { companyId });
   const isOfProject = (where) => where('projectId', '=', project.id);

@@ -66,7 +66,8 @@ async function detachSome(call, projectId) {
   return owners.length > 0;
 }
 
-async function clearProject(services, companyId, id) {
+/** Removes a project that has been set aside. The empty company in which it stood is left to the sweep. */
+export async function clearProject(services, companyId, id) {
   const inTurns = (step) => repeatInTurns(services, companyId, step);
   const isOfProject = (where) => where('projectId', '=', id);
   const isOfItsStages = (column) => (where) =>

@@ -2,13 +2,13 @@
 import { can, confirmsName, endsBeforeStart, PROJECT, projectChangesSchema } from '#rules';
 
 import { findProject } from '../access/projects.js';
-import { newRecord, rowById } from '../access/records.js';
+import { newRecord } from '../access/records.js';
 import { changeBooks } from '../books/change.js';
 import { projectHasOthersRecords } from '../books/deleting.js';
 import { editOnce } from '../books/edits.js';
 import { createOfKind, valuesOf } from '../books/records.js';
 import { refuseBelowApproved } from '../changeOrders/approval.js';
-import { clearCompany } from '../cleanup/leftovers.js';
+import { clearProject } from '../cleanup/leftovers.js';
 import { insertRows, rowsIn } from '../database/queries.js';
 import { linesCountedAgain } from '../expenses/costLines.js';
 import { hintProject } from '../hints.js';
@@ -61,6 +61,5 @@ export async function deleteProject(call) {
   );
   await forgetHiddenNotifications(call, before.id);
   await changeBooks(call, [{ kind: PROJECT, before }, ...linesElsewhere]);
-  const { companyId } = await rowById(call.db, 'projects', before.id);
-  call.afterCommit((committed) => clearCompany(committed, companyId));
+  call.afterCommit((committed) => clearProject(committed, before.companyId, before.id));
 }
