@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 
 import { sumOf } from '#rules';
+import { isInBooks } from '../books/leftovers.js';
 import { prepared } from '../database/queries.js';
 
 /**
@@ -11,7 +12,7 @@ import { prepared } from '../database/queries.js';
 const SINCE = sql`case when "hasOwnStage" = 1 then '' else "changeOrders".date end`;
 const hasRecords = (table) =>
   sql`exists (select 1 from ${sql.table(table)} as record
-    where record."stageId" = "changeOrders"."stageId" and record.date >= ${SINCE})`;
+    where record."stageId" = "changeOrders"."stageId" and record.date >= ${SINCE} and ${isInBooks(table, 'record')})`;
 const HAS_PROGRESS = sql`exists (select 1 from stages
   where stages.id = "changeOrders"."stageId" and "progressPct" > 0 and "progressDate" >= ${SINCE})`;
 const IS_BEGUN = sql`case when status <> 'pending' then 0

@@ -109,8 +109,12 @@ test('an import under the id of another company’s import or of a project hides
 });
 
 test('an undo that was cut short has taken all of the import out of the books', async () => {
+  await owner.post('/change-orders', firm.changeOrder({ stageId: body.stageId }));
+  const figures = async () => [await overviewOf(firm), (await owner.get('/dashboard')).attention];
+  const before = await figures();
   await owner.post('/imports', body);
   await cutShort(owner.delete(`/imports/${body.id}`));
+  expect(await figures()).toEqual(before);
   await expectNoCosts();
   await expectSweptAway();
 });
