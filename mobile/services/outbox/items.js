@@ -75,10 +75,12 @@ export function newItem(given) {
 /** Sets `record`. A file that it no longer lists need not be sent. */
 export function withRecord(item, record) {
   const listed = fileIdsOf(item, record);
+  // An edit that is sent again may yield to a later one, whose file is then listed after all.
+  const mayComeBack = item.requests.some(({ isResent }) => isResent);
   return {
     ...item,
     record,
-    unsentFileIds: item.unsentFileIds.filter((id) => listed.includes(id)),
+    unsentFileIds: item.unsentFileIds.filter((id) => mayComeBack || listed.includes(id)),
     refusedFiles: item.refusedFiles.filter(({ id }) => listed.includes(id)),
   };
 }

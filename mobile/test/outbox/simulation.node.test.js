@@ -54,3 +54,10 @@ test(
   },
   SCHEDULES * 1000 + 30_000,
 );
+
+test('a receipt that is retaken just after a restore arrives, although the older edit is sent again', async () => {
+  const firm = await openFirm();
+  const seen = new Set();
+  await playAndJudge(firm, 7726, (what) => seen.add(what).size).finally(() => firm.close());
+  expect([...seen]).toEqual(expect.arrayContaining(['receipts', 'restores']));
+});
