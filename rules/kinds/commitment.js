@@ -1,6 +1,6 @@
 /** An order or a subcontract: a price agreed with a supplier for one stage. It is no expense. */
 import { COMMITMENT_STATUSES } from '../records/choices.js';
-import { changesSchemaOf, declare, schemaOf, SUPERSEDES } from '../records/declare.js';
+import { changesSchemaOf, declare, EDITS_WORKED_IN, schemaOf } from '../records/declare.js';
 import {
   AMOUNT,
   choice,
@@ -55,5 +55,5 @@ export const COMMITMENT = declare({
 
 const options = { ...TYPED_IN, ...FILES_MAY_FOLLOW };
 
-export const commitmentSchema = schemaOf(COMMITMENT, { ...options, ...SUPERSEDES });
+export const commitmentSchema = schemaOf(COMMITMENT, { ...options, ...EDITS_WORKED_IN });
 export const commitmentChangesSchema = changesSchemaOf(COMMITMENT, options);

@@ -1,7 +1,7 @@
 /** Material, a supplier's invoice or another cost of a stage. */
 import { signedAmount } from '../books/labour.js';
 import { EXPENSE_CATEGORIES } from '../records/choices.js';
-import { changesSchemaOf, declare, schemaOf, SUPERSEDES } from '../records/declare.js';
+import { changesSchemaOf, declare, EDITS_WORKED_IN, schemaOf } from '../records/declare.js';
 import * as rules from '../records/fieldRules.js';
 import { invoiceKey, searchKey } from '../records/searchKey.js';
 import {
@@ -73,7 +73,7 @@ const options = { ...TYPED_IN, ...FILES_MAY_FOLLOW, askIfRepeated: yesOrNo() };
 /** With `costLineId`, the expense counts in place of that line of a report. */
 export const expenseSchema = schemaOf(EXPENSE, {
   ...options,
-  ...SUPERSEDES,
+  ...EDITS_WORKED_IN,
   costLineId: rules.optional(rules.id()),
   reopenStage: yesOrNo(),
 });

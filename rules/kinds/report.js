@@ -1,6 +1,6 @@
 /** A daily report from the site. */
 import { CURRENCIES } from '../records/choices.js';
-import { changesSchemaOf, declare, schemaOf, shape, SUPERSEDES } from '../records/declare.js';
+import { changesSchemaOf, declare, EDITS_WORKED_IN, schemaOf, shape } from '../records/declare.js';
 import * as rules from '../records/fieldRules.js';
 import { LIMITS } from '../records/limits.js';
 import {
@@ -120,7 +120,7 @@ export const REPORT = declare({
 
 export const reportSchema = schemaOf(REPORT, {
   ...TYPED_IN,
-  ...SUPERSEDES,
+  ...EDITS_WORKED_IN,
   id: rules.id(),
   createdAt: rules.optional(rules.instant()),
 });

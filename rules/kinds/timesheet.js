@@ -3,7 +3,7 @@
  * a line of that report's crew: it may have no stage, and it `isUnpriced` while its name has no rate.
  */
 import { hourlyShareOf, labourCost } from '../books/labour.js';
-import { changesSchemaOf, declare, schemaOf, SUPERSEDES } from '../records/declare.js';
+import { changesSchemaOf, declare, EDITS_WORKED_IN, schemaOf } from '../records/declare.js';
 import { searchKey } from '../records/searchKey.js';
 import {
   AMOUNT,
@@ -81,7 +81,7 @@ const hasRate = (hourlyRate, { parent }) => Boolean(hourlyRate ?? parent.dayRate
 
 export const timesheetSchema = schemaOf(TIMESHEET, {
   ...options,
-  ...SUPERSEDES,
+  ...EDITS_WORKED_IN,
   stageId: STAGE_ID.rule,
   hourlyRate: optional(AMOUNT).rule.test('rate', 'required', hasRate),
   reopenStage: yesOrNo(),

@@ -30,7 +30,13 @@ export const columnOf = (name, field) => field.column ?? name;
 export const rulesOf = (fields) => mapValues(fields, ({ rule }) => rule);
 
 /** The ids of edits that a request includes or withdraws. Once it is stored, a late copy of one changes nothing. */
-export const SUPERSEDES = { supersedes: rules.list(rules.id(), LIMITS.supersededEdits).optional() };
+const SUPERSEDES = { supersedes: rules.list(rules.id(), LIMITS.supersededEdits).optional() };
+
+/** For a new record with edits worked in. The values that they `touched` count as edited when it arrives. */
+export const EDITS_WORKED_IN = {
+  ...SUPERSEDES,
+  touched: rules.list(rules.text(), LIMITS.touchedValues).optional(),
+};
 
 /** For an edit or a deletion that is sent again after a restore: when it was first made. It yields to later edits. */
 const RESENT_FROM = { resentFrom: rules.optional(rules.instant()) };

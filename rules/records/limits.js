@@ -28,6 +28,7 @@ export const LIMITS = {
   photosPerReport: 10,
   attachmentsPerExpense: 10,
   supersededEdits: 100,
+  touchedValues: 2000,
   costsPerWorkbook: 60_000,
 
   importRows: 20_000,

@@ -1,4 +1,6 @@
 /** Finding a declared record, creating it once, and the checks that come before changing one. */
+import { randomUUID } from 'node:crypto';
+
 import { can, canChangeRecord, toRow } from '#rules';
 
 import { findOpenStageOf, findStageOf } from '../access/projects.js';
@@ -28,7 +30,8 @@ export function createOfKind(call, kind, { create, read }) {
     async create() {
       refuseOtherCurrency(call, kind);
       const record = await create(call);
-      await rememberEdits(call, record.id);
+      const { touched } = call.body;
+      await rememberEdits(call, record.id, touched ? [{ id: randomUUID(), touched }] : []);
       return record;
     },
   });

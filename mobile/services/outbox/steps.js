@@ -1,7 +1,7 @@
 /** The requests that take an item further, each with what its answer changes. Every one is safe to repeat. */
-import { LIMITS } from '../../../rules/index.js';
+import { LIMITS, valuesTouchedBy } from '../../../rules/index.js';
 import { RequestFailure } from '../http.js';
-import { editsAmong } from './edits.js';
+import { editsAmong, isWhole } from './edits.js';
 import { idsOf, union } from './items.js';
 import { kindOf } from './kinds/index.js';
 import * as Outcome from './outcomes.js';
@@ -11,6 +11,13 @@ const FILE_REFUSALS = [413, 422];
 
 const superseding = (ids) => ids.length > 0 && { supersedes: ids.slice(-LIMITS.supersededEdits) };
 const resentFrom = ({ isResent, editedAt }) => isResent && { resentFrom: editedAt };
+
+/** An earlier copy may have arrived and been lost in a restore. A colleague's older edit of it must yield to these. */
+function touchedBy(requests) {
+  const edits = editsAmong(requests).filter((request) => !isWhole(request));
+  const values = union(...edits.map(({ body }) => valuesTouchedBy(body)));
+  return values.length > 0 && { touched: values.slice(-LIMITS.touchedValues) };
+}
 
 /** What was saved once is not asked about again. */
 function optionsOf(item, request) {
@@ -34,7 +41,8 @@ export function createSteps({ queue, sentWork, files, transport, newId }) {
       const [request] = item.requests;
       const editIds = union(request.body.supersedes ?? [], idsOf(editsAmong(item.requests)));
       const sent = request.isResent ? request.body : { ...item.record, ...superseding(editIds) };
-      const answer = await transport.create(item, { ...sent, ...optionsOf(item, request) }, signal);
+      const options = { ...(!request.isResent && touchedBy(item.requests)), ...optionsOf(item, request) };
+      const answer = await transport.create(item, { ...sent, ...options }, signal);
       await queue.note(item.id, (now) => Outcome.withCreated(now, { request, sent, answer }));
     },
 

@@ -55,9 +55,12 @@ test(
   SCHEDULES * 1000 + 30_000,
 );
 
-test('a receipt that is retaken just after a restore arrives, although the older edit is sent again', async () => {
+test.each([
+  ['a receipt that is retaken just after a restore arrives, although the older edit is sent again', 7726],
+  ['a correction that arrives with its report after a restore outlasts a colleague’s older edit', 9633],
+])('%s', async (_, seed) => {
   const firm = await openFirm();
   const seen = new Set();
-  await playAndJudge(firm, 7726, (what) => seen.add(what).size).finally(() => firm.close());
-  expect([...seen]).toEqual(expect.arrayContaining(['receipts', 'restores']));
+  await playAndJudge(firm, seed, (what) => seen.add(what).size).finally(() => firm.close());
+  expect([...seen]).toEqual(expect.arrayContaining(['edits', 'restores']));
 });
