@@ -1,6 +1,6 @@
 /** Clears unfinished edits of reports that have been deleted, since nothing leads to them any more. */
 import { useEffect } from 'react';
-import { useOutbox, useOutboxIsOpen, useOutboxItems } from '@/context/outbox';
+import { useOutbox } from '@/context/outbox';
 import { useSession } from '@/context/session';
 import { recordError } from '@/services/crashLog';
 import { isUnsent } from '@/services/outbox/items';
@@ -11,15 +11,8 @@ const noteFailure = (error) => recordError(error, 'draft');
 
 export function useDraftSweep() {
   const { api } = useSession();
-  const { store } = useOutbox();
-  const isOpen = useOutboxIsOpen();
-  const items = useOutboxItems();
-  const unsentIds = items
-    .filter(isUnsent)
-    .map(({ record }) => record.id)
-    .join();
+  const { actor, store } = useOutbox();
 
-  // At the start, and whenever an item is sent or leaves the outbox, as a deletion does.
   useEffect(() => {
     const isDeleted = (reportId) =>
       api.get(reportPath(reportId)).then(
@@ -27,13 +20,27 @@ export function useDraftSweep() {
         ({ code }) => code === 'not_found' || code === 'deleted',
       );
 
-    async function sweep() {
+    async function sweep(unsentIds) {
       for (const { id, base, ownPhotoIds } of await readDrafts(store, noteFailure)) {
         if (!base || unsentIds.includes(base.record.id) || !(await isDeleted(base.record.id))) continue;
         await store.files.remove(ownPhotoIds);
         await store.drafts.update(id, () => null);
       }
     }
-    if (isOpen) sweep().catch(noteFailure);
-  }, [api, store, isOpen, unsentIds, items.length]);
+
+    // At the start, and whenever an item is sent or leaves the outbox.
+    let sweptAt;
+    function sweepIfMoved(snapshot) {
+      const { items } = snapshot.context;
+      const unsentIds = items.filter(isUnsent).map(({ record }) => record.id);
+      const standing = `${items.length} ${unsentIds}`;
+      if (snapshot.matches('opening') || standing === sweptAt) return;
+      sweptAt = standing;
+      sweep(unsentIds).catch(noteFailure);
+    }
+    sweepIfMoved(actor.getSnapshot());
+    // Not on renders: a deletion can be queued and answered between two of them.
+    const subscription = actor.subscribe(sweepIfMoved);
+    return () => subscription.unsubscribe();
+  }, [api, actor, store]);
 }
