@@ -68,6 +68,16 @@ export function changesSchemaOf({ sent }, options) {
   });
 }
 
+/** What `toWire` needs for these fields. An object that grew key by key would take twice as long to fill and to send. */
+const viewOf = (fields, names) => ({
+  blank: Object.fromEntries(names.map((name) => [name, undefined])),
+  parts: names.map((name) => {
+    const field = fields[name];
+    const isAsStored = !(field.item || field.variants || field.fields || field.toWire);
+    return { name, column: columnOf(name, field), field, isAsStored };
+  }),
+});
+
 /** A declaration is also a type, so one can be a field of another or the item of a list. */
 export function declare(declaration) {
   const { sent, kept, shown, hidden = [], seenByWorkers = [], seenByAuthor = [] } = declaration;
@@ -76,8 +86,7 @@ export function declare(declaration) {
   const unknown = [...seenByWorkers, ...seenByAuthor].find((name) => !fields[name]);
   if (unknown) throw new Error(`${unknown} is not a declared field.`);
   const columns = [...stored.map(([name, field]) => columnOf(name, field)), ...hidden];
-  const listed = (names) =>
-    names.map((name) => ({ name, column: columnOf(name, fields[name]), field: fields[name] }));
+  const listed = (names) => viewOf(fields, names);
   return {
     key: ['id'],
     ...declaration,
@@ -123,10 +132,11 @@ export function toWire(type, value, viewer) {
   if (type.item) return value.map((item) => toWire(type.item, item, viewer));
   if (type.variants) return toWire(type.variants[value.kind], value, viewer);
   if (!type.fields) return type.toWire ? type.toWire(value) : value;
-  const answer = {};
-  for (const { name, column, field } of fieldsSeen(type, value, viewer)) {
+  const { blank, parts } = fieldsSeen(type, value, viewer);
+  const answer = { ...blank };
+  for (const { name, column, field, isAsStored } of parts) {
     const stored = value[column];
-    if (stored !== undefined) answer[name] = toWire(field, stored, viewer);
+    if (stored !== undefined) answer[name] = isAsStored ? stored : toWire(field, stored, viewer);
   }
   return answer;
 }

@@ -3,8 +3,9 @@ import { can } from '#rules';
 
 import { isInBooks } from '../books/leftovers.js';
 import { prepared } from '../database/queries.js';
+import { together } from '../database/together.js';
 import { Refusal } from '../http/answers.js';
-import { findRecord } from './records.js';
+import { findRecord, rowById } from './records.js';
 
 const selectAssigned = prepared((db, $) =>
   db.selectFrom('assignments').select('userId').where('projectId', '=', $.projectId),
@@ -35,9 +36,12 @@ export async function findInProject(call, table, id) {
   return row;
 }
 
-/** The stage that a manager's record names, which must lie in the project that it names. */
-export async function findStageOf(call, { projectId, stageId }) {
-  const stage = await findRecord(call, 'stages', stageId, { field: 'stageId' });
+const stageRow = (db, id) => rowById(db, 'stages', id);
+
+/** The stage that a manager's record names, which must lie in the project that it names. `read` may give other than its row. */
+export async function findStageOf(call, { projectId, stageId }, read = stageRow) {
+  const stage = await read(call.db, stageId);
+  if (stage?.companyId !== call.member.companyId) throw new Refusal('not_found', { field: 'stageId' });
   if (stage.projectId === projectId) return stage;
   await findRecord(call, 'projects', projectId, { field: 'projectId' });
   throw new Refusal('unknown_stage', { field: 'stageId' });
@@ -65,6 +69,14 @@ export async function scopeOfList(call) {
   if (stage && stage.projectId === projectId) return { stageId };
   if (projectId || stageId) return { projectId, stageId };
   return can(member.role, 'seeAllProjects') ? { companyId: member.companyId } : { workerId: member.userId };
+}
+
+/** Runs `list(scope)` on what `scopeOfList` gives. A project's rows are asked for beside the check, whose refusal wins. */
+export async function listInScope(call, list) {
+  const { projectId, stageId } = call.query;
+  const check = () => scopeOfList(call);
+  if (!projectId || stageId) return list(await check());
+  return (await together(call.db, check, () => list({ projectId, stageId })))[1];
 }
 
 export const inPlace = (table, scope) => (where) =>

@@ -5,6 +5,7 @@ import memoize from 'lodash/memoize.js';
 
 import { isInBooks } from '../books/leftovers.js';
 import { prepared } from '../database/queries.js';
+import { together } from '../database/together.js';
 import { created, Refusal } from '../http/answers.js';
 
 const selectById = memoize((table) =>
@@ -56,10 +57,18 @@ export function newRecord({ member, now }, id) {
   return { id: id ?? randomUUID(), companyId: member.companyId, createdBy: member.userId, createdAt: now };
 }
 
-/** Answers 201 with what `create()` gives, or 200 with `repeat(row)` when the body's id was stored before. */
-export async function createOnce(call, { table, kind, create, repeat }) {
-  const stored = call.body.id && (await findRepeat(call, table, call.body.id, kind));
-  return stored ? repeat(stored) : created(await create());
+/**
+ * Answers 201 with what `create(found)` gives, or 200 with `repeat(row)` when the body's id was stored before.
+ * `find()` is asked beside the id. `found` is its promise, so that a refusal of its own does not meet a repeat.
+ */
+export async function createOnce(call, { table, kind, find, create, repeat }) {
+  let found;
+  const [stored] = await together(
+    call.db,
+    () => call.body.id && findRepeat(call, table, call.body.id, kind),
+    () => Promise.allSettled([(found = find?.())]),
+  );
+  return stored ? repeat(stored) : created(await create(found));
 }
 
 /** Remembers a deleted record's id, so that a create that is sent again cannot bring it back. */

@@ -17,10 +17,12 @@ const selectSpending = memoize((table) =>
   ),
 );
 
-/** Gives a function that finds a project or stage with what it has `spent`. Those that are `known` need no query. */
+/** Gives a function that finds a project or stage with what it has `spent`. Those `known` from before need no query. */
 const spendingFinder = (db, tally, known) => async (table, id) => {
-  const [row, spent] = [known.find((each) => each.id === id), tally.spentBy(id)];
-  return row && spent !== undefined ? { ...row, spent } : (await selectSpending(table)(db, { id }))[0];
+  const row = known.find((each) => each.id === id);
+  if (!row) return (await selectSpending(table)(db, { id }))[0];
+  const { name, budget, alertLevel, spent } = row;
+  return { id, name, budget, alertLevel, spent: spent + tally.allTimeOf(id).expenses };
 };
 
 /** Stores the level that a project or stage has reached, and gives it if it has risen. */

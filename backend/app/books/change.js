@@ -64,7 +64,7 @@ async function storeWithFiles(call, tally, run) {
  * `isUnlisted` shows in the entry's effects alone. Callers check who may.
  * The row of one that `isStoredApart` is the caller's to write or remove, as a leftover.
  * One that `isBulk` raises one notification at most, and its entry does not list its rows.
- * `stages` are rows that the caller has just read, which saves reading them again.
+ * `stages` are as `findStageToBook` gave them, with nothing booked since, which saves reading them again.
  */
 export async function changeBooks(call, wanted, { action, isBulk, stages = [] } = {}) {
   if (wanted.length === 0) return [];
@@ -73,7 +73,8 @@ export async function changeBooks(call, wanted, { action, isBulk, stages = [] } 
   const tally = new Tally(call.company.id);
 
   await hintProjects(call, changes);
-  const projects = await markProjects(call, changes);
+  const known = stages.flatMap((stage) => [stage, stage.project]);
+  await markProjects(call, changes, known);
   for (const run of runsOf(changes)) {
     if (!run[0].isStoredApart) await storeWithFiles(call, tally, run);
     countShares(tally, run);
@@ -86,7 +87,7 @@ export async function changeBooks(call, wanted, { action, isBulk, stages = [] } 
   await settleProgress(call.db, tally, changes);
   await tally.save(call.db);
   await settleCurrency(call, changes);
-  await settleAlerts(call, tally, changes, { isBulk, known: [...projects, ...stages] });
+  await settleAlerts(call, tally, changes, { isBulk, known });
   await logChanges(call, tally, changes, { action, isBulk });
   return asked.map(({ after }) => after);
 }

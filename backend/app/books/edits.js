@@ -9,13 +9,20 @@ import pick from 'lodash/pick.js';
 import { editBetween, editSparing, mergeEdit, toWire, valuesTouchedBy } from '#rules';
 
 import { deletionsOf } from '../access/records.js';
-import { prepared } from '../database/queries.js';
+import { prepared, preparedWrite } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
-import { accepted } from '../http/mount.js';
+import { accepted } from '../http/accepting.js';
 import { refuseOtherCurrency } from './currency.js';
 
 const selectEdit = prepared((db, $) =>
   db.selectFrom('edits').selectAll().where('id', '=', $.id).where('createdBy', '=', $.createdBy),
+);
+
+const insertEdit = preparedWrite((db, $) =>
+  db
+    .insertInto('edits')
+    .values($)
+    .onConflict((conflict) => conflict.doNothing()),
 );
 
 function editRow({ member, now }, { id, recordId, createdAt = now, touched = [], replaced = [] }) {
@@ -26,18 +33,13 @@ function editRow({ member, now }, { id, recordId, createdAt = now, touched = [],
 /** Remembers `edits`, and as applied those that the call's body `supersedes`. */
 export async function rememberEdits(call, recordId, edits = []) {
   const all = [...edits, ...(call.body.supersedes ?? []).map((id) => ({ id }))];
-  if (all.length === 0) return;
-  await call.db
-    .insertInto('edits')
-    .values(all.map((edit) => editRow(call, { ...edit, recordId })))
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  for (const edit of all) await insertEdit(call.db, editRow(call, { ...edit, recordId }));
 }
 
 /** Remembers an edit that reached this record by another's route. */
 export async function rememberEditOf(call, recordId, edit) {
   const row = editRow(call, { id: randomUUID(), recordId, touched: valuesTouchedBy(edit) });
-  await call.db.insertInto('edits').values(row).execute();
+  await insertEdit(call.db, row);
 }
 
 /** The values of the route's record that were edited after this instant. */

@@ -11,18 +11,14 @@ import { changesOf, forOutlook } from '../projects/outlook.js';
 import { placesOf } from './places.js';
 import { projectWithTotals, stagesWithTotals } from './totals.js';
 
-const markAgain = prepared((db, $) =>
-  db
-    .updateTable('projects')
-    .set({ changeMark: $.changeMark })
-    .where('id', '=', $.id)
-    .where('changedIn', '>=', $.month)
-    .returning(['id', 'name', 'budget', 'alertLevel']),
+const selectChangedIn = prepared((db, $) =>
+  db.selectFrom('projects').select('changedIn').where('id', '=', $.id),
 );
 
 export const monthOfLastChange = (project) => project.changedIn ?? monthOf(project.createdAt);
 
-async function writeDown(db, project) {
+async function writeDownIfOver(db, project, month) {
+  if (monthOfLastChange(project) >= month) return;
   const stages = await stagesWithTotals(db, project.id);
   const outlook = outlookFigures(forOutlook(project, stages, await changesOf(db, 'projectId', project.id)));
   const marginPct = outlook?.marginPct ?? null;
@@ -39,22 +35,21 @@ async function writeDown(db, project) {
 
 /**
  * Comes before `changes` are stored. Each project gets a new `changeMark`, by which readers know that it has moved.
- * Gives what alerts need to know of those whose month had begun already.
+ * Those that are `known` need no query.
  */
-export async function markProjects({ db, today }, changes) {
+export async function markProjects({ db, today }, changes, known) {
   const month = monthOf(today);
-  const marked = [];
-  for (const id of new Set(changes.flatMap(placesOf).map(({ projectId }) => projectId))) {
-    const changeMark = randomUUID();
-    const rows = id ? await markAgain(db, { id, month, changeMark }) : [];
-    marked.push(...rows);
-    if (!id || rows.length > 0) continue;
-    const project = await projectWithTotals(db, id);
-    if (!project) continue;
-    if (monthOfLastChange(project) < month) await writeDown(db, project);
-    await updateRow(db, 'projects', id, { changedIn: month, changeMark });
+  const ids = changes.flatMap(placesOf).map(({ projectId }) => projectId);
+  for (const id of new Set(ids.filter(Boolean))) {
+    const last = known.find((each) => each.id === id) ?? (await selectChangedIn(db, { id }))[0];
+    if (!last) continue;
+    const isFirstOfMonth = !(last.changedIn >= month);
+    if (isFirstOfMonth) await writeDownIfOver(db, await projectWithTotals(db, id), month);
+    await updateRow(db, 'projects', id, {
+      changeMark: randomUUID(),
+      ...(isFirstOfMonth && { changedIn: month }),
+    });
   }
-  return marked;
 }
 
 export const saidIn = ({ month, profit, marginHundredths }) => ({

@@ -3,11 +3,12 @@ import { randomUUID } from 'node:crypto';
 
 import { can, canChangeRecord, toRow } from '#rules';
 
-import { findOpenStageOf, findStageOf } from '../access/projects.js';
+import { findOpenStageOf, findStageOf, refuseIfFinalized } from '../access/projects.js';
 import { createOnce, findRecord } from '../access/records.js';
 import { Refusal } from '../http/answers.js';
 import { refuseOtherCurrency } from './currency.js';
 import { rememberEdits } from './edits.js';
+import { stageStanding } from './standing.js';
 
 /** For the lookups of `access/`: what tells a kind's rows from the others in its table. */
 const discriminatorOf = (kind) => (kind.sharesTable ? kind.name : undefined);
@@ -21,15 +22,16 @@ export function valuesOf(kind, body) {
   return toRow(kind, Object.fromEntries(Object.entries(body).filter(isColumn)));
 }
 
-/** Answers 201 with what `create(call)` gives, or 200 with `read(call, id)` when the body's id was stored before. */
-export function createOfKind(call, kind, { create, read }) {
+/** `createOnce` for a declared kind: 201 with what `create(call, found)` gives, or 200 with `read(call, id)`. */
+export function createOfKind(call, kind, { find, create, read }) {
   return createOnce(call, {
     table: kind.table,
     kind: discriminatorOf(kind),
     repeat: ({ id }) => read(call, id),
-    async create() {
+    find: () => find?.(call),
+    async create(found) {
       refuseOtherCurrency(call, kind);
-      const record = await create(call);
+      const record = await create(call, found);
       const { touched } = call.body;
       await rememberEdits(call, record.id, touched ? [{ id: randomUUID(), touched }] : []);
       return record;
@@ -42,11 +44,15 @@ export function refuseUnlessAuthor(call, record) {
 }
 
 /** The stage on which a new cost is booked. With `reopenStage`, the owner may book on a finalized one. */
-export function findStageToBook(call, cost) {
-  if (!call.body.reopenStage) return findOpenStageOf(call, cost);
-  if (!can(call.member.role, 'reopenStages')) throw new Refusal('forbidden');
-  return findStageOf(call, cost);
+export async function findStageToBook(call, cost) {
+  const { reopenStage } = call.body;
+  if (reopenStage && !can(call.member.role, 'reopenStages')) throw new Refusal('forbidden');
+  const stage = await findStageOf(call, cost, stageStanding);
+  if (!reopenStage) refuseIfFinalized(stage, 'stageId');
+  return stage;
 }
+
+export const findStageOfBody = (call) => findStageToBook(call, call.body);
 
 /** The record that the route names, if the caller may change it and neither its stage nor its next is finalized. */
 export async function findChangeable(call, kind, values = {}) {

@@ -5,21 +5,21 @@ import zipObject from 'lodash/zipObject.js';
 
 import { PROJECT } from '#rules';
 
-import { batchesOf, changesFrom, isPostgres, prepared, rowsIn, updateRow } from '../database/queries.js';
+import { batchesOf, changesFrom, isPostgres, preparedWrite, rowsIn, updateRow } from '../database/queries.js';
 
 /** PostgreSQL gains by fewer round trips. SQLite would write a journal for each statement of several rows. */
 const rowsPerStatement = (db) => (isPostgres(db) ? 100 : 1);
 
 /** Takes the values of its rows as one list. */
 const insertionInto = memoize(({ table, columns }) =>
-  prepared((db, $) =>
+  preparedWrite((db, $) =>
     db.insertInto(table).values(batchesOf($, columns.length).map((row) => zipObject(columns, row))),
   ),
 );
 
 /** Takes the keys of its rows as one list. */
 const deletionFrom = memoize(({ table, key }) =>
-  prepared((db, $) =>
+  preparedWrite((db, $) =>
     db
       .deleteFrom(table)
       .where((where) => where.or(batchesOf($, key.length).map((row) => where.and(zipObject(key, row))))),

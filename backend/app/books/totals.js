@@ -8,7 +8,7 @@ import memoize from 'lodash/memoize.js';
 
 import { COST_CATEGORIES, fromCents, LIMITS, monthOf } from '#rules';
 
-import { batchesOf, prepared } from '../database/queries.js';
+import { batchesOf, prepared, preparedWrite } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 
 /**
@@ -39,32 +39,55 @@ const BLANK_ROW = Object.fromEntries([...KEY, ...MEASURES].map((column) => [colu
 /** One cost moves this many rows. */
 const ROWS_PER_STATEMENT = 8;
 
-/** Made once for each shape, with only the measures that move: building and binding it cost more than running it. */
+const sumOf = (measure) => sql`${sql.ref(`totals.${measure}`)} + ${sql.ref(`excluded.${measure}`)}`;
+
+/** Far larger totals would no longer be exact. One that is past the limit already can still be brought back. */
+function staysExact(measure) {
+  const [added, limit] = [sql.ref(`excluded.${measure}`), sql.lit(LIMITS.totalCents)];
+  const sum = sumOf(measure);
+  return sql`(${added} <= 0 or ${sum} <= ${limit}) and (${added} >= 0 or ${sum} >= -${limit})`;
+}
+
+/**
+ * Made once for each shape, with only the measures that move: building and binding it cost more than running it.
+ * It leaves a row alone that would not stay exact.
+ */
 const additionOf = memoize(
   (rowCount, measures) =>
-    prepared((db, $) => {
+    preparedWrite((db, $) => {
       const columns = [...KEY, ...measures];
       const rowAt = (at) => ({
         ...Object.fromEntries(MEASURES.map((name) => [name, sql.lit(0)])),
         ...Object.fromEntries(columns.map((column, index) => [column, $[at * columns.length + index]])),
       });
-      const sumOf = (name) => sql`${sql.ref(`totals.${name}`)} + ${sql.ref(`excluded.${name}`)}`;
       const sums = Object.fromEntries(measures.map((name) => [name, sumOf(name)]));
       return db
         .insertInto('totals')
         .values(Array.from({ length: rowCount }, (_, at) => rowAt(at)))
-        .onConflict((conflict) => conflict.columns(KEY).doUpdateSet(sums))
-        .returning(columns);
+        .onConflict((conflict) =>
+          conflict
+            .columns(KEY)
+            .doUpdateSet(sums)
+            .where((where) => where.and(measures.map(staysExact))),
+        );
     }),
   (...shape) => String(shape),
 );
+
+function addRows(db, rows, measures) {
+  const [columns, values] = [[...KEY, ...measures], []];
+  for (const row of rows) for (const column of columns) values.push(row[column]);
+  return additionOf(rows.length, measures)(db, values, (count) => {
+    if (count < rows.length)
+      throw new Refusal('totals_too_large', { details: { max: fromCents(LIMITS.totalCents) } });
+  });
+}
 
 const keyOf = ({ scopeId, span, period }) => `${scopeId} ${span} ${period}`;
 
 /** Gathers changes to one company's totals, so that each row is written once. */
 export class Tally {
   #rows = new Map();
-  #saved = new Map();
 
   constructor(companyId) {
     this.companyId = companyId;
@@ -103,32 +126,21 @@ export class Tally {
     return this.#rows.get(keyOf({ scopeId, span: 'all', period: '' })) ?? NO_TOTALS;
   }
 
-  /** What a project or stage has spent in all, if `save` has moved that. */
-  spentBy(scopeId) {
-    return this.#saved.get(scopeId)?.expenses;
-  }
-
   get rows() {
     return [...this.#rows.values()].filter((row) => MEASURES.some((measure) => row[measure] !== 0));
   }
 
-  /** Far larger totals would no longer be exact. One that is past the limit already can still be brought back. */
-  #refuseIfTooLarge(total, measures) {
-    const added = this.#rows.get(keyOf(total));
-    const grows = (measure) =>
-      Math.abs(total[measure]) > LIMITS.totalCents && total[measure] * added[measure] > 0;
-    if (measures.some(grows))
-      throw new Refusal('totals_too_large', { details: { max: fromCents(LIMITS.totalCents) } });
-  }
-
   async save(db) {
     for (const rows of batchesOf(this.rows, ROWS_PER_STATEMENT)) {
-      const measures = MEASURES.filter((measure) => rows.some((row) => row[measure] !== 0));
-      const values = rows.flatMap((row) => [...KEY, ...measures].map((column) => row[column]));
-      for (const total of await additionOf(rows.length, measures)(db, values)) {
-        this.#refuseIfTooLarge(total, measures);
-        if (total.span === 'all') this.#saved.set(total.scopeId, total);
-      }
+      const measures = MEASURES.filter((measure) => rows.some((row) => row[measure]));
+      // Only rows that are there already are held to the limit.
+      if (rows.some((row) => measures.some((measure) => Math.abs(row[measure]) > LIMITS.totalCents)))
+        await addRows(
+          db,
+          rows.map((row) => ({ ...row, ...NO_TOTALS })),
+          measures,
+        );
+      await addRows(db, rows, measures);
     }
   }
 }

@@ -7,22 +7,27 @@ import { inScope, scopeOfList } from '../access/projects.js';
 import { withFiles } from '../books/attached.js';
 import { withNames } from '../books/names.js';
 import { prepared } from '../database/queries.js';
+import { together } from '../database/together.js';
 import { inSnapshot } from '../database/transactions.js';
 import { newestFirst, pageOf, preparedPages } from '../http/paging.js';
 import { attachmentsOf } from '../media/attachments.js';
 import { withReceipt } from '../reports/receipts.js';
 import { withLabourCost } from '../timesheets/reads.js';
 import { searchCosts } from './search.js';
-import { costFilterOf, costTotal, ofCosts } from './selection.js';
+import { costTotal, ofCosts, withCostFilter } from './selection.js';
 
 const AFTER_ANY_DAY = '9999';
 
-export const costRows = (db) => withNames(db, 'costs');
+// Not `exists`, for which PostgreSQL may read every attachment.
+const HAS_FILES = sql`(select 1 from attachments where "ownerId" = costs.id limit 1)`.as('hasFiles');
 
+export const costRows = (db) => withNames(db, 'costs').select(HAS_FILES);
+
+/** Rows that do not say whether they have files are all looked up. */
 export async function costItems(db, rows) {
   const filesOf = await attachmentsOf(
     db,
-    rows.filter((row) => row.kind === 'expense' || row.receiptId),
+    rows.filter((row) => row.hasFiles !== null),
   );
   return rows.map((row) => {
     row.title = row.supplier ?? row.workerName ?? row.description;
@@ -35,8 +40,13 @@ const order = newestFirst('costs');
 const pageOfCosts = preparedPages((db, $) => costRows(db).where(ofCosts($)), order);
 
 async function listFiltered(call) {
-  const page = await pageOfCosts(call, await costFilterOf(call), (rows) => costItems(call.db, rows));
-  return { ...page, total: await costTotal(call) };
+  const pageOfFilter = (filter) => pageOfCosts(call, filter, (rows) => costItems(call.db, rows));
+  const [page, total] = await together(
+    call.db,
+    () => withCostFilter(call, pageOfFilter),
+    () => costTotal(call),
+  );
+  return { ...page, total };
 }
 
 async function listFound(call) {

@@ -4,7 +4,7 @@ import memoize from 'lodash/memoize.js';
 
 import { firstDayOf, lastDayOf, NO_STAGE, searchTerms } from '#rules';
 
-import { inPlace, inScope, scopeOfList } from '../access/projects.js';
+import { inPlace, inScope, listInScope } from '../access/projects.js';
 import { rowById } from '../access/records.js';
 import { prepared } from '../database/queries.js';
 
@@ -23,12 +23,11 @@ function matches(where, { amounts, word, parts }) {
   ]);
 }
 
-/** The call's query as values for `ofCosts`. Refuses a project or stage that is not the company's. */
-export async function costFilterOf(call) {
+/** Runs `list(filter)` with the call's query as values for `ofCosts`. Refuses a project or stage that is not the company's. */
+export function withCostFilter(call, list) {
   const { projectId, stageId, month, category, kind, cursor } = call.query;
   const hasNoStage = stageId === NO_STAGE;
-  return {
-    ...(await scopeOfList({ ...call, query: { projectId, stageId: hasNoStage ? undefined : stageId } })),
+  const filter = {
     hasNoStage,
     kind,
     category,
@@ -38,6 +37,8 @@ export async function costFilterOf(call) {
     lastDay: month && lastDayOf(month),
     isLaterPage: Boolean(cursor),
   };
+  const place = { projectId, stageId: hasNoStage ? undefined : stageId };
+  return listInScope({ ...call, query: place }, (scope) => list({ ...scope, ...filter }));
 }
 
 function withinDays({ firstDay, lastDay, isLaterPage }) {
@@ -70,7 +71,7 @@ export const ofCosts = (filter) => (where) => {
 /** Gives `scope`, the condition for the call's query, and `candidates`, a query for the rows that an index alone cannot rule out. */
 export async function costScope(call) {
   const { db, member, query } = call;
-  const filter = await costFilterOf(call);
+  const filter = await withCostFilter(call, (each) => each);
   const terms = query.q
     ? searchTerms(query.q, (await rowById(db, 'companies', member.companyId)).currency)
     : [];

@@ -1,8 +1,10 @@
 /** Kysely's PostgreSQL dialect, answering with numbers as SQLite does and surviving lost connections. */
-import { PostgresDialect } from 'kysely';
+import { PostgresDialect, PostgresDriver } from 'kysely';
+import memoize from 'lodash/memoize.js';
 import pg from 'pg';
 
 import { statementNames } from './queries.js';
+import { rowMaker } from './rows.js';
 
 const { INT8, NUMERIC } = pg.types.builtins;
 const CONNECT_TIMEOUT_MS = 15_000;
@@ -12,10 +14,43 @@ const types = {
     [INT8, NUMERIC].includes(type) ? Number : pg.types.getTypeParser(type, format),
 };
 
+const rowMakerOf = memoize(rowMaker);
+
 class Client extends pg.Client {
   query(text, values, ...more) {
     const name = statementNames.get(text);
-    return name ? super.query({ name, text, values }) : super.query(text, values, ...more);
+    return name ? this.#runPrepared({ name, text, values }) : super.query(text, values, ...more);
+  }
+
+  async #runPrepared({ name, text, values }) {
+    const { command, rowCount, rows, fields } = await super.query({ name, text, values, rowMode: 'array' });
+    return { command, rowCount, rows: rowMakerOf(name)(rows, () => fields.map((field) => field.name)) };
+  }
+}
+
+/** A snapshot's start travels with its first query, and nobody waits for its end. */
+class Driver extends PostgresDriver {
+  #snapshots = new WeakMap();
+
+  async beginTransaction(connection, settings) {
+    const begun = super.beginTransaction(connection, settings);
+    if (settings.accessMode !== 'read only') return begun;
+    this.#snapshots.set(connection, begun);
+    begun.catch(() => {});
+  }
+
+  async commitTransaction(connection) {
+    const begun = this.#snapshots.get(connection);
+    if (!begun) return super.commitTransaction(connection);
+    // What was read counts only if the snapshot did begin.
+    await begun;
+    // Whoever gets the connection next queues behind this. If it is lost, the pool hears of it.
+    super.commitTransaction(connection).catch(() => {});
+  }
+
+  async releaseConnection(connection) {
+    this.#snapshots.delete(connection);
+    await super.releaseConnection(connection);
   }
 }
 
@@ -24,6 +59,7 @@ export function openPostgres(connectionString, logError) {
     Client,
     connectionString,
     types,
+    pipeline: true,
     keepAlive: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   });
@@ -32,6 +68,9 @@ export function openPostgres(connectionString, logError) {
     // The pool hears only idle clients. An unheard error on one in use would end the process.
     client.on('error', logError);
   });
+  class Dialect extends PostgresDialect {
+    createDriver = () => new Driver({ pool });
+  }
   const openReader = () => openPostgres(connectionString, logError).dialect;
-  return { dialect: new PostgresDialect({ pool }), pool, openReader };
+  return { dialect: new Dialect({ pool }), pool, openReader };
 }

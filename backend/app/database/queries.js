@@ -1,12 +1,17 @@
 /** Small helpers that work the same on SQLite and PostgreSQL. */
-import { PostgresAdapter } from 'kysely';
+import chunk from 'lodash/chunk.js';
 import mapValues from 'lodash/mapValues.js';
+import memoize from 'lodash/memoize.js';
+
+import { runnerOf, sendAhead } from './together.js';
 
 const SLOT = '\0';
 const BATCH_ROWS = 200;
 const VALUES_PER_LOOKUP = 50;
+/** Edits can name their columns in thousands of ways, and each kept statement takes room on every connection. */
+const KEPT_SHAPES = 128;
 
-export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
+export { isPostgres } from './together.js';
 
 export const isDuplicateKey = (error) =>
   ['23505', 'SQLITE_CONSTRAINT_PRIMARYKEY', 'SQLITE_CONSTRAINT_UNIQUE'].includes(error.code);
@@ -28,11 +33,27 @@ function compiled(db, build, values) {
     ? values.map((_, at) => SLOT + at)
     : mapValues(values, (value, name) => (isValue(value) ? SLOT + name : value));
   const query = build(db, slots).compile();
-  if (!statementNames.has(query.sql)) statementNames.set(query.sql, `s${statementNames.size}`);
   const names = query.parameters.map(
     (value) => typeof value === 'string' && value[0] === SLOT && value.slice(1),
   );
   return { query, names };
+}
+
+function statementOf(build) {
+  const byDialect = new WeakMap();
+  return (db, values) => {
+    const [{ adapter }, shape] = [db.getExecutor(), shapeOf(values)];
+    if (!byDialect.has(adapter)) byDialect.set(adapter, new Map());
+    const byShape = byDialect.get(adapter);
+    const statement = byShape.get(shape) ?? compiled(db, build, values);
+    const { query, names } = statement;
+    if (!byShape.has(shape) && byShape.size < KEPT_SHAPES) {
+      byShape.set(shape, statement);
+      if (!statementNames.has(query.sql)) statementNames.set(query.sql, `s${statementNames.size}`);
+    }
+    const parameters = names.map((name, index) => (name ? values[name] : query.parameters[index]) ?? null);
+    return runnerOf(db).executeQuery({ ...query, parameters });
+  };
 }
 
 /**
@@ -41,27 +62,30 @@ function compiled(db, build, values) {
  * placeholders, but for those that are undefined, true or false: it is run once for each way in which these fall.
  */
 export function prepared(build) {
-  const byDialect = new WeakMap();
-  return async (db, values) => {
-    const [{ adapter }, shape] = [db.getExecutor(), shapeOf(values)];
-    if (!byDialect.has(adapter)) byDialect.set(adapter, new Map());
-    const byShape = byDialect.get(adapter);
-    if (!byShape.has(shape)) byShape.set(shape, compiled(db, build, values));
-    const { query, names } = byShape.get(shape);
-    const parameters = names.map((name, index) => (name ? values[name] : query.parameters[index]) ?? null);
-    return (await db.executeQuery({ ...query, parameters })).rows;
-  };
+  const run = statementOf(build);
+  return async (db, values) => (await run(db, values)).rows;
+}
+
+/** `prepared` for a write whose answer is not needed, which is sent ahead. `check(rowCount)` may still refuse it. */
+export function preparedWrite(build) {
+  const run = statementOf(build);
+  return (db, values, check) =>
+    sendAhead(
+      db,
+      run(db, values).then(({ numAffectedRows }) => check?.(Number(numAffectedRows))),
+    );
 }
 
 /** Splits a list so that no statement passes the databases' limits on parameters. */
 export function batchesOf(items, size = BATCH_ROWS) {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
+  return chunk(items, size);
 }
+
+const insertionInto = memoize((table) => preparedWrite((db, $) => db.insertInto(table).values($)));
 
 /** Inserts any number of rows, none included. */
 export async function insertRows(db, table, rows) {
+  if (rows.length === 1) return insertionInto(table)(db, rows[0]);
   for (const batch of batchesOf(rows)) await db.insertInto(table).values(batch).execute();
 }
 
@@ -102,9 +126,12 @@ export function groupedBy(rows, column) {
   return (value) => groups.get(value) ?? [];
 }
 
+const updateOf = memoize((table) =>
+  preparedWrite((db, { whereId, ...$ }) => db.updateTable(table).set($).where('id', '=', whereId)),
+);
+
 export async function updateRow(db, table, id, changes) {
-  if (Object.keys(changes).length > 0)
-    await db.updateTable(table).set(changes).where('id', '=', id).execute();
+  if (Object.keys(changes).length > 0) await updateOf(table)(db, { ...changes, whereId: id });
 }
 
 /** Those of `changes` that differ from what the row holds. */

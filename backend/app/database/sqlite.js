@@ -5,27 +5,19 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 
+import { rowMaker } from './rows.js';
+
 const CACHED_STATEMENTS = 400;
 // Longer statements are bulk writes, whose text rarely comes again.
 const CACHED_STATEMENT_LENGTH = 4000;
 
-/** Gives rows about twice as quickly as the driver, which builds each object through V8's slow interface. */
 function withQuickRows(statement) {
   if (!statement.reader) return statement;
-  let [names, blank] = [[], {}];
-  function rowOf(values) {
-    // Also when another process has added a column.
-    if (values.length !== names.length) {
-      names = statement.columns().map(({ name }) => name);
-      blank = Object.fromEntries(names.map((name) => [name, null]));
-    }
-    const row = { ...blank };
-    for (let at = 0; at < values.length; at += 1) row[names[at]] = values[at];
-    return row;
-  }
+  const rowsOf = rowMaker();
+  const namesOf = () => statement.columns().map(({ name }) => name);
   return {
     reader: true,
-    all: (parameters) => statement.raw(true).all(parameters).map(rowOf),
+    all: (parameters) => rowsOf(statement.raw(true).all(parameters), namesOf),
     iterate: (parameters) => statement.raw(false).iterate(parameters),
   };
 }

@@ -1,10 +1,10 @@
 /** The two kinds of transaction. Inside one, use only the handle that it gives: on SQLite the outer one hangs. */
 import { setImmediate } from 'node:timers/promises';
 
-import { isPostgres, prepared, updateRow } from './queries.js';
+import { prepared, updateRow } from './queries.js';
+import { pipelined } from './together.js';
 
-/** While PostgreSQL works on a short batch, the server has time to read the requests of the next. */
-const writesPerCommit = (db) => (isPostgres(db) ? 8 : 32);
+const WRITES_PER_COMMIT = 32;
 const queuesByDatabase = new WeakMap();
 
 const lockCompany = prepared((db, $) =>
@@ -23,7 +23,15 @@ export async function updateCompany({ db, company }, changes) {
 
 /** Runs `read(db)` on one unchanging view of the records, so that its figures add up. */
 export function inSnapshot(db, read) {
-  return db.transaction().setAccessMode('read only').setIsolationLevel('repeatable read').execute(read);
+  const snapshot = db.transaction().setAccessMode('read only').setIsolationLevel('repeatable read');
+  return snapshot.execute((transaction) => pipelined(transaction, read));
+}
+
+async function writeInTurns(db, companyId, turns) {
+  const [company] = await lockCompany(db, { companyId });
+  const results = [];
+  for (const { write } of turns) results.push(await write(db, company));
+  return results;
 }
 
 /** Commits one company's writes together, or else each alone, and settles them. */
@@ -31,10 +39,8 @@ async function commitTogether(db, companyId, turns) {
   let isWriting = false;
   try {
     const results = await db.transaction().execute(async (transaction) => {
-      const done = [];
       isWriting = true;
-      const [company] = await lockCompany(transaction, { companyId });
-      for (const { write } of turns) done.push(await write(transaction, company));
+      const done = await pipelined(transaction, () => writeInTurns(transaction, companyId, turns));
       isWriting = false;
       return done;
     });
@@ -51,7 +57,7 @@ async function drain(db, companyId, queues) {
   while (waiting.length > 0) {
     // Lets the requests that have already arrived join in, and other companies' have their turn.
     await setImmediate();
-    await commitTogether(db, companyId, waiting.splice(0, writesPerCommit(db)));
+    await commitTogether(db, companyId, waiting.splice(0, WRITES_PER_COMMIT));
   }
   queues.delete(companyId);
 }

@@ -7,7 +7,7 @@ import { changeBooks } from '../books/change.js';
 import { deleteOfKind } from '../books/deletions.js';
 import { editOnce } from '../books/edits.js';
 import { namesOfNew } from '../books/names.js';
-import { createOfKind, findChangeable, findStageToBook, valuesOf } from '../books/records.js';
+import { createOfKind, findChangeable, findStageOfBody, valuesOf } from '../books/records.js';
 import { Refusal } from '../http/answers.js';
 import { filesNamed } from '../media/attachments.js';
 import { receiptFollowing } from '../reports/receipts.js';
@@ -21,10 +21,10 @@ async function refuseOtherStagesOrder(db, { commitmentId, stageId }) {
     throw new Refusal('unknown_commitment', { field: 'commitmentId' });
 }
 
-async function book(call) {
+async function book(call, stageFound) {
   const { id, attachmentIds, costLineId } = call.body;
   const values = Object.assign(newRecord(call, id), valuesOf(EXPENSE, call.body));
-  const stage = await findStageToBook(call, values);
+  const stage = await stageFound;
   await refuseOtherStagesOrder(call.db, values);
   const replaced = costLineId && (await lineReplacedBy(call, costLineId, values));
   const receipts = replaced ? await receiptFollowing(call.db, replaced.before, attachmentIds) : [];
@@ -38,7 +38,8 @@ async function book(call) {
   return withFiles(Object.assign(expense, namesOfNew(call, stage)), files);
 }
 
-export const createExpense = (call) => createOfKind(call, EXPENSE, { create: book, read: readExpense });
+export const createExpense = (call) =>
+  createOfKind(call, EXPENSE, { find: findStageOfBody, create: book, read: readExpense });
 
 async function change(call, fields) {
   const values = valuesOf(EXPENSE, fields);

@@ -21,6 +21,7 @@ import { networkAddressOf } from '../access/devices.js';
 import { findMember, memberOfSession, noteUse } from '../access/sessions.js';
 import { inAccountTurn } from '../database/accountTurn.js';
 import { inCompanyTurn, inSnapshot } from '../database/transactions.js';
+import { accepted } from './accepting.js';
 import { Answer, Refusal } from './answers.js';
 
 const KNOWN_PERMISSIONS = ['anyone', 'signedIn', ...Object.keys(PERMISSIONS)];
@@ -36,13 +37,6 @@ const API_HEADERS = {
 
 // The quickest level gives most of the saving, and an answer takes less time to pack than to hand to a thread.
 const COMPRESSION = { global: false, encodings: ['gzip'], zlibOptions: { level: 1 }, syncThreshold: 100_000 };
-
-/** The input as the schema tidies it, or a refusal for its first fault. */
-export function accepted(schema, input, today) {
-  const { value, errors } = validate(schema, input, { today });
-  if (errors) throw new Refusal(errors[0].code, errors[0]);
-  return value;
-}
 
 function idsIn(params) {
   const entries = Object.entries(params).map(([name, text]) => [name, validate(ID, text).value]);

@@ -7,7 +7,7 @@ import { importChoicesSchema, LIMITS, previewSchema } from '#rules';
 import { findProject } from '../access/projects.js';
 import { rowById } from '../access/records.js';
 import { Refusal } from '../http/answers.js';
-import { accepted } from '../http/mount.js';
+import { accepted } from '../http/accepting.js';
 import { oneAtATime } from '../turns.js';
 import { compareWithProject } from './alreadyThere.js';
 

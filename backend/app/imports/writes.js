@@ -26,7 +26,7 @@ import { refuseOtherCurrency } from '../books/currency.js';
 import { valuesOf } from '../books/records.js';
 import { batchesOf } from '../database/queries.js';
 import { created, Refusal } from '../http/answers.js';
-import { accepted } from '../http/mount.js';
+import { accepted } from '../http/accepting.js';
 import { wordsIn } from '../words.js';
 import { stageNamedIn, stagesOf } from './reads.js';
 import { checkedRows } from './rows.js';

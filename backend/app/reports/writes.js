@@ -1,6 +1,8 @@
 /** Submitting, editing and deleting a report, each in one transaction with all that follows from it. */
 import { randomUUID } from 'node:crypto';
 
+import { sql } from 'kysely';
+
 import { firstLineOf, REPORT, reportChangesSchema, toRow } from '#rules';
 
 import { findInProject, findProject } from '../access/projects.js';
@@ -9,7 +11,7 @@ import { changeBooks } from '../books/change.js';
 import { deleteAbsent, refuseIfEditedSince } from '../books/deletions.js';
 import { editOnce } from '../books/edits.js';
 import { createOfKind, refuseUnlessAuthor, valuesOf } from '../books/records.js';
-import { updateRow } from '../database/queries.js';
+import { preparedWrite } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 import { notify } from '../notifications/notify.js';
 import { lineChanges } from './lines.js';
@@ -26,10 +28,15 @@ function mergedNotices(stored, raised, progress = []) {
   return JSON.stringify([...new Map(notices.map((notice) => [keyOf(notice), notice])).values()]);
 }
 
-async function noteLastReport(db, projectId) {
-  const reports = db.selectFrom('reports').select('date').where('projectId', '=', projectId);
-  await updateRow(db, 'projects', projectId, { lastReportDate: reports.orderBy('date', 'desc').limit(1) });
-}
+const setLastReport = preparedWrite((db, $) => {
+  const reports = db.selectFrom('reports').select('date').where('projectId', '=', $.projectId);
+  return db
+    .updateTable('projects')
+    .set({ lastReportDate: reports.orderBy('date', 'desc').limit(sql.lit(1)) })
+    .where('id', '=', $.projectId);
+});
+
+const noteLastReport = (db, projectId) => setLastReport(db, { projectId });
 
 /** Stores `values` and the lists among `fields`, over the `stored` report if there is one. */
 async function save(call, { stored, values, fields }) {

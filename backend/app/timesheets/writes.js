@@ -11,6 +11,7 @@ import {
   createOfKind,
   findChangeable,
   findOfKind,
+  findStageOfBody,
   findStageToBook,
   refuseUnlessAuthor,
   valuesOf,
@@ -30,17 +31,18 @@ async function book(call, sheets) {
     values: { ...newRecord(call, sheet.id), ...valuesOf(TIMESHEET, sheet), taxHundredths },
   }));
   const isLate = sheets.some(({ stage }) => stage.status === 'finalized');
-  return changeBooks(call, changes, { action: isLate ? 'booked_late' : undefined });
+  const stages = sheets.map(({ stage }) => stage);
+  return changeBooks(call, changes, { action: isLate ? 'booked_late' : undefined, stages });
 }
 
-async function bookOne(call) {
-  const stage = await findStageToBook(call, call.body);
+async function bookOne(call, stageFound) {
+  const stage = await stageFound;
   const [timesheet] = await book(call, [{ ...call.body, stage }]);
   return withLabourCost({ ...timesheet, ...namesOfNew(call, stage) });
 }
 
 export const createTimesheet = (call) =>
-  createOfKind(call, TIMESHEET, { create: bookOne, read: readTimesheet });
+  createOfKind(call, TIMESHEET, { find: findStageOfBody, create: bookOne, read: readTimesheet });
 
 /** The timesheets of a sheet's earlier versions go, whether or not they have arrived. */
 async function dropReplaced(call) {
