@@ -5,7 +5,7 @@ import { isInBooks } from '../books/leftovers.js';
 import { prepared } from '../database/queries.js';
 import { together } from '../database/together.js';
 import { Refusal } from '../http/answers.js';
-import { findRecord, rowById } from './records.js';
+import { findRecord } from './records.js';
 
 const selectAssigned = prepared((db, $) =>
   db.selectFrom('assignments').select('userId').where('projectId', '=', $.projectId),
@@ -36,12 +36,9 @@ export async function findInProject(call, table, id) {
   return row;
 }
 
-const stageRow = (db, id) => rowById(db, 'stages', id);
-
-/** The stage that a manager's record names, which must lie in the project that it names. `read` may give other than its row. */
-export async function findStageOf(call, { projectId, stageId }, read = stageRow) {
-  const stage = await read(call.db, stageId);
-  if (stage?.companyId !== call.member.companyId) throw new Refusal('not_found', { field: 'stageId' });
+/** The stage that a manager's record names, which must lie in the project that it names. */
+export async function findStageOf(call, { projectId, stageId }, read) {
+  const stage = await findRecord(call, 'stages', stageId, { field: 'stageId', read });
   if (stage.projectId === projectId) return stage;
   await findRecord(call, 'projects', projectId, { field: 'projectId' });
   throw new Refusal('unknown_stage', { field: 'stageId' });

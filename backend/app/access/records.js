@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import memoize from 'lodash/memoize.js';
 
 import { isInBooks } from '../books/leftovers.js';
-import { prepared } from '../database/queries.js';
+import { insertIfNew, prepared } from '../database/queries.js';
 import { together } from '../database/together.js';
 import { created, Refusal } from '../http/answers.js';
 
@@ -15,9 +15,9 @@ const selectById = memoize((table) =>
 /** The row with this id, whichever company it belongs to. */
 export const rowById = async (db, table, id) => (await selectById(table)(db, { id }))[0];
 
-/** The caller's company's row. Another company's is answered like one that does not exist. */
-export async function findRecord({ db, member }, table, id, { kind, field } = {}) {
-  const row = await rowById(db, table, id);
+/** The caller's company's row. Another company's is answered like one that does not exist. `read` may give more of it. */
+export async function findRecord({ db, member }, table, id, { kind, field, read = rowById } = {}) {
+  const row = await read(db, table, id);
   if (row?.companyId !== member.companyId || (kind && row.kind !== kind))
     throw new Refusal('not_found', { field });
   return row;
@@ -73,11 +73,7 @@ export async function createOnce(call, { table, kind, find, create, repeat }) {
 
 /** Remembers a deleted record's id, so that a create that is sent again cannot bring it back. */
 export async function keepDeleted(db, { id, createdBy, companyId }, { arrived = 1, name = null } = {}) {
-  await db
-    .insertInto('deletions')
-    .values({ id, createdBy, companyId, arrived, name })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await insertIfNew(db, 'deletions', { id, createdBy, companyId, arrived, name });
 }
 
 /** An edit may repeat the record's project, as a form does, but not change it. */

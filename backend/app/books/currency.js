@@ -4,30 +4,31 @@ import { amountColumnsOf, hasAmounts, KINDS } from '#rules';
 import { updateCompany } from '../database/transactions.js';
 import { hintManagers } from '../hints.js';
 import { Refusal } from '../http/answers.js';
-import { isInBooks } from './leftovers.js';
+import { anyRowOf } from './leftovers.js';
 
 const holdsMoney = (kind, row) =>
   Boolean(row) && (kind.isMoney || amountColumnsOf(kind).some((column) => row[column] > 0));
 
-async function isAnyAmountStored(db, companyId) {
-  for (const kind of KINDS.filter((each) => amountColumnsOf(each).length > 0)) {
-    const rows = db
-      .selectFrom(kind.table)
-      .select('id')
-      .where('companyId', '=', companyId)
-      .where(isInBooks(kind.table))
-      .limit(1);
-    const isPriced = (where) => where.or(amountColumnsOf(kind).map((column) => where(column, '>', 0)));
-    if (await (kind.isMoney ? rows : rows.where(isPriced)).executeTakeFirst()) return true;
-  }
-  return false;
-}
+const PRICED_KINDS = KINDS.filter((kind) => amountColumnsOf(kind).length > 0);
+
+const isAnyAmountStored = anyRowOf(
+  [...new Set(PRICED_KINDS.map(({ table }) => table))],
+  (where, $, table) => {
+    const kind = PRICED_KINDS.find((each) => each.table === table);
+    const isOwn = where('companyId', '=', $.companyId);
+    return kind.isMoney
+      ? isOwn
+      : isOwn.and(where.or(amountColumnsOf(kind).map((name) => where(name, '>', 0))));
+  },
+);
 
 async function isLockedAfter({ db, company }, changes) {
   if (changes.some(({ kind, after }) => holdsMoney(kind, after))) return true;
   // A project that has no amount of its own takes those of its records with it.
   const mayHaveGone = ({ kind, before, after }) => holdsMoney(kind, before) || !after;
-  return changes.some(mayHaveGone) ? isAnyAmountStored(db, company.id) : Boolean(company.currencyLocked);
+  return changes.some(mayHaveGone)
+    ? isAnyAmountStored(db, { companyId: company.id })
+    : Boolean(company.currencyLocked);
 }
 
 export async function settleCurrency(call, changes) {

@@ -5,8 +5,9 @@ import { sql } from 'kysely';
 
 import { KINDS, PROJECT, STAGE } from '#rules';
 
-import { batchesOf, rowsIn, updateRow } from '../database/queries.js';
-import { canBeLeftOver, isInBooks, listAsLeftover, NO_OWNER } from './leftovers.js';
+import { keepDeleted } from '../access/records.js';
+import { batchesOf, FEW_ROWS, rowsIn, updateRow } from '../database/queries.js';
+import { anyRowOf, canBeLeftOver, listAsLeftover, NO_OWNER } from './leftovers.js';
 import { idsIn } from './storing.js';
 
 const BLANK_COMPANY = { name: '', currency: '', currencyLocked: 0, taxHundredths: 0, ownerId: NO_OWNER };
@@ -15,34 +16,27 @@ const tablesOf = (isWanted) => [...new Set(KINDS.filter(isWanted).map((kind) => 
 
 export const TABLES_OF_PROJECT = tablesOf((kind) => kind.columns.includes('projectId'));
 
-async function hasRowIn(db, tables, condition) {
-  for (const table of tables) {
-    const rows = db.selectFrom(table).select('id').where(condition).where(isInBooks(table));
-    if (await rows.limit(1).executeTakeFirst()) return true;
-  }
-  return false;
-}
+const hasRowOnStage = anyRowOf(
+  tablesOf((kind) => kind.columns.includes('stageId')),
+  (where, $) => where('stageId', '=', $.stageId),
+);
 
-export const stageHasRecords = (db, stageId) =>
-  hasRowIn(
-    db,
-    tablesOf((kind) => kind.columns.includes('stageId')),
-    (where) => where('stageId', '=', stageId),
-  );
+export const stageHasRecords = (db, stageId) => hasRowOnStage(db, { stageId });
 
-export const projectHasOthersRecords = ({ db, member }, projectId) =>
-  hasRowIn(
-    db,
-    tablesOf((kind) => kind.isAuthored),
-    (where) => where('projectId', '=', projectId).and('createdBy', '!=', member.userId),
-  );
+const hasOthersRow = anyRowOf(
+  tablesOf((kind) => kind.isAuthored),
+  (where, $) => where('projectId', '=', $.projectId).and('createdBy', '!=', $.userId),
+);
+
+export const projectHasOthersRecords = ({ db, member: { userId } }, projectId) =>
+  hasOthersRow(db, { projectId, userId });
 
 /** Remembers the ids of these records, so that a create that is sent again cannot bring one back. */
-export function keepAllDeleted(db, records, name = sql.lit(null).as('name')) {
+export function keepAllDeleted(db, records) {
   return db
     .insertInto('deletions')
-    .columns(['id', 'createdBy', 'companyId', 'arrived', 'name'])
-    .expression(records.select(['id', 'createdBy', 'companyId', sql.lit(1).as('arrived'), name]))
+    .columns(['id', 'createdBy', 'companyId', 'arrived'])
+    .expression(records.select(['id', 'createdBy', 'companyId', sql.lit(1).as('arrived')]))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
@@ -77,11 +71,11 @@ export async function clearAway(call, tally, run) {
     tally.forget(idsIn(run));
   }
   if (kind.isLine) return;
-  for (const ids of batchesOf(idsIn(run)))
-    await keepAllDeleted(
-      db,
-      db.selectFrom(kind.table).where('id', 'in', ids),
-      kind === STAGE ? 'name' : undefined,
-    );
+  if (kind === STAGE || run.length <= FEW_ROWS) {
+    for (const { before: row } of run) await keepDeleted(db, row, { name: kind === STAGE ? row.name : null });
+  } else {
+    for (const ids of batchesOf(idsIn(run)))
+      await keepAllDeleted(db, db.selectFrom(kind.table).where('id', 'in', ids));
+  }
   if (kind === PROJECT) await setProjectAside(call, tally, before);
 }

@@ -9,20 +9,13 @@ import pick from 'lodash/pick.js';
 import { editBetween, editSparing, mergeEdit, toWire, valuesTouchedBy } from '#rules';
 
 import { deletionsOf } from '../access/records.js';
-import { prepared, preparedWrite } from '../database/queries.js';
+import { insertIfNew, prepared } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 import { accepted } from '../http/accepting.js';
 import { refuseOtherCurrency } from './currency.js';
 
 const selectEdit = prepared((db, $) =>
   db.selectFrom('edits').selectAll().where('id', '=', $.id).where('createdBy', '=', $.createdBy),
-);
-
-const insertEdit = preparedWrite((db, $) =>
-  db
-    .insertInto('edits')
-    .values($)
-    .onConflict((conflict) => conflict.doNothing()),
 );
 
 function editRow({ member, now }, { id, recordId, createdAt = now, touched = [], replaced = [] }) {
@@ -33,13 +26,13 @@ function editRow({ member, now }, { id, recordId, createdAt = now, touched = [],
 /** Remembers `edits`, and as applied those that the call's body `supersedes`. */
 export async function rememberEdits(call, recordId, edits = []) {
   const all = [...edits, ...(call.body.supersedes ?? []).map((id) => ({ id }))];
-  for (const edit of all) await insertEdit(call.db, editRow(call, { ...edit, recordId }));
+  for (const edit of all) await insertIfNew(call.db, 'edits', editRow(call, { ...edit, recordId }));
 }
 
 /** Remembers an edit that reached this record by another's route. */
 export async function rememberEditOf(call, recordId, edit) {
   const row = editRow(call, { id: randomUUID(), recordId, touched: valuesTouchedBy(edit) });
-  await insertEdit(call.db, row);
+  await insertIfNew(call.db, 'edits', row);
 }
 
 /** The values of the route's record that were edited after this instant. */

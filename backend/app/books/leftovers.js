@@ -8,6 +8,8 @@
  */
 import { sql } from 'kysely';
 
+import { prepared } from '../database/queries.js';
+
 /** The `ownerId` of a company that is deleted, and only waits to be emptied. */
 export const NO_OWNER = '';
 
@@ -22,6 +24,24 @@ export function isInBooks(table, alias = table) {
   const isListed = (name) => sql`(${column('companyId')}, coalesce(${column(name)}, ''))
     in (select "companyId", id from leftovers where "namedIn" = ${sql.lit(name)})`;
   return sql`(not exists (select 1 from leftovers) or not (${sql.join(NAMED_IN[table].map(isListed), sql` or `)}))`;
+}
+
+/** Gives `(db, values)`, which tells whether any of `tables` has a row in the books that meets `condition(where, $, table)`. */
+export function anyRowOf(tables, condition) {
+  const selects = tables.map((table) =>
+    prepared((db, $) =>
+      db
+        .selectFrom(table)
+        .select('id')
+        .where((where) => condition(where, $, table))
+        .where(isInBooks(table))
+        .limit(sql.lit(1)),
+    ),
+  );
+  return async (db, values) => {
+    for (const select of selects) if ((await select(db, values)).length > 0) return true;
+    return false;
+  };
 }
 
 export const isLeftover =

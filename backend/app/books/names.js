@@ -2,6 +2,7 @@
 import memoize from 'lodash/memoize.js';
 
 import { prepared } from '../database/queries.js';
+import { isInBooks } from './leftovers.js';
 import { findOfKind } from './records.js';
 
 /** Selects whole rows of `table`, each with `authorName`, `projectName`, `stageName` and `stageStatus`. */
@@ -24,11 +25,10 @@ export const namesOfNew = ({ member }, stage) => ({
 });
 
 const selectWithNames = memoize((table) =>
-  prepared((db, $) => withNames(db, table).where(`${table}.id`, '=', $.id)),
+  prepared((db, $) => withNames(db, table).where(`${table}.id`, '=', $.id).where(isInBooks(table))),
 );
 
+const rowWithNames = async (db, table, id) => (await selectWithNames(table)(db, { id }))[0];
+
 /** One of the company's records, as a row of `withNames`. */
-export async function findWithNames(call, kind, id) {
-  await findOfKind(call, kind, id);
-  return (await selectWithNames(kind.table)(call.db, { id }))[0];
-}
+export const findWithNames = (call, kind, id) => findOfKind(call, kind, id, undefined, rowWithNames);

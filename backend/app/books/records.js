@@ -13,8 +13,8 @@ import { stageStanding } from './standing.js';
 /** For the lookups of `access/`: what tells a kind's rows from the others in its table. */
 const discriminatorOf = (kind) => (kind.sharesTable ? kind.name : undefined);
 
-export const findOfKind = (call, kind, id, field) =>
-  findRecord(call, kind.table, id, { kind: discriminatorOf(kind), field });
+export const findOfKind = (call, kind, id, field, read) =>
+  findRecord(call, kind.table, id, { kind: discriminatorOf(kind), field, read });
 
 /** The columns that a request's fields set. Its lists and options are left to the caller. */
 export function valuesOf(kind, body) {

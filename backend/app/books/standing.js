@@ -19,8 +19,8 @@ const selectStanding = prepared((db, $) =>
     .where('stages.id', '=', $.id),
 );
 
-/** A stage's name, status, budget, alert level and what it has `spent`, with the like of its `project`. */
-export async function stageStanding(db, id) {
+/** A `read` for `findRecord`: a stage's name, status, budget, alert level and what it has `spent`, with the like of its `project`. */
+export async function stageStanding(db, _table, id) {
   const [stage] = await selectStanding(db, { id });
   if (!stage) return undefined;
   const { projectId, projectName, projectBudget, projectLevel, projectSpent, changedIn } = stage;

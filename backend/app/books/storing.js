@@ -5,7 +5,15 @@ import zipObject from 'lodash/zipObject.js';
 
 import { PROJECT } from '#rules';
 
-import { batchesOf, changesFrom, isPostgres, preparedWrite, rowsIn, updateRow } from '../database/queries.js';
+import {
+  batchesOf,
+  changesFrom,
+  FEW_ROWS,
+  isPostgres,
+  preparedWrite,
+  rowsIn,
+  updateRow,
+} from '../database/queries.js';
 
 /** PostgreSQL gains by fewer round trips. SQLite would write a journal for each statement of several rows. */
 const rowsPerStatement = (db) => (isPostgres(db) ? 100 : 1);
@@ -63,7 +71,8 @@ export async function store(db, run) {
     await updateRow(db, kind.table, before.id, changesFrom(before, after));
   } else if (goesById(run[0])) {
     // A project has been set aside instead, and goes last of all its rows.
-    await rowsIn(db.deleteFrom(kind.table), 'id', idsIn(run));
+    if (run.length > FEW_ROWS) await rowsIn(db.deleteFrom(kind.table), 'id', idsIn(run));
+    else await runOn(db, deletionFrom(kind), map(run, 'before'), kind.key);
   }
 }
 

@@ -7,7 +7,7 @@ import { firstDayOf, lastDayOf, NO_STAGE } from '#rules';
 import { findProject, findStageOf } from '../access/projects.js';
 import { prepared } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
-import { figuresOf, figuresWithNoStage, hasFigures, placesIn, summedOver, totalsOf } from './figures.js';
+import { figuresOf, figuresWithNoStage, hasFigures, placesIn, totalsOf } from './figures.js';
 
 const figuresInMonth = async (db, scopeId, month) =>
   figuresOf((await totalsOf(db, scopeId, 'month', { from: month, to: month }))[0]);
@@ -18,7 +18,8 @@ function holdsRecords({ firstDay, lastDay, projectId }) {
   const [ofCost, ofStage] = projectId
     ? ['record.stageId', 'stages.id']
     : ['record.projectId', 'stages.projectId'];
-  return sql`case when exists (select 1 from costs as record where ${sql.ref(ofCost)} = place.id and ${inMonth})
+  return sql`case when totals.production <> 0 or totals.expenses <> 0
+    or exists (select 1 from costs as record where ${sql.ref(ofCost)} = place.id and ${inMonth})
     or exists (select 1 from stages join progress as record on record."stageId" = stages.id
       where ${sql.ref(ofStage)} = place.id and "progressDate" >= ${firstDay} and ${inMonth} and "fromPct" <> "newPct")
     then 1 else 0 end`;
@@ -26,8 +27,10 @@ function holdsRecords({ firstDay, lastDay, projectId }) {
 
 const selectParts = prepared((db, $) =>
   placesIn(db, $)
-    .select(['place.id', 'place.name'])
-    .select(['production', 'expenses'].map((measure) => summedOver(measure, $.month, $.month).as(measure)))
+    .leftJoin('totals', (join) =>
+      join.onRef('scopeId', '=', 'place.id').on('span', '=', 'month').on('period', '=', $.month),
+    )
+    .select(['place.id', 'place.name', 'totals.production', 'totals.expenses'])
     .select(holdsRecords($).as('hasRecords'))
     .orderBy('place.id'),
 );
@@ -53,35 +56,33 @@ async function partsOf({ db, member: { companyId } }, { month, projectId }, tota
 }
 
 /** The steps in a stage's progress that fell in the month, latest first. */
-function progressOf(db, { month, stageId }) {
-  return db
+const selectProgress = prepared((db, $) =>
+  db
     .selectFrom('progress')
     .leftJoin('reports', 'reports.id', 'progress.reportId')
     .leftJoin('users', 'users.id', 'reports.createdBy')
     .select(['progress.id', 'progress.date', 'reportId', 'fromPct', 'newPct', 'production', 'notes'])
     .select('users.displayName as authorName')
-    .where('stageId', '=', stageId)
-    .where('progress.date', '>=', firstDayOf(month))
-    .where('progress.date', '<=', lastDayOf(month))
+    .where('stageId', '=', $.stageId)
+    .where('progress.date', '>=', $.firstDay)
+    .where('progress.date', '<=', $.lastDay)
     .where('progress.isOpening', '=', 0)
     .whereRef('fromPct', '!=', 'newPct')
     .orderBy('progress.date', 'desc')
     .orderBy('progress.createdAt', 'desc')
-    .orderBy('progress.id', 'desc')
-    .execute();
-}
+    .orderBy('progress.id', 'desc'),
+);
 
 /** The change orders that were approved in the month on work already done. */
-function approvalsOf(db, { month, stageId }) {
-  return db
+const selectApprovals = prepared((db, $) =>
+  db
     .selectFrom('changeOrders')
     .select(['id', 'approvedOn as date', 'title as changeTitle', 'production'])
-    .where('stageId', '=', stageId)
-    .where((where) => where.between('approvedOn', firstDayOf(month), lastDayOf(month)))
+    .where('stageId', '=', $.stageId)
+    .where((where) => where.between('approvedOn', $.firstDay, $.lastDay))
     .where('production', '!=', 0)
-    .orderBy('id')
-    .execute();
-}
+    .orderBy('id'),
+);
 
 /** A stage's costs are in `GET /costs`, under the same month, project and stage. */
 export async function readBreakdown(call) {
@@ -93,12 +94,13 @@ export async function readBreakdown(call) {
   if (stageId && stageId !== NO_STAGE) {
     await findStageOf(call, query);
     const totals = await figuresInMonth(db, stageId, month);
-    const steps = [...(await progressOf(db, query)), ...(await approvalsOf(db, query))];
+    const place = { stageId, firstDay: firstDayOf(month), lastDay: lastDayOf(month) };
+    const steps = [...(await selectProgress(db, place)), ...(await selectApprovals(db, place))];
     return { month, totals, progress: orderBy(steps, 'date', 'desc') };
   }
   const totals = await figuresInMonth(db, projectId ?? member.companyId, month);
   const parts = await partsOf(call, query, totals);
-  if (!stageId) return { month, totals, parts: parts };
+  if (!stageId) return { month, totals, parts };
   const stages = parts.filter((part) => part.id);
   return { month, totals: figuresWithNoStage(totals, stages), progress: [] };
 }

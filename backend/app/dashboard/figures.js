@@ -1,6 +1,4 @@
 /** Reads production and expenses out of the running totals. */
-import { sql } from 'kysely';
-
 import { addUpFigures, profitFigures } from '#rules';
 
 import { groupedBy, prepared, preparedRowsIn } from '../database/queries.js';
@@ -51,8 +49,3 @@ export function placesIn(db, { companyId, projectId }) {
     ? db.selectFrom('stages as place').where('place.projectId', '=', projectId)
     : db.selectFrom('projects as place').where('place.companyId', '=', companyId);
 }
-
-/** A place's `measure` added up from `firstMonth` to `lastMonth`, to select from `placesIn`. */
-export const summedOver = (measure, firstMonth, lastMonth) =>
-  sql`(select coalesce(sum(${sql.ref(measure)}), 0) from totals
-    where "scopeId" = place.id and span = 'month' and period between ${firstMonth} and ${lastMonth})`;

@@ -7,6 +7,8 @@ import { runnerOf, sendAhead } from './together.js';
 
 const SLOT = '\0';
 const BATCH_ROWS = 200;
+/** Up to here, a prepared statement for each row is quicker than building one for them all. */
+export const FEW_ROWS = 8;
 const VALUES_PER_LOOKUP = 50;
 /** Edits can name their columns in thousands of ways, and each kept statement takes room on every connection. */
 const KEPT_SHAPES = 128;
@@ -85,9 +87,21 @@ const insertionInto = memoize((table) => preparedWrite((db, $) => db.insertInto(
 
 /** Inserts any number of rows, none included. */
 export async function insertRows(db, table, rows) {
-  if (rows.length === 1) return insertionInto(table)(db, rows[0]);
-  for (const batch of batchesOf(rows)) await db.insertInto(table).values(batch).execute();
+  if (rows.length <= FEW_ROWS) for (const row of rows) await insertionInto(table)(db, row);
+  else for (const batch of batchesOf(rows)) await db.insertInto(table).values(batch).execute();
 }
+
+const insertionIfNew = memoize((table) =>
+  preparedWrite((db, $) =>
+    db
+      .insertInto(table)
+      .values($)
+      .onConflict((conflict) => conflict.doNothing()),
+  ),
+);
+
+/** Inserts a row unless one has its key. */
+export const insertIfNew = (db, table, row) => insertionIfNew(table)(db, row);
 
 /** The rows of `query` whose `column` is one of `values`, however many or few those are. */
 export async function rowsIn(query, column, values) {

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 
 import { invoiceNumberAfter, LIMITS, searchKey } from '#rules';
 
-import { prepared } from '../database/queries.js';
+import { insertIfNew, prepared } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 
 const TABLES = ['invoices', 'issuedNumbers'];
@@ -37,11 +37,7 @@ export async function takeNumber(call, number, invoiceId) {
 
 export async function rememberIfIssued(db, { companyId, number, numberKey, date, createdAt, status }) {
   if (status === 'draft') return;
-  await db
-    .insertInto('issuedNumbers')
-    .values({ companyId, number, numberKey, date, createdAt })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await insertIfNew(db, 'issuedNumbers', { companyId, number, numberKey, date, createdAt });
 }
 
 /** The number made last among those dated up to `year`. An invoice goes before the number that it once had. */

@@ -4,6 +4,7 @@ import { INVOICE, isLocked } from '#rules';
 import { inScope, scopeOfList } from '../access/projects.js';
 import { findWithNames, withNames } from '../books/names.js';
 import { groupedBy, preparedRowsIn } from '../database/queries.js';
+import { together } from '../database/together.js';
 import { newestFirst, preparedPages } from '../http/paging.js';
 
 const oldestFirst = (table) => (db) => db.selectFrom(table).selectAll().orderBy('createdAt').orderBy('id');
@@ -28,12 +29,13 @@ const invoicesById = lookupBy('id', oldestFirst('invoices'));
 
 export async function withTheirParts(db, invoices) {
   const ids = invoices.map(({ id }) => id);
-  const linesOf = await linesByInvoice(db, ids);
-  const paymentsOf = await paymentsByInvoice(db, ids);
-  const creditNotesOf = await creditNotesByInvoice(db, ids);
-  const correctedBy = await invoicesById(
+  const correctedIds = invoices.map(({ creditsInvoiceId }) => creditsInvoiceId).filter(Boolean);
+  const [linesOf, paymentsOf, creditNotesOf, correctedBy] = await together(
     db,
-    invoices.map(({ creditsInvoiceId }) => creditsInvoiceId).filter(Boolean),
+    () => linesByInvoice(db, ids),
+    () => paymentsByInvoice(db, ids),
+    () => creditNotesByInvoice(db, ids),
+    () => invoicesById(db, correctedIds),
   );
 
   return invoices.map((row) => {

@@ -6,23 +6,27 @@ import { INVOICE, INVOICE_RATES, leftToCredit, mergedParts, retentionMovedBy } f
 import { findProject } from '../access/projects.js';
 import { rowById } from '../access/records.js';
 import { findOfKind } from '../books/records.js';
-import { withTotals } from '../books/totals.js';
+import { projectWithTotals, stagesWithTotals } from '../books/totals.js';
+import { prepared } from '../database/queries.js';
+import { together } from '../database/together.js';
 import { Refusal } from '../http/answers.js';
 import { linesByInvoice, readInvoice } from './reads.js';
 
 export const withParsedParts = (row) => ({ ...row, retentionParts: JSON.parse(row.retentionParts) ?? [] });
 
-async function retentionHeld(db, projectId, ownId) {
-  const rows = await db
+const selectRetaining = prepared((db, $) =>
+  db
     .selectFrom('invoices')
     .select(['id', 'kind', 'creditedKind', 'retentionParts'])
-    .where('projectId', '=', projectId)
+    .where('projectId', '=', $.id)
     .where('retentionParts', 'is not', null)
     .where('status', '!=', 'draft')
     .orderBy('createdAt')
-    .orderBy('id')
-    .execute();
-  const others = rows.filter(({ id }) => id !== ownId);
+    .orderBy('id'),
+);
+
+async function retentionHeld(db, projectId, ownId) {
+  const others = (await selectRetaining(db, { id: projectId })).filter(({ id }) => id !== ownId);
   return mergedParts(others.flatMap((row) => retentionMovedBy(withParsedParts(row))));
 }
 
@@ -49,9 +53,13 @@ async function leftOf(db, corrected, ownId) {
 export async function standingFor(call, wanted, stored) {
   const { db, member } = call;
   const { id } = await findProject(call, wanted.projectId, 'projectId');
-  const company = await rowById(db, 'companies', member.companyId);
-  const project = await withTotals(db, 'projects').where('id', '=', id).executeTakeFirstOrThrow();
-  const stages = await withTotals(db, 'stages').where('projectId', '=', id).orderBy('order').execute();
+  const [company, project, stages, retentionParts] = await together(
+    db,
+    () => rowById(db, 'companies', member.companyId),
+    () => projectWithTotals(db, id),
+    () => stagesWithTotals(db, id),
+    () => retentionHeld(db, id, stored?.id),
+  );
   const ownBilled = new Map(stored?.lines.map((line) => [line.stageId, line.billed]));
   const corrected = wanted.creditsInvoiceId ? await findCreditable(call, wanted) : null;
 
@@ -63,7 +71,7 @@ export async function standingFor(call, wanted, stored) {
       ? { ...pick(corrected, INVOICE_RATES), paymentDays: null }
       : pick({ ...company, ...project }, [...INVOICE_RATES, 'paymentDays']),
     stages: stages.map((stage) => ({ ...stage, billed: stage.billed - (ownBilled.get(stage.id) ?? 0) })),
-    retentionParts: await retentionHeld(db, id, stored?.id),
+    retentionParts,
     depositHeld: project.depositHeld - (stored ? INVOICE.share(stored).deposit : 0),
     creditable: corrected && (await leftOf(db, corrected, stored?.id)),
   };

@@ -4,17 +4,20 @@ import { randomUUID } from 'node:crypto';
 import { PERMISSIONS } from '#rules';
 
 import { assignedUserIds } from '../access/projects.js';
-import { insertRows } from '../database/queries.js';
+import { insertRows, prepared } from '../database/queries.js';
 
 const NOT_TOLD_TO_THE_ACTOR = ['report_submitted', 'member_joined'];
 
-async function recipientsOf({ db, company, member }, type, project) {
-  const managers = await db
+const selectManagers = prepared((db, $) =>
+  db
     .selectFrom('memberships')
     .select('userId')
-    .where('companyId', '=', company.id)
-    .where('role', 'in', PERMISSIONS.seeMoney)
-    .execute();
+    .where('companyId', '=', $.companyId)
+    .where('role', 'in', PERMISSIONS.seeMoney),
+);
+
+async function recipientsOf({ db, company, member }, type, project) {
+  const managers = await selectManagers(db, { companyId: company.id });
   const workerIds = type === 'stage_finalized' ? await assignedUserIds(db, project.id) : [];
   const userIds = new Set([...managers.map((manager) => manager.userId), ...workerIds]);
   if (NOT_TOLD_TO_THE_ACTOR.includes(type)) userIds.delete(member.userId);

@@ -11,16 +11,24 @@ import { COST_LINE, CREW_LINE, PROGRESS, searchKey } from '#rules';
 
 import { refuseIfFinalized } from '../access/projects.js';
 import { ratesFor } from '../crew/rates.js';
-import { changesFrom, rowsIn } from '../database/queries.js';
+import { changesFrom, prepared, preparedRowsIn, rowsIn } from '../database/queries.js';
 import { Refusal } from '../http/answers.js';
 import { withReceiptFiled } from './receipts.js';
 
 const differs = (row, fields) => Object.keys(changesFrom(row, fields)).length > 0;
 
+const selectStages = preparedRowsIn((db) => db.selectFrom('stages').selectAll(), 'id');
+const selectProgress = prepared((db, $) =>
+  db.selectFrom('progress').selectAll().where('reportId', '=', $.id),
+);
+const selectBooked = prepared((db, $) =>
+  db.selectFrom('costs').selectAll().where('reportId', '=', $.id).orderBy('position'),
+);
+
 /** The stages that these lines name, by id. A deleted one has only its name, and an unknown one is missing. */
 async function stagesNamed({ db, company }, projectIds, lines) {
   const ids = lines.map((line) => line.stageId).filter(Boolean);
-  const stages = await rowsIn(db.selectFrom('stages').selectAll(), 'id', ids);
+  const stages = await selectStages(db, ids);
   if (stages.some((stage) => !projectIds.includes(stage.projectId))) throw new Refusal('unknown_stage');
   const byId = new Map(stages.map((stage) => [stage.id, stage]));
   const deletions = db.selectFrom('deletions').select(['id', 'name']).where('companyId', '=', company.id);
@@ -152,9 +160,8 @@ async function crewChanges(call, context, stored, sent) {
  * leaves that site's progress and stages behind.
  */
 export async function lineChanges(call, { stored, report, progress, crew, costs, isDeleted }) {
-  const storedIn = (table) => call.db.selectFrom(table).selectAll().where('reportId', '=', report.id);
-  const storedProgress = stored ? await storedIn('progress').execute() : [];
-  const booked = stored ? await storedIn('costs').orderBy('position').execute() : [];
+  const storedProgress = stored ? await selectProgress(call.db, { id: report.id }) : [];
+  const booked = stored ? await selectBooked(call.db, { id: report.id }) : [];
   const [storedCrew, storedCosts] = partition(booked, { kind: CREW_LINE.name });
   const [sentProgress, sentCrew, sentCosts] = [
     progress ?? storedProgress,

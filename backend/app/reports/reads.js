@@ -5,6 +5,7 @@ import { findInProject } from '../access/projects.js';
 import { rowById } from '../access/records.js';
 import { withNames } from '../books/names.js';
 import { groupedBy, preparedRowsIn } from '../database/queries.js';
+import { together } from '../database/together.js';
 import { attachmentsOf } from '../media/attachments.js';
 import { uploadOf } from '../media/reads.js';
 import { hoursElsewhereOf } from '../timesheets/bookedHours.js';
@@ -51,16 +52,19 @@ export async function withLines({ db, member }, reports) {
     return new Map(rows.map(({ id, name }) => [id, name]));
   };
 
-  const progressOf = byReport(await selectProgress(db, valuesOf('id')));
-  const booked = groupedBy(await selectBooked(db, valuesOf('id')), 'kind');
+  const [progressOf, booked, userNames, projectNames, { currency }] = await together(
+    db,
+    async () => byReport(await selectProgress(db, valuesOf('id'))),
+    async () => groupedBy(await selectBooked(db, valuesOf('id')), 'kind'),
+    () => namesOf(selectUsers, 'createdBy', 'problemSeenBy'),
+    () => namesOf(selectProjects, 'projectId'),
+    () => rowById(db, 'companies', member.companyId),
+  );
   const [costs, crew] = [booked(COST_LINE.name), booked(CREW_LINE.name)];
   const filesOf = await attachmentsOf(db, [...reports, ...costs.filter((line) => line.receiptId)]);
   const costsOf = byReport(costs.map((line) => withReceipt(line, filesOf(line.id))));
   const hoursElsewhere = await hoursElsewhereOf(db, crew);
   const crewOf = byReport(crew.map((line) => Object.assign(line, { hoursElsewhere: hoursElsewhere(line) })));
-  const userNames = await namesOf(selectUsers, 'createdBy', 'problemSeenBy');
-  const projectNames = await namesOf(selectProjects, 'projectId');
-  const { currency } = await rowById(db, 'companies', member.companyId);
 
   return reports.map((report) =>
     Object.assign(report, {
