@@ -6,11 +6,11 @@ import { fileAnswer } from '../media/reads.js';
 import { findWithNames, withNames } from './names.js';
 
 /** A file that is still to be uploaded is among the `attachmentIds`, and not yet among the `attachments`. */
-export const withFiles = (row, files) =>
-  Object.assign(row, {
-    attachmentIds: files.map((file) => file.id),
-    attachments: files.filter(hasArrived).map(fileAnswer),
-  });
+export function withFiles(row, files) {
+  row.attachmentIds = files.map((file) => file.id);
+  row.attachments = files.filter(hasArrived).map(fileAnswer);
+  return row;
+}
 
 export async function withTheirFiles(db, rows) {
   const filesOf = await attachmentsOf(db, rows);
