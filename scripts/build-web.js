@@ -37,6 +37,12 @@ function listFilesForOffline(id) {
   writeFileSync(worker, `const BUILD = ${JSON.stringify({ id, files })};\n${readFileSync(worker, 'utf8')}`);
 }
 
+/** One letter outside ASCII, even in a comment, has a browser hold the whole script at two bytes a character. */
+function escapeScript(file) {
+  const escaped = (letter) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`;
+  writeFileSync(file, readFileSync(file, 'utf8').replace(/[\u0080-\uffff]/g, escaped));
+}
+
 async function compress(file) {
   const bytes = readFileSync(file);
   // Brotli's top quality takes ten times as long for a few percent.
@@ -53,6 +59,9 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
     env: { WEB_BASE_PATH: '/app' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
+  filesIn(DIST)
+    .filter((file) => file.endsWith('.js'))
+    .forEach(escapeScript);
   listFilesForOffline(sources);
   await Promise.all(
     filesIn(DIST)

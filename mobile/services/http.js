@@ -40,43 +40,54 @@ export function failureOf({ status, contentType = '', body }) {
 const offline = () => new RequestFailure('offline');
 
 /**
- * An axios instance for one server and token. Its calls resolve to the answer's body, and
- * `onAnswer({ status, epoch, date })` is told the rest.
+ * Calls one server with one token, as axios would. The calls resolve to the answer's body, and
+ * `onAnswer({ status, epoch, date })` is told the rest. Each first waits for `moreHeaders()`.
  */
-export function createClient({ server, token, onSignedOut, onAnswer, ...options }) {
-  const client = axios.create({
-    baseURL: server,
-    // Paths that come from the server must never carry the token to another host.
-    allowAbsoluteUrls: false,
-    timeout: TIMEOUT_MS,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
-    validateStatus: null,
-    ...options,
-  });
+export function createClient({ server, token, onSignedOut, onAnswer, moreHeaders, ...options }) {
   // By address, the last answer that came with an ETag. No cache may keep these, so the client asks by itself.
   const tagged = new Map();
-  client.interceptors.request.use((request) => {
-    request.known = tagged.get(client.getUri(request));
-    if (request.known) request.headers['If-None-Match'] = request.known.etag;
-    return request;
-  });
-  client.interceptors.response.use(
-    async ({ status, headers, data, config }) => {
-      const { 'content-type': contentType, 'x-records-epoch': epoch, date, etag } = headers;
-      if (epoch && epoch !== epochStore.get()) epochStore.set(epoch);
-      onAnswer?.({ status, epoch, date });
-      if (status === 304 && config.known) return config.known.data;
-      if (status === 200 && etag && contentType?.includes('json'))
-        tagged.set(client.getUri(config), { etag, data });
-      // A refused download arrives as a blob too.
-      const body =
-        contentType?.includes('json') && data instanceof Blob ? JSON.parse(await data.text()) : data;
-      const failure = failureOf({ status, contentType, body });
-      if (!failure) return data;
-      if (failure.kind === 'signedOut') onSignedOut?.();
-      throw failure;
-    },
-    () => Promise.reject(offline()),
-  );
-  return client;
+
+  // Axios is first touched here, so that a start need not load it before its first screen.
+  async function send(given) {
+    const headers = { ...(token && { Authorization: `Bearer ${token}` }), ...(await moreHeaders?.()) };
+    // Paths that come from the server must never carry the token to another host.
+    const config = { timeout: TIMEOUT_MS, ...options, ...given, baseURL: server, allowAbsoluteUrls: false };
+    const address = axios.getUri(config);
+    const known = tagged.get(address);
+    if (known) headers['If-None-Match'] = known.etag;
+    const answer = await axios({
+      ...config,
+      headers: { ...headers, ...given.headers },
+      validateStatus: null,
+    });
+    return { ...answer, address, known };
+  }
+
+  async function request(given) {
+    const { status, headers, data, address, known } = await send(given).catch(() =>
+      Promise.reject(offline()),
+    );
+    const { 'content-type': contentType, 'x-records-epoch': epoch, date, etag } = headers;
+    if (epoch && epoch !== epochStore.get()) epochStore.set(epoch);
+    onAnswer?.({ status, epoch, date });
+    if (status === 304 && known) return known.data;
+    if (status === 200 && etag && contentType?.includes('json')) tagged.set(address, { etag, data });
+    // A refused download arrives as a blob too.
+    const body = contentType?.includes('json') && data instanceof Blob ? JSON.parse(await data.text()) : data;
+    const failure = failureOf({ status, contentType, body });
+    if (!failure) return data;
+    if (failure.kind === 'signedOut') onSignedOut?.();
+    throw failure;
+  }
+
+  const plain = (method) => (url, config) => request({ ...config, method, url });
+  const withBody = (method) => (url, data, config) => request({ ...config, method, url, data });
+  return {
+    request,
+    get: plain('get'),
+    head: plain('head'),
+    delete: plain('delete'),
+    post: withBody('post'),
+    patch: withBody('patch'),
+  };
 }

@@ -43,14 +43,15 @@ export const forgetSession = (token) =>
 export const rememberAwaitedCode = (awaitedCode) =>
   update((now) => (now.token ? now : { ...now, awaitedCode }));
 
-export function clientFor({ server, token }) {
-  const client = createClient({ server, token, onSignedOut: () => token && endSession(token) });
-  client.interceptors.request.use(async (request) => {
-    await whenStarted();
-    request.headers.set(DEVICE_KEY_HEADER, await deviceKeyFor(server));
-    return request;
+export const clientFor = ({ server, token }) =>
+  createClient({
+    server,
+    token,
+    onSignedOut: () => token && endSession(token),
+    async moreHeaders() {
+      await whenStarted();
+      return { [DEVICE_KEY_HEADER]: await deviceKeyFor(server) };
+    },
   });
-  return client;
-}
 
 preferences.onOutsideChange(loadSession);

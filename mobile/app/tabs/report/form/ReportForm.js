@@ -1,5 +1,5 @@
 /** The daily report's fields over a bar that keeps the camera and Submit under the thumb. */
-import { useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
@@ -127,6 +127,23 @@ function MoveDraft({ form }) {
   );
 }
 
+/** On a phone these lie below the first screenful, so they are drawn a moment after it. */
+function LastFields({ form }) {
+  const { t } = useTranslation();
+  if (!useDeferredValue(true, false)) return null;
+  return (
+    <>
+      <WeatherField {...form.field('weather')} />
+      <ReportDate form={form} />
+      <CostSection form={form} />
+      {form.moveDraft && <MoveDraft form={form} />}
+      {form.canDiscard && (
+        <Button kind="danger" size="glove" label={t('report.discardDraft')} onPress={form.discard} />
+      )}
+    </>
+  );
+}
+
 /** `form` comes from useNewReport or useReportEdit. `header` stands above the fields, `status` above Submit. */
 export function ReportForm({ form, header, ...bar }) {
   const { t } = useTranslation();
@@ -177,13 +194,7 @@ export function ReportForm({ form, header, ...bar }) {
                 {...form.field('problem')}
               />
             </Stack>
-            <WeatherField {...form.field('weather')} />
-            <ReportDate form={form} />
-            <CostSection form={form} />
-            {form.moveDraft && <MoveDraft form={form} />}
-            {form.canDiscard && (
-              <Button kind="danger" size="glove" label={t('report.discardDraft')} onPress={form.discard} />
-            )}
+            <LastFields form={form} />
           </Stack>
         </Columns>
       </Page>
