@@ -66,7 +66,7 @@ export async function createOnce(call, { table, kind, find, create, repeat }) {
   const [stored] = await together(
     call.db,
     () => call.body.id && findRepeat(call, table, call.body.id, kind),
-    () => Promise.allSettled([(found = find?.())]),
+    () => (found = find?.())?.catch((error) => error instanceof Refusal || Promise.reject(error)),
   );
   return stored ? repeat(stored) : created(await create(found));
 }
