@@ -72,12 +72,13 @@ export async function packArchive(
 
 async function extract(file, folder) {
   const filter = (name, entry) => entry.type === 'File' && CONTENTS.test(name);
+  const unpacking = tar.extract({ cwd: folder, strict: true, preserveOwner: false, filter });
+  const atRest = new Promise((resolve) => unpacking.on('finish', resolve).on('abort', resolve));
   // Unzipping apart from tar makes the checksum at the very end count.
-  await pipeline(
-    createReadStream(file),
-    createGunzip(),
-    tar.extract({ cwd: folder, strict: true, preserveOwner: false, filter }),
-  ).catch((error) => {
+  await pipeline(createReadStream(file), createGunzip(), unpacking).catch(async (error) => {
+    // Tar goes on writing what it was given, which would keep the folder from being removed.
+    unpacking.on('error', () => {}).end();
+    await atRest;
     throw error.syscall ? error : new Error(`${file} is damaged, cut short, or not a backup.`);
   });
 }
