@@ -48,6 +48,8 @@ function openFile(file) {
     database.pragma('fullfsync = ON');
     // Under load the log is folded in every 40 MB, not 4, which writes busy pages out far less often.
     database.pragma('wal_autocheckpoint = 10000');
+    // What a migration or a long read has added beyond that is given back.
+    database.pragma('journal_size_limit = 48000000');
     // The pages that a large firm's writes keep returning to need about twice the default 16 MB.
     database.pragma('cache_size = -32000');
     database.pragma('foreign_keys = ON');

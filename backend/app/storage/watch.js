@@ -23,14 +23,15 @@ async function probe(db, settings) {
   await db.deleteFrom('writeProbes').execute();
 }
 
-function watchSqliteFile(app, { db, settings: { sqliteFile }, noteDamage }) {
+function watchSqliteFile(app, { db, settings: { sqliteFile }, noteDamage, isDamaged }) {
   const fileId = () => statSync(sqliteFile, { bigint: true, throwIfNoEntry: false })?.ino;
   const opened = fileId();
-  const checkpoint = idleCheckpoints(db, sqliteFile);
-  repeat(app, { everyMs: LOOK_EVERY_MS }, () =>
+  const checkpoint = idleCheckpoints(db);
+  repeat(app, { everyMs: LOOK_EVERY_MS }, async () => {
     // SQLite would go on writing to a file that no longer has a name.
-    fileId() === opened ? checkpoint() : noteDamage('it was deleted or replaced while in use'),
-  );
+    if (fileId() !== opened) await noteDamage('it was deleted or replaced while in use');
+    if (!isDamaged()) await checkpoint();
+  });
 }
 
 /**
@@ -63,7 +64,7 @@ export function watchStorage(app, { db, settings }) {
     if (isDamage(error)) await noteDamage(error.message);
   });
   if (!settings.databaseUrl && settings.sqliteFile !== ':memory:') {
-    watchSqliteFile(app, { db, settings, noteDamage });
+    watchSqliteFile(app, { db, settings, noteDamage, isDamaged: () => isDamaged });
   }
   const backups = { lastBackupAt: null, isOnSameDisk: null, isBackupFailing: false, hasLostUploads: false };
   return { checkWrites, noteDamage, backups };

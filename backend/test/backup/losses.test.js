@@ -1,5 +1,5 @@
 /** A server on a disk that has lost something stops or fails with the cause, and the command that it gives mends it. */
-import { existsSync, readFileSync, rmSync, statSync, truncateSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { afterEach, describe, expect, test } from '@jest/globals';
@@ -170,12 +170,28 @@ test('with no backup, a thumbnail is made again, and an original is given up onl
   expect(await site.firm.owner.all('/expenses')).toHaveLength(site.read.expenses.length);
 });
 
-test('an idle server empties its log, so that a bad bit in it costs nothing after a crash', async () => {
+/** A log's pages count only while they carry its header's salt. Here the second one no longer does. */
+function holdsOnePage(log) {
+  const bytes = readFileSync(log);
+  const secondPageAt = 32 + 24 + bytes.readUInt32BE(8);
+  return !bytes.subarray(16, 24).equals(bytes.subarray(secondPageAt + 8, secondPageAt + 16));
+}
+
+function withBadBit(log) {
+  const bytes = readFileSync(log);
+  bytes[bytes.length >> 1] ^= 1;
+  writeFileSync(log, bytes);
+}
+
+test.each([
+  ['a bad bit in it', withBadBit],
+  ['its loss', rmSync],
+])('an idle server empties its log, so that %s costs nothing after a crash', async (_, spoil) => {
   const site = await installationWithFirm(SQLITE);
   const log = `${site.settings.sqliteFile}-wal`;
-  await until(() => statSync(log).size === 0);
+  await until(() => holdsOnePage(log));
   await site.server.stop('SIGKILL');
-  rmSync(log);
+  spoil(log);
   const { url } = await site.start();
   expect(await readEveryRecord(clientFor(url, site.firm.owner.token))).toEqual(site.read);
 });
