@@ -6,7 +6,8 @@ import { randomUUID } from 'node:crypto';
 
 import { countMonths, monthOf, monthsEndingWith, outlookFigures } from '#rules';
 
-import { prepared, updateRow } from '../database/queries.js';
+import { batchesOf, FEW_ROWS, prepared, preparedWrite, updateRow } from '../database/queries.js';
+import { writeLast } from '../database/together.js';
 import { changesOf, forOutlook } from '../projects/outlook.js';
 import { placesOf } from './places.js';
 import { projectWithTotals, stagesWithTotals } from './totals.js';
@@ -14,6 +15,14 @@ import { projectWithTotals, stagesWithTotals } from './totals.js';
 const selectChangedIn = prepared((db, $) =>
   db.selectFrom('projects').select('changedIn').where('id', '=', $.id),
 );
+
+const setMarks = preparedWrite((db, [changeMark, ...ids]) =>
+  db.updateTable('projects').set({ changeMark }).where('id', 'in', ids),
+);
+
+async function markAnew(db, ids) {
+  for (const batch of batchesOf(ids, FEW_ROWS)) await setMarks(db, [randomUUID(), ...batch]);
+}
 
 export const monthOfLastChange = (project) => project.changedIn ?? monthOf(project.createdAt);
 
@@ -43,12 +52,11 @@ export async function markProjects({ db, today }, changes, known) {
   for (const id of new Set(ids.filter(Boolean))) {
     const last = known.find((each) => each.id === id) ?? (await selectChangedIn(db, { id }))[0];
     if (!last) continue;
-    const isFirstOfMonth = !(last.changedIn >= month);
-    if (isFirstOfMonth) await writeDownIfOver(db, await projectWithTotals(db, id), month);
-    await updateRow(db, 'projects', id, {
-      changeMark: randomUUID(),
-      ...(isFirstOfMonth && { changedIn: month }),
-    });
+    if (!(last.changedIn >= month)) {
+      await writeDownIfOver(db, await projectWithTotals(db, id), month);
+      await updateRow(db, 'projects', id, { changedIn: month });
+    }
+    await writeLast(db, markAnew, id);
   }
 }
 

@@ -14,17 +14,18 @@ const types = {
     [INT8, NUMERIC].includes(type) ? Number : pg.types.getTypeParser(type, format),
 };
 
-const rowMakerOf = memoize(rowMaker);
+const statementOf = memoize((name, text) => ({ name, text, rowMode: 'array', rowsOf: rowMaker() }));
 
 class Client extends pg.Client {
   query(text, values, ...more) {
     const name = statementNames.get(text);
-    return name ? this.#runPrepared({ name, text, values }) : super.query(text, values, ...more);
+    return name ? this.#runPrepared(statementOf(name, text), values) : super.query(text, values, ...more);
   }
 
-  async #runPrepared({ name, text, values }) {
-    const { command, rowCount, rows, fields } = await super.query({ name, text, values, rowMode: 'array' });
-    return { command, rowCount, rows: rowMakerOf(name)(rows, () => fields.map((field) => field.name)) };
+  async #runPrepared(statement, values) {
+    // The driver copies a query's own properties one by one, slowly, and leaves those that it inherits.
+    const { command, rowCount, rows, fields } = await super.query(Object.create(statement), values);
+    return { command, rowCount, rows: statement.rowsOf(rows, () => fields.map((field) => field.name)) };
   }
 }
 

@@ -6,7 +6,7 @@
  */
 import { PostgresAdapter } from 'kysely';
 
-/** By transaction, its `connection` and the writes that were `sentAhead`. */
+/** By transaction, its `connection`, the writes that were `sentAhead`, and the values `gathered` for its last ones. */
 const open = new WeakMap();
 
 export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
@@ -22,13 +22,15 @@ async function allOf(promises) {
   return outcomes.map(({ value }) => value);
 }
 
-/** Runs `work(db)` in the transaction `db`, where it may use `together` and `sendAhead`. */
+/** Runs `work(db)` in the transaction `db`, where it may use what follows. */
 export async function pipelined(db, work) {
-  const sentAhead = [];
+  const [sentAhead, gathered] = [[], new Map()];
   const connection = await db.getExecutor().provideConnection(async (held) => held);
-  open.set(db, { connection, sentAhead });
+  open.set(db, { connection, sentAhead, gathered });
   try {
-    return await work(db);
+    const result = await work(db);
+    for (const [write, values] of gathered) await write(db, [...values]);
+    return result;
   } finally {
     open.delete(db);
     // A failure here is the cause of any that came after it.
@@ -49,5 +51,13 @@ export function sendAhead(db, written) {
   if (!open.has(db) || !isPostgres(db)) return written;
   open.get(db).sentAhead.push(written);
   written.catch(() => {});
+  return undefined;
+}
+
+/** For a write that nothing in its transaction reads. `write(db, values)` runs last, once for all who share the commit. */
+export function writeLast(db, write, value) {
+  const { gathered } = open.get(db) ?? {};
+  if (!gathered) return write(db, [value]);
+  gathered.set(write, (gathered.get(write) ?? new Set()).add(value));
   return undefined;
 }
