@@ -14,6 +14,8 @@ import { compareWithProject } from './alreadyThere.js';
 const PROCESS = fileURLToPath(new URL('previewProcess.js', import.meta.url));
 const PROCESS_OPTIONS = {
   execArgv: ['--max-old-space-size=128', '--optimize-for-size'],
+  // Or glibc keeps what each thread has freed, a tenth of the reader's memory.
+  env: { ...process.env, MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: '32768' },
   serialization: 'advanced',
   stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
   timeout: 30_000,

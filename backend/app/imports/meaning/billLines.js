@@ -4,7 +4,7 @@ import { parsePercent, sumOf } from '#rules';
 import { centsOf, looksLikeFigure, numberOf, productOf, UNCALCULATED } from './figures.js';
 import { IS_CHAPTER, labelOf, NAMES_CHAPTER } from './labels.js';
 import { textOf } from './reading.js';
-import { cellOf, cellsOf } from './table.js';
+import { cellOf, cellsOf, indentOf } from './table.js';
 import { wordsOf } from './words.js';
 
 const LEADING_CODE = /^((?:\d{1,3}\.)+\d{0,4}|\d\d?\)?)\s+(?:[-–]\s+)?(?=\p{Lu})/u;
@@ -135,7 +135,7 @@ export function linesOf(reading, { rows }) {
         NAMES_CHAPTER.exec(names.words)?.[1] ??
         IS_CHAPTER.exec(wordsOf(textOf(cellOf(row, 'nature'))))?.[0],
       isInCapitals: /\p{Lu}{4}/u.test(names.name) && !/\p{Ll}/u.test(names.name),
-      indent: row.indentOf(row.columns.name),
+      indent: indentOf(row, 'name'),
       sides: Object.fromEntries(SIDE_AMOUNTS.map((role) => [role, read(cellOf(row, role))])),
       progressPct: percentOf(cellOf(row, 'progress')),
     };

@@ -60,7 +60,7 @@ const layoutOf = ({ roles }) =>
     .join()
     .replace(/,+$/, '');
 
-/** Gives `{ rows, columns, titles, headerLine }`. A row is `{ line, cells, columns, indent }`. */
+/** Gives `{ rows, columns, titles, headerLine }`. A row is `{ line, cells, untidied, columns }`. */
 export function tableOf(reading) {
   const { sheet, kind } = reading;
   const grid = sheet.rows.map((row) => row.slice(0, MOST_COLUMNS).map(tidy));
@@ -74,7 +74,7 @@ export function tableOf(reading) {
   grid.forEach((cells, index) => {
     header = starts.get(index) ?? header;
     if (cells.every((cell) => cell === null)) return;
-    const row = { line: index + 1, cells };
+    const row = { line: index + 1, cells, untidied: sheet.rows[index] };
     if (!header) return reading.skip(row, 'title');
     const afterHeader = index - header.index - header.height;
     if (afterHeader < 0 || (afterHeader === 0 && numbersColumns(cells)))
@@ -87,7 +87,6 @@ export function tableOf(reading) {
       cells.length > header.titles.length &&
       /^\d/.test(cells.findLast((cell) => cell !== null)) &&
       cells.slice(header.titles.length).some(Boolean);
-    row.indentOf = (column) => /^\s*/.exec(sheet.rows[index][column] ?? '')[0].length;
     bodies.get(layoutOf(header)).rows.push(row);
     return rows.push(row);
   });
@@ -115,6 +114,8 @@ export function tableOf(reading) {
 
 /** A row's cell in the column that has this role. */
 export const cellOf = ({ cells, columns }, role) => cells[columns[role]] ?? null;
+
+export const indentOf = ({ untidied, columns }, role) => /^\s*/.exec(untidied[columns[role]] ?? '')[0].length;
 
 export const cellsOf = (rows, ...roles) =>
   roles.flatMap((role) => rows.map((row) => cellOf(row, role)).filter((cell) => cell !== null));
